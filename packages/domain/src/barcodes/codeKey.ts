@@ -1,0 +1,47 @@
+import type {ItemInput} from '../schemas';
+import {convertIsbn10, expandUpcE, isValidGtin} from './gtin';
+
+const GTIN_KEY_LENGTH = 14;
+
+export type Symbology =
+  'ean-13' | 'ean-8' | 'upc-a' | 'upc-e' | 'code-128' | 'qr' | 'unknown';
+
+export interface ScannedCode {
+  value: string;
+  symbology: Symbology;
+}
+
+/**
+ * Returns the form in which codes are compared and kept unique: a valid GTIN
+ * padded to 14 digits, any other code unchanged. Eight digits that are valid as
+ * both UPC-E and EAN-8 are read as UPC-E when they start with 0, because GS1
+ * issues no EAN-8 with that digit for open trade.
+ */
+export function getCodeKey(code: string): string {
+  const text = code.trim();
+  const isGtin = isValidGtin(text);
+  const upcA = isGtin && !text.startsWith('0') ? null : expandUpcE(text);
+  return upcA || isGtin ? (upcA ?? text).padStart(GTIN_KEY_LENGTH, '0') : text;
+}
+
+/** Returns the keys to look a scanned or typed code up by, most literal first. */
+export function getLookupKeys({value, symbology}: ScannedCode): string[] {
+  const compactValue = value.replace(/[\s-]/g, '');
+  const forms = [
+    symbology === 'upc-e' ? expandUpcE(value) : null,
+    value,
+    isValidGtin(compactValue) ? compactValue : null,
+    convertIsbn10(compactValue),
+  ];
+  return [...new Set(forms.filter(form => form !== null).map(getCodeKey))];
+}
+
+/** Returns every code that identifies the item: its own, its extra codes and its packs'. */
+export function getItemCodes(
+  item: Pick<ItemInput, 'code' | 'extraCodes' | 'packs'>,
+): string[] {
+  const packCodes = item.packs?.map(pack => pack.code) ?? [];
+  return [item.code, ...(item.extraCodes ?? []), ...packCodes].filter(
+    code => code != null,
+  );
+}

@@ -1,0 +1,3 @@
+export * from './gst';
+export * from './gstin';
+export * from './states';

@@ -1,0 +1,121 @@
+import Big from 'big.js';
+
+/** A decimal number as text, such as "118.00". State and JSON hold no other form. */
+export type Decimal = string;
+export type DecimalSource = Decimal | Big;
+
+// big.js rounds a quotient to its constructor's DP, so this one rounds exactly once.
+const MoneyBig = Big();
+MoneyBig.DP = 2;
+MoneyBig.RM = Big.roundHalfUp;
+
+/** Rounds to 2 decimal places, ties away from zero. */
+export function roundMoney(value: DecimalSource): Big {
+  return new Big(value).round(2, Big.roundHalfUp);
+}
+
+/** Rounds to a whole currency unit, ties away from zero. */
+export function roundToUnit(value: DecimalSource): Big {
+  return new Big(value).round(0, Big.roundHalfUp);
+}
+
+/** Returns dividend / divisor rounded to 2 decimal places, ties away from zero. */
+export function divideMoney(
+  dividend: DecimalSource,
+  divisor: DecimalSource,
+): Big {
+  return new Big(new MoneyBig(dividend).div(divisor));
+}
+
+/** Returns the value with exactly 2 decimal places. */
+export function toMoney(value: DecimalSource): Decimal {
+  return roundMoney(value).toFixed(2);
+}
+
+/** Returns the value without trailing zeros or an exponent. */
+export function toDecimal(value: DecimalSource): Decimal {
+  return new Big(value).toFixed();
+}
+
+export function sumDecimals(values: readonly DecimalSource[]): Decimal {
+  return values
+    .reduce<Big>((sum, value) => sum.plus(value), new Big(0))
+    .toFixed();
+}
+
+export function sumMoney(values: readonly DecimalSource[]): Decimal {
+  return toMoney(sumDecimals(values));
+}
+
+export function addDecimals(
+  left: DecimalSource,
+  right: DecimalSource,
+): Decimal {
+  return new Big(left).plus(right).toFixed();
+}
+
+export function subtractDecimals(
+  left: DecimalSource,
+  right: DecimalSource,
+): Decimal {
+  return new Big(left).minus(right).toFixed();
+}
+
+export function multiplyDecimals(
+  left: DecimalSource,
+  right: DecimalSource,
+): Decimal {
+  return new Big(left).times(right).toFixed();
+}
+
+export function negateDecimal(value: DecimalSource): Decimal {
+  return subtractDecimals('0', value);
+}
+
+/** Returns percent % of value, unrounded. */
+export function calculatePercentage(
+  value: DecimalSource,
+  percent: DecimalSource,
+): Big {
+  return new Big(value).times(percent).times('0.01');
+}
+
+export function compareDecimals(
+  left: DecimalSource,
+  right: DecimalSource,
+): -1 | 0 | 1 {
+  return new Big(left).cmp(right);
+}
+
+export function isEqualDecimal(
+  left: DecimalSource,
+  right: DecimalSource,
+): boolean {
+  return left === right || compareDecimals(left, right) === 0;
+}
+
+export function isPositive(value: DecimalSource): boolean {
+  return compareDecimals(value, '0') > 0;
+}
+
+export function isNegative(value: DecimalSource): boolean {
+  return compareDecimals(value, '0') < 0;
+}
+
+export function isZero(value: DecimalSource): boolean {
+  return isEqualDecimal(value, '0');
+}
+
+export function getMinDecimal(
+  left: DecimalSource,
+  right: DecimalSource,
+): Decimal {
+  return toDecimal(compareDecimals(left, right) <= 0 ? left : right);
+}
+
+export function getMaxDecimal(
+  left: DecimalSource,
+  right: DecimalSource,
+): Decimal {
+  return toDecimal(compareDecimals(left, right) >= 0 ? left : right);
+}

@@ -1,0 +1,46 @@
+import {z} from 'zod';
+import {
+  createTextSchema,
+  dateSchema,
+  idSchema,
+  priceSchema,
+  stockDeltaSchema,
+  timestampSchema,
+} from '../validation';
+import {labelSchema} from './item';
+
+/** "return" is a purchase return; "saleReturn" belongs to a credit note. */
+export const STOCK_MOVE_REASONS = [
+  'sale',
+  'cancel',
+  'purchase',
+  'return',
+  'adjust',
+  'saleReturn',
+] as const;
+export type StockMoveReason = (typeof STOCK_MOVE_REASONS)[number];
+
+export const ADJUSTMENT_REASONS = [
+  'opening',
+  'count',
+  'damage',
+  'expiry',
+  'production',
+] as const;
+export type AdjustmentReason = (typeof ADJUSTMENT_REASONS)[number];
+
+export const stockMoveSchema = z.object({
+  id: idSchema,
+  itemId: idSchema,
+  delta: stockDeltaSchema,
+  reason: z.enum(STOCK_MOVE_REASONS),
+  /** The id of the bill, credit note or purchase. An adjustment may have any reference or none. */
+  refId: createTextSchema(100).nullish(),
+  at: timestampSchema,
+  adjustmentReason: z.enum(ADJUSTMENT_REASONS).nullish(),
+  /** The unit cost of stock that an adjustment adds. It defaults to the item's cost. */
+  cost: priceSchema.nullish(),
+  batchNo: labelSchema.nullish(),
+  expiryDate: dateSchema.nullish(),
+});
+export type StockMove = z.infer<typeof stockMoveSchema>;

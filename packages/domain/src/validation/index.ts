@@ -1,0 +1,2 @@
+export * from './describeValidationError';
+export * from './fields';
