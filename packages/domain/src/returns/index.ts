@@ -1,0 +1,3 @@
+export * from './calculateReturn';
+export * from './refunds';
+export * from './returnableLines';
