@@ -1,0 +1,42 @@
+import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
+import type {ColorName} from '../context/ThemeContext';
+import {AppText} from './AppText';
+import {Row} from './layout';
+
+interface KeyValueRowProps {
+  label: string;
+  value: string;
+  valueColor?: ColorName;
+  isTotal?: boolean;
+}
+
+export function KeyValueRow({
+  label,
+  value,
+  valueColor,
+  isTotal,
+}: KeyValueRowProps): ReactElement {
+  return (
+    <Row accessible aria-label={`${label}: ${value}`}>
+      <AppText
+        variant={isTotal ? 'heading' : 'body'}
+        color={isTotal ? 'text' : 'secondaryText'}
+        style={styles.label}>
+        {label}
+      </AppText>
+      <AppText
+        variant={isTotal ? 'figure' : 'strong'}
+        color={valueColor}
+        align="right"
+        style={styles.value}>
+        {value}
+      </AppText>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: {flex: 1},
+  value: {maxWidth: '65%'},
+});

@@ -1,0 +1,119 @@
+import {sizes, spacing} from '@counterfoil/client/theme';
+import type {ReactElement, ReactNode} from 'react';
+import {StyleSheet} from 'react-native';
+import type {Tone} from '../context/ThemeContext';
+import {AppText} from './AppText';
+import {RowGroup} from './Card';
+import {Icon, IconBox, type IconName} from './Icon';
+import {Column, Row} from './layout';
+import {Touchable} from './Touchable';
+
+interface ListRowProps {
+  title: string;
+  subtitle?: string | null;
+  icon?: IconName;
+  tone?: Tone;
+  /** Replaces the icon box. */
+  leading?: ReactNode;
+  /** Bold text at the end of the row, such as an amount. */
+  value?: string;
+  /** Shown below value. A pressable row with neither shows a chevron. */
+  trailing?: ReactNode;
+  /** Shown below the subtitle. */
+  children?: ReactNode;
+  /** When defined, the row is an option and shows a selection mark. */
+  isSelected?: boolean;
+  selectionRole?: 'radio' | 'checkbox';
+  disabled?: boolean;
+  onPress?: () => void;
+}
+
+const SELECTION_ICONS = {
+  radio: {selected: 'checkmark-circle', unselected: 'ellipse-outline'},
+  checkbox: {selected: 'checkbox', unselected: 'square-outline'},
+} as const;
+
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  tone,
+  leading,
+  value,
+  trailing,
+  children,
+  isSelected,
+  selectionRole = 'radio',
+  disabled,
+  onPress,
+}: ListRowProps): ReactElement {
+  const isOption = isSelected !== undefined;
+  const hasTrailing = Boolean(value || trailing);
+  const content = (
+    <Row style={styles.row}>
+      {leading ?? (icon && <IconBox name={icon} tone={tone} />)}
+      <Column flex style={styles.text}>
+        <AppText variant="strong" numberOfLines={2}>
+          {title}
+        </AppText>
+        {subtitle ? <AppText variant="caption">{subtitle}</AppText> : null}
+        {children}
+      </Column>
+      {hasTrailing && (
+        <Column gap="xs" align="flex-end" style={styles.trailing}>
+          {value ? (
+            <AppText variant="strong" align="right">
+              {value}
+            </AppText>
+          ) : null}
+          {trailing}
+        </Column>
+      )}
+      {isOption && (
+        <Icon
+          name={
+            SELECTION_ICONS[selectionRole][
+              isSelected ? 'selected' : 'unselected'
+            ]
+          }
+          size={24}
+          color={isSelected ? 'accentText' : 'secondaryText'}
+        />
+      )}
+      {onPress && !hasTrailing && !isOption && (
+        <Icon name="chevron-forward" size={18} color="secondaryText" />
+      )}
+    </Row>
+  );
+  if (!onPress) {
+    return content;
+  }
+  return (
+    <Touchable
+      role={isOption ? selectionRole : 'button'}
+      aria-checked={isSelected}
+      disabled={disabled}
+      onPress={onPress}>
+      {content}
+    </Touchable>
+  );
+}
+
+/** A ListRow in a card of its own, for the rows of a List. */
+export function ListCard(props: ListRowProps): ReactElement {
+  return (
+    <RowGroup>
+      <ListRow {...props} />
+    </RowGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: sizes.field,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  text: {gap: 2},
+  trailing: {maxWidth: '55%'},
+});

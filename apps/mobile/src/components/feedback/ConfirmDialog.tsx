@@ -1,0 +1,80 @@
+import {spacing} from '@counterfoil/client/theme';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Modal, ScrollView, StyleSheet} from 'react-native';
+import {BACKDROP_COLOR} from '../../context/ThemeContext';
+import {AppText} from '../AppText';
+import {Button} from '../Button';
+import {Card} from '../Card';
+import {Column} from '../layout';
+
+export interface ConfirmOptions {
+  title: string;
+  message?: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+}
+
+export interface ConfirmDialogProps extends ConfirmOptions {
+  onAnswer: (isConfirmed: boolean) => void;
+}
+
+export function ConfirmDialog({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  isDestructive,
+  onAnswer,
+}: ConfirmDialogProps): ReactElement {
+  const {t} = useTranslation('common');
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={() => onAnswer(false)}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        style={styles.backdrop}
+        contentContainerStyle={styles.content}>
+        <Card style={styles.dialog}>
+          <AppText role="heading" variant="title">
+            {title}
+          </AppText>
+          {message ? <AppText color="secondaryText">{message}</AppText> : null}
+          <Column gap="xs" style={styles.buttons}>
+            <Button
+              variant={isDestructive ? 'danger' : 'primary'}
+              label={confirmLabel}
+              onPress={() => onAnswer(true)}
+            />
+            <Button
+              variant="ghost"
+              label={cancelLabel ?? t('actions.cancel')}
+              onPress={() => onAnswer(false)}
+            />
+          </Column>
+        </Card>
+      </ScrollView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: {backgroundColor: BACKDROP_COLOR},
+  content: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: spacing.xl,
+  },
+  dialog: {
+    width: '100%',
+    maxWidth: 400,
+    padding: spacing.xl,
+    paddingBottom: spacing.md,
+  },
+  buttons: {marginTop: spacing.md},
+});

@@ -1,0 +1,37 @@
+import {useNavigation, usePreventRemove} from '@react-navigation/native';
+import {useRef} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useConfirm} from './FeedbackProvider';
+
+export function useConfirmDiscard(): () => Promise<boolean> {
+  const {t} = useTranslation('common');
+  const confirm = useConfirm();
+  return () =>
+    confirm({
+      title: t('discard.title'),
+      message: t('discard.message'),
+      confirmLabel: t('discard.confirm'),
+      cancelLabel: t('discard.cancel'),
+      isDestructive: true,
+    });
+}
+
+/**
+ * Asks before the screen is left while isDirty is true. Returns a function
+ * that disables the guard; call it after a save, before navigating.
+ */
+export function useDiscardGuard(isDirty: boolean): () => void {
+  const navigation = useNavigation();
+  const confirmDiscard = useConfirmDiscard();
+  const isDisabled = useRef(false);
+
+  usePreventRemove(isDirty, async ({data}) => {
+    if (isDisabled.current || (await confirmDiscard())) {
+      navigation.dispatch(data.action);
+    }
+  });
+
+  return () => {
+    isDisabled.current = true;
+  };
+}

@@ -1,0 +1,116 @@
+import {radii, sizes, spacing} from '@counterfoil/client/theme';
+import type {ReactElement, ReactNode} from 'react';
+import type {Control, FieldPath, FieldValues} from 'react-hook-form';
+import {View} from 'react-native';
+import {createThemedStyles} from '../../context/ThemeContext';
+import {AppText} from '../AppText';
+import {Icon, type IconName} from '../Icon';
+import {Column} from '../layout';
+
+export interface FieldFrameProps {
+  label: string;
+  hint?: string;
+  error?: string;
+  /** Shares the width of a `<Row align="flex-start">` equally with its siblings. */
+  flex?: boolean;
+}
+
+/** The props of an input, with its value, change handler and error supplied by react-hook-form. */
+export type BoundFieldProps<
+  InputProps,
+  Values extends FieldValues,
+  Output,
+> = Omit<InputProps, 'value' | 'onChange' | 'onChangeText' | 'error'> & {
+  control: Control<Values, unknown, Output>;
+  name: FieldPath<Values>;
+};
+
+export function FieldFrame({
+  label,
+  hint,
+  error,
+  flex,
+  children,
+}: FieldFrameProps & {children: ReactNode}): ReactElement {
+  const styles = useFieldStyles();
+  return (
+    <Column flex={flex} style={styles.frame}>
+      <AppText variant="label" color="accentText" style={styles.inset}>
+        {label}
+      </AppText>
+      {children}
+      {error ? (
+        <AppText
+          role="alert"
+          aria-live="polite"
+          variant="caption"
+          color="dangerText"
+          style={styles.inset}>
+          {error}
+        </AppText>
+      ) : null}
+      {hint && !error ? (
+        <AppText variant="caption" style={styles.inset}>
+          {hint}
+        </AppText>
+      ) : null}
+    </Column>
+  );
+}
+
+interface ValueBoxProps {
+  text: string | null | undefined;
+  placeholder: string;
+  icon: IconName;
+  isInvalid: boolean;
+}
+
+/** Shows the value of a field that is edited in a picker. */
+export function ValueBox({
+  text,
+  placeholder,
+  icon,
+  isInvalid,
+}: ValueBoxProps): ReactElement {
+  const styles = useFieldStyles();
+  return (
+    <View style={[styles.box, isInvalid && styles.invalid]}>
+      <AppText
+        numberOfLines={1}
+        color={text ? 'text' : 'secondaryText'}
+        style={styles.value}>
+        {text || placeholder}
+      </AppText>
+      <Icon name={icon} size={18} color="secondaryText" />
+    </View>
+  );
+}
+
+export const useFieldStyles = createThemedStyles(colors => ({
+  frame: {gap: 6},
+  inset: {marginHorizontal: spacing.xs},
+  box: {
+    minHeight: sizes.field,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingLeft: spacing.md,
+    paddingRight: spacing.md,
+    borderRadius: radii.control,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  focused: {
+    borderColor: colors.accentText,
+    boxShadow: `0 0 0 3px ${colors.accent}40`,
+  },
+  invalid: {borderColor: colors.dangerText},
+  value: {flex: 1, fontSize: 16, fontWeight: '500'},
+  input: {minWidth: 0, alignSelf: 'stretch', padding: 0, color: colors.text},
+  multiline: {
+    minHeight: 96,
+    paddingVertical: spacing.md,
+    textAlignVertical: 'top',
+  },
+}));

@@ -1,0 +1,5 @@
+import type {ScreenComponents} from '../../navigation';
+
+export type PurchasesParams = Record<never, never>;
+
+export const purchasesScreens: ScreenComponents<PurchasesParams> = {};

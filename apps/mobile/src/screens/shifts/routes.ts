@@ -1,0 +1,5 @@
+import type {ScreenComponents} from '../../navigation';
+
+export type ShiftsParams = Record<never, never>;
+
+export const shiftsScreens: ScreenComponents<ShiftsParams> = {};

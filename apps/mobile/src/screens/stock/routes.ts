@@ -1,0 +1,5 @@
+import type {ScreenComponents} from '../../navigation';
+
+export type StockParams = Record<never, never>;
+
+export const stockScreens: ScreenComponents<StockParams> = {};

@@ -1,0 +1,5 @@
+import type {ScreenComponents} from '../../navigation';
+
+export type SuppliersParams = Record<never, never>;
+
+export const suppliersScreens: ScreenComponents<SuppliersParams> = {};
