@@ -1,0 +1,3 @@
+export * from './billFilter';
+export * from './cancellation';
+export * from './schemas';
