@@ -1,0 +1,2 @@
+export * from './inStoreCode';
+export * from './labelFormats';

@@ -1,0 +1,101 @@
+import Big from 'big.js';
+import {
+  calculateLineTotals,
+  createBillParties,
+  getLineNet,
+  getStockUnitQty,
+  sumLineTotals,
+  type BillParties,
+  type LineTotals,
+} from '../billing';
+import {sumMoney, toDecimal, type Decimal} from '../money';
+import type {Item, Seller} from '../schemas';
+import type {SupplierProfile} from '../suppliers';
+import type {Purchase, PurchaseLine, PurchaseLineInput} from './purchase';
+
+const COST_DECIMAL_PLACES = 4;
+
+export type PurchaseTotals = Pick<
+  Purchase,
+  'subtotal' | 'taxTotal' | 'roundOff' | 'total'
+>;
+export type PurchasedItem = Pick<Item, 'name' | 'unit' | 'hsn' | 'zeroTaxKind'>;
+
+/** Copies what a line keeps of its item, and calculates its tax as a bill does. */
+export function createPurchaseLine(
+  input: PurchaseLineInput,
+  item: PurchasedItem,
+  costIncludesTax: boolean,
+): PurchaseLine {
+  const {id, itemId, qty, cost, taxPercent, pack, batchNo, expiryDate} = input;
+  return {
+    id,
+    itemId,
+    purchaseLineId: null,
+    name: item.name,
+    hsn: item.hsn ?? null,
+    zeroTaxKind: item.zeroTaxKind ?? null,
+    unit: pack?.unit ?? item.unit,
+    packSize: pack?.size ?? null,
+    qty,
+    cost,
+    taxPercent,
+    ...calculateLineTotals({
+      qty,
+      unitPrice: cost,
+      taxPercent,
+      priceIncludesTax: costIncludesTax,
+    }),
+    // Stock is kept per batchNo, so goods that carry only an expiry date use it as their number.
+    batchNo: batchNo ?? expiryDate ?? null,
+    expiryDate: expiryDate ?? null,
+    serialNumbers: input.serialNumbers ?? [],
+  };
+}
+
+/** total defaults to the sum of the lines, rounded to the unit. */
+export function sumPurchaseLines(
+  lines: readonly LineTotals[],
+  total?: Decimal,
+): PurchaseTotals {
+  const {grandTotal, ...totals} = sumLineTotals(lines, total);
+  return {...totals, total: grandTotal};
+}
+
+export function calculatePurchaseTotals(
+  lines: readonly LineTotals[],
+  isTotalRounded: boolean,
+): PurchaseTotals {
+  return sumPurchaseLines(
+    lines,
+    isTotalRounded ? undefined : sumMoney(lines.map(line => line.lineTotal)),
+  );
+}
+
+export function divideCost(amount: Decimal, qty: Decimal): Decimal {
+  return toDecimal(
+    new Big(amount).div(qty).round(COST_DECIMAL_PLACES, Big.roundHalfUp),
+  );
+}
+
+/** Returns the cost of one of the item's own units, with or without the line's tax. */
+export function calculateStockUnitCost(
+  line: PurchaseLine,
+  {includesTax}: {includesTax: boolean},
+): Decimal {
+  return divideCost(
+    includesTax ? line.lineTotal : getLineNet(line),
+    getStockUnitQty(line),
+  );
+}
+
+/**
+ * Returns parties for isInterStateSupply and calculateTaxSplit. Those compare
+ * only the two states, so the supplier takes the buyer's position.
+ */
+export function createPurchaseParties(
+  store: Seller,
+  supplier: Pick<SupplierProfile, 'name' | 'taxId' | 'stateCode'>,
+): BillParties {
+  return createBillParties(store, supplier);
+}

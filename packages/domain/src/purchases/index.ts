@@ -1,0 +1,4 @@
+export * from './calculatePurchase';
+export * from './calculatePurchaseReturn';
+export * from './findPurchaseViolation';
+export * from './purchase';

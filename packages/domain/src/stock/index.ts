@@ -1,0 +1,4 @@
+export * from './serialNumberHistory';
+export * from './stockHistory';
+export * from './stockStatus';
+export * from './taxRateChange';

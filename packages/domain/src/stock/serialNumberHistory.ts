@@ -1,0 +1,50 @@
+import {addMonths} from 'date-fns/addMonths';
+import {lightFormat} from 'date-fns/lightFormat';
+import {parseISO} from 'date-fns/parseISO';
+import {z} from 'zod';
+import type {IsoDate} from '../dates';
+import {dateSchema, idSchema} from '../validation';
+
+/** One document that names a serial number. A cancelled bill is not an event. */
+export const serialNumberEventSchema = z.object({
+  kind: z.enum(['purchase', 'return', 'sale', 'saleReturn']),
+  date: dateSchema,
+  itemId: idSchema,
+  itemName: z.string(),
+  /** The id of the purchase, the purchase return or the bill. */
+  documentId: idSchema,
+  documentNo: z.string(),
+  /** The supplier or the customer. A biller does not receive the supplier. */
+  partyName: z.string().nullable(),
+  /** The warranty that was printed on a sale. */
+  warrantyMonths: z.int().nullable(),
+});
+export type SerialNumberEvent = z.infer<typeof serialNumberEventSchema>;
+
+export type SerialNumberStatus = 'inStock' | 'sold' | 'returnedToSupplier';
+
+const STATUS_AFTER_EVENT: Record<
+  SerialNumberEvent['kind'],
+  SerialNumberStatus
+> = {
+  purchase: 'inStock',
+  return: 'returnedToSupplier',
+  sale: 'sold',
+  saleReturn: 'inStock',
+};
+
+export function getSerialNumberStatus(
+  lastEvent: Pick<SerialNumberEvent, 'kind'>,
+): SerialNumberStatus {
+  return STATUS_AFTER_EVENT[lastEvent.kind];
+}
+
+/** Returns the last day of the warranty that the event started, or null when it started none. */
+export function getWarrantyEndDate({
+  date,
+  warrantyMonths,
+}: Pick<SerialNumberEvent, 'date' | 'warrantyMonths'>): IsoDate | null {
+  return warrantyMonths
+    ? lightFormat(addMonths(parseISO(date), warrantyMonths), 'yyyy-MM-dd')
+    : null;
+}
