@@ -1,0 +1,2 @@
+export * from './resolveScannedCode';
+export * from './serialNumber';
