@@ -1,0 +1,2 @@
+export type {PaperName, PaperSize} from './paper';
+export {PrintProvider, usePrint} from './PrintProvider';

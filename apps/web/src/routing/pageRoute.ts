@@ -1,0 +1,40 @@
+import type {RootState} from '@counterfoil/client/store';
+import type {Role, Store} from '@counterfoil/domain/schemas';
+import type {ComponentType} from 'react';
+import type {useTranslation} from 'react-i18next';
+import type {IconType} from 'react-icons';
+
+export type SidebarSection =
+  'overview' | 'sales' | 'stock' | 'customers' | 'books' | 'footer';
+
+/** Translates a key of any namespace, such as "bills:title". */
+type Translate = ReturnType<typeof useTranslation>['i18n']['t'];
+
+export interface SidebarEntry {
+  section: SidebarSection;
+  /** The position within the section, ascending. */
+  order: number;
+  getLabel: (t: Translate) => string;
+  icon: IconType;
+  activeIcon: IconType;
+  selectBadgeCount?: (state: RootState) => number;
+}
+
+export interface PageRoute {
+  path: string;
+  roles: readonly Role[];
+  /** Hides the page from a store that does not use it. */
+  isAvailable?: (store: Store) => boolean;
+  /** The page writes counter records, so it needs a picked counter and the writer lock. */
+  needsCounter?: boolean;
+  sidebar?: SidebarEntry;
+  loadPage: () => Promise<ComponentType>;
+}
+
+export function canOpenPage(
+  {roles, isAvailable}: PageRoute,
+  role: Role | null | undefined,
+  store: Store,
+): boolean {
+  return role != null && roles.includes(role) && (isAvailable?.(store) ?? true);
+}

@@ -1,0 +1,35 @@
+import clsx from 'clsx';
+import type {ReactElement, ReactNode} from 'react';
+
+export function DetailList({children}: {children: ReactNode}): ReactElement {
+  return <dl className="space-y-2">{children}</dl>;
+}
+
+interface DetailRowProps {
+  label: ReactNode;
+  isTotal?: boolean;
+  children: ReactNode;
+}
+
+export function DetailRow({
+  label,
+  isTotal = false,
+  children,
+}: DetailRowProps): ReactElement {
+  return (
+    <div
+      className={clsx(
+        'flex items-baseline justify-between gap-4',
+        isTotal && 'border-t pt-3 text-lg font-black',
+      )}>
+      <dt className={clsx(!isTotal && 'text-secondary')}>{label}</dt>
+      <dd
+        className={clsx(
+          'max-w-2/3 shrink-0 text-right wrap-anywhere tabular-nums',
+          !isTotal && 'font-semibold',
+        )}>
+        {children}
+      </dd>
+    </div>
+  );
+}

@@ -1,0 +1,70 @@
+import {useId, type ReactElement, type SyntheticEvent} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Banner} from './Banner';
+import {Button} from './Button';
+import {Dialog, type DialogProps} from './Dialog';
+import {DiscardGuard, useConfirmDiscard} from './DiscardGuard';
+
+interface FormDialogProps extends Omit<DialogProps, 'footer' | 'role'> {
+  formState: {isDirty: boolean; isSubmitting: boolean};
+  submitLabel?: string;
+  /** The translated reason of a failed save. */
+  errorMessage?: string | null;
+  onSubmit: () => unknown;
+}
+
+/** A dialog with a form, Cancel and Save. It asks before it discards typed text. */
+export function FormDialog({
+  formState: {isDirty, isSubmitting},
+  submitLabel,
+  errorMessage,
+  onSubmit,
+  onClose,
+  children,
+  ...dialogProps
+}: FormDialogProps): ReactElement {
+  const {t} = useTranslation();
+  const formId = useId();
+  const confirmDiscard = useConfirmDiscard();
+
+  async function requestClose(): Promise<void> {
+    if (!isDirty || (await confirmDiscard())) {
+      onClose();
+    }
+  }
+
+  function submitForm(event: SyntheticEvent): void {
+    event.preventDefault();
+    // React bubbles events through portals, so this would also submit a form behind the dialog.
+    event.stopPropagation();
+    onSubmit();
+  }
+
+  return (
+    <Dialog
+      {...dialogProps}
+      onClose={requestClose}
+      footer={
+        <>
+          {errorMessage && (
+            <div className="w-full">
+              <Banner tone="danger">{errorMessage}</Banner>
+            </div>
+          )}
+          <Button onClick={requestClose}>{t('actions.cancel')}</Button>
+          <Button
+            type="submit"
+            form={formId}
+            variant="primary"
+            isLoading={isSubmitting}>
+            {submitLabel ?? t('actions.save')}
+          </Button>
+        </>
+      }>
+      <form id={formId} noValidate onSubmit={submitForm} className="space-y-4">
+        {children}
+      </form>
+      {isDirty && !isSubmitting && <DiscardGuard />}
+    </Dialog>
+  );
+}

@@ -1,0 +1,41 @@
+export {Badge} from './Badge';
+export {Banner} from './Banner';
+export {Button, ButtonLink, IconButton} from './Button';
+export {Card} from './Card';
+export {Checkbox} from './Checkbox';
+export {Combobox} from './Combobox';
+export {ConfirmProvider, useConfirm} from './ConfirmProvider';
+export {DateRangeControl} from './DateRangeControl';
+export {DetailList, DetailRow} from './DetailList';
+export {Dialog} from './Dialog';
+export {DiscardGuard} from './DiscardGuard';
+export {EmptyState} from './EmptyState';
+export {ErrorBanner, ErrorState} from './ErrorState';
+export {Field, FieldGrid} from './Field';
+export {FigureCard, FigureGrid} from './FigureCard';
+export {FormDialog} from './FormDialog';
+export {
+  DateField,
+  DecimalField,
+  SelectField,
+  SwitchField,
+  TextField,
+} from './formFields';
+export {IconBox} from './IconBox';
+export {KeyHint} from './KeyHint';
+export {Menu} from './Menu';
+export type {Option} from './option';
+export {Page, Toolbar} from './Page';
+export {Progress, Spinner} from './Progress';
+export {SearchInput} from './SearchInput';
+export {SegmentedControl} from './SegmentedControl';
+export {Select} from './Select';
+export {Skeleton, SkeletonRows} from './Skeleton';
+export {Switch} from './Switch';
+export type {Column} from './table/columns';
+export {DataTable} from './table/DataTable';
+export type {Sort} from './table/sorting';
+export {TwoLineCell} from './table/TwoLineCell';
+export {TabLinks, Tabs} from './Tabs';
+export {ToastProvider, useToast} from './ToastProvider';
+export {TONE_CLASSES, type Tone} from './tones';

@@ -1,0 +1,4 @@
+export interface Option<Value extends string = string> {
+  value: Value;
+  label: string;
+}

@@ -1,0 +1,123 @@
+import {useVirtualizer} from '@tanstack/react-virtual';
+import {useRef, type ReactElement, type ReactNode} from 'react';
+import {useElementWidth} from '../../hooks/useElementWidth';
+import {
+  getCellClasses,
+  getMinTableWidth,
+  getVisibleColumns,
+  type Column,
+} from './columns';
+import type {Sort} from './sorting';
+import {TableHead} from './TableHead';
+import {TableRow} from './TableRow';
+
+const ESTIMATED_ROW_HEIGHT_PX = 48;
+const OVERSCAN_ROW_COUNT = 10;
+const END_THRESHOLD_PX = 600;
+
+export interface VirtualTableProps<Row> {
+  label: string;
+  columns: readonly Column<Row>[];
+  rows: readonly Row[];
+  getRowKey: (row: Row) => string;
+  /** The first cell becomes this link, and a click anywhere in the row follows it. */
+  getRowLink?: (row: Row) => string | undefined;
+  onRowClick?: (row: Row) => void;
+  sort: Sort | undefined;
+  onSortChange: (sort: Sort) => void;
+  onScrollNearEnd: () => void;
+  afterRows: ReactNode;
+}
+
+/** Renders only the rows in view, between two spacer rows. */
+export function VirtualTable<Row>({
+  label,
+  columns,
+  rows,
+  getRowKey,
+  getRowLink,
+  onRowClick,
+  sort,
+  onSortChange,
+  onScrollNearEnd,
+  afterRows,
+}: VirtualTableProps<Row>): ReactElement {
+  const scrollRef = useRef<HTMLDivElement>(null);
+  const visibleColumns = getVisibleColumns(columns, useElementWidth(scrollRef));
+  const virtualizer = useVirtualizer({
+    count: rows.length,
+    getScrollElement: () => scrollRef.current,
+    estimateSize: () => ESTIMATED_ROW_HEIGHT_PX,
+    overscan: OVERSCAN_ROW_COUNT,
+  });
+  const virtualRows = virtualizer.getVirtualItems();
+  const firstIndex = virtualRows[0]?.index ?? 0;
+  const hasTotals = columns.some(column => column.total !== undefined);
+  const ariaRowCount = rows.length + (hasTotals ? 2 : 1);
+
+  return (
+    <div
+      ref={scrollRef}
+      role="group"
+      aria-label={label}
+      tabIndex={0}
+      onScroll={({currentTarget: {scrollHeight, scrollTop, clientHeight}}) => {
+        if (scrollHeight - scrollTop - clientHeight < END_THRESHOLD_PX) {
+          onScrollNearEnd();
+        }
+      }}
+      className="relative max-h-[80dvh] min-h-0 scroll-py-12 overflow-auto rounded-[inherit] [overflow-anchor:none] focus-visible:-outline-offset-2 lg:in-data-[layout=fill]:max-h-dvh">
+      <table
+        aria-label={label}
+        aria-rowcount={ariaRowCount}
+        style={{minWidth: getMinTableWidth(visibleColumns)}}
+        className="w-full table-fixed border-separate border-spacing-0">
+        <colgroup>
+          {visibleColumns.map(({id, width}) => (
+            <col key={id} style={{width}} />
+          ))}
+        </colgroup>
+        <TableHead
+          columns={visibleColumns}
+          sort={sort}
+          onSortChange={onSortChange}
+        />
+        <tbody>
+          <tr aria-hidden style={{height: virtualRows[0]?.start ?? 0}} />
+          {rows
+            .slice(firstIndex, firstIndex + virtualRows.length)
+            .map((row, offset) => (
+              <TableRow
+                key={getRowKey(row)}
+                ref={virtualizer.measureElement}
+                row={row}
+                index={firstIndex + offset}
+                columns={visibleColumns}
+                link={getRowLink?.(row)}
+                onClick={onRowClick}
+              />
+            ))}
+          <tr
+            aria-hidden
+            style={{
+              height:
+                virtualizer.getTotalSize() - (virtualRows.at(-1)?.end ?? 0),
+            }}
+          />
+        </tbody>
+        {hasTotals && (
+          <tfoot className="sticky bottom-0 z-10 bg-raised font-extrabold">
+            <tr aria-rowindex={ariaRowCount} className="h-11">
+              {visibleColumns.map(column => (
+                <td key={column.id} className={getCellClasses(column)}>
+                  {column.total}
+                </td>
+              ))}
+            </tr>
+          </tfoot>
+        )}
+      </table>
+      {afterRows}
+    </div>
+  );
+}
