@@ -1,6 +1,10 @@
 import {expect, it} from 'vitest';
 import {CAPABILITIES, SHOP_TYPES} from '../schemas';
-import {getDefaultCapabilities, hasCapability} from './capabilities';
+import {
+  getAvailableScalePrefixes,
+  getDefaultCapabilities,
+  hasCapability,
+} from './capabilities';
 
 it('enables no capability for a store without a shop type', () => {
   expect(getDefaultCapabilities(null)).toEqual([]);
@@ -16,4 +20,11 @@ it('enables variants but not batches for a garment shop', () => {
   const store = {capabilities: getDefaultCapabilities('garments')};
   expect(hasCapability(store, 'variants')).toBe(true);
   expect(hasCapability(store, 'batches')).toBe(false);
+});
+
+it('offers no scale prefix that overlaps with one in use', () => {
+  expect(
+    getAvailableScalePrefixes([{prefix: '21'}, {prefix: '23'}]).join(' '),
+  ).toBe('20 22 24 25 26 27 28 29');
+  expect(getAvailableScalePrefixes([{prefix: '2'}])).toEqual([]);
 });

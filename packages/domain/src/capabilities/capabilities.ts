@@ -31,3 +31,16 @@ export function hasCapability(
 ): boolean {
   return store.capabilities.includes(capability);
 }
+
+/** Returns the in-store prefixes (20 to 29, and 2) that overlap with none of the layouts. */
+export function getAvailableScalePrefixes(
+  layouts: readonly Pick<ScaleLabelLayout, 'prefix'>[],
+): string[] {
+  const twoDigitPrefixes = Array.from({length: 10}, (_, digit) => `2${digit}`);
+  return [...twoDigitPrefixes, '2'].filter(candidate =>
+    layouts.every(
+      ({prefix}) =>
+        !prefix.startsWith(candidate) && !candidate.startsWith(prefix),
+    ),
+  );
+}

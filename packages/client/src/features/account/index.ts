@@ -1,0 +1,4 @@
+export * from './useCounterPick';
+export * from './useCreateStoreForm';
+export * from './useSignIn';
+export * from './useSignOutPrompt';

@@ -1,0 +1,18 @@
+import {useTranslation} from 'react-i18next';
+import {useAppSelector} from '../../store';
+import {selectUnsyncedCount} from '../outbox';
+
+/** Returns the text of the sign-out confirmation, which mentions any unsynced rows. */
+export function useSignOutPrompt(): {
+  title: string;
+  message: string;
+  confirmLabel: string;
+} {
+  const {t} = useTranslation(['account', 'common']);
+  const count = useAppSelector(selectUnsyncedCount);
+  return {
+    title: t('signOut.title'),
+    message: count > 0 ? t('signOut.unsynced', {count}) : t('signOut.message'),
+    confirmLabel: t('common:actions.signOut'),
+  };
+}

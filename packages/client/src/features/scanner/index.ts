@@ -1,0 +1,2 @@
+export * from './scanFilter';
+export type * from './scanResult';
