@@ -1,0 +1,114 @@
+import fastifyCompress from '@fastify/compress';
+import fastifyCookie from '@fastify/cookie';
+import fastifyHelmet from '@fastify/helmet';
+import fastifySwagger from '@fastify/swagger';
+import fastify, {LogController, type FastifyInstance} from 'fastify';
+import {serializerCompiler, validatorCompiler} from 'fastify-type-provider-zod';
+import {deriveAuthKeys} from './auth/keys';
+import type {Clock, ServerContext, ServerSettings} from './context';
+import type {Database} from './database';
+import {JOB_FACTORIES, ROUTE_PLUGINS} from './features';
+import {enforceAccessRules} from './http/access';
+import {handleError, handleNotFound} from './http/errorHandler';
+import {
+  getRequestId,
+  logResponse,
+  REQUEST_ID_HEADER,
+  serializeError,
+  type LogOptions,
+} from './http/logging';
+import {OPEN_API_OPTIONS} from './http/openApi';
+import {
+  CONTENT_SECURITY_POLICY,
+  serveWebApp,
+  WEB_APP_PREFIX,
+} from './http/webApp';
+import {attachJobWorker} from './jobs/worker';
+import {ChangePublisher} from './live/ChangePublisher';
+import {attachSockets} from './live/sockets';
+import type {Mailer} from './mail/Mailer';
+import type {SmsGateway} from './sms/SmsGateway';
+
+// Long enough to upload a full push over a slow mobile connection.
+const REQUEST_TIMEOUT_MS = 300_000;
+
+export interface ServerOptions {
+  /** A migrated database. The caller closes it after the server. */
+  database: Database;
+  mailer: Mailer;
+  smsGateway: SmsGateway | null;
+  clock: Clock;
+  settings: ServerSettings;
+  log: LogOptions;
+}
+
+async function registerApi(
+  app: FastifyInstance,
+  {context}: {context: ServerContext},
+): Promise<void> {
+  app.addHook('onRequest', async (_request, reply) => {
+    reply.header('cache-control', 'no-store');
+  });
+  enforceAccessRules(app, context);
+  for (const plugin of ROUTE_PLUGINS) {
+    await app.register(plugin, {context});
+  }
+}
+
+/** Builds the server. Jobs and live updates start with `listen` and stop with `close`. */
+export async function buildServer({
+  database,
+  log,
+  ...dependencies
+}: ServerOptions): Promise<FastifyInstance> {
+  const {settings} = dependencies;
+  const app = fastify({
+    logger: {...log, serializers: {err: serializeError}},
+    logController: new LogController({disableRequestLogging: true}),
+    genReqId: getRequestId,
+    trustProxy: settings.trustProxy,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    frameworkErrors: handleError,
+  });
+  const context: ServerContext = {
+    ...dependencies,
+    db: database.db,
+    pool: database.pool,
+    authKeys: await deriveAuthKeys(settings.jwtSecret),
+    changePublisher: new ChangePublisher(database.db, app.log),
+    log: app.log,
+  };
+
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(handleError);
+  app.setNotFoundHandler(handleNotFound);
+  app.addHook('onRequest', async (request, reply) => {
+    reply.header(REQUEST_ID_HEADER, request.id);
+  });
+  app.addHook('onResponse', logResponse);
+
+  await app.register(fastifyHelmet, {
+    contentSecurityPolicy: {
+      useDefaults: false,
+      directives: CONTENT_SECURITY_POLICY,
+    },
+  });
+  await app.register(fastifyCompress, {
+    encodings: ['gzip'],
+    globalDecompression: false,
+  });
+  await app.register(fastifyCookie);
+  await app.register(fastifySwagger, OPEN_API_OPTIONS);
+  await app.register(registerApi, {context});
+  if (settings.webAppDirectory) {
+    await app.register(serveWebApp, {
+      prefix: WEB_APP_PREFIX,
+      directory: settings.webAppDirectory,
+    });
+  }
+
+  attachSockets(app, context, database.url);
+  attachJobWorker(app, context, JOB_FACTORIES);
+  return app;
+}

@@ -1,0 +1,5 @@
+export * from './createDatabase';
+export * from './expressions';
+export * from './statements';
+export * from './storeTransaction';
+export type * from './tables';

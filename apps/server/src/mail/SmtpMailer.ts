@@ -1,0 +1,24 @@
+import {createTransport, type Transporter} from 'nodemailer';
+import type {Mailer, MailMessage} from './Mailer';
+
+const SMTP_TIMEOUT_MS = 15_000;
+
+export class SmtpMailer implements Mailer {
+  private readonly transport: Transporter;
+
+  constructor(url: string, from: string) {
+    this.transport = createTransport(
+      {
+        url,
+        connectionTimeout: SMTP_TIMEOUT_MS,
+        greetingTimeout: SMTP_TIMEOUT_MS,
+        socketTimeout: SMTP_TIMEOUT_MS,
+      },
+      {from},
+    );
+  }
+
+  async sendMail(message: MailMessage): Promise<void> {
+    await this.transport.sendMail(message);
+  }
+}

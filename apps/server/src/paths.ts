@@ -1,0 +1,9 @@
+import {fileURLToPath} from 'node:url';
+
+// This file and the bundle, dist/main.js, are both one directory below apps/server.
+export const MIGRATIONS_DIRECTORY = fileURLToPath(
+  new URL('../migrations', import.meta.url),
+);
+export const WEB_APP_DIRECTORY = fileURLToPath(
+  new URL('../../web/dist', import.meta.url),
+);

@@ -1,0 +1,41 @@
+import type {Store} from '@counterfoil/domain/schemas';
+import type {ServerContext} from '../context';
+import {toJsonb, type Db, type StoreRow} from '../database';
+
+export function getStoreRow(db: Db, storeId: string): Promise<StoreRow> {
+  return db
+    .selectFrom('store')
+    .selectAll()
+    .where('id', '=', storeId)
+    .executeTakeFirstOrThrow();
+}
+
+/** Adds the fields that come from the server's configuration. */
+export function toStore({smsGateway}: ServerContext, row: StoreRow): Store {
+  return {...row, smsAvailable: smsGateway !== null};
+}
+
+export async function insertStore(
+  db: Db,
+  store: Omit<Store, 'smsAvailable'>,
+): Promise<StoreRow> {
+  const row = await db
+    .insertInto('store')
+    .values({...store, scaleLabelLayouts: toJsonb(store.scaleLabelLayouts)})
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  await db.insertInto('storeClock').values({storeId: store.id}).execute();
+  return row;
+}
+
+export function saveStore(
+  db: Db,
+  {id, ...fields}: StoreRow,
+): Promise<StoreRow> {
+  return db
+    .updateTable('store')
+    .set({...fields, scaleLabelLayouts: toJsonb(fields.scaleLabelLayouts)})
+    .where('id', '=', id)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
