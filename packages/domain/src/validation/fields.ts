@@ -16,7 +16,10 @@ export type ValidationRule =
   | 'gstin'
   | 'hsn'
   | 'phone'
-  | 'upiId';
+  | 'upiId'
+  | 'dltId'
+  | 'smsSender'
+  | 'smsTemplate';
 
 export interface RuleViolation {
   message: string;
