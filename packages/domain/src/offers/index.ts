@@ -1,0 +1,3 @@
+export * from './composeOffer';
+export * from './offer';
+export * from './promotionalHours';

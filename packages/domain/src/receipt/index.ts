@@ -1,0 +1,6 @@
+export {describeBuyer, describeSeller, formatPhone} from './describeParties';
+export * from './describeSale';
+export * from './documentContent';
+export * from './format';
+export * from './layoutNarrow';
+export * from './wrapText';

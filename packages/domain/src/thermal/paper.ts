@@ -1,0 +1,14 @@
+export interface ThermalPaper {
+  widthDots: number;
+  /** Characters per line in the printer's font A. */
+  columnCount: number;
+  hasCutter: boolean;
+}
+
+export const THERMAL_PAPERS = {
+  mm58: {widthDots: 384, columnCount: 32, hasCutter: false},
+  mm80: {widthDots: 576, columnCount: 48, hasCutter: true},
+  mm80Narrow: {widthDots: 512, columnCount: 42, hasCutter: true},
+} satisfies Record<string, ThermalPaper>;
+
+export type ThermalPaperName = keyof typeof THERMAL_PAPERS;
