@@ -6,6 +6,7 @@ import type {AuthKeys} from './auth/keys';
 import type {Db} from './database';
 import type {ChangePublisher} from './live/ChangePublisher';
 import type {Mailer} from './mail/Mailer';
+import type {SmsLimits} from './sms/limits';
 import type {SmsGateway} from './sms/SmsGateway';
 
 export interface Clock {
@@ -20,6 +21,7 @@ export interface ServerSettings {
   publicUrl?: string;
   /** The comma-separated addresses or CIDR ranges of proxies whose X-Forwarded-* headers are trusted. */
   trustProxy?: string;
+  smsLimits?: SmsLimits;
   /** The built web app. Without it, only the API is served. */
   webAppDirectory?: string;
 }

@@ -5,6 +5,7 @@ import {migrateDatabase} from './database/migrate';
 import {SmtpMailer} from './mail/SmtpMailer';
 import {WEB_APP_DIRECTORY} from './paths';
 import {parseEnvironment} from './settings';
+import {KannelSmsGateway} from './sms/KannelSmsGateway';
 
 const SHUTDOWN_TIMEOUT_MS = 30_000;
 
@@ -23,13 +24,19 @@ async function startServer(): Promise<void> {
   const app = await buildServer({
     database,
     mailer: new SmtpMailer(environment.SMTP_URL, environment.MAIL_FROM),
-    smsGateway: null,
+    smsGateway: environment.SMS_GATEWAY_URL
+      ? new KannelSmsGateway(environment.SMS_GATEWAY_URL)
+      : null,
     clock: {now: () => new Date()},
     settings: {
       jwtSecret: environment.JWT_SECRET,
       signInLimitPerAddress: environment.SIGN_IN_LIMIT_PER_ADDRESS,
       publicUrl: environment.PUBLIC_URL,
       trustProxy: environment.TRUST_PROXY,
+      smsLimits: {
+        dailySegmentLimit: environment.SMS_DAILY_LIMIT,
+        allowedCountries: environment.SMS_ALLOWED_COUNTRIES,
+      },
       webAppDirectory: WEB_APP_DIRECTORY,
     },
     log: {level: environment.LOG_LEVEL},

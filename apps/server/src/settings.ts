@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {DEFAULT_SMS_LIMITS} from './sms/limits';
 
 const MIN_JWT_SECRET_LENGTH = 32;
 // The job worker and a migration each hold one connection for as long as they run.
@@ -28,6 +29,16 @@ const environmentSchema = z.object({
     /^https?$/,
     'http://host:13013/cgi-bin/sendsms?username=name&password=secret',
   ).optional(),
+  SMS_DAILY_LIMIT: z.coerce
+    .number()
+    .int()
+    .min(0)
+    .default(DEFAULT_SMS_LIMITS.dailySegmentLimit),
+  SMS_ALLOWED_COUNTRIES: z
+    .string()
+    .regex(/^[A-Z]{2}(,[A-Z]{2})*$/, 'must be country codes such as IN,LK')
+    .transform(text => text.split(','))
+    .default(DEFAULT_SMS_LIMITS.allowedCountries),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   PUBLIC_URL: createUrlSchema(/^https?$/, 'https://shop.example').optional(),

@@ -1,5 +1,6 @@
 export * from './createDatabase';
 export * from './expressions';
+export * from './rows';
 export * from './statements';
 export * from './storeTransaction';
 export type * from './tables';

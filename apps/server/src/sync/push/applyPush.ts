@@ -1,0 +1,62 @@
+import type {PushResponse, Rejection} from '@counterfoil/domain/schemas';
+import {upsertCustomers} from '../../customerRecords/upsertCustomers';
+import {getFieldNames, type StoreTransaction} from '../../database';
+import {upsertItems} from '../../items/upsertItems';
+import {flagSerialNumbers} from './flagSerialNumbers';
+import {
+  parsePush,
+  type ParsedPush,
+  type PushedRows,
+  type RawPush,
+} from './parsePush';
+import {pushAdjustments} from './pushAdjustments';
+import {pushBills} from './pushBills';
+import {pushCreditNotes} from './pushCreditNotes';
+import {pushCustomerEntries, pushShiftEntries} from './pushEntries';
+
+/** Saves each table after the tables that it refers to. */
+async function saveRows(
+  transaction: StoreTransaction,
+  rows: PushedRows,
+): Promise<Rejection[]> {
+  const itemRejections = await upsertItems(transaction, rows.items);
+  await upsertCustomers(transaction, rows.customers);
+  const moveRejections = await pushAdjustments(transaction, rows.stockMoves);
+  const bills = await pushBills(transaction, rows.bills);
+  const noteRejections = await pushCreditNotes(transaction, rows.creditNotes);
+  // After the credit notes, so that a unit that was returned and sold again is not flagged.
+  await flagSerialNumbers(transaction, bills.newBills);
+  return [
+    ...itemRejections,
+    ...moveRejections,
+    ...bills.rejections,
+    ...noteRejections,
+    ...(await pushCustomerEntries(transaction, rows.customerEntries)),
+    ...(await pushShiftEntries(transaction, rows.shiftEntries)),
+  ];
+}
+
+export async function applyParsedPush(
+  transaction: StoreTransaction,
+  {rows, rejections}: ParsedPush,
+): Promise<PushResponse> {
+  const rejected = [...rejections, ...(await saveRows(transaction, rows))];
+  const rejectedKeys = new Set(rejected.map(({table, id}) => `${table} ${id}`));
+  const acceptedIds = getFieldNames(rows).flatMap(table =>
+    rows[table]
+      .map(row => row.id)
+      .filter(id => !rejectedKeys.has(`${table} ${id}`)),
+  );
+  return {acceptedIds: [...new Set(acceptedIds)], rejected};
+}
+
+/** Does what POST /sync/push does, inside the caller's transaction. */
+export function applyPush(
+  transaction: StoreTransaction,
+  request: RawPush,
+): Promise<PushResponse> {
+  return applyParsedPush(
+    transaction,
+    parsePush(request, transaction.actor.role),
+  );
+}

@@ -1,0 +1,129 @@
+import {negateDecimal} from '@counterfoil/domain/money';
+import type {
+  CustomerEntry,
+  PushTable,
+  Rejection,
+  ShiftEntry,
+} from '@counterfoil/domain/schemas';
+import {changeCustomerFigures} from '../../customerRecords/figures';
+import {
+  indexById,
+  matchAny,
+  prepareBulkInsert,
+  type BulkInsert,
+  type StoreTransaction,
+} from '../../database';
+import {ARRIVAL_COLUMNS, COUNTER_RECORD_COLUMNS} from '../../sales/columns';
+import {
+  claimReferences,
+  describeArrival,
+  findKnownCreator,
+  loadReferences,
+  type CounterRecord,
+} from './references';
+import {checkRows, requireSameFields, type CheckedRows} from './rejections';
+
+interface EntryType {
+  pushTable: PushTable;
+  table: 'customerEntry' | 'shiftEntry';
+  immutableFields: string[];
+  insert: BulkInsert;
+}
+
+const SHIFT_ENTRY_COLUMNS = {
+  ...COUNTER_RECORD_COLUMNS,
+  kind: 'text',
+  amount: 'numeric',
+  note: 'text',
+} satisfies Record<keyof ShiftEntry, string>;
+
+const CUSTOMER_ENTRY_COLUMNS = {
+  ...SHIFT_ENTRY_COLUMNS,
+  customerId: 'uuid',
+  paymentMode: 'text',
+} satisfies Record<keyof Extract<CustomerEntry, {kind: 'payment'}>, string>;
+
+const SHIFT_ENTRIES: EntryType = {
+  pushTable: 'shiftEntries',
+  table: 'shiftEntry',
+  immutableFields: Object.keys(SHIFT_ENTRY_COLUMNS),
+  insert: prepareBulkInsert('shift_entry', {
+    ...SHIFT_ENTRY_COLUMNS,
+    ...ARRIVAL_COLUMNS,
+  }),
+};
+
+const CUSTOMER_ENTRIES: EntryType = {
+  pushTable: 'customerEntries',
+  table: 'customerEntry',
+  immutableFields: Object.keys(CUSTOMER_ENTRY_COLUMNS),
+  insert: prepareBulkInsert('customer_entry', {
+    ...CUSTOMER_ENTRY_COLUMNS,
+    ...ARRIVAL_COLUMNS,
+  }),
+};
+
+/** Inserts and returns the entries that are new. */
+async function pushEntries<Entry extends CounterRecord>(
+  transaction: StoreTransaction,
+  {pushTable, table, immutableFields, insert}: EntryType,
+  entries: Entry[],
+): Promise<CheckedRows<Entry>> {
+  if (entries.length === 0) {
+    return {results: [], rejections: []};
+  }
+  const references = await loadReferences(transaction, entries);
+  const storedEntries = indexById<CounterRecord>(
+    await transaction.db
+      .selectFrom(table)
+      .selectAll()
+      .where('storeId', '=', transaction.storeId)
+      .where('id', '=', matchAny(entries.map(entry => entry.id)))
+      .execute(),
+  );
+  const checked = checkRows(pushTable, entries, pushed => {
+    const stored = storedEntries.get(pushed.id);
+    if (stored) {
+      const createdBy =
+        findKnownCreator(references, pushed) ?? stored.createdBy;
+      requireSameFields(stored, {...pushed, createdBy}, immutableFields);
+      return null;
+    }
+    claimReferences(references, pushed);
+    const entry = {
+      ...pushed,
+      ...describeArrival(transaction, references, pushed),
+    };
+    storedEntries.set(entry.id, entry);
+    return entry;
+  });
+  await insert(transaction, checked.results);
+  return checked;
+}
+
+export async function pushShiftEntries(
+  transaction: StoreTransaction,
+  entries: ShiftEntry[],
+): Promise<Rejection[]> {
+  const {rejections} = await pushEntries(transaction, SHIFT_ENTRIES, entries);
+  return rejections;
+}
+
+export async function pushCustomerEntries(
+  transaction: StoreTransaction,
+  entries: CustomerEntry[],
+): Promise<Rejection[]> {
+  const {results, rejections} = await pushEntries(
+    transaction,
+    CUSTOMER_ENTRIES,
+    entries,
+  );
+  await changeCustomerFigures(
+    transaction,
+    results.map(({customerId, kind, amount}) => ({
+      customerId,
+      balance: kind === 'payment' ? negateDecimal(amount) : amount,
+    })),
+  );
+  return rejections;
+}
