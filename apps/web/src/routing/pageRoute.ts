@@ -4,8 +4,15 @@ import type {ComponentType} from 'react';
 import type {useTranslation} from 'react-i18next';
 import type {IconType} from 'react-icons';
 
-export type SidebarSection =
-  'overview' | 'sales' | 'stock' | 'customers' | 'books' | 'footer';
+export const SIDEBAR_SECTIONS = [
+  'overview',
+  'sales',
+  'stock',
+  'customers',
+  'books',
+  'footer',
+] as const;
+export type SidebarSection = (typeof SIDEBAR_SECTIONS)[number];
 
 /** Translates a key of any namespace, such as "bills:title". */
 type Translate = ReturnType<typeof useTranslation>['i18n']['t'];

@@ -1,9 +1,10 @@
-import {useId, type ReactElement, type SyntheticEvent} from 'react';
+import {useId, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Banner} from './Banner';
 import {Button} from './Button';
 import {Dialog, type DialogProps} from './Dialog';
 import {DiscardGuard, useConfirmDiscard} from './DiscardGuard';
+import {Form} from './Form';
 
 interface FormDialogProps extends Omit<DialogProps, 'footer' | 'role'> {
   formState: {isDirty: boolean; isSubmitting: boolean};
@@ -33,13 +34,6 @@ export function FormDialog({
     }
   }
 
-  function submitForm(event: SyntheticEvent): void {
-    event.preventDefault();
-    // React bubbles events through portals, so this would also submit a form behind the dialog.
-    event.stopPropagation();
-    onSubmit();
-  }
-
   return (
     <Dialog
       {...dialogProps}
@@ -61,9 +55,9 @@ export function FormDialog({
           </Button>
         </>
       }>
-      <form id={formId} noValidate onSubmit={submitForm} className="space-y-4">
+      <Form id={formId} onSubmit={onSubmit}>
         {children}
-      </form>
+      </Form>
       {isDirty && !isSubmitting && <DiscardGuard />}
     </Dialog>
   );

@@ -11,7 +11,7 @@ import type {Option} from './option';
 import {Select} from './Select';
 import {Switch, type SwitchProps} from './Switch';
 
-interface FormBinding<Values extends FieldValues, Output> {
+export interface FormBinding<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;
   name: FieldPath<Values>;
 }
@@ -26,6 +26,8 @@ interface TextFieldProps<Values extends FieldValues, Output>
     > {
   /** Makes the field a text area with this many rows. */
   rows?: number;
+  /** Converts the typed text to the form value. */
+  parseText?: (text: string) => unknown;
 }
 
 export function TextField<Values extends FieldValues, Output>({
@@ -37,6 +39,7 @@ export function TextField<Values extends FieldValues, Output>({
   hint,
   accessory,
   className,
+  parseText = text => text,
   ...inputProps
 }: TextFieldProps<Values, Output>): ReactElement {
   const {field, fieldState} = useController({control, name});
@@ -51,6 +54,7 @@ export function TextField<Values extends FieldValues, Output>({
           {...attributes}
           {...field}
           value={field.value ?? ''}
+          onChange={event => field.onChange(parseText(event.target.value))}
           {...inputProps}
           className={clsx('control tabular-nums', inputProps.rows && 'py-2')}
         />
@@ -67,6 +71,25 @@ export function DecimalField<Values extends FieldValues, Output>(
     <TextField
       inputMode="decimal"
       onFocus={event => event.target.select()}
+      {...props}
+    />
+  );
+}
+
+function parseInteger(text: string): number | '' {
+  const digits = text.replace(/\D/g, '');
+  return digits === '' ? '' : Number(digits);
+}
+
+/** The value is a number, or the empty string while the field is blank. */
+export function IntegerField<Values extends FieldValues, Output>(
+  props: TextFieldProps<Values, Output>,
+): ReactElement {
+  return (
+    <TextField
+      inputMode="numeric"
+      maxLength={15}
+      parseText={parseInteger}
       {...props}
     />
   );

@@ -13,13 +13,16 @@ export {EmptyState} from './EmptyState';
 export {ErrorBanner, ErrorState} from './ErrorState';
 export {Field, FieldGrid} from './Field';
 export {FigureCard, FigureGrid} from './FigureCard';
+export {Form} from './Form';
 export {FormDialog} from './FormDialog';
 export {
   DateField,
   DecimalField,
+  IntegerField,
   SelectField,
   SwitchField,
   TextField,
+  type FormBinding,
 } from './formFields';
 export {IconBox} from './IconBox';
 export {KeyHint} from './KeyHint';

@@ -1,0 +1,2 @@
+export {CameraScannerDialog} from './CameraScannerDialog';
+export {useKeyboardScanner} from './useKeyboardScanner';

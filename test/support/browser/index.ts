@@ -1,0 +1,4 @@
+export * from './launchChromium';
+export * from './pageActions';
+export * from './setUpWebApp';
+export * from './startWebApp';

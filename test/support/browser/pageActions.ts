@@ -1,0 +1,91 @@
+import axe from 'axe-core';
+import type {Page} from 'playwright-core';
+import type {TestServer} from '../server';
+
+const SCANNER_KEY_INTERVAL_SECONDS = 0.005;
+
+/** Completes the sign-in form, in any language. */
+export async function signInThroughForm(
+  page: Page,
+  server: Pick<TestServer, 'mailer'>,
+  email: string,
+) {
+  await page.locator('[name=email]').fill(email);
+  await page.locator('[type=submit]').click();
+  await page
+    .locator('[name=code]')
+    .fill(await server.mailer.waitForCode(email));
+  await page.locator('[type=submit]').click();
+}
+
+/** Waits until the page has its heading and nothing on it is loading. */
+export async function waitUntilLoaded(page: Page) {
+  await page.waitForFunction(
+    () =>
+      document.querySelector('#content :is(h1, [role=alert])') &&
+      !document.querySelector('[aria-busy=true], [data-skeleton]'),
+  );
+}
+
+/** Loads a path of the app, such as "/bills?q=A". */
+export async function openPath(page: Page, path: string) {
+  await page.goto(`/app${path}`);
+  await waitUntilLoaded(page);
+}
+
+/** Sends code and Enter as a keyboard scanner does. The timestamps are explicit, so machine load cannot change the timing. */
+export async function scanWithKeyboard(page: Page, code: string) {
+  const session = await page.context().newCDPSession(page);
+  const keys = [
+    ...Array.from(code, key => ({key, text: key})),
+    {key: 'Enter', text: '\r', windowsVirtualKeyCode: 13},
+  ];
+  const startSeconds = Date.now() / 1000;
+  for (const [index, key] of keys.entries()) {
+    const timestamp = startSeconds + index * SCANNER_KEY_INTERVAL_SECONDS;
+    await session.send('Input.dispatchKeyEvent', {
+      type: 'keyDown',
+      timestamp,
+      ...key,
+    });
+    await session.send('Input.dispatchKeyEvent', {
+      type: 'keyUp',
+      timestamp,
+      ...key,
+    });
+  }
+  await session.detach();
+}
+
+/** Runs triggerPrint with the print dialog suppressed, and returns the printed pages as a PDF. */
+export async function capturePrint(
+  page: Page,
+  triggerPrint: () => Promise<unknown>,
+) {
+  await page.evaluate(
+    'globalThis.isPrintRequested = false; void (window.print = () => { globalThis.isPrintRequested = true; })',
+  );
+  await triggerPrint();
+  await page.waitForFunction(() => globalThis.isPrintRequested);
+  return page.pdf({preferCSSPageSize: true});
+}
+
+/** Returns one line for each element with a serious or critical axe violation. */
+export async function findAccessibilityViolations(page: Page) {
+  await page.evaluate(axe.source);
+  const violations: axe.Result[] = await page.evaluate(async () => {
+    // A color in mid-transition would fail the contrast rule.
+    document
+      .getAnimations()
+      .filter(animation => animation instanceof CSSTransition)
+      .forEach(transition => transition.finish());
+    return (
+      await globalThis.axe.run({resultTypes: ['violations'], preload: false})
+    ).violations;
+  });
+  return violations
+    .filter(({impact}) => impact === 'serious' || impact === 'critical')
+    .flatMap(({id, nodes}) =>
+      nodes.map(node => `${id}: ${node.html} ${node.failureSummary}`),
+    );
+}
