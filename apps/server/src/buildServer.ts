@@ -9,6 +9,7 @@ import type {Clock, ServerContext, ServerSettings} from './context';
 import type {Database} from './database';
 import {JOB_FACTORIES, ROUTE_PLUGINS} from './features';
 import {enforceAccessRules} from './http/access';
+import {checkBodyShape} from './http/bodyShape';
 import {handleError, handleNotFound} from './http/errorHandler';
 import {
   getRequestId,
@@ -50,6 +51,7 @@ async function registerApi(
     reply.header('cache-control', 'no-store');
   });
   enforceAccessRules(app, context);
+  app.addHook('preValidation', checkBodyShape);
   for (const plugin of ROUTE_PLUGINS) {
     await app.register(plugin, {context});
   }

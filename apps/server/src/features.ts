@@ -1,16 +1,23 @@
 import {authRoutes} from './auth/routes';
+import {billRoutes} from './bills/routes';
 import type {JobFactory, RoutePlugin} from './context';
 import {counterRoutes} from './counters/routes';
 import {customerMergeRoutes} from './customerRecords/routes';
+import {dashboardRoutes} from './dashboard/routes';
 import {rootRoutes} from './http/rootRoutes';
+import {labelRoutes} from './labels/routes';
 import {createMailJobs} from './mail/jobs';
 import {memberRoutes} from './members/routes';
 import {noticeRoutes} from './notices/routes';
 import {createOfferJobs} from './offers/jobs';
 import {offerRoutes} from './offers/routes';
+import {purchaseRoutes} from './purchases/routes';
 import {receiptRoutes} from './receipt/routes';
+import {reportRoutes} from './reports/routes';
 import {smsRoutes} from './sms/routes';
+import {stockRoutes} from './stock/routes';
 import {storeRoutes} from './stores/routes';
+import {supplierRoutes} from './suppliers/routes';
 import {syncRoutes} from './sync/routes';
 import {taxRateRoutes} from './taxRates/routes';
 
@@ -27,6 +34,13 @@ export const ROUTE_PLUGINS: RoutePlugin[] = [
   smsRoutes,
   receiptRoutes,
   offerRoutes,
+  billRoutes,
+  reportRoutes,
+  dashboardRoutes,
+  purchaseRoutes,
+  supplierRoutes,
+  stockRoutes,
+  labelRoutes,
 ];
 
 export const JOB_FACTORIES: JobFactory[] = [createMailJobs, createOfferJobs];

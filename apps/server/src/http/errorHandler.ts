@@ -10,6 +10,8 @@ const CODES_BY_STATUS: Record<number, string> = {
   415: 'UNSUPPORTED_MEDIA_TYPE',
 };
 
+// PostgreSQL refuses some values that pass validation, such as year 0000 or offset +23:00.
+const OUT_OF_RANGE_CODE = /^2200[3789]$/;
 // SQLSTATE classes 08 and 57P, too_many_connections, and socket errors.
 const CONNECTION_ERROR_CODE = /^(08|57P|53300|ECONN|EPIPE|ETIMEDOUT)/;
 // pg gives its own connection errors no code.
@@ -24,6 +26,9 @@ function toHttpError(error: FastifyError, requestId: string): HttpError {
       CODES_BY_STATUS[statusCode] ?? 'INVALID_REQUEST',
       message.slice(0, MAX_MESSAGE_LENGTH),
     );
+  }
+  if (OUT_OF_RANGE_CODE.test(code)) {
+    return new HttpError(400, 'INVALID_REQUEST', message);
   }
   return CONNECTION_ERROR_CODE.test(code) ||
     CONNECTION_ERROR_MESSAGE.test(message)
