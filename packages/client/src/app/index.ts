@@ -1,0 +1,2 @@
+export * from './ClientProvider';
+export * from './createClient';

@@ -1,0 +1,30 @@
+import {selectLanguage} from '../features/preferences';
+import {completeLogout, verifyDevice} from '../features/session';
+import {loadLanguage} from '../locales';
+import type {AppThunk} from '../store';
+import {bootStatusChanged} from '../store/bootSlice';
+
+/** Loads the stored state and its language, and sets the boot status. It never rejects. */
+export function loadState(isWriter: boolean): AppThunk<Promise<void>> {
+  return async (dispatch, getState, context) => {
+    const {crashReporter, i18n, loadTranslations, persistence} = context;
+    try {
+      await persistence.load(isWriter);
+      await dispatch(verifyDevice());
+    } catch (error) {
+      // A JSON error's message quotes stored data, so only the error's name is reported.
+      const {name} = Object(error) as Partial<Error>;
+      crashReporter.recordError(new Error(`Loading state failed with ${name}`));
+      dispatch(bootStatusChanged('storageError'));
+      return;
+    }
+    // If the translations cannot be fetched, the app still opens in English.
+    await loadLanguage(
+      i18n,
+      selectLanguage(getState()),
+      loadTranslations,
+    ).catch(error => crashReporter.recordError(error));
+    dispatch(bootStatusChanged('ready'));
+    void dispatch(completeLogout());
+  };
+}

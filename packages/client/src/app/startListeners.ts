@@ -1,0 +1,107 @@
+import {shallowEqual} from 'react-redux';
+import {warmUpIndexes} from '../features/catalog';
+import {completeLogout} from '../features/session';
+import type {ClientServices, Unsubscribe} from '../platform';
+import {api} from '../services';
+import {connectSocketIo} from '../services/connectSocketIo';
+import type {AppStore, RootState, ThunkContext} from '../store';
+import {foregroundChanged, networkChanged} from '../sync/syncSlice';
+
+/** Like useEffect: runs effect now and whenever a selected value changes, after the previous run's cleanup. */
+function watchState<Values extends object>(
+  store: AppStore,
+  selectValues: (state: RootState) => Values,
+  runEffect: (values: Values) => Unsubscribe | void,
+): Unsubscribe {
+  let values = selectValues(store.getState());
+  let cleanUp = runEffect(values);
+  const unsubscribe = store.subscribe(() => {
+    const nextValues = selectValues(store.getState());
+    if (!shallowEqual(values, nextValues)) {
+      values = nextValues;
+      cleanUp?.();
+      cleanUp = runEffect(values);
+    }
+  });
+  return () => {
+    unsubscribe();
+    cleanUp?.();
+  };
+}
+
+/** Starts everything that runs while the app is open. Returns a function that stops it. */
+export function startListeners(
+  store: AppStore,
+  {authenticator, crashReporter, persistence, syncLoop}: ThunkContext,
+  {
+    apiUrl,
+    network,
+    foreground,
+    connectSocket = connectSocketIo,
+  }: ClientServices,
+): Unsubscribe {
+  syncLoop.start();
+  const unsubscribes = [
+    network.subscribe(isOnline => {
+      const hasReconnected = isOnline && !store.getState().sync.isOnline;
+      store.dispatch(networkChanged(isOnline));
+      syncLoop.requestSync();
+      if (hasReconnected) {
+        store.dispatch(api.internalActions.onOnline());
+        void store.dispatch(completeLogout());
+      }
+    }),
+    foreground.subscribe(isForeground => {
+      store.dispatch(foregroundChanged(isForeground));
+      if (isForeground) {
+        syncLoop.requestSync();
+      }
+    }),
+    watchState(
+      store,
+      ({boot, replica}) => [boot.status, boot.isWriter, replica.storeId],
+      () => syncLoop.requestSync(),
+    ),
+    watchState(
+      store,
+      ({replica, sync}) => ({
+        storeId: sync.isOnline && sync.isForeground ? replica.storeId : null,
+      }),
+      ({storeId}) =>
+        storeId
+          ? connectSocket({
+              apiUrl,
+              getAccessToken: () => authenticator.getAccessToken(),
+              // Events that were sent while the socket was disconnected are lost.
+              onConnected: () => syncLoop.requestSync(),
+              onStoreChanged: () => syncLoop.handleStoreChanged(),
+            })
+          : undefined,
+    ),
+    watchState(
+      store,
+      ({session, preferences, slices, sync}) => [
+        session,
+        preferences,
+        slices.device,
+        slices.store,
+        sync.clockOffsetMs,
+      ],
+      () => void persistence.saveState(),
+    ),
+    watchState(
+      store,
+      ({session}) => ({userId: session.member?.userId ?? null}),
+      ({userId}) => crashReporter.setUserId(userId),
+    ),
+    watchState(
+      store,
+      ({replica}) => [replica.items.cacheKey],
+      () => store.dispatch(warmUpIndexes()),
+    ),
+  ];
+  return () => {
+    syncLoop.stop();
+    unsubscribes.forEach(unsubscribe => unsubscribe());
+  };
+}

@@ -1,0 +1,2 @@
+export * from './coalesceCalls';
+export * from './createMutex';

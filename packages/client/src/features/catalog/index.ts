@@ -1,0 +1,5 @@
+export * from './customerSelectors';
+export * from './itemSelectors';
+export * from './settingsSelectors';
+export * from './useSearch';
+export * from './warmUpIndexes';

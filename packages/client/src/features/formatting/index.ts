@@ -1,0 +1,2 @@
+export * from './createFormatters';
+export * from './useFormatters';

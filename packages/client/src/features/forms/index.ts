@@ -1,0 +1,2 @@
+export * from './useSchemaResolver';
+export * from './useSubmitForm';

@@ -1,0 +1,155 @@
+import {getItemCodes} from '@counterfoil/domain/barcodes';
+import {isZero} from '@counterfoil/domain/money';
+import {
+  customerInputSchema,
+  itemInputSchema,
+  stockMoveSchema,
+  type Customer,
+  type CustomerInput,
+  type Item,
+  type ItemInput,
+  type StockMove,
+} from '@counterfoil/domain/schemas';
+import type {UnknownAction} from '@reduxjs/toolkit';
+import {NEW_CUSTOMER_FIGURES} from '../../replica';
+import {ClientError} from '../../services';
+import {commitActions, type AppThunk, type RootState} from '../../store';
+import {
+  selectCustomerById,
+  selectItemById,
+  selectItemsWithCode,
+} from '../catalog';
+import {parseRow, queueRecords, type OutboxTransaction} from './queueRecords';
+
+/** Without an id, the row is created. Defaulted fields may be omitted. */
+type RowDraft<Row, Defaulted extends keyof Row> = Omit<
+  Row,
+  'updatedAt' | Defaulted
+> &
+  Partial<Pick<Row, Defaulted>>;
+
+export type ItemDraft = RowDraft<ItemInput, 'id' | 'reorderLevel' | 'active'>;
+export type CustomerDraft = RowDraft<CustomerInput, 'id' | 'optInOffers'>;
+export type StockAdjustment = Omit<StockMove, 'id' | 'reason' | 'at'>;
+export type ItemAdjustment = Omit<StockAdjustment, 'itemId'>;
+
+export interface ItemChange {
+  item: ItemDraft;
+  adjustments?: readonly ItemAdjustment[];
+}
+
+/** An edit must win over the version that it was made from, also when that came from a faster clock. */
+function getUpdatedAt(now: string, existing?: {updatedAt: string}): string {
+  return existing && existing.updatedAt >= now
+    ? new Date(Date.parse(existing.updatedAt) + 1).toISOString()
+    : now;
+}
+
+function assertCodesUnused(state: RootState, item: ItemInput): void {
+  for (const code of getItemCodes(item)) {
+    const other = selectItemsWithCode(state, code).find(
+      ({id}) => id !== item.id,
+    );
+    if (other) {
+      throw new ClientError(
+        'DUPLICATE_CODE',
+        `code "${code}" already belongs to item ${other.id}`,
+      );
+    }
+  }
+}
+
+function addAdjustment(
+  {now, createId, records}: OutboxTransaction,
+  adjustment: StockAdjustment,
+): void {
+  const row = parseRow(stockMoveSchema, {
+    ...adjustment,
+    id: createId(),
+    reason: 'adjust',
+    at: now,
+  });
+  if (!isZero(row.delta)) {
+    records.push({kind: 'adjustment', row});
+  }
+}
+
+function addItem(
+  transaction: OutboxTransaction,
+  {item, adjustments = []}: ItemChange,
+): ItemInput {
+  const {state, now, createId} = transaction;
+  const row = parseRow(itemInputSchema, {
+    ...item,
+    id: item.id ?? createId(),
+    updatedAt: getUpdatedAt(now, selectItemById(state, item.id)),
+  });
+  assertCodesUnused(state, row);
+  transaction.records.push({kind: 'item', row});
+  adjustments.forEach(adjustment =>
+    addAdjustment(transaction, {...adjustment, itemId: row.id}),
+  );
+  return row;
+}
+
+export function saveItems(
+  changes: readonly ItemChange[],
+): AppThunk<Promise<Item[]>> {
+  return async (dispatch, getState) => {
+    const rows = await dispatch(
+      queueRecords(transaction =>
+        changes.map(change => addItem(transaction, change)),
+      ),
+    );
+    return rows.map(
+      row => selectItemById(getState(), row.id) ?? {...row, stockQty: '0'},
+    );
+  };
+}
+
+export function saveItem(
+  item: ItemDraft,
+  adjustments?: readonly ItemAdjustment[],
+): AppThunk<Promise<Item>> {
+  return async dispatch =>
+    (await dispatch(saveItems([{item, adjustments}])))[0] as Item;
+}
+
+/** Stores the adjustments and the result of actions in one write. A delta of zero writes no move. */
+export function adjustStock(
+  adjustments: readonly StockAdjustment[],
+  actions: readonly UnknownAction[] = [],
+): AppThunk<Promise<void>> {
+  if (adjustments.every(({delta}) => isZero(delta))) {
+    return commitActions(actions);
+  }
+  return queueRecords(
+    transaction =>
+      adjustments.forEach(adjustment => addAdjustment(transaction, adjustment)),
+    actions,
+  );
+}
+
+export function saveCustomer(
+  draft: CustomerDraft,
+): AppThunk<Promise<Customer>> {
+  return async (dispatch, getState) => {
+    const savedRow = await dispatch(
+      queueRecords(({state, now, createId, records}) => {
+        const row = parseRow(customerInputSchema, {
+          ...draft,
+          id: draft.id ?? createId(),
+          updatedAt: getUpdatedAt(now, selectCustomerById(state, draft.id)),
+        });
+        records.push({kind: 'customer', row});
+        return row;
+      }),
+    );
+    return (
+      selectCustomerById(getState(), savedRow.id) ?? {
+        ...savedRow,
+        ...NEW_CUSTOMER_FIGURES,
+      }
+    );
+  };
+}

@@ -1,0 +1,8 @@
+export * from './changeLanguage';
+export {
+  selectLanguage,
+  selectThemePreference,
+  THEME_PREFERENCES,
+  themeChanged,
+  type ThemePreference,
+} from './preferencesSlice';

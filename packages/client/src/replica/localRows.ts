@@ -1,0 +1,116 @@
+import {getBillPayments, sumPaymentsByMode} from '@counterfoil/domain/billing';
+import {addDecimals, negateDecimal, sumMoney} from '@counterfoil/domain/money';
+import type {Customer, Item} from '@counterfoil/domain/schemas';
+import {addBatchQty, getOutboxIndex} from './outboxIndex';
+import {getRow} from './table';
+import type {OutboxEntry, ReplicaData} from './types';
+
+type CustomerChange = Partial<
+  Pick<Customer, 'visitCount' | 'totalSpent' | 'balance' | 'lastVisitAt'>
+>;
+
+export const NEW_CUSTOMER_FIGURES = {
+  visitCount: 0,
+  totalSpent: '0.00',
+  balance: '0.00',
+  lastVisitAt: null,
+  mergedIntoId: null,
+};
+
+/** Returns the pulled item with the outbox's edit and moves applied. */
+export function deriveItem(data: ReplicaData, id: string): Item | undefined {
+  const pulled = getRow(data.pulledItems, id);
+  const entry = getRow(data.outbox, id);
+  const item =
+    entry?.kind === 'item'
+      ? {
+          ...entry.row,
+          stockQty: pulled?.stockQty ?? '0',
+          batches: pulled?.batches,
+        }
+      : pulled;
+  const change = getOutboxIndex(data.outbox).stockChangesByItemId.get(id);
+  if (!item || !change) {
+    return item;
+  }
+  return {
+    ...item,
+    stockQty: addDecimals(item.stockQty, change.qty),
+    batches:
+      change.batches.length > 0
+        ? change.batches.reduce(addBatchQty, item.batches ?? [])
+        : item.batches,
+  };
+}
+
+function getCustomerChange({kind, row}: OutboxEntry): CustomerChange {
+  switch (kind) {
+    case 'bill':
+      return {
+        visitCount: 1,
+        totalSpent: row.grandTotal,
+        balance: sumPaymentsByMode(getBillPayments(row), 'credit'),
+        lastVisitAt: row.createdAt,
+      };
+    case 'cancellation':
+      return {
+        visitCount: -1,
+        totalSpent: negateDecimal(row.grandTotal),
+        balance: negateDecimal(
+          sumPaymentsByMode(getBillPayments(row), 'credit'),
+        ),
+      };
+    case 'creditNote':
+      return {
+        totalSpent: negateDecimal(row.grandTotal),
+        balance: negateDecimal(sumPaymentsByMode(row.refunds, 'credit')),
+      };
+    case 'customerEntry':
+      return {
+        balance:
+          row.kind === 'opening' ? row.amount : negateDecimal(row.amount),
+      };
+    default:
+      return {};
+  }
+}
+
+function applyCustomerChange(
+  customer: Customer,
+  change: CustomerChange,
+): Customer {
+  const {visitCount = 0, totalSpent = '0', balance = '0', lastVisitAt} = change;
+  return {
+    ...customer,
+    visitCount: customer.visitCount + visitCount,
+    totalSpent: sumMoney([customer.totalSpent, totalSpent]),
+    balance: sumMoney([customer.balance, balance]),
+    lastVisitAt:
+      lastVisitAt && lastVisitAt > (customer.lastVisitAt ?? '')
+        ? lastVisitAt
+        : customer.lastVisitAt,
+  };
+}
+
+/** Returns the pulled customer with the outbox's edit, sales, returns and payments applied. */
+export function deriveCustomer(
+  data: ReplicaData,
+  id: string,
+): Customer | undefined {
+  const pulled = getRow(data.pulledCustomers, id);
+  const entry = getRow(data.outbox, id);
+  const {visitCount, totalSpent, balance, lastVisitAt, mergedIntoId} =
+    pulled ?? NEW_CUSTOMER_FIGURES;
+  const figures = {visitCount, totalSpent, balance, lastVisitAt, mergedIntoId};
+  const customer =
+    entry?.kind === 'customer' ? {...entry.row, ...figures} : pulled;
+  const entries = getOutboxIndex(data.outbox).entriesByCustomerId.get(id) ?? [];
+  const cancelledBillIds = new Set(
+    entries.filter(({kind}) => kind === 'cancellation').map(({row}) => row.id),
+  );
+  const changes = entries.map(customerEntry => ({
+    ...getCustomerChange(customerEntry),
+    ...(cancelledBillIds.has(customerEntry.id) && {lastVisitAt: null}),
+  }));
+  return customer && changes.reduce(applyCustomerChange, customer);
+}

@@ -1,0 +1,108 @@
+import type {KeyValueStorage} from '../platform';
+
+/** A UTF-16 code unit takes at most 3 bytes in UTF-8, so a chunk stays below 1 MB. */
+const MAX_CHUNK_LENGTH = 330_000;
+/** Android's SQLite binds at most 999 keys per query. */
+const MAX_KEYS_PER_CALL = 500;
+const CHUNK_SEPARATOR = '#';
+/** removeMany is a separate transaction, so a deletion is first written as this value. */
+const TOMBSTONE = '';
+const HIGH_SURROGATE = /[\ud800-\udbff]/;
+
+/** Values by key. An undefined value deletes its key. */
+export type JsonEntries = Map<string, unknown>;
+
+function splitKeys(keys: string[]): string[][] {
+  return Array.from(
+    {length: Math.ceil(keys.length / MAX_KEYS_PER_CALL)},
+    (_value, index) =>
+      keys.slice(index * MAX_KEYS_PER_CALL, (index + 1) * MAX_KEYS_PER_CALL),
+  );
+}
+
+/** Never splits a surrogate pair, because UTF-8 storage would replace each half. */
+function splitText(text: string): string[] {
+  const chunks = [];
+  for (let start = 0; start < text.length;) {
+    const limit = start + MAX_CHUNK_LENGTH;
+    const end = HIGH_SURROGATE.test(text.charAt(limit - 1)) ? limit - 1 : limit;
+    chunks.push(text.slice(start, end));
+    start = end;
+  }
+  return chunks;
+}
+
+/** Stores JSON values of any size under one key prefix. */
+export class JsonNamespace {
+  private readonly chunkCountsByKey = new Map<string, number>();
+
+  constructor(
+    private readonly storage: KeyValueStorage,
+    private readonly prefix: string,
+  ) {}
+
+  async readEntries(): Promise<JsonEntries> {
+    const storageKeys = (await this.storage.getAllKeys()).filter(storageKey =>
+      storageKey.startsWith(this.prefix),
+    );
+    const batches = await Promise.all(
+      splitKeys(storageKeys).map(keys => this.storage.getMany(keys)),
+    );
+    const texts = new Map(batches.flatMap(batch => Object.entries(batch)));
+    const entries: JsonEntries = new Map();
+    for (const storageKey of storageKeys) {
+      if (texts.get(storageKey) && !storageKey.includes(CHUNK_SEPARATOR)) {
+        const key = storageKey.slice(this.prefix.length);
+        entries.set(key, JSON.parse(this.joinChunks(key, texts)));
+      }
+    }
+    return entries;
+  }
+
+  /** Writes all of the entries or none. */
+  async writeEntries(entries: JsonEntries): Promise<void> {
+    const texts: Record<string, string> = {};
+    entries.forEach((value, key) => {
+      const chunks =
+        value === undefined ? [] : splitText(JSON.stringify(value));
+      const chunkCount = this.trackChunkCount(key, chunks.length);
+      for (let index = 0; index < chunkCount; index += 1) {
+        texts[this.getStorageKey(key, index)] = chunks[index] ?? TOMBSTONE;
+      }
+    });
+    await this.storage.setMany(texts);
+
+    const deletedKeys = Object.keys(texts).filter(
+      storageKey => texts[storageKey] === TOMBSTONE,
+    );
+    // The write is already durable, and a tombstone that stays reads as absent.
+    await Promise.allSettled(
+      splitKeys(deletedKeys).map(keys => this.storage.removeMany(keys)),
+    );
+  }
+
+  private joinChunks(key: string, texts: Map<string, string | null>): string {
+    const chunks = [];
+    let chunk = texts.get(this.getStorageKey(key, 0));
+    while (chunk) {
+      chunks.push(chunk);
+      chunk = texts.get(this.getStorageKey(key, chunks.length));
+    }
+    this.trackChunkCount(key, chunks.length);
+    return chunks.join('');
+  }
+
+  /** Returns the most chunks that key has had, each of which a write must replace. */
+  private trackChunkCount(key: string, chunkCount: number): number {
+    const maxCount = Math.max(chunkCount, this.chunkCountsByKey.get(key) ?? 1);
+    if (maxCount > 1) {
+      this.chunkCountsByKey.set(key, maxCount);
+    }
+    return maxCount;
+  }
+
+  private getStorageKey(key: string, chunkIndex: number): string {
+    const suffix = chunkIndex === 0 ? '' : `${CHUNK_SEPARATOR}${chunkIndex}`;
+    return `${this.prefix}${key}${suffix}`;
+  }
+}

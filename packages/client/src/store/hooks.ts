@@ -1,0 +1,15 @@
+import {useCallback} from 'react';
+import {useDispatch, useSelector, useStore} from 'react-redux';
+import type {AppDispatch, AppStore, RootState} from './types';
+
+export const useAppDispatch = useDispatch.withTypes<AppDispatch>();
+export const useAppSelector = useSelector.withTypes<RootState>();
+export const useAppStore = useStore.withTypes<AppStore>();
+
+export function useCreateId(): () => string {
+  const dispatch = useAppDispatch();
+  return useCallback(
+    () => dispatch((_dispatch, _getState, {createId}) => createId()),
+    [dispatch],
+  );
+}

@@ -1,0 +1,136 @@
+import {coalesceCalls} from '../concurrency';
+import {getCurrentTime} from '../features/session';
+import type {Clock, CrashReporter, Unsubscribe} from '../platform';
+import {toApiError} from '../services';
+import {selectIsWriter, type AppStore, type AppThunk} from '../store';
+import {createLiveQueryRefresher} from './createLiveQueryRefresher';
+import {synchronize} from './synchronize';
+import {syncCompleted, syncFailed, syncStarted} from './syncSlice';
+
+export const SYNC_INTERVAL_MS = 60_000;
+export const RETRY_DELAYS_MS = [5000, 30_000, 300_000];
+
+export type AfterSyncTask = () => AppThunk<Promise<unknown>>;
+
+interface SyncLoopOptions {
+  store: Pick<AppStore, 'dispatch' | 'getState'>;
+  clock: Clock;
+  crashReporter: CrashReporter;
+  afterSyncTasks: AfterSyncTask[];
+}
+
+/** Runs one sync at a time and schedules the next. */
+export class SyncLoop {
+  private readonly refreshLiveQueries: () => Promise<void>;
+  private isStarted = false;
+  private failureCount = 0;
+  private hasRefreshedSinceSync = false;
+  private cancelTimer: Unsubscribe | null = null;
+
+  constructor(private readonly options: SyncLoopOptions) {
+    this.refreshLiveQueries = createLiveQueryRefresher(
+      options.store.dispatch,
+      options.clock,
+    );
+  }
+
+  /** Resolves to whether a sync that started after the call succeeded. It never rejects. */
+  readonly runSync = coalesceCalls(async () => {
+    const {boot, replica} = this.options.store.getState();
+    if (boot.status !== 'ready' || !replica.storeId) {
+      return false;
+    }
+    this.cancelTimer?.();
+    const isSuccessful = await this.attemptSync();
+    this.failureCount = isSuccessful ? 0 : this.failureCount + 1;
+    this.scheduleNextSync();
+    return isSuccessful;
+  });
+
+  /** Starts a sync unless the device is offline. */
+  requestSync(): void {
+    if (this.isStarted && this.options.store.getState().sync.isOnline) {
+      void this.runSync();
+    }
+  }
+
+  /** Refreshes the open pages without waiting for the sync. */
+  handleStoreChanged(): void {
+    this.hasRefreshedSinceSync = true;
+    void this.refreshLiveQueries();
+    void this.runSync();
+  }
+
+  start(): void {
+    this.isStarted = true;
+  }
+
+  stop(): void {
+    this.isStarted = false;
+    this.cancelTimer?.();
+  }
+
+  private async attemptSync(): Promise<boolean> {
+    const {dispatch, getState} = this.options.store;
+    const {checkpoint} = getState().replica.data;
+    const {hasRefreshedSinceSync} = this;
+    this.hasRefreshedSinceSync = false;
+    dispatch(syncStarted());
+    try {
+      const acceptedCount = await dispatch(synchronize());
+      const hasChanged = getState().replica.data.checkpoint !== checkpoint;
+      dispatch(syncCompleted({completedAt: dispatch(getCurrentTime())}));
+      const areQueriesStale =
+        acceptedCount > 0 ||
+        this.failureCount > 0 ||
+        (hasChanged && !hasRefreshedSinceSync);
+      if (this.isStarted && areQueriesStale) {
+        void this.refreshLiveQueries();
+      }
+    } catch (error) {
+      const {code} = toApiError(error);
+      if (code !== getState().sync.failureCode) {
+        this.reportError('Sync', error);
+      }
+      dispatch(syncFailed({code}));
+      return false;
+    }
+    await this.runAfterSyncTasks();
+    return true;
+  }
+
+  private async runAfterSyncTasks(): Promise<void> {
+    const {store, afterSyncTasks} = this.options;
+    for (const task of selectIsWriter(store.getState()) ? afterSyncTasks : []) {
+      await store
+        .dispatch(task())
+        .catch(error => this.reportError('An after-sync task', error));
+    }
+  }
+
+  /** A server's message can quote customer data, so only its code and status are reported. */
+  private reportError(operation: string, error: unknown): void {
+    const {code, status} = toApiError(error);
+    if (code !== 'SIGNED_OUT') {
+      this.options.crashReporter.recordError(
+        code === 'UNKNOWN' && error instanceof Error
+          ? error
+          : new Error(`${operation} failed: code ${code}, status ${status}`),
+      );
+    }
+  }
+
+  private scheduleNextSync(): void {
+    if (!this.isStarted) {
+      return;
+    }
+    const {store, clock} = this.options;
+    const retryIndex = Math.min(this.failureCount, RETRY_DELAYS_MS.length) - 1;
+    const retryDelayMs = RETRY_DELAYS_MS[retryIndex];
+    this.cancelTimer = clock.setTimer(() => {
+      if (retryDelayMs || store.getState().sync.isForeground) {
+        this.requestSync();
+      }
+    }, retryDelayMs ?? SYNC_INTERVAL_MS);
+  }
+}

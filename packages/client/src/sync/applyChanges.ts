@@ -1,0 +1,65 @@
+import {copyWithStructuralSharing} from '@reduxjs/toolkit/query';
+import {
+  createTable,
+  getAllRows,
+  updateTable,
+  type ReplicaData,
+  type Table,
+  type TableRow,
+} from '../replica';
+import type {PulledChanges} from './fetchChanges';
+import {updateHistory} from './history';
+
+export function findMissingRows<Row extends TableRow>(
+  heldRows: Row[],
+  pulledRows: Row[],
+): Row[] {
+  const pulledIds = new Set(pulledRows.map(({id}) => id));
+  return heldRows.filter(({id}) => !pulledIds.has(id));
+}
+
+/**
+ * Applies a complete pull. Its figures include every acknowledged entry, so
+ * those leave the outbox in the same step. Unchanged fields keep their
+ * references, and are therefore not written again.
+ */
+export function applyChanges(
+  data: ReplicaData,
+  changes: PulledChanges,
+): ReplicaData {
+  const applyRows = <Row extends TableRow>(
+    table: Table<Row>,
+    rows: Row[],
+  ): Table<Row> =>
+    changes.isSnapshot ? createTable(rows) : updateTable(table, rows);
+  // The server deletes no counter or tax rate. One that a restore lost stays usable until an owner uploads it.
+  const addMissingRows = <Row extends TableRow>(
+    heldRows: Row[],
+    rows: Row[],
+  ): Row[] => [...rows, ...findMissingRows(heldRows, rows)];
+  const acknowledgedEntries = getAllRows(data.outbox).filter(
+    entry => entry.status === 'acknowledged',
+  );
+  return {
+    ...data,
+    settings: copyWithStructuralSharing(data.settings, {
+      store: changes.store,
+      counters: addMissingRows(data.settings.counters, changes.counters),
+      taxRates: addMissingRows(data.settings.taxRates, changes.taxRates),
+      noticeCount: changes.noticeCount,
+    }),
+    checkpoint: copyWithStructuralSharing(data.checkpoint, {
+      since: changes.nextSince,
+      databaseEpoch: changes.databaseEpoch,
+      role: changes.member.role,
+    }),
+    pulledItems: applyRows(data.pulledItems, changes.items),
+    pulledCustomers: applyRows(data.pulledCustomers, changes.customers),
+    outbox: updateTable(
+      data.outbox,
+      [],
+      acknowledgedEntries.map(({id}) => id),
+    ),
+    history: updateHistory(data, acknowledgedEntries, changes),
+  };
+}

@@ -1,0 +1,77 @@
+import type {
+  BillLine,
+  BillWithLines,
+  PullQuery,
+  PullResponse,
+} from '@counterfoil/domain/schemas';
+import {sendRequest} from '../services';
+import type {AppThunk} from '../store';
+import {clockCorrected} from './syncSlice';
+
+const PULL_TIMEOUT_MS = 120_000;
+const CLOCK_TOLERANCE_MS = 1000;
+
+/** Every page of one pull. */
+export interface PulledChanges extends Omit<PullResponse, 'billLines'> {
+  bills: BillWithLines[];
+  /** True when the rows are all that the server has, not only the changed ones. */
+  isSnapshot: boolean;
+}
+
+function fetchPage(params: PullQuery): AppThunk<Promise<PullResponse>> {
+  return async (dispatch, getState, {clock}) => {
+    const sentAt = clock.now();
+    const page = await dispatch(
+      sendRequest<PullResponse>({
+        url: '/sync/pull',
+        params,
+        timeout: PULL_TIMEOUT_MS,
+      }),
+    );
+    const uncertaintyMs = Math.round((clock.now() - sentAt) / 2);
+    const offsetMs = Date.parse(page.serverTime) - (sentAt + uncertaintyMs);
+    const errorMs = Math.abs(offsetMs - getState().sync.clockOffsetMs);
+    if (errorMs > Math.abs(uncertaintyMs) + CLOCK_TOLERANCE_MS) {
+      dispatch(clockCorrected(offsetMs));
+    }
+    return page;
+  };
+}
+
+function attachLines({bills, billLines}: PullResponse): BillWithLines[] {
+  const linesByBillId = new Map(bills.map(({id}) => [id, [] as BillLine[]]));
+  billLines.forEach(line => linesByBillId.get(line.billId)?.push(line));
+  return bills.map(bill => ({
+    ...bill,
+    lines: linesByBillId.get(bill.id) ?? [],
+  }));
+}
+
+/** Fetches the rows changed after query.since. If the database's epoch is not databaseEpoch, it fetches all rows instead. */
+export function fetchChanges(
+  query: PullQuery,
+  databaseEpoch: string | null,
+): AppThunk<Promise<PulledChanges>> {
+  return async dispatch => {
+    let lastPage = await dispatch(fetchPage(query));
+    const expectedEpoch = query.since ? databaseEpoch : lastPage.databaseEpoch;
+    const pages = [lastPage];
+    while (lastPage.nextCursor && lastPage.databaseEpoch === expectedEpoch) {
+      lastPage = await dispatch(
+        fetchPage({...query, cursor: lastPage.nextCursor}),
+      );
+      pages.push(lastPage);
+    }
+    if (lastPage.databaseEpoch !== expectedEpoch) {
+      return dispatch(fetchChanges({billsFrom: query.billsFrom}, null));
+    }
+    return {
+      ...lastPage,
+      items: pages.flatMap(page => page.items),
+      customers: pages.flatMap(page => page.customers),
+      bills: pages.flatMap(attachLines),
+      creditNotes: pages.flatMap(page => page.creditNotes),
+      isSnapshot: !query.since,
+    };
+  };
+}

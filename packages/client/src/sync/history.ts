@@ -1,0 +1,86 @@
+import {
+  getAllRows,
+  getRow,
+  updateTable,
+  type HistoryEntry,
+  type LedgerRecord,
+  type OutboxEntry,
+  type ReplicaData,
+  type Table,
+} from '../replica';
+import type {PulledChanges} from './fetchChanges';
+
+const HISTORY_RETENTION_MS = 3 * 86_400_000;
+/** Bounds the storage and start-up time of a device in a store with many counters. */
+const MAX_OTHER_DEVICE_BILLS = 300;
+
+function getRetentionStart(now: string): string {
+  return new Date(Date.parse(now) - HISTORY_RETENTION_MS).toISOString();
+}
+
+/** Returns a billsFrom that covers the retention period and every bill on the device, so that their changes arrive. */
+export function getBillsFrom(data: ReplicaData, now: string): string {
+  return [...getAllRows(data.history), ...getAllRows(data.outbox)].reduce(
+    (earliest, {row}) =>
+      'billNo' in row && row.createdAt < earliest ? row.createdAt : earliest,
+    getRetentionStart(now),
+  );
+}
+
+function getLedgerRecords({kind, row}: OutboxEntry): LedgerRecord[] {
+  if (kind === 'item' || kind === 'customer') {
+    return [];
+  }
+  return [{kind: kind === 'cancellation' ? 'bill' : kind, row} as LedgerRecord];
+}
+
+function pruneHistory(
+  history: Table<HistoryEntry>,
+  retainedShiftId: string | undefined,
+  now: string,
+): Table<HistoryEntry> {
+  const retentionStart = getRetentionStart(now);
+  const entries = getAllRows(history);
+  const expiredEntries = entries.filter(
+    ({row, syncedAt}) =>
+      syncedAt < retentionStart &&
+      !(retainedShiftId && 'shiftId' in row && row.shiftId === retainedShiftId),
+  );
+  const excessBills = entries
+    .flatMap(entry => (entry.kind === 'bill' && !entry.isOwn ? entry.row : []))
+    .sort((left, right) => (left.createdAt < right.createdAt ? 1 : -1))
+    .slice(MAX_OTHER_DEVICE_BILLS);
+  const removedIds = [...expiredEntries, ...excessBills].map(({id}) => id);
+  return updateTable(history, [], removedIds);
+}
+
+/** Adds the acknowledged entries and the pulled documents to the history, and prunes it. */
+export function updateHistory(
+  data: ReplicaData,
+  acknowledgedEntries: OutboxEntry[],
+  {bills, creditNotes, serverTime}: PulledChanges,
+): Table<HistoryEntry> {
+  // A later record replaces an earlier one with its id, so the server's versions go last.
+  const records: LedgerRecord[] = [
+    ...[...acknowledgedEntries]
+      .sort((left, right) => left.sequence - right.sequence)
+      .flatMap(getLedgerRecords),
+    ...bills.map(row => ({kind: 'bill', row}) as const),
+    ...creditNotes.map(row => ({kind: 'creditNote', row}) as const),
+  ];
+  const entries = records.map((record): HistoryEntry => {
+    const {id} = record.row;
+    const held = getRow(data.history, id);
+    return {
+      ...record,
+      id,
+      isOwn: held?.isOwn ?? getRow(data.outbox, id) !== undefined,
+      syncedAt: serverTime,
+    };
+  });
+  return pruneHistory(
+    updateTable(data.history, entries),
+    data.installation.latestShift?.openingEntry.shiftId,
+    serverTime,
+  );
+}

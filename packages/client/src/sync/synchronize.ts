@@ -1,0 +1,83 @@
+import {
+  claimCounter,
+  getCurrentTime,
+  selectRole,
+  updateMember,
+} from '../features/session';
+import {replicaUpdated} from '../replica';
+import {toApiError} from '../services';
+import {selectIsWriter, type AppThunk} from '../store';
+import {applyChanges} from './applyChanges';
+import {fetchChanges} from './fetchChanges';
+import {getBillsFrom} from './history';
+import {pushPendingEntries} from './pushRecords';
+import {applyRestoredSnapshot, uploadLostSettings} from './restoreRecovery';
+
+/** Statuses of a claim that only an owner's action can fix. They must not block the queue. */
+const DEFERRED_CLAIM_STATUSES: (number | null)[] = [403, 404, 409];
+
+function registerSeries(): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const {needsRegistration, counterId} = getState().replica.data.installation;
+    if (!needsRegistration || !counterId || !selectIsWriter(getState())) {
+      return;
+    }
+    await dispatch(claimCounter(counterId)).catch(error => {
+      if (!DEFERRED_CLAIM_STATUSES.includes(toApiError(error).status)) {
+        throw error;
+      }
+    });
+  };
+}
+
+/** Resolves to false when what it learned calls for another push and pull. */
+function pullChanges(): AppThunk<Promise<boolean>> {
+  return async (dispatch, getState, {createId, persistence}) => {
+    const {data, storeId} = getState().replica;
+    const {checkpoint} = data;
+    const role = selectRole(getState());
+    const query = {
+      since:
+        checkpoint.role === role ? (checkpoint.since ?? undefined) : undefined,
+      billsFrom: getBillsFrom(data, dispatch(getCurrentTime())),
+    };
+    const changes = await dispatch(
+      fetchChanges(query, checkpoint.databaseEpoch),
+    );
+    if (changes.member.role !== role || changes.member.storeId !== storeId) {
+      await dispatch(updateMember(changes.member));
+      return false;
+    }
+    await dispatch(uploadLostSettings(changes));
+
+    const isRestored =
+      checkpoint.databaseEpoch !== null &&
+      checkpoint.databaseEpoch !== changes.databaseEpoch;
+    await persistence.commit(({replica}) => {
+      // The changes apply only to the state that they were requested for, not to one loaded since.
+      if (replica.data.checkpoint !== checkpoint) {
+        return [];
+      }
+      return [
+        replicaUpdated(
+          isRestored
+            ? applyRestoredSnapshot(replica.data, changes, createId)
+            : applyChanges(replica.data, changes),
+        ),
+      ];
+    });
+    return !isRestored;
+  };
+}
+
+/** Pushes until the queue is answered, then pulls. Only one may run at a time. Resolves to the number of accepted rows. */
+export function synchronize(): AppThunk<Promise<number>> {
+  return async dispatch => {
+    let acceptedCount = 0;
+    do {
+      await dispatch(registerSeries());
+      acceptedCount += await dispatch(pushPendingEntries());
+    } while (!(await dispatch(pullChanges())));
+    return acceptedCount;
+  };
+}

@@ -1,0 +1,3 @@
+export * from './SearchIndex';
+export * from './searchIndexes';
+export * from './tokenizeText';

@@ -1,0 +1,4 @@
+export * from './createHttpAdapter';
+export * from './createTestClient';
+export * from './fakes';
+export * from './MemoryStorage';
