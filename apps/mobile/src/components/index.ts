@@ -20,6 +20,7 @@ export {
   TextField,
 } from './fields/TextField';
 export {FigureCard} from './FigureCard';
+export {FormSheet, SubmitFooter} from './forms';
 export {Icon, IconBox, type IconName} from './Icon';
 export {FloatingButton, IconButton} from './IconButton';
 export {KeyValueRow} from './KeyValueRow';

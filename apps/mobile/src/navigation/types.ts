@@ -1,12 +1,9 @@
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 import type {ComponentType} from 'react';
 import type {AttentionParams} from '../screens/attention/routes';
-import type {BillingParams} from '../screens/billing/routes';
+import type {BillingParams, BillingResults} from '../screens/billing/routes';
 import type {BillsParams} from '../screens/bills/routes';
-import type {
-  CustomersParams,
-  CustomersResults,
-} from '../screens/customers/routes';
+import type {CustomersParams} from '../screens/customers/routes';
 import type {DeliveryParams} from '../screens/delivery/routes';
 import type {ImportingParams} from '../screens/importing/routes';
 import type {ItemsParams, ItemsResults} from '../screens/items/routes';
@@ -38,7 +35,7 @@ export type ScreenParams = AttentionParams &
   SuppliersParams;
 
 /** The value that each screen can return to the screen that opened it. */
-export type ScreenResults = CustomersResults & ItemsResults & ScannerResults;
+export type ScreenResults = BillingResults & ItemsResults & ScannerResults;
 
 export type ScreenName = keyof ScreenParams;
 

@@ -63,6 +63,7 @@ interface ValueBoxProps {
   placeholder: string;
   icon: IconName;
   isInvalid: boolean;
+  isCompact?: boolean;
 }
 
 /** Shows the value of a field that is edited in a picker. */
@@ -71,10 +72,16 @@ export function ValueBox({
   placeholder,
   icon,
   isInvalid,
+  isCompact,
 }: ValueBoxProps): ReactElement {
   const styles = useFieldStyles();
   return (
-    <View style={[styles.box, isInvalid && styles.invalid]}>
+    <View
+      style={[
+        styles.box,
+        isInvalid && styles.invalid,
+        isCompact && styles.compact,
+      ]}>
       <AppText
         numberOfLines={1}
         color={text ? 'text' : 'secondaryText'}
@@ -105,6 +112,7 @@ export const useFieldStyles = createThemedStyles(colors => ({
     borderColor: colors.accentText,
     boxShadow: `0 0 0 3px ${colors.accent}40`,
   },
+  compact: {minHeight: sizes.touchTarget},
   invalid: {borderColor: colors.dangerText},
   value: {flex: 1, fontSize: 16, fontWeight: '500'},
   input: {minWidth: 0, alignSelf: 'stretch', padding: 0, color: colors.text},

@@ -23,6 +23,8 @@ interface SelectProps<Value> extends FieldFrameProps {
   onChange: (value: Value | null) => void;
   /** Adds a first option with this label, which selects null. */
   emptyLabel?: string;
+  /** Hides the label, which remains the accessibility label, and lowers the box. */
+  isCompact?: boolean;
 }
 
 export function Select<Value extends string | number>({
@@ -30,6 +32,7 @@ export function Select<Value extends string | number>({
   value,
   onChange,
   emptyLabel,
+  isCompact,
   ...frameProps
 }: SelectProps<Value>): ReactElement {
   const {t} = useTranslation('common');
@@ -44,6 +47,7 @@ export function Select<Value extends string | number>({
       text={selectedOption?.label}
       placeholder={placeholder}
       icon="chevron-down"
+      isCompact={isCompact}
       isInvalid={Boolean(error)}
     />
   );
@@ -74,22 +78,24 @@ export function Select<Value extends string | number>({
     </Picker>
   );
 
-  return (
-    <FieldFrame {...frameProps}>
-      {isWheel ? (
-        <WheelSheet
-          label={label}
-          valueText={selectedOption?.label}
-          trigger={valueBox}>
-          {picker}
-        </WheelSheet>
-      ) : (
-        <View>
-          {valueBox}
-          {picker}
-        </View>
-      )}
-    </FieldFrame>
+  const control = isWheel ? (
+    <WheelSheet
+      label={label}
+      valueText={selectedOption?.label}
+      trigger={valueBox}>
+      {picker}
+    </WheelSheet>
+  ) : (
+    <View>
+      {valueBox}
+      {picker}
+    </View>
+  );
+
+  return isCompact ? (
+    control
+  ) : (
+    <FieldFrame {...frameProps}>{control}</FieldFrame>
   );
 }
 

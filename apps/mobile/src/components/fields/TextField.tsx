@@ -11,6 +11,12 @@ import {InputBox, type InputBoxProps} from './InputBox';
 
 const MAX_INTEGER_DIGITS = 9;
 
+export const EMAIL_INPUT_PROPS = {
+  inputMode: 'email',
+  autoCapitalize: 'none',
+  autoCorrect: false,
+} as const;
+
 interface LabeledInputProps extends FieldFrameProps, InputBoxProps {
   prefix?: string;
   suffix?: string;

@@ -1,6 +1,6 @@
 import type {ScannedCode} from '@counterfoil/domain/barcodes';
-import {PendingScreen} from '../../navigation/PendingScreen';
 import type {ScreenComponents} from '../../navigation';
+import {ScanCodeScreen} from './ScanCodeScreen';
 
 export type ScannerParams = {
   ScanCode: undefined;
@@ -11,5 +11,5 @@ export type ScannerResults = {
 };
 
 export const scannerScreens: ScreenComponents<ScannerParams> = {
-  ScanCode: PendingScreen,
+  ScanCode: ScanCodeScreen,
 };

@@ -22,6 +22,8 @@ export interface SubmitForm<Values extends FieldValues, Output = Values> {
   control: Control<Values, unknown, Output>;
   isDirty: boolean;
   isSubmitting: boolean;
+  /** True once the latest submission has succeeded. */
+  isSaved: boolean;
   errorMessage: string | null;
   /** Never rejects, and is ignored while an earlier call is pending. */
   submit(): Promise<void>;
@@ -36,6 +38,7 @@ export function useSubmitForm<Values extends FieldValues, Output = Values>({
   const resolver = useSchemaResolver<Values, Output>(schema);
   const form = useForm<Values, unknown, Output>({resolver, defaultValues});
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  const [isSaved, setIsSaved] = useState(false);
   const isPending = useRef(false);
 
   async function submit(): Promise<void> {
@@ -44,10 +47,12 @@ export function useSubmitForm<Values extends FieldValues, Output = Values>({
     }
     isPending.current = true;
     setErrorMessage(null);
+    setIsSaved(false);
     try {
       await form.handleSubmit(async output => {
         await onSubmit(output);
         form.reset(form.getValues());
+        setIsSaved(true);
       })();
     } catch (error) {
       setErrorMessage(getErrorMessage(error));
@@ -62,6 +67,7 @@ export function useSubmitForm<Values extends FieldValues, Output = Values>({
     control: form.control,
     isDirty,
     isSubmitting,
+    isSaved,
     errorMessage,
     submit,
   };

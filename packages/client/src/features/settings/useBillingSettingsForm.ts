@@ -20,7 +20,7 @@ const billingSettingsSchema = storeProfileSchema.pick({
 type BillingSettings = z.infer<typeof billingSettingsSchema>;
 
 export function useBillingSettingsForm(
-  onSaved: () => void,
+  onSaved?: () => void,
 ): SubmitForm<BillingSettings> & {prefixHint: string} {
   const {t} = useTranslation('settings');
   const {billPrefix, nextBillSeq, maxBillerDiscountPercent, shiftsEnabled} =

@@ -49,7 +49,7 @@ export interface ShopFeaturesForm extends SubmitForm<ShopFeatures> {
 
 const MARK_DIRTY = {shouldDirty: true};
 
-export function useShopFeaturesForm(onSaved: () => void): ShopFeaturesForm {
+export function useShopFeaturesForm(onSaved?: () => void): ShopFeaturesForm {
   const {t} = useTranslation('settings');
   const store = useCurrentStore();
   const updateStore = useUpdateStore();

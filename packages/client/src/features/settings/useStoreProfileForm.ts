@@ -37,7 +37,7 @@ export interface StoreProfileForm
   currencyHint: string | undefined;
 }
 
-export function useStoreProfileForm(onSaved: () => void): StoreProfileForm {
+export function useStoreProfileForm(onSaved?: () => void): StoreProfileForm {
   const {t} = useTranslation('settings');
   const store = useCurrentStore();
   const updateStore = useUpdateStore();
@@ -64,7 +64,7 @@ export function useStoreProfileForm(onSaved: () => void): StoreProfileForm {
       ...requiredFields
     }) => {
       await updateStore({...requiredFields, taxId, address, phone, upiId});
-      onSaved();
+      onSaved?.();
     },
   });
   const [currency, registration] = profileForm.form.watch([
