@@ -6,7 +6,7 @@ import type {ComponentType} from 'react';
 export interface ScannerViewProps {
   isActive: boolean;
   isTorchOn: boolean;
-  /** Called for every camera frame that contains a code. */
+  /** Called for every analyzed frame, with an empty array when it contains no code. */
   onCodesDetected: (codes: ScannedCode[]) => void;
   onReady: (camera: {hasTorch: boolean}) => void;
   /** Called when the device has no camera, or the camera fails. */
@@ -86,7 +86,7 @@ export interface PrinterTransport {
 
 export interface BackgroundTaskScheduler {
   /** Asks the operating system to run task periodically while the app is in the background. */
-  schedule(task: () => Promise<void>): Promise<void>;
+  schedule(task: () => Promise<unknown>): Promise<void>;
 }
 
 export interface PlatformServices extends ClientServices {

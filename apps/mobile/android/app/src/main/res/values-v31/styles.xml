@@ -1,0 +1,5 @@
+<resources>
+    <style name="LaunchTheme" parent="AppTheme">
+        <item name="android:windowSplashScreenBackground">@color/background</item>
+    </style>
+</resources>

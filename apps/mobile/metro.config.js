@@ -1,0 +1,11 @@
+const path = require('node:path');
+const {getDefaultConfig, mergeConfig} = require('@react-native/metro-config');
+
+const workspaceRoot = path.resolve(__dirname, '../..');
+
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  watchFolders: [
+    path.join(workspaceRoot, 'node_modules'),
+    path.join(workspaceRoot, 'packages'),
+  ],
+});
