@@ -16,7 +16,7 @@ export interface CartLine {
   batch?: BatchIdentity;
   /** True when qty came from a label. Later scans never add to such a line. */
   isWeighed?: boolean;
-  /** The list price in a quotation. It applies while qty is at least the quoted qty. */
+  /** The list price in a quotation. It caps the price while qty is at least the quoted qty. */
   quote?: {price: Decimal; qty: Decimal};
 }
 

@@ -21,14 +21,17 @@ import type {Customer} from '../schemas';
 import {countMissingSerialNumbers, type PricedLine} from './cart';
 import type {Settlement} from './settlement';
 
-/** A reason why a cart cannot become a bill. */
-export type CartError =
+type LineError =
   | {
       code: 'priceAboveMrp' | 'lineDiscountTooLarge';
       line: PricedLine;
       amount: Decimal;
     }
-  | {code: 'serialNumberCount'; line: PricedLine}
+  | {code: 'serialNumberCount'; line: PricedLine};
+
+/** A reason why a cart cannot become a bill. */
+export type CartError =
+  | LineError
   | {code: 'discountAboveLimit'; percent: Decimal}
   | {
       code:
@@ -50,7 +53,7 @@ function sumAmountsBeforeBillDiscount(lines: readonly PricedLine[]): Decimal {
   );
 }
 
-export function findLinePriceError(line: PricedLine): CartError | null {
+export function findLinePriceError(line: PricedLine): LineError | null {
   if (line.mrp && isPriceAboveMrp(line, line.mrp)) {
     return {code: 'priceAboveMrp', line, amount: line.mrp};
   }
@@ -60,7 +63,7 @@ export function findLinePriceError(line: PricedLine): CartError | null {
     : null;
 }
 
-export function findLineError(line: PricedLine): CartError | null {
+export function findLineError(line: PricedLine): LineError | null {
   return countMissingSerialNumbers(line) === 0
     ? findLinePriceError(line)
     : {code: 'serialNumberCount', line};

@@ -37,14 +37,11 @@ export function findRulePrice(
     .sort(compareDecimals)[0];
 }
 
-export function getListPrice(
-  {pack, qty, quote}: CartLine,
+export function getCatalogPrice(
   item: Item,
-  rulePrice: Decimal | undefined,
+  pack: CartLine['pack'],
+  rulePrice?: Decimal,
 ): Decimal {
-  if (quote && compareDecimals(qty, quote.qty) >= 0) {
-    return quote.price;
-  }
   const scaledPrice = scaleToPack(rulePrice ?? item.price, pack);
   const packPrice = item.packs?.find(itemPack =>
     isSamePack(itemPack, pack),
@@ -53,4 +50,15 @@ export function getListPrice(
     return scaledPrice;
   }
   return rulePrice ? getMinDecimal(packPrice, scaledPrice) : packPrice;
+}
+
+export function getListPrice(
+  {pack, qty, quote}: CartLine,
+  item: Item,
+  rulePrice: Decimal | undefined,
+): Decimal {
+  const catalogPrice = getCatalogPrice(item, pack, rulePrice);
+  return quote && compareDecimals(qty, quote.qty) >= 0
+    ? getMinDecimal(quote.price, catalogPrice)
+    : catalogPrice;
 }

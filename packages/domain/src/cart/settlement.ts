@@ -23,8 +23,7 @@ const BANKNOTE_STEPS = ['10', '50', '100', '500', '1000'];
 const MAX_CASH_SUGGESTIONS = 3;
 
 export interface Tender {
-  mode: PaymentMode;
-  isSplit: boolean;
+  mode: PaymentMode | 'split';
   /** The cash amount is what the customer handed over. Without a split, the other amounts are ignored. */
   amounts: Partial<Record<PaymentMode, Decimal>>;
 }
@@ -56,9 +55,10 @@ function mergePayments(payments: readonly Payment[]): Payment[] {
 }
 
 function listNonCashPayments(tender: Tender, amountDue: Decimal): Payment[] {
-  const payments = tender.isSplit
-    ? PAYMENT_MODES.map(mode => ({mode, amount: tender.amounts[mode] ?? '0'}))
-    : [{mode: tender.mode, amount: amountDue}];
+  const payments =
+    tender.mode === 'split'
+      ? PAYMENT_MODES.map(mode => ({mode, amount: tender.amounts[mode] ?? '0'}))
+      : [{mode: tender.mode, amount: amountDue}];
   return payments.filter(payment => payment.mode !== 'cash');
 }
 
@@ -72,10 +72,10 @@ export function calculateSettlement(
   const nonCashPayments = listNonCashPayments(tender, amountDue);
   const nonCashTotal = sumMoney(nonCashPayments.map(({amount}) => amount));
   const cashDue = subtractToZero(amountDue, nonCashTotal);
-  const cashAmount = tender.amounts.cash ?? (tender.isSplit ? '0' : null);
+  const isSplit = tender.mode === 'split';
+  const cashAmount = tender.amounts.cash ?? (isSplit ? '0' : null);
   const cashTendered = isPositive(cashDue) ? cashAmount : null;
-  const unusedCash =
-    tender.isSplit && cashTendered === null ? cashAmount : null;
+  const unusedCash = isSplit && cashTendered === null ? cashAmount : null;
   return {
     offsetAmount: toMoney(getMinDecimal(grandTotal, returnTotal)),
     amountDue,

@@ -149,9 +149,10 @@ describe('getItemCodeFromScan', () => {
   it.each([
     [`010${EAN}10A`, EAN],
     ['https://example.com/01/96385074', '96385074'],
+    ['2100123007509', '00123'],
     ['0196385074', '0196385074'],
     ['https://example.com/menu', 'https://example.com/menu'],
   ])('for %j returns %j', (value, expected) => {
-    expect(getItemCodeFromScan(value)).toBe(expected);
+    expect(getItemCodeFromScan(value, SCALE_STORE)).toBe(expected);
   });
 });

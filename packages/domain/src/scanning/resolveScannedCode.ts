@@ -2,7 +2,7 @@ import Big from 'big.js';
 import type {ScannedCode} from '../barcodes';
 import {hasCapability} from '../capabilities';
 import {toDecimal, type Decimal} from '../money';
-import type {BatchQty, Item, Pack, Store} from '../schemas';
+import type {BatchQty, Item, Pack, ScaleLabelLayout, Store} from '../schemas';
 import {parseGs1} from './gs1';
 import {parseScaleLabel} from './scaleLabel';
 
@@ -38,14 +38,18 @@ function convertWeight(weightKg: Decimal, item: Item): Decimal | undefined {
     : toDecimal(new Big(weightKg).times(factor).round(3, Big.roundHalfUp));
 }
 
+function getScaleLabelLayouts(store?: ScanSettings | null): ScaleLabelLayout[] {
+  return store && hasCapability(store, 'scaleLabels')
+    ? store.scaleLabelLayouts
+    : [];
+}
+
 function resolveScaleLabel(
   text: string,
   store: ScanSettings,
   findItemByCode: ItemLookup,
 ): ScannedItem | null {
-  const label = hasCapability(store, 'scaleLabels')
-    ? parseScaleLabel(text, store.scaleLabelLayouts)
-    : null;
+  const label = parseScaleLabel(text, getScaleLabelLayouts(store));
   if (!label) {
     return null;
   }
@@ -103,9 +107,14 @@ export function resolveScannedCode(
   );
 }
 
-/** Returns the code for a new item. Of a GS1 code only the GTIN is the same on every package. */
-export function getItemCodeFromScan(value: string): string {
+/** Returns the code for a new item: the part of a GS1 code or scale label that is the same on every package. */
+export function getItemCodeFromScan(
+  value: string,
+  store?: ScanSettings | null,
+): string {
   const text = value.trim();
   const data = parseGs1(text);
-  return data ? shortenGtin(data.gtin) : text;
+  return data
+    ? shortenGtin(data.gtin)
+    : (parseScaleLabel(text, getScaleLabelLayouts(store))?.itemCode ?? text);
 }

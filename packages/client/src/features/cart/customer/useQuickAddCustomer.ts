@@ -1,0 +1,76 @@
+import {normalizePhone} from '@counterfoil/domain/phone';
+import {
+  customerInputSchema,
+  phoneSchema,
+  type Customer,
+} from '@counterfoil/domain/schemas';
+import {describeRule} from '@counterfoil/domain/validation';
+import {useTranslation} from 'react-i18next';
+import type {z} from 'zod';
+import {useAppDispatch, useAppSelector} from '../../../store';
+import {selectCustomerByPhone, useCurrentStore} from '../../catalog';
+import {useSubmitForm, type SubmitForm} from '../../forms';
+import {saveCustomer} from '../../outbox';
+
+const PHONE_QUERY = /^[+\d][\d\s-]*$/;
+
+const quickAddSchema = customerInputSchema.pick({
+  name: true,
+  phone: true,
+  optInOffers: true,
+});
+type QuickAddValues = z.infer<typeof quickAddSchema>;
+
+interface QuickAddForm extends SubmitForm<QuickAddValues> {
+  /** Set when a customer already has the typed phone number. submit then selects them and adds nobody. */
+  duplicateMessage: string | null;
+  submitLabel: string;
+}
+
+/** query, the text that found no customer, fills the name or the phone number. */
+export function useQuickAddCustomer(
+  query: string,
+  onSelect: (customer: Customer) => void,
+): QuickAddForm {
+  const {t} = useTranslation(['billing', 'common']);
+  const dispatch = useAppDispatch();
+  const store = useCurrentStore();
+  const text = query.trim();
+  const isPhoneQuery = PHONE_QUERY.test(text);
+  const quickAddForm = useSubmitForm<QuickAddValues>({
+    schema: quickAddSchema.extend({
+      phone: phoneSchema
+        .transform(phone => normalizePhone(phone, store))
+        .refine(
+          phone => phone !== null,
+          describeRule('phone', 'must be a valid phone number'),
+        )
+        .optional(),
+    }),
+    defaultValues: {
+      name: isPhoneQuery ? '' : text,
+      phone: isPhoneQuery ? text : '',
+      optInOffers: false,
+    },
+    onSubmit: async values => onSelect(await dispatch(saveCustomer(values))),
+  });
+  const phone = normalizePhone(quickAddForm.form.watch('phone') ?? '', store);
+  const existingCustomer = useAppSelector(
+    state => (phone && selectCustomerByPhone(state, phone)) || null,
+  );
+
+  if (!existingCustomer) {
+    return {
+      ...quickAddForm,
+      duplicateMessage: null,
+      submitLabel: t('common:actions.add'),
+    };
+  }
+  const {name} = existingCustomer;
+  return {
+    ...quickAddForm,
+    duplicateMessage: t('customer.exists', {name}),
+    submitLabel: t('customer.useExisting', {name}),
+    submit: async () => onSelect(existingCustomer),
+  };
+}

@@ -1,0 +1,49 @@
+export {useCreditText, useCustomerDetails} from './customer/customerText';
+export {usePlaceOfSupply} from './customer/usePlaceOfSupply';
+export {useQuickAddCustomer} from './customer/useQuickAddCustomer';
+export {useDiscountFieldText} from './items/discountFields';
+export {selectSetupStep} from './items/setupStep';
+export {useBillDiscountForm} from './items/useBillDiscountForm';
+export {useCartEntry} from './items/useCartEntry';
+export {useItemOptions, useItemOptionText} from './items/useItemOptions';
+export {useLineForm} from './items/useLineForm';
+export {useLineText} from './items/useLineText';
+export {
+  selectCartQtyOfItem,
+  selectHasItemsWithoutBarcode,
+} from './items/quickPickSelectors';
+export {useQuickPicks} from './items/useQuickPicks';
+export {useQuotation} from './orders/useQuotation';
+export {useCartActions, type CartActions} from './orders/useCartActions';
+export {useCartStatus} from './orders/useCartStatus';
+export {useHeldBillRows, type HeldBillRow} from './orders/useHeldBillRows';
+export {useKitchenTicket} from './orders/useKitchenTicket';
+export {useOrderForm} from './orders/useOrderForm';
+export {useCheckout, type Checkout} from './payment/useCheckout';
+export {useCompletedSale} from './payment/useCompletedSale';
+export {
+  useAmountDue,
+  usePayment,
+  type PaymentField,
+  type PaymentFigure,
+} from './payment/usePayment';
+export {useCartSummaryRows, type SummaryRow} from './payment/useSummaryRows';
+export {addItemToCart, addScannedCode} from './state/addToCart';
+export {
+  selectCartCustomer,
+  selectCartLineCount,
+  selectCartLinesNewestFirst,
+  selectHasOpenBill,
+} from './state/cartSelectors';
+export {
+  customerChanged,
+  lineQtyStepped,
+  lineRemoved,
+  type OrderKind,
+} from './state/cartSlice';
+export {
+  completeSale,
+  startExchange,
+  type CompletedSale,
+} from './state/completeSale';
+export {resumeHeldBill} from './state/heldBills';

@@ -1,0 +1,60 @@
+import {calculateLineDiscount} from '@counterfoil/domain/billing';
+import {findLineError, type PricedLine} from '@counterfoil/domain/cart';
+import {isEqualDecimal, isPositive, toDecimal} from '@counterfoil/domain/money';
+import {useTranslation} from 'react-i18next';
+import {useFormatters} from '../../formatting';
+
+interface LineFlag {
+  label: string;
+  tone: 'warning' | 'danger';
+}
+
+interface LineText {
+  qty: string;
+  unitPrice: string;
+  /** Null when the line carries no tax. */
+  tax: {percent: string; amount: string} | null;
+  total: string;
+  /** MRP, discount, batches and serial numbers, where the line has them. */
+  notes: string;
+  flags: LineFlag[];
+}
+
+export function useLineText(line: PricedLine): LineText {
+  const {t} = useTranslation('billing');
+  const {formatMoney, formatQty} = useFormatters();
+  const {mrp, unitPrice, batches, serialNumbers} = line;
+  const discount = calculateLineDiscount(line);
+  const error = findLineError(line);
+  const flags: LineFlag[] = line.warnings.map(warning => ({
+    label: t(`flags.${warning}`),
+    tone: 'warning',
+  }));
+  if (error) {
+    flags.unshift({label: t(`flags.${error.code}`), tone: 'danger'});
+  }
+  const notes = [
+    mrp &&
+      !isEqualDecimal(mrp, unitPrice) &&
+      t('line.mrp', {amount: formatMoney(mrp)}),
+    isPositive(discount) && t('line.discount', {amount: formatMoney(discount)}),
+    batches &&
+      t('line.batch', {
+        batchNo: batches.map(batch => batch.batchNo).join(', '),
+      }),
+    serialNumbers?.join(', '),
+  ];
+  return {
+    qty: formatQty(line.qty, line.unit),
+    unitPrice: formatMoney(unitPrice),
+    tax: isPositive(line.taxPercent)
+      ? {
+          percent: toDecimal(line.taxPercent),
+          amount: formatMoney(line.taxAmount, {fixed: true}),
+        }
+      : null,
+    total: formatMoney(line.lineTotal, {fixed: true}),
+    notes: notes.filter(Boolean).join(' · '),
+    flags,
+  };
+}

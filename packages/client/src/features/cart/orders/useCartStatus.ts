@@ -1,0 +1,52 @@
+import {hasCapability} from '@counterfoil/domain/capabilities';
+import {useTranslation} from 'react-i18next';
+import {useAppSelector} from '../../../store';
+import {useCurrentStore} from '../../catalog';
+import {useFormatters} from '../../formatting';
+import {selectHasOpenBill} from '../state/cartSelectors';
+import {selectCart, type OrderKind} from '../state/cartSlice';
+import {selectHeldBills} from '../state/heldBills';
+
+interface CartStatus {
+  hasOpenBill: boolean;
+  order: {kind: OrderKind; title: string} | null;
+  /** The kinds of order that the open cart can become. */
+  availableOrderKinds: OrderKind[];
+  exchangeText: string | null;
+  heldBillCount: number;
+  heldBillsTitle: string;
+}
+
+export function useCartStatus(): CartStatus {
+  const {t} = useTranslation(['orders', 'billing']);
+  const {formatMoney} = useFormatters();
+  const hasOpenOrders = hasCapability(useCurrentStore(), 'openOrders');
+  const order = useAppSelector(state => selectCart(state).order);
+  const pendingReturn = useAppSelector(
+    state => selectCart(state).pendingReturn,
+  );
+  const isPlainBill = !pendingReturn && (!order || order.kind === 'held');
+  return {
+    hasOpenBill: useAppSelector(selectHasOpenBill),
+    order: order && {
+      kind: order.kind,
+      title: order.name
+        ? t(`${order.kind}.named`, {name: order.name})
+        : t(`${order.kind}.title`),
+    },
+    availableOrderKinds: [
+      ...(order ? [] : (['held'] as const)),
+      ...(hasOpenOrders && isPlainBill
+        ? (['table', 'quotation'] as const)
+        : []),
+    ],
+    exchangeText:
+      pendingReturn &&
+      t('billing:exchange', {
+        billNo: pendingReturn.billNo,
+        amount: formatMoney(pendingReturn.creditNote.grandTotal),
+      }),
+    heldBillCount: useAppSelector(state => selectHeldBills(state).bills.length),
+    heldBillsTitle: t(hasOpenOrders ? 'openOrders' : 'heldBills'),
+  };
+}

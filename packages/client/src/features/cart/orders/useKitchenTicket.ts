@@ -1,0 +1,68 @@
+import {calculateTicketLines} from '@counterfoil/domain/cart';
+import {isNegative} from '@counterfoil/domain/money';
+import type {DocumentContent} from '@counterfoil/domain/receipt';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useAppSelector, useAppStore} from '../../../store';
+import {useFormatters} from '../../formatting';
+import {getCurrentTime} from '../../session';
+import {selectPricedCart} from '../state/cartSelectors';
+import {linesTicketed, selectCart} from '../state/cartSlice';
+
+interface KitchenTicket {
+  /** The number of lines that changed since the last ticket. */
+  lineCount: number;
+  isSending: boolean;
+  sendTicket(): Promise<void>;
+}
+
+/** The lines count as sent only when outputTicket resolves to true. */
+export function useKitchenTicket(
+  outputTicket: (content: DocumentContent) => Promise<boolean>,
+): KitchenTicket {
+  const {t} = useTranslation('orders');
+  const {formatQty, formatDateTime} = useFormatters();
+  const {dispatch, getState} = useAppStore();
+  const {order, ticketedLines} = useAppSelector(selectCart);
+  const lines = calculateTicketLines(
+    useAppSelector(selectPricedCart).lines,
+    ticketedLines,
+  );
+  const [isSending, setIsSending] = useState(false);
+
+  function describeTicket(): DocumentContent {
+    const rows = lines.map(({name, qty, unit}) => ({
+      label: isNegative(qty) ? t('ticket.cancelled', {name}) : name,
+      value: formatQty(qty, unit),
+      isEmphasized: true,
+    }));
+    return {
+      title: t('ticket.title'),
+      fields: [
+        {label: t('table.title'), value: order?.name ?? ''},
+        {
+          label: t('ticket.time'),
+          value: formatDateTime(dispatch(getCurrentTime())),
+        },
+      ],
+      sections: [{rows}],
+    };
+  }
+
+  async function sendTicket(): Promise<void> {
+    if (isSending || lines.length === 0) {
+      return;
+    }
+    setIsSending(true);
+    // Another cart may have been opened while the printer was connecting.
+    if (
+      (await outputTicket(describeTicket())) &&
+      selectCart(getState()).order === order
+    ) {
+      dispatch(linesTicketed(lines));
+    }
+    setIsSending(false);
+  }
+
+  return {lineCount: lines.length, isSending, sendTicket};
+}

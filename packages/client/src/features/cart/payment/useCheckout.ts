@@ -1,0 +1,82 @@
+import type {CartError} from '@counterfoil/domain/cart';
+import {useRef, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useAppSelector, useAppStore} from '../../../store';
+import {
+  selectCartError,
+  selectCreditLimitError,
+} from '../state/checkoutSelectors';
+import {completeSale, type CompletedSale} from '../state/completeSale';
+import {useCartErrorMessage} from '../useCartErrorMessage';
+import {selectCart, type Cart} from '../state/cartSlice';
+
+interface CheckoutHandlers {
+  onCompleted(sale: CompletedSale): void;
+  /** Lets the screen open the input that resolves the error. */
+  onRefused(error: CartError): void;
+}
+
+export interface Checkout {
+  /** Never rejects, and is ignored while an earlier call is pending. */
+  complete(): Promise<void>;
+  isCompleting: boolean;
+  notice: {tone: 'danger' | 'warning'; message: string} | null;
+}
+
+export function useCheckout({
+  onCompleted,
+  onRefused,
+}: CheckoutHandlers): Checkout {
+  const {t} = useTranslation('billing');
+  const {dispatch, getState} = useAppStore();
+  const getCartErrorMessage = useCartErrorMessage();
+  const isPending = useRef(false);
+  const [isCompleting, setIsCompleting] = useState(false);
+  // A failure is shown until the cart changes.
+  const [failure, setFailure] = useState<{cart: Cart; message: string}>();
+  const errorMessage = useAppSelector(state =>
+    failure?.cart === selectCart(state) ? failure.message : null,
+  );
+  const warningMessage = useAppSelector(state => {
+    const error = selectCreditLimitError(state);
+    return error && getCartErrorMessage(error);
+  });
+
+  async function complete(): Promise<void> {
+    if (isPending.current) {
+      return;
+    }
+    const error = selectCartError(getState());
+    if (error) {
+      setFailure({
+        cart: selectCart(getState()),
+        message: getCartErrorMessage(error),
+      });
+      onRefused(error);
+      return;
+    }
+    isPending.current = true;
+    setIsCompleting(true);
+    const sale = await dispatch(completeSale()).catch(() =>
+      setFailure({
+        cart: selectCart(getState()),
+        message: t('errors.saveFailed'),
+      }),
+    );
+    isPending.current = false;
+    setIsCompleting(false);
+    if (sale) {
+      setFailure(undefined);
+      onCompleted(sale);
+    }
+  }
+
+  const message = errorMessage ?? warningMessage;
+  return {
+    complete,
+    isCompleting,
+    notice: message
+      ? {tone: errorMessage ? 'danger' : 'warning', message}
+      : null,
+  };
+}

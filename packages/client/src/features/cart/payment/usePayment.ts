@@ -1,0 +1,119 @@
+import {suggestCashAmounts, type Tender} from '@counterfoil/domain/cart';
+import {sumPaymentsByMode} from '@counterfoil/domain/billing';
+import {isPositive, toDecimal, type Decimal} from '@counterfoil/domain/money';
+import {PAYMENT_MODES, type PaymentMode} from '@counterfoil/domain/schemas';
+import {useTranslation} from 'react-i18next';
+import {useAppDispatch, useAppSelector} from '../../../store';
+import {useFormatters} from '../../formatting';
+import {
+  paymentAmountChanged,
+  paymentModeChanged,
+  selectCart,
+} from '../state/cartSlice';
+import {
+  isInvalidPaymentAmount,
+  selectSettlement,
+} from '../state/checkoutSelectors';
+
+export interface PaymentFigure {
+  label: string;
+  value: string;
+}
+
+export interface PaymentField {
+  mode: PaymentMode;
+  label: string;
+  text: string;
+  /** The amount that blank text stands for. */
+  placeholder: string;
+  error: string | undefined;
+  /** Amounts to offer for one tap: likely banknotes, or the unpaid part of a split. */
+  suggestions: Decimal[];
+  setText(text: string): void;
+}
+
+interface PaymentBalance extends PaymentFigure {
+  isSettled: boolean;
+}
+
+interface PaymentInput {
+  mode: Tender['mode'];
+  modeOptions: {value: Tender['mode']; label: string}[];
+  setMode(mode: Tender['mode']): void;
+  fields: PaymentField[];
+  /** The change, shortfall or excess. Null while the exact amount is assumed. */
+  balance: PaymentBalance | null;
+  upiAmount: Decimal;
+}
+
+/** Returns the amount to collect or, when an exchange returns more than it sells, to refund. */
+export function useAmountDue(): PaymentFigure {
+  const {t} = useTranslation('billing');
+  const {formatMoney} = useFormatters();
+  const {amountDue, refundDue} = useAppSelector(selectSettlement);
+  return isPositive(refundDue)
+    ? {label: t('payment.toRefund'), value: formatMoney(refundDue)}
+    : {label: t('payment.toPay'), value: formatMoney(amountDue)};
+}
+
+function usePaymentBalance(): PaymentBalance | null {
+  const {t} = useTranslation('billing');
+  const {formatMoney} = useFormatters();
+  const settlement = useAppSelector(selectSettlement);
+  const key =
+    (['excess', 'shortfall'] as const).find(name =>
+      isPositive(settlement[name]),
+    ) ?? 'change';
+  return key === 'change' && settlement.cashTendered === null
+    ? null
+    : {
+        label: t(`payment.${key}`),
+        value: formatMoney(settlement[key]),
+        isSettled: key === 'change',
+      };
+}
+
+export function usePayment(): PaymentInput {
+  const {t} = useTranslation(['billing', 'common']);
+  const dispatch = useAppDispatch();
+  const {paymentMode, paymentAmounts} = useAppSelector(selectCart);
+  const {amountDue, shortfall, payments} = useAppSelector(selectSettlement);
+  const isSplit = paymentMode === 'split';
+
+  function createField(mode: PaymentMode): PaymentField {
+    const text = paymentAmounts[mode] ?? '';
+    const remainder =
+      text === '' && isPositive(shortfall) ? [toDecimal(shortfall)] : [];
+    return {
+      mode,
+      label: isSplit
+        ? t(`common:paymentModes.${mode}`)
+        : t('payment.cashReceived'),
+      text,
+      placeholder: isSplit ? '0' : toDecimal(amountDue),
+      error: isInvalidPaymentAmount(text)
+        ? t('errors.invalidAmount')
+        : undefined,
+      suggestions: isSplit ? remainder : suggestCashAmounts(amountDue),
+      setText: nextText =>
+        dispatch(paymentAmountChanged({mode, text: nextText})),
+    };
+  }
+
+  return {
+    mode: paymentMode,
+    modeOptions: [
+      ...PAYMENT_MODES.map(mode => ({
+        value: mode,
+        label: t(`common:paymentModes.${mode}`),
+      })),
+      {value: 'split', label: t('payment.split')},
+    ],
+    setMode: mode => dispatch(paymentModeChanged(mode)),
+    fields: PAYMENT_MODES.filter(
+      mode => isSplit || (mode === 'cash' && paymentMode === 'cash'),
+    ).map(createField),
+    balance: usePaymentBalance(),
+    upiAmount: sumPaymentsByMode(payments, 'upi'),
+  };
+}

@@ -1,0 +1,128 @@
+import {createBillParties, type BillParties} from '@counterfoil/domain/billing';
+import {
+  priceCart,
+  priceItemLines,
+  type CartLine,
+  type PricedCart,
+  type PricedLine,
+} from '@counterfoil/domain/cart';
+import type {IsoDate} from '@counterfoil/domain/dates';
+import type {Decimal} from '@counterfoil/domain/money';
+import type {Customer, Item, Store} from '@counterfoil/domain/schemas';
+import {createSelector, lruMemoize, weakMapMemoize} from '@reduxjs/toolkit';
+import {shallowEqual} from 'react-redux';
+import type {RootState} from '../../../store';
+import {
+  selectCustomerById,
+  selectItemById,
+  selectStore,
+  selectTaxRateById,
+} from '../../catalog';
+import {selectIsOwner} from '../../session';
+import {selectCart, type Cart} from './cartSlice';
+
+const groupLinesByItemId = weakMapMemoize((lines: CartLine[]) => {
+  const groups = new Map<string, CartLine[]>();
+  for (const line of lines) {
+    groups.set(line.itemId, [...(groups.get(line.itemId) ?? []), line]);
+  }
+  return groups;
+});
+
+/** Each line is a separate cache key, so a scan reprices only the scanned item. */
+const priceLineGroup = weakMapMemoize(
+  (
+    item: Item,
+    store: Store,
+    ratePercent: Decimal,
+    priceList: string | null,
+    today: IsoDate,
+    ...lines: CartLine[]
+  ) => priceItemLines(lines, item, ratePercent, {store, priceList, today}),
+);
+
+export function selectCustomerOfCart(
+  state: RootState,
+  {customerId}: Cart,
+): Customer | null {
+  return (customerId && selectCustomerById(state, customerId)) || null;
+}
+
+/** Omits a line whose item the catalog does not hold. */
+export function selectLinesOfCart(state: RootState, cart: Cart): PricedLine[] {
+  const store = selectStore(state);
+  const priceList = selectCustomerOfCart(state, cart)?.priceList ?? null;
+  const linesById = new Map<string, PricedLine>();
+  for (const [itemId, lines] of groupLinesByItemId(cart.lines)) {
+    const item = selectItemById(state, itemId);
+    const taxRate = item && selectTaxRateById(state, item.taxRateId);
+    if (store && taxRate) {
+      priceLineGroup(
+        item,
+        store,
+        taxRate.percent,
+        priceList,
+        cart.pricingDate,
+        ...lines,
+      ).forEach(line => linesById.set(line.id, line));
+    }
+  }
+  return cart.lines.flatMap(line => linesById.get(line.id) ?? []);
+}
+
+const selectLinesBeforeBillDiscount = lruMemoize(
+  (state: RootState) => selectLinesOfCart(state, selectCart(state)),
+  {
+    resultEqualityCheck: shallowEqual,
+  },
+);
+
+export const selectPricedCart: (state: RootState) => PricedCart =
+  createSelector(
+    [
+      selectLinesBeforeBillDiscount,
+      (state: RootState) => selectCart(state).discount,
+    ],
+    priceCart,
+  );
+
+export const selectCartLinesNewestFirst: (state: RootState) => PricedLine[] =
+  createSelector([selectPricedCart], ({lines}) => [...lines].reverse());
+
+export function selectCartGrandTotal(state: RootState): Decimal {
+  return selectPricedCart(state).grandTotal;
+}
+
+export function selectCartLineCount(state: RootState): number {
+  return selectPricedCart(state).lines.length;
+}
+
+export function selectHasOpenBill(state: RootState): boolean {
+  const {lines, order, pendingReturn} = selectCart(state);
+  return lines.length > 0 || order !== null || pendingReturn !== null;
+}
+
+export function selectCartCustomer(state: RootState): Customer | null {
+  return selectCustomerOfCart(state, selectCart(state));
+}
+
+export const selectCartParties: (state: RootState) => BillParties | null =
+  createSelector(
+    [
+      selectStore,
+      selectCartCustomer,
+      (state: RootState) => selectCart(state).placeOfSupply,
+    ],
+    (store, customer, placeOfSupply) =>
+      store && {
+        ...createBillParties(store, customer),
+        ...(placeOfSupply && {placeOfSupply}),
+      },
+  );
+
+/** Null for an owner, who has no limit. */
+export function selectMaxDiscountPercent(state: RootState): Decimal | null {
+  return selectIsOwner(state)
+    ? null
+    : (selectStore(state)?.maxBillerDiscountPercent ?? '0');
+}

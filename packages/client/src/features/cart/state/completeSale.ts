@@ -1,0 +1,131 @@
+import {
+  getBillPaymentFields,
+  getExchangeRefunds,
+  limitRefunds,
+  type PricedLine,
+} from '@counterfoil/domain/cart';
+import type {Decimal} from '@counterfoil/domain/money';
+import type {Payment} from '@counterfoil/domain/schemas';
+import type {AppThunk, RootState} from '../../../store';
+import {
+  commitBill,
+  commitCreditNote,
+  type BillDraft,
+  type CreditNoteDraft,
+} from '../../outbox';
+import {getCurrentTime} from '../../session';
+import {selectCartCustomer, selectPricedCart} from './cartSelectors';
+import {
+  cartCleared,
+  exchangeStarted,
+  selectCart,
+  type PendingReturn,
+} from './cartSlice';
+import {selectCartError, selectSettlement} from './checkoutSelectors';
+
+export interface CompletedSale {
+  billId: string;
+  exchange?: {
+    noteNo: string;
+    returnTotal: Decimal;
+    /** The money that the customer paid or got back, without the offset part. */
+    payments: Payment[];
+    refunds: Payment[];
+  };
+}
+
+function toLineDraft({
+  id,
+  cartLine,
+  item,
+  listPrice,
+  requiredSerialCount,
+  warnings,
+  ...line
+}: PricedLine): BillDraft['lines'][number] {
+  return line;
+}
+
+function selectBillDraft(state: RootState): BillDraft | null {
+  if (selectCartError(state)) {
+    return null;
+  }
+  return {
+    lines: selectPricedCart(state).lines.map(toLineDraft),
+    customerId: selectCartCustomer(state)?.id,
+    placeOfSupply: selectCart(state).placeOfSupply ?? undefined,
+    ...getBillPaymentFields(selectSettlement(state)),
+  };
+}
+
+function selectCreditNoteDraft(state: RootState): CreditNoteDraft | null {
+  const creditNote = selectCart(state).pendingReturn?.creditNote;
+  return creditNote && !selectCartError(state)
+    ? {
+        ...creditNote,
+        refunds: getExchangeRefunds(
+          creditNote.refunds,
+          selectSettlement(state),
+        ),
+      }
+    : null;
+}
+
+function completeExchange({
+  creditNote,
+}: PendingReturn): AppThunk<Promise<CompletedSale | null>> {
+  return async (dispatch, getState) => {
+    const {payments, refundDue} = selectSettlement(getState());
+    const documents = await dispatch(
+      commitCreditNote({
+        selectDraft: selectCreditNoteDraft,
+        selectExchangeDraft: selectBillDraft,
+        actions: [cartCleared()],
+      }),
+    );
+    if (!documents?.exchangeBill) {
+      return null;
+    }
+    return {
+      billId: documents.exchangeBill.id,
+      exchange: {
+        noteNo: documents.creditNote.noteNo,
+        returnTotal: creditNote.grandTotal,
+        payments,
+        refunds: limitRefunds(creditNote.refunds, refundDue),
+      },
+    };
+  };
+}
+
+/**
+ * Stores the bill, with the credit note of an exchange, and clears the cart in the same write.
+ * Resolves to null when the cart has an error, which includes the empty cart that a repeated call finds.
+ * Rejects when the write fails; the cart is then unchanged.
+ */
+export function completeSale(): AppThunk<Promise<CompletedSale | null>> {
+  return async (dispatch, getState) => {
+    const {pendingReturn} = selectCart(getState());
+    if (pendingReturn) {
+      return dispatch(completeExchange(pendingReturn));
+    }
+    const bill = await dispatch(
+      commitBill({selectDraft: selectBillDraft, actions: [cartCleared()]}),
+    );
+    return bill && {billId: bill.id};
+  };
+}
+
+/** Attaches a return to the open cart. Its credit note is stored only when the sale completes. */
+export function startExchange(
+  pendingReturn: Omit<PendingReturn, 'startedAt'>,
+): AppThunk<void> {
+  return dispatch => {
+    dispatch(
+      exchangeStarted({
+        ...pendingReturn,
+        startedAt: dispatch(getCurrentTime()),
+      }),
+    );
+  };
+}
