@@ -1,4 +1,9 @@
-import {getBillPayments, sumPaymentsByMode} from '../billing';
+import {
+  formatBillNumber,
+  getBillPayments,
+  parseBillNumber,
+  sumPaymentsByMode,
+} from '../billing';
 import {sumMoney} from '../money';
 import type {Bill} from '../schemas';
 import type {BillFilter, BillListTotals} from './schemas';
@@ -11,6 +16,8 @@ export interface BillSearchTerms {
   billNo: string;
   /** The last part of a bill number, without leading zeros. */
   sequence: string | null;
+  /** The text that a number with that sequence must end with. */
+  billNoSuffix: string;
   /** Lowercase. */
   namePart: string;
   phoneDigits: string | null;
@@ -25,9 +32,12 @@ export function parseBillSearch(search: string): BillSearchTerms {
   const digits = /^\+?[\d\s-]+$/.test(text)
     ? trimLeadingZeros(text.replace(/\D/g, ''))
     : '';
+  const billNo = text.toUpperCase();
+  const numberParts = parseBillNumber(billNo);
   return {
-    billNo: text.toUpperCase(),
-    sequence: digits || null,
+    billNo,
+    sequence: numberParts ? String(numberParts.sequence) : digits || null,
+    billNoSuffix: numberParts ? formatBillNumber(numberParts) : '',
     namePart: text.toLowerCase(),
     phoneDigits: digits.length >= MIN_PHONE_DIGIT_COUNT ? digits : null,
   };
@@ -38,7 +48,8 @@ function matchesSearch({billNo, buyer}: Bill, search: string): boolean {
   const phoneDigits = buyer?.phone?.replace(/\D/g, '') ?? '';
   return (
     billNo === terms.billNo ||
-    trimLeadingZeros(billNo.replace(/^.*-/, '')) === terms.sequence ||
+    (trimLeadingZeros(billNo.replace(/^.*-/, '')) === terms.sequence &&
+      billNo.endsWith(terms.billNoSuffix)) ||
     (buyer?.name ?? '').toLowerCase().includes(terms.namePart) ||
     (terms.phoneDigits !== null && phoneDigits.includes(terms.phoneDigits))
   );
@@ -59,7 +70,7 @@ export function matchesBillFilter(bill: Bill, filter: BillFilter): boolean {
   );
 }
 
-/** Adds up the bills that match the filter, as GET /bills/totals does. */
+/** Adds up the bills that match the filter, as GET /bills does. */
 export function calculateBillListTotals(
   bills: readonly Bill[],
   filter: BillFilter,

@@ -25,12 +25,19 @@ export const billFilterSchema = z
 export type BillFilter = z.infer<typeof billFilterSchema>;
 
 /** Covers the completed bills of a filter, unless its status is "cancelled". */
-export const billListTotalsSchema = z.object({
+const billListTotalsSchema = z.object({
   billCount: z.int(),
   /** The sum of grandTotal or, with a paymentMode filter, of the parts paid in that mode. */
   amount: z.string(),
 });
 export type BillListTotals = z.infer<typeof billListTotalsSchema>;
+
+export const billPageSchema = z.object({
+  rows: z.array(billSchema),
+  nextCursor: z.string().nullable(),
+  totals: billListTotalsSchema.nullable(),
+});
+export type BillPage = z.infer<typeof billPageSchema>;
 
 export const billDetailSchema = billWithLinesSchema.extend({
   creditNotes: z.array(creditNoteSchema),

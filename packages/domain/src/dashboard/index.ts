@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {REPORT_ROW_SCHEMAS} from '../reports';
+import {counterSchema} from '../schemas';
 
 const billTotalsSchema = z.object({
   billCount: z.int(),
@@ -19,6 +20,8 @@ export type DaySales = z.infer<typeof daySalesSchema>;
 export const dashboardSchema = z.object({
   /** False until the store's first bill arrives. */
   hasBills: z.boolean(),
+  /** In the store's time zone. */
+  currentHour: z.int(),
   today: daySalesSchema.extend({
     returnCount: z.int(),
     returnTotal: z.string(),
@@ -29,11 +32,12 @@ export const dashboardSchema = z.object({
   /** That day's bills up to the present time of day. */
   lastWeekUntilNow: dayTotalsSchema,
   paymentModes: z.array(REPORT_ROW_SCHEMAS['payment-modes']),
-  counters: z.array(REPORT_ROW_SCHEMAS['sales-by-counter']),
+  /** The counters that are active or have a bill today, with today's figures. */
+  counters: z.array(counterSchema.extend(billTotalsSchema.shape)),
   topItems: z.array(REPORT_ROW_SCHEMAS['top-items']),
   stockAlerts: z.object({
     negativeCount: z.int(),
-    /** Excludes the items in negativeCount. */
+    /** The items from zero stock up to their reorder level. */
     lowCount: z.int(),
     /** The most urgent items, negative stock first. */
     rows: z.array(REPORT_ROW_SCHEMAS.stock),

@@ -6,11 +6,20 @@ export const REGULAR_CUSTOMER_WINDOW_DAYS = 30;
 export const DEFAULT_RANKED_ITEM_COUNT = 100;
 export const MAX_RANKED_ITEM_COUNT = 100_000;
 
+/** In order of urgency. */
+export const STOCK_REPORT_STATUSES = [
+  'negative',
+  'out',
+  'low',
+  'available',
+] as const;
+export type StockReportStatus = (typeof STOCK_REPORT_STATUSES)[number];
+
 // Sums can exceed the bounds that amountSchema and qtySchema put on one document.
 const decimalSchema = z.string();
 
 /** The fields up to grandTotal cover completed bills. A credit note counts on its own day and counter. */
-export const salesFiguresSchema = z.object({
+const salesFiguresSchema = z.object({
   billCount: z.int(),
   discountTotal: decimalSchema,
   subtotal: decimalSchema,
@@ -70,7 +79,9 @@ export const REPORT_ROW_SCHEMAS = {
     reorderLevel: decimalSchema,
     /** stockQty × cost. Null without a cost or without positive stock. */
     stockValue: decimalSchema.nullable(),
+    status: z.enum(STOCK_REPORT_STATUSES),
     isNegative: z.boolean(),
+    /** Also true at the reorder level itself. */
     isBelowReorderLevel: z.boolean(),
   }),
   'top-items': itemSalesRowSchema,

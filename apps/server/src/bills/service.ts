@@ -1,0 +1,71 @@
+import type {
+  BillDetail,
+  BillFilter,
+  BillListTotals,
+  BillPage,
+} from '@counterfoil/domain/bills';
+import {billSchema} from '@counterfoil/domain/schemas';
+import type {Db} from '../database';
+import {decodeCursor, encodeCursor, requireFound} from '../http';
+import {refreshSummaries} from '../reports/summaries/refreshSummaries';
+import {findBillsWithLines} from '../sales/billRepository';
+import {findCreditNotesOfBills} from '../sales/creditNoteRepository';
+import {matchBillFilter, type Condition} from './billConditions';
+import {findBills, sumBills, sumBillSummaries} from './repository';
+
+export const BILL_PAGE_SIZE = 50;
+
+const positionSchema = billSchema.pick({
+  businessDate: true,
+  createdAt: true,
+  id: true,
+});
+
+interface BillListRequest extends BillFilter {
+  cursor?: string;
+  includeTotals: boolean;
+}
+
+async function getTotals(
+  db: Db,
+  storeId: string,
+  filter: BillFilter,
+  condition: Condition,
+): Promise<BillListTotals> {
+  if (filter.search || filter.customerId || filter.status === 'cancelled') {
+    return sumBills(db, condition, filter);
+  }
+  await refreshSummaries(db, storeId);
+  return sumBillSummaries(db, storeId, filter);
+}
+
+export async function listBills(
+  db: Db,
+  storeId: string,
+  {cursor, includeTotals, ...filter}: BillListRequest,
+): Promise<BillPage> {
+  const position = cursor ? decodeCursor(cursor, positionSchema) : null;
+  const condition = await matchBillFilter(db, storeId, filter);
+  const [bills, totals] = await Promise.all([
+    findBills(db, condition, position, BILL_PAGE_SIZE + 1),
+    includeTotals ? getTotals(db, storeId, filter, condition) : null,
+  ]);
+  const rows = bills.slice(0, BILL_PAGE_SIZE);
+  const nextCursor =
+    bills.length > rows.length
+      ? encodeCursor(positionSchema.parse(rows.at(-1)))
+      : null;
+  return {rows, nextCursor, totals};
+}
+
+export async function getBillDetail(
+  db: Db,
+  storeId: string,
+  id: string,
+): Promise<BillDetail> {
+  const [[bill], creditNotes] = await Promise.all([
+    findBillsWithLines(db, storeId, [id]),
+    findCreditNotesOfBills(db, storeId, [id]),
+  ]);
+  return {...requireFound(bill, 'bill', id), creditNotes};
+}

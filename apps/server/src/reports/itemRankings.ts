@@ -1,0 +1,91 @@
+import type {ReportRow} from '@counterfoil/domain/reports';
+import {sql, type RawBuilder} from 'kysely';
+import {toJsonb} from '../database';
+import type {ReportQuery} from './reportQuery';
+import {splitIntoPeriods} from './summaries/periods';
+
+type ItemSalesRow = ReportRow<'top-items'>;
+
+/** Selects the signed periods that make up the range, without those that have no sales. */
+function selectPeriods({
+  storeId,
+  from,
+  to,
+  today,
+}: ReportQuery): RawBuilder<unknown> {
+  return sql`
+    SELECT period.*
+    FROM jsonb_to_recordset(${toJsonb(splitIntoPeriods({from, to}, today))})
+      AS period (grain text, start date, sign numeric),
+    LATERAL (
+      SELECT FROM item_summary
+      WHERE store_id = ${storeId} AND grain = period.grain AND period_start = period.start
+      ORDER BY item_id LIMIT 1
+    ) AS first_row`;
+}
+
+/** Selects the summary rows of each period. A row's sign says whether it is added or subtracted. */
+function selectEntries(
+  {storeId}: ReportQuery,
+  condition = sql`true`,
+): RawBuilder<unknown> {
+  // OFFSET 0 keeps one index range scan per period, whatever the planner's statistics say.
+  return sql`
+    SELECT item_id, is_return, qty, line_total, CASE WHEN is_return THEN -sign ELSE sign END AS sign
+    FROM period, LATERAL (
+      SELECT item_id, is_return, qty, line_total FROM item_summary
+      WHERE store_id = ${storeId} AND grain = period.grain AND period_start = period.start AND ${condition}
+      OFFSET 0
+    ) AS summary`;
+}
+
+/** Adds each item's details and figures to ranking, which selects item_id, net_qty and tie_breaker. */
+async function listRankedItems(
+  query: ReportQuery,
+  ranking: RawBuilder<unknown>,
+  direction: 'ASC' | 'DESC',
+): Promise<ItemSalesRow[]> {
+  const order = sql`net_qty ${sql.raw(direction)}, tie_breaker DESC, item_id`;
+  const {rows} = await sql<ItemSalesRow>`
+    WITH period AS MATERIALIZED (${selectPeriods(query)})
+    SELECT item_id, trim_scale(net_qty) AS net_qty, details.*, figures.*
+    FROM (${ranking} ORDER BY ${order} LIMIT ${query.limit}) AS ranked,
+    LATERAL (
+      SELECT name, code, unit,
+        CASE WHEN stock_tracking IS DISTINCT FROM 'none' THEN trim_scale(stock_qty) END AS stock_qty
+      FROM item WHERE store_id = ${query.storeId} AND id = ranked.item_id
+      OFFSET 0
+    ) AS details,
+    LATERAL (
+      SELECT trim_scale(coalesce(sum(sign * qty) FILTER (WHERE NOT is_return), 0)) AS qty,
+        trim_scale(coalesce(-sum(sign * qty) FILTER (WHERE is_return), 0)) AS returned_qty,
+        coalesce(sum(sign * line_total), 0.00) AS net_total
+      FROM (${selectEntries(query, sql`item_id = ranked.item_id`)}) AS entry
+    ) AS figures
+    ORDER BY ${order}`.execute(query.db);
+  return rows;
+}
+
+/** Ranks the items that sold more than was returned. */
+export function listTopItems(query: ReportQuery): Promise<ItemSalesRow[]> {
+  const ranking = sql`
+    SELECT item_id, sum(sign * qty) AS net_qty, sum(sign * line_total) AS tie_breaker
+    FROM (${selectEntries(query)}) AS entry
+    GROUP BY item_id
+    HAVING sum(sign * qty) > 0`;
+  return listRankedItems(query, ranking, 'DESC');
+}
+
+/** Ranks all active items. Among equal quantities, the largest stock comes first. */
+export function listSlowItems(query: ReportQuery): Promise<ItemSalesRow[]> {
+  const ranking = sql`
+    SELECT item_id, sum(qty) AS net_qty, max(stock_qty) AS tie_breaker
+    FROM (
+      SELECT id AS item_id, 0::numeric AS qty, stock_qty FROM item WHERE store_id = ${query.storeId} AND active
+      UNION ALL
+      SELECT item_id, sign * qty, NULL FROM (${selectEntries(query)}) AS entry
+    ) AS candidate
+    GROUP BY item_id
+    HAVING max(stock_qty) IS NOT NULL`;
+  return listRankedItems(query, ranking, 'ASC');
+}

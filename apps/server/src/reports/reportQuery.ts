@@ -1,0 +1,43 @@
+import {
+  getLocalDate,
+  type DateRange,
+  type IsoDate,
+} from '@counterfoil/domain/dates';
+import type {ServerContext} from '../context';
+import type {Db} from '../database';
+import {getStoreRow} from '../stores/repository';
+import {refreshSummaries} from './summaries/refreshSummaries';
+
+export interface ReportQuery extends DateRange {
+  db: Db;
+  storeId: string;
+  timeZone: string;
+  now: Date;
+  today: IsoDate;
+  /** The number of rows of an item ranking. */
+  limit: number;
+}
+
+/** Refreshes the store's summaries and completes the parameters. to defaults to today, and from to to. */
+export async function prepareReportQuery(
+  {db, clock}: ServerContext,
+  storeId: string,
+  {from, to, limit}: Partial<DateRange> & {limit: number},
+): Promise<ReportQuery> {
+  const [{timeZone}] = await Promise.all([
+    getStoreRow(db, storeId),
+    refreshSummaries(db, storeId),
+  ]);
+  const now = clock.now();
+  const today = getLocalDate(now, timeZone);
+  return {
+    db,
+    storeId,
+    timeZone,
+    now,
+    today,
+    limit,
+    from: from ?? to ?? today,
+    to: to ?? today,
+  };
+}

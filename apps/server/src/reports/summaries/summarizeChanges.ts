@@ -1,0 +1,129 @@
+import {CompiledQuery} from 'kysely';
+import type {Db} from '../../database';
+import {GRAINS} from './periods';
+
+/** Returns an INSERT that groups source by keyColumns and adds each aggregate to its column in table. */
+function formatAccumulation(
+  table: string,
+  keyColumns: string,
+  aggregates: Record<string, string>,
+  source: string,
+): string {
+  const columns = Object.keys(aggregates);
+  const assignments = columns.map(
+    column => `${column} = ${table}.${column} + excluded.${column}`,
+  );
+  // ORDER BY stores the rows of one period together, so that a report reads few pages.
+  return `
+    INSERT INTO ${table} (store_id, ${keyColumns}, ${columns.join(', ')})
+    SELECT $1, ${keyColumns}, ${Object.values(aggregates).join(', ')}
+    FROM ${source}
+    GROUP BY ${keyColumns}
+    ORDER BY ${keyColumns}
+    ON CONFLICT (store_id, ${keyColumns}) DO UPDATE SET ${assignments.join(', ')}`;
+}
+
+// sign is whether the bill counts now minus whether it counted at the watermark: 1, 0 or -1.
+const CHANGED_DOCUMENTS = `
+  SELECT id, false AS is_return, sign, business_date, counter_id, subtotal, tax_total, grand_total,
+    coalesce(
+      nullif(nullif(payments, '[]'), 'null'),
+      jsonb_build_array(jsonb_build_object('mode', payment_mode, 'amount', grand_total))
+    ) AS payments
+  FROM bill, LATERAL (
+    SELECT (status = 'completed')::int
+      - (received_at <= $2 AND coalesce(cancelled_at > $2, status = 'completed'))::int AS sign
+  ) AS change
+  WHERE store_id = $1 AND changed_at > $2 AND sign <> 0
+  UNION ALL
+  SELECT id, true, 1, business_date, counter_id, subtotal, tax_total, grand_total, refunds
+  FROM credit_note
+  WHERE store_id = $1 AND changed_at > $2`;
+
+// Equals the domain's calculateLineDiscount.
+const LINE_DISCOUNT = `
+  round(unit_price * qty, 2) - round(greatest(
+    unit_price * qty * (100 - coalesce(discount_percent, 0)) * 0.01
+      - coalesce(discount_amount, 0) - coalesce(bill_discount_amount, 0),
+    0), 2)`;
+
+const CHANGED_LINES = `
+  SELECT is_return, business_date, counter_id, item_id,
+    trim_scale(tax_percent) AS tax_percent,
+    sign * round(qty * coalesce(pack_size, 1), 3) AS qty,
+    sign * tax_amount AS tax_amount,
+    sign * line_total AS line_total,
+    sign * discount AS discount
+  FROM document, LATERAL (
+    SELECT item_id, qty, pack_size, tax_percent, tax_amount, line_total, ${LINE_DISCOUNT} AS discount
+    FROM bill_line
+    WHERE NOT is_return AND store_id = $1 AND bill_id = document.id
+    UNION ALL
+    SELECT item_id, qty, pack_size, tax_percent, tax_amount, line_total, 0
+    FROM credit_note_line
+    WHERE is_return AND store_id = $1 AND credit_note_id = document.id
+  ) AS document_line`;
+
+const ACCUMULATIONS = [
+  formatAccumulation(
+    'sales_summary',
+    'business_date, counter_id, is_return',
+    {
+      document_count: 'sum(sign)',
+      subtotal: 'sum(sign * subtotal)',
+      tax_total: 'sum(sign * tax_total)',
+      grand_total: 'sum(sign * grand_total)',
+      discount_total: 'sum(discount)',
+    },
+    `(SELECT business_date, counter_id, is_return, sign, subtotal, tax_total, grand_total, 0 AS discount
+      FROM document
+      UNION ALL
+      SELECT business_date, counter_id, is_return, 0, 0, 0, 0, discount
+      FROM line WHERE discount <> 0) AS entry`,
+  ),
+  formatAccumulation(
+    'payment_summary',
+    'business_date, counter_id, is_return, mode',
+    {document_count: 'sum(sign)', amount: 'sum(sign * amount)'},
+    `document, LATERAL (
+      SELECT mode, sum(amount) AS amount
+      FROM jsonb_to_recordset(payments) AS part (mode text, amount numeric(30, 2))
+      GROUP BY mode) AS payment`,
+  ),
+  formatAccumulation(
+    'tax_summary',
+    'business_date, is_return, tax_percent',
+    {
+      taxable_amount: 'sum(line_total - tax_amount)',
+      tax_amount: 'sum(tax_amount)',
+    },
+    'line',
+  ),
+  formatAccumulation(
+    'item_summary',
+    'grain, period_start, item_id, is_return',
+    {qty: 'sum(qty)', line_total: 'sum(line_total)'},
+    `line, unnest('{${GRAINS.join(',')}}'::text[]) AS grain,
+      LATERAL (SELECT date_trunc(grain, business_date::timestamp)::date AS period_start) AS period`,
+  ),
+];
+
+// One statement has one snapshot, so the store_clock value covers exactly the documents that it read.
+const SUMMARIZE_CHANGES = `
+  WITH document AS (${CHANGED_DOCUMENTS}),
+    line AS (${CHANGED_LINES}),
+    ${ACCUMULATIONS.map((text, index) => `accumulation_${index} AS (${text})`).join(', ')}
+  UPDATE summary_watermark
+  SET summarized_through = (SELECT changed_at FROM store_clock WHERE store_id = $1)
+  WHERE store_id = $1`;
+
+/** Adds the documents that changed after watermark to every summary. The caller holds the watermark's row lock. */
+export async function summarizeChanges(
+  db: Db,
+  storeId: string,
+  watermark: string,
+): Promise<void> {
+  await db.executeQuery(
+    CompiledQuery.raw(SUMMARIZE_CHANGES, [storeId, watermark]),
+  );
+}
