@@ -1,0 +1,37 @@
+import {useBillSummarizer} from '@counterfoil/client/features/bills';
+import {useFormatters} from '@counterfoil/client/features/formatting';
+import {useToday} from '@counterfoil/client/features/session';
+import type {Bill} from '@counterfoil/domain/schemas';
+import type {ReactElement} from 'react';
+import {AppText, ListCard} from '../../../components';
+import {useAppNavigation} from '../../../navigation';
+import {BillBadges} from './BillBadges';
+
+export function BillCard({bill}: {bill: Bill}): ReactElement {
+  const navigation = useAppNavigation();
+  const {formatDateTime, formatMoney, formatTime} = useFormatters();
+  const {customerName, counterName, paymentModes} = useBillSummarizer()(bill);
+  const formatCreatedAt =
+    bill.businessDate === useToday() ? formatTime : formatDateTime;
+  return (
+    <ListCard
+      title={bill.billNo}
+      subtitle={`${formatCreatedAt(bill.createdAt)} · ${counterName}`}
+      value={formatMoney(bill.grandTotal)}
+      trailing={
+        <AppText variant="caption" align="right">
+          {paymentModes}
+        </AppText>
+      }
+      onPress={() => navigation.navigate('BillDetail', {billId: bill.id})}>
+      {bill.buyer && (
+        <AppText variant="caption" color="text" numberOfLines={1}>
+          {customerName}
+        </AppText>
+      )}
+      {(bill.status === 'cancelled' || bill.syncState === 'local') && (
+        <BillBadges bill={bill} />
+      )}
+    </ListCard>
+  );
+}

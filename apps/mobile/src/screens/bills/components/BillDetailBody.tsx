@@ -1,0 +1,123 @@
+import {
+  useBillView,
+  type BillLineView,
+  type LabeledValue,
+} from '@counterfoil/client/features/bills';
+import type {BillDetail} from '@counterfoil/domain/bills';
+import {formatMoney} from '@counterfoil/domain/money';
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {
+  AppText,
+  Badge,
+  Button,
+  Card,
+  Column,
+  KeyValueRow,
+  ListRow,
+  Row,
+  RowGroup,
+  Section,
+} from '../../../components';
+import {BillActions, CreditNoteActions} from '../../delivery';
+import {BillBadges} from './BillBadges';
+import {CancelBillSheet} from './CancelBillSheet';
+
+function ValueRows({rows}: {rows: LabeledValue[]}): ReactElement[] {
+  return rows.map((row, index) => <KeyValueRow key={index} {...row} />);
+}
+
+function LineRow({line}: {line: BillLineView}): ReactElement {
+  return (
+    <ListRow title={line.name} subtitle={line.pricing} value={line.lineTotal}>
+      {line.details ? (
+        <AppText variant="caption">{line.details}</AppText>
+      ) : null}
+      <Row gap="xs" wrap>
+        {line.discount && (
+          <Badge tone="success" icon="pricetag" label={line.discount} />
+        )}
+        {line.returnedQty && (
+          <Badge tone="warning" icon="arrow-undo" label={line.returnedQty} />
+        )}
+      </Row>
+    </ListRow>
+  );
+}
+
+export function BillDetailBody({bill}: {bill: BillDetail}): ReactElement {
+  const {t} = useTranslation('bills');
+  const {createdAt, lines, totals, sections, creditNotes, cancellation} =
+    useBillView(bill);
+  const [isCancelOpen, setIsCancelOpen] = useState(false);
+
+  return (
+    <>
+      <Card>
+        <Column gap="xs" align="center">
+          <AppText
+            variant="display"
+            style={bill.status === 'cancelled' && styles.cancelledTotal}>
+            {formatMoney(bill.grandTotal, bill.seller.currency)}
+          </AppText>
+          <AppText variant="caption">{createdAt}</AppText>
+          <BillBadges bill={bill} />
+        </Column>
+      </Card>
+      <BillActions bill={bill} />
+      <Section title={t('sections.items')}>
+        <RowGroup>
+          {lines.map(line => (
+            <LineRow key={line.id} line={line} />
+          ))}
+        </RowGroup>
+        <Card>
+          <ValueRows rows={totals} />
+        </Card>
+      </Section>
+      {sections.map(({title, rows}) => (
+        <Section key={title} title={title}>
+          <Card>
+            <ValueRows rows={rows} />
+          </Card>
+        </Section>
+      ))}
+      {creditNotes.length > 0 && (
+        <Section title={t('sections.returns')}>
+          {creditNotes.map(({creditNote, caption, rows}) => (
+            <Card key={creditNote.id}>
+              <AppText variant="heading">{creditNote.noteNo}</AppText>
+              <AppText variant="caption">{caption}</AppText>
+              <ValueRows rows={rows} />
+              <CreditNoteActions creditNote={creditNote} bill={bill} />
+            </Card>
+          ))}
+        </Section>
+      )}
+      {cancellation && (
+        <Column gap="sm">
+          <Button
+            variant="danger"
+            icon="close-circle-outline"
+            label={t('cancel.action')}
+            disabled={cancellation.blockedReason !== null}
+            onPress={() => setIsCancelOpen(true)}
+          />
+          {cancellation.blockedReason && (
+            <AppText variant="caption" align="center">
+              {cancellation.blockedReason}
+            </AppText>
+          )}
+        </Column>
+      )}
+      {isCancelOpen && (
+        <CancelBillSheet bill={bill} onClose={() => setIsCancelOpen(false)} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  cancelledTotal: {textDecorationLine: 'line-through'},
+});

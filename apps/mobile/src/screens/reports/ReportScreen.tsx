@@ -1,0 +1,104 @@
+import {getPresetRange} from '@counterfoil/client/features/dateRanges';
+import {
+  useReport,
+  useReportExport,
+  useStockFilterOptions,
+  type StockFilter,
+} from '@counterfoil/client/features/reports';
+import {useToday} from '@counterfoil/client/features/session';
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  AppText,
+  Banner,
+  Button,
+  ChipGroup,
+  DateRangeControl,
+  ErrorBanner,
+  List,
+  Screen,
+} from '../../components';
+import {usePlatform} from '../../context/PlatformContext';
+import type {ScreenProps} from '../../navigation';
+import {ReportRowCard} from './components/ReportRowCard';
+import {ReportSummary} from './components/ReportSummary';
+
+export function ReportScreen({route}: ScreenProps<'Report'>): ReactElement {
+  const {name} = route.params;
+  const {t} = useTranslation('common');
+  const {files, sharing} = usePlatform();
+  const today = useToday();
+  const [range, setRange] = useState(() => getPresetRange('last7Days', today));
+  const [stockFilter, setStockFilter] = useState<StockFilter>('all');
+  const stockFilterOptions = useStockFilterOptions();
+  const report = useReport(name, range, stockFilter);
+  const {exportCsv, isExporting, exportError} = useReportExport(
+    report,
+    async (fileName, text, mimeType) =>
+      sharing.shareFile({
+        uri: await files.writeCacheFile(fileName, text),
+        mimeType,
+      }),
+  );
+
+  function renderToolbar(): ReactElement {
+    if (name === 'stock') {
+      return (
+        <ChipGroup
+          options={stockFilterOptions}
+          value={stockFilter}
+          onChange={setStockFilter}
+        />
+      );
+    }
+    return report.hasDateRange ? (
+      <DateRangeControl value={range} onChange={setRange} />
+    ) : (
+      <AppText variant="caption">{report.description}</AppText>
+    );
+  }
+
+  return (
+    <Screen
+      title={report.title}
+      scroll={false}
+      toolbar={renderToolbar()}
+      footer={
+        report.rows?.length ? (
+          <>
+            <ErrorBanner error={exportError} />
+            <Button
+              icon="share-outline"
+              label={t('actions.exportCsv')}
+              isLoading={isExporting}
+              onPress={exportCsv}
+            />
+          </>
+        ) : null
+      }>
+      <List
+        data={report.rows}
+        extraData={report.columns}
+        keyExtractor={report.getRowKey}
+        renderItem={({item}) => (
+          <ReportRowCard row={item} columns={report.columns} />
+        )}
+        isLoading={!report.rows && !report.error}
+        error={report.error}
+        onRetry={report.retry}
+        empty={{icon: 'bar-chart-outline', ...report.emptyState}}
+        header={
+          <>
+            {report.notice && <Banner tone="warning" message={report.notice} />}
+            <ReportSummary report={report} />
+          </>
+        }
+        footer={
+          report.truncationNote ? (
+            <Banner message={report.truncationNote} />
+          ) : null
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,128 @@
+import {
+  useBillView,
+  type BillLineView,
+  type LabeledValue,
+} from '@counterfoil/client/features/bills';
+import type {BillDetail} from '@counterfoil/domain/bills';
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {IoArrowUndo, IoCloseCircleOutline, IoPricetag} from 'react-icons/io5';
+import {
+  Badge,
+  Banner,
+  Button,
+  Card,
+  DetailList,
+  DetailRow,
+  Page,
+} from '../../ui';
+import {BillActions, CreditNoteActions} from '../delivery';
+import {BillBadges} from './BillBadges';
+import {CancelBillDialog} from './CancelBillDialog';
+
+function ValueList({rows}: {rows: LabeledValue[]}): ReactElement {
+  return (
+    <DetailList>
+      {rows.map(({label, value, isTotal}, index) => (
+        <DetailRow key={index} label={label} isTotal={isTotal}>
+          {value}
+        </DetailRow>
+      ))}
+    </DetailList>
+  );
+}
+
+function LineItem({line}: {line: BillLineView}): ReactElement {
+  return (
+    <li className="grid grid-cols-[1fr_auto] gap-x-4 gap-y-1 border-b border-secondary/15 py-3 first:pt-0 sm:grid-cols-[1fr_auto_minmax(7rem,auto)]">
+      <div className="min-w-0 space-y-1 wrap-anywhere max-sm:col-span-full">
+        <p className="font-semibold">{line.name}</p>
+        {line.details && (
+          <p className="text-xs text-secondary">{line.details}</p>
+        )}
+        <div className="flex flex-wrap gap-1 empty:hidden">
+          {line.discount && (
+            <Badge tone="success" icon={IoPricetag}>
+              {line.discount}
+            </Badge>
+          )}
+          {line.returnedQty && (
+            <Badge tone="warning" icon={IoArrowUndo}>
+              {line.returnedQty}
+            </Badge>
+          )}
+        </div>
+      </div>
+      <p className="text-secondary tabular-nums">{line.pricing}</p>
+      <p className="text-right font-bold tabular-nums">{line.lineTotal}</p>
+    </li>
+  );
+}
+
+export function BillDetailView({bill}: {bill: BillDetail}): ReactElement {
+  const {t} = useTranslation('bills');
+  const {createdAt, lines, totals, sections, creditNotes, cancellation} =
+    useBillView(bill);
+  const [isCancelOpen, setIsCancelOpen] = useState(false);
+
+  return (
+    <Page
+      title={bill.billNo}
+      description={createdAt}
+      badge={<BillBadges bill={bill} />}
+      backTo="/bills"
+      actions={
+        cancellation && (
+          <Button
+            variant="danger"
+            icon={IoCloseCircleOutline}
+            disabled={cancellation.blockedReason !== null}
+            onClick={() => setIsCancelOpen(true)}>
+            {t('cancel.action')}
+          </Button>
+        )
+      }>
+      {cancellation?.blockedReason && (
+        <Banner tone="neutral">{cancellation.blockedReason}</Banner>
+      )}
+      <div className="grid items-start gap-4 lg:grid-cols-[minmax(0,1fr)_22rem]">
+        <div className="min-w-0 space-y-4">
+          <Card>
+            <BillActions bill={bill} />
+          </Card>
+          <Card title={t('sections.items')}>
+            <ul>
+              {lines.map(line => (
+                <LineItem key={line.id} line={line} />
+              ))}
+            </ul>
+            <div className="ml-auto pt-4 sm:max-w-xs">
+              <ValueList rows={totals} />
+            </div>
+          </Card>
+          {creditNotes.map(({creditNote, caption, rows}) => (
+            <Card
+              key={creditNote.id}
+              title={`${t('sections.returns')}: ${creditNote.noteNo}`}
+              description={caption}
+              actions={
+                <CreditNoteActions creditNote={creditNote} bill={bill} />
+              }>
+              <ValueList rows={rows} />
+            </Card>
+          ))}
+        </div>
+        <div className="min-w-0 space-y-4">
+          {sections.map(({title, rows}) => (
+            <Card key={title} title={title}>
+              <ValueList rows={rows} />
+            </Card>
+          ))}
+        </div>
+      </div>
+      {isCancelOpen && (
+        <CancelBillDialog bill={bill} onClose={() => setIsCancelOpen(false)} />
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,111 @@
+import {
+  useBillSummarizer,
+  type BillList,
+} from '@counterfoil/client/features/bills';
+import {useFormatters} from '@counterfoil/client/features/formatting';
+import type {Bill} from '@counterfoil/domain/schemas';
+import clsx from 'clsx';
+import type {ReactElement, ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {IoCloudUpload} from 'react-icons/io5';
+import {DataTable, TwoLineCell, type Column} from '../../ui';
+import {BillBadges} from './BillBadges';
+
+interface BillsTableProps {
+  label: string;
+  list: Pick<BillList, 'rows'> & Partial<BillList>;
+  empty: ReactNode;
+}
+
+export function BillsTable({
+  label,
+  list,
+  empty,
+}: BillsTableProps): ReactElement {
+  const {t} = useTranslation(['bills', 'common']);
+  const {formatDateTime, formatMoney} = useFormatters();
+  const summarizeBill = useBillSummarizer();
+
+  const columns: Column<Bill>[] = [
+    {
+      id: 'billNo',
+      header: t('fields.billNo'),
+      width: 190,
+      renderCell: bill => (
+        <TwoLineCell
+          primary={bill.billNo}
+          secondary={formatDateTime(bill.createdAt)}
+        />
+      ),
+      total: list.totals?.label,
+    },
+    {
+      id: 'customer',
+      header: t('fields.customer'),
+      hideBelow: 'sm',
+      renderCell: bill => (
+        <span className={clsx(!bill.buyer && 'text-secondary')}>
+          {summarizeBill(bill).customerName}
+        </span>
+      ),
+    },
+    {
+      id: 'counter',
+      header: t('fields.counter'),
+      hideBelow: 'lg',
+      renderCell: bill => summarizeBill(bill).counterName,
+    },
+    {
+      id: 'payment',
+      header: t('fields.payment'),
+      width: 150,
+      hideBelow: 'lg',
+      renderCell: bill => summarizeBill(bill).paymentModes,
+    },
+    {
+      id: 'status',
+      header: t('fields.status'),
+      width: 170,
+      hideBelow: 'md',
+      renderCell: bill => <BillBadges bill={bill} />,
+    },
+    {
+      id: 'grandTotal',
+      header: t('common:fields.total'),
+      width: 134,
+      isNumeric: true,
+      // The icon and the strike-through carry the state where the status column is hidden.
+      renderCell: ({status, syncState, grandTotal}) => (
+        <span
+          className={clsx(
+            'inline-flex items-center gap-1.5 font-bold',
+            status === 'cancelled' && 'text-secondary line-through',
+          )}>
+          {syncState === 'local' && (
+            <IoCloudUpload
+              role="img"
+              aria-label={t('status.unsynced')}
+              className="text-warning"
+            />
+          )}
+          {formatMoney(grandTotal)}
+        </span>
+      ),
+      total: list.totals?.amount,
+    },
+  ];
+
+  return (
+    <DataTable
+      label={label}
+      columns={columns}
+      rows={list.rows}
+      getRowKey={bill => bill.id}
+      getRowLink={bill => `/bills/${bill.id}`}
+      empty={empty}
+      hasMore={list.hasMore}
+      isLoadingMore={list.isLoadingMore}
+      onLoadMore={list.loadMore}
+    />
+  );
+}

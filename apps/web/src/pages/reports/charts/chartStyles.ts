@@ -1,0 +1,46 @@
+import {useCurrentStore} from '@counterfoil/client/features/catalog';
+import {
+  calculateAxisTicks,
+  formatAxisAmount,
+  type ChartTone,
+} from '@counterfoil/client/features/reports';
+import type {YAxisProps} from 'recharts';
+
+export const CHART_COLORS: Record<ChartTone, string> = {
+  accent: 'var(--color-accent)',
+  success: 'var(--color-success)',
+  warning: 'var(--color-warning)',
+  danger: 'var(--color-danger)',
+  neutral: 'var(--color-secondary)',
+};
+
+const AXIS_PROPS = {
+  axisLine: false,
+  tickLine: false,
+  tick: {fill: CHART_COLORS.neutral, fontSize: 12},
+};
+
+export const LABEL_AXIS_PROPS = {
+  ...AXIS_PROPS,
+  dataKey: 'label',
+  minTickGap: 20,
+  tickMargin: 8,
+};
+export const GRID_PROPS = {
+  vertical: false,
+  stroke: CHART_COLORS.neutral,
+  strokeOpacity: 0.15,
+};
+
+export function useAmountAxisProps(
+  values: readonly number[],
+): Pick<YAxisProps, 'ticks' | 'domain' | 'tickFormatter'> {
+  const {currency} = useCurrentStore();
+  const ticks = calculateAxisTicks(values);
+  return {
+    ...AXIS_PROPS,
+    ticks,
+    domain: [Math.min(...ticks), Math.max(...ticks)],
+    tickFormatter: tick => formatAxisAmount(tick, currency),
+  };
+}

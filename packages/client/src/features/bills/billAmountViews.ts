@@ -1,0 +1,99 @@
+import {
+  calculateChange,
+  calculateLineDiscount,
+  calculateSavings,
+  calculateTaxSplit,
+  getBillPayments,
+} from '@counterfoil/domain/billing';
+import type {BillDetail} from '@counterfoil/domain/bills';
+import {
+  isPositive,
+  isZero,
+  subtractDecimals,
+  sumMoney,
+} from '@counterfoil/domain/money';
+import type {DocumentTotals} from '@counterfoil/domain/schemas';
+import {
+  listLabeledValues,
+  type LabeledValue,
+  type ViewContext,
+} from './viewContext';
+
+export function listTotals(
+  {subtotal, taxTotal, roundOff, grandTotal}: DocumentTotals,
+  {t, formatAmount}: ViewContext,
+): LabeledValue[] {
+  return [
+    ...listLabeledValues([
+      [t('amounts.subtotal'), formatAmount(subtotal)],
+      [t('common:fields.tax'), formatAmount(taxTotal)],
+      [t('amounts.roundOff'), !isZero(roundOff) && formatAmount(roundOff)],
+    ]),
+    {
+      label: t('common:fields.total'),
+      value: formatAmount(grandTotal),
+      isTotal: true,
+    },
+  ];
+}
+
+/** Lists how the bill was paid, what the customer saved and what is left after returns. */
+export function listPayments(
+  bill: BillDetail,
+  {t, formatAmount}: ViewContext,
+): LabeledValue[] {
+  const change = calculateChange(bill);
+  const discount = sumMoney(bill.lines.map(calculateLineDiscount));
+  const savings = calculateSavings(bill.lines);
+  const refundTotal = sumMoney(bill.creditNotes.map(note => note.grandTotal));
+  return [
+    ...getBillPayments(bill).map(({mode, amount}) => ({
+      label: t(`common:paymentModes.${mode}`),
+      value: formatAmount(amount),
+    })),
+    ...listLabeledValues([
+      [
+        t('amounts.cashTendered'),
+        isPositive(change) &&
+          bill.cashTendered &&
+          formatAmount(bill.cashTendered),
+      ],
+      [t('amounts.change'), isPositive(change) && formatAmount(change)],
+      [t('amounts.discount'), isPositive(discount) && formatAmount(discount)],
+      [t('amounts.savings'), isPositive(savings) && formatAmount(savings)],
+      [
+        t('amounts.afterReturns'),
+        isPositive(refundTotal) &&
+          formatAmount(subtractDecimals(bill.grandTotal, refundTotal)),
+      ],
+    ]),
+  ];
+}
+
+export function listTaxSplit(
+  bill: BillDetail,
+  {t, formatAmount}: ViewContext,
+): LabeledValue[] {
+  return calculateTaxSplit(bill.lines, bill)
+    .filter(({taxPercent}) => isPositive(taxPercent))
+    .flatMap(({taxPercent, taxableAmount, taxAmount, components}) => {
+      const parts =
+        components.length > 0
+          ? components
+          : [
+              {
+                name: t('common:fields.tax'),
+                percent: taxPercent,
+                amount: taxAmount,
+              },
+            ];
+      return parts.map(({name, percent, amount}) => ({
+        label: t('amounts.taxOn', {
+          name,
+          percent,
+          amount: formatAmount(taxableAmount),
+        }),
+        value: formatAmount(amount),
+      }));
+    });
+}

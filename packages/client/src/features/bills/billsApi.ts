@@ -1,0 +1,24 @@
+import type {BillDetail, BillFilter, BillPage} from '@counterfoil/domain/bills';
+import {api, LIVE_TAG} from '../../services';
+
+export const billsApi = api.injectEndpoints({
+  endpoints: build => ({
+    listBills: build.infiniteQuery<BillPage, BillFilter, string | null>({
+      infiniteQueryOptions: {
+        initialPageParam: null,
+        getNextPageParam: page => page.nextCursor,
+      },
+      query: ({queryArg, pageParam}) => ({
+        url: '/bills',
+        params: pageParam
+          ? {...queryArg, cursor: pageParam}
+          : {...queryArg, includeTotals: true},
+      }),
+      providesTags: [LIVE_TAG],
+    }),
+    getBill: build.query<BillDetail, string>({
+      query: billId => ({url: `/bills/${encodeURIComponent(billId)}`}),
+      providesTags: [LIVE_TAG],
+    }),
+  }),
+});

@@ -1,0 +1,48 @@
+import type {BillDetail} from '@counterfoil/domain/bills';
+import type {BillWithLines} from '@counterfoil/domain/schemas';
+import {useMemo} from 'react';
+import {toApiError} from '../../services';
+import {useAppSelector} from '../../store';
+import {selectLocalBillById, selectLocalCreditNotes} from '../outbox';
+import {billsApi} from './billsApi';
+import {pickCurrentBill} from './mergeBills';
+
+export interface BillQuery {
+  bill: BillDetail | undefined;
+  isNotFound: boolean;
+  error: unknown;
+  retry: () => void;
+}
+
+/** Reads a bill and its credit notes from the server and the device. Either source is enough. */
+export function useBill(billId: string): BillQuery {
+  const {
+    currentData: serverBill,
+    error,
+    refetch,
+  } = billsApi.useGetBillQuery(billId, {refetchOnMountOrArgChange: true});
+  const localBill = useAppSelector(state => selectLocalBillById(state, billId));
+  const localNotes = useAppSelector(selectLocalCreditNotes);
+
+  const bill = useMemo(() => {
+    const currentBill = serverBill
+      ? pickCurrentBill<BillWithLines>(serverBill, localBill)
+      : localBill;
+    const serverNotes = serverBill?.creditNotes ?? [];
+    const deviceNotes = localNotes.filter(
+      note =>
+        note.billId === billId && !serverNotes.some(({id}) => id === note.id),
+    );
+    return currentBill
+      ? {...currentBill, creditNotes: [...serverNotes, ...deviceNotes]}
+      : undefined;
+  }, [billId, serverBill, localBill, localNotes]);
+
+  const status = error ? toApiError(error).status : null;
+  return {
+    bill,
+    isNotFound: status === 400 || status === 404,
+    error,
+    retry: () => void refetch(),
+  };
+}

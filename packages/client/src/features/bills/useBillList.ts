@@ -1,0 +1,122 @@
+import {
+  MAX_BILL_SEARCH_LENGTH,
+  type BillFilter,
+} from '@counterfoil/domain/bills';
+import type {Bill} from '@counterfoil/domain/schemas';
+import {useEffect, useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useAppSelector} from '../../store';
+import {selectIsOnline} from '../../sync';
+import {useFormatters} from '../formatting';
+import {selectLocalBills} from '../outbox';
+import {selectRole} from '../session';
+import {billsApi} from './billsApi';
+import {mergeBills} from './mergeBills';
+
+const SEARCH_DEBOUNCE_MS = 250;
+
+export interface BillList {
+  /** Undefined while there is nothing to show and the first page loads. */
+  rows: Bill[] | undefined;
+  /** Null for a biller, who may not read sales totals, and while the first page loads. */
+  totals: {label: string; amount: string} | null;
+  /** True with a search or a customer, which apply to all dates. */
+  ignoresDates: boolean;
+  /** True when the server cannot be read, so that rows holds only this device's bills. */
+  isDeviceOnly: boolean;
+  /** Defined when a failed request can be repeated. */
+  retry: (() => void) | undefined;
+  hasMore: boolean;
+  isLoadingMore: boolean;
+  loadMore: () => void;
+}
+
+function useDebouncedSearch(search: string): string {
+  const [debouncedSearch, setDebouncedSearch] = useState(search);
+  useEffect(() => {
+    const timer = setTimeout(
+      () => setDebouncedSearch(search),
+      SEARCH_DEBOUNCE_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [search]);
+  return debouncedSearch.trim().slice(0, MAX_BILL_SEARCH_LENGTH);
+}
+
+function useRequestFilter({
+  from,
+  to,
+  counterId,
+  customerId,
+  status,
+  paymentMode,
+  search: typedSearch = '',
+}: BillFilter): BillFilter {
+  const search = useDebouncedSearch(typedSearch) || undefined;
+  return useMemo(
+    () => ({
+      ...(search || customerId ? {} : {from, to}),
+      counterId,
+      customerId,
+      status,
+      paymentMode,
+      search,
+    }),
+    [from, to, counterId, customerId, status, paymentMode, search],
+  );
+}
+
+export function useBillList(selectedFilter: BillFilter): BillList {
+  const {t} = useTranslation(['bills', 'common']);
+  const {formatCount, formatMoney} = useFormatters();
+  const filter = useRequestFilter(selectedFilter);
+  const isOnline = useAppSelector(selectIsOnline);
+  const isBiller = useAppSelector(selectRole) === 'biller';
+  const localBills = useAppSelector(selectLocalBills);
+  const query = billsApi.useListBillsInfiniteQuery(filter, {
+    skip: !isOnline,
+    refetchOnMountOrArgChange: true,
+  });
+
+  const isDeviceOnly = !isOnline || query.isError;
+  const pages = isDeviceOnly ? undefined : query.currentData?.pages;
+  const isLoading = !isDeviceOnly && !pages;
+  const hasMore = Boolean(pages?.at(-1)?.nextCursor);
+  const {rows, totals} = useMemo(
+    () => mergeBills(pages ?? [], localBills, filter),
+    [pages, localBills, filter],
+  );
+
+  function formatTotalsLabel(count: number): string {
+    const countLabel = t(
+      filter.status === 'cancelled'
+        ? 'totals.cancelledCount'
+        : 'totals.billCount',
+      {count, formattedCount: formatCount(count)},
+    );
+    return filter.paymentMode
+      ? `${countLabel} · ${t(`common:paymentModes.${filter.paymentMode}`)}`
+      : countLabel;
+  }
+
+  return {
+    rows: isLoading && rows.length === 0 ? undefined : rows,
+    totals:
+      totals && !isLoading && !isBiller
+        ? {
+            label: formatTotalsLabel(totals.billCount),
+            amount: formatMoney(totals.amount),
+          }
+        : null,
+    ignoresDates: Boolean(filter.search || filter.customerId),
+    isDeviceOnly,
+    retry: isOnline && query.isError ? () => void query.refetch() : undefined,
+    hasMore,
+    isLoadingMore: query.isFetchingNextPage,
+    loadMore: () => {
+      if (hasMore) {
+        void query.fetchNextPage();
+      }
+    },
+  };
+}

@@ -1,0 +1,120 @@
+import {
+  findCancellationBlocker,
+  type BillDetail,
+} from '@counterfoil/domain/bills';
+import {findIndianState, isIndianStore} from '@counterfoil/domain/india';
+import {formatMoney} from '@counterfoil/domain/money';
+import type {CreditNote} from '@counterfoil/domain/schemas';
+import {useTranslation} from 'react-i18next';
+import {useAppSelector} from '../../store';
+import {useCurrentStore} from '../catalog';
+import {useFormatters} from '../formatting';
+import {selectIsOwner} from '../session';
+import {listPayments, listTaxSplit, listTotals} from './billAmountViews';
+import {createLineViews, type BillLineView} from './billLineViews';
+import {useBillSummarizer, type BillSummary} from './useBillSummarizer';
+import {
+  listLabeledValues,
+  type LabeledValue,
+  type ViewContext,
+} from './viewContext';
+
+export interface CreditNoteView {
+  creditNote: CreditNote;
+  /** The time, and the reason if there is one. */
+  caption: string;
+  /** The returned lines, then the refunds. */
+  rows: LabeledValue[];
+}
+
+export interface BillView {
+  createdAt: string;
+  lines: BillLineView[];
+  totals: LabeledValue[];
+  /** Payment, tax split and details, without the empty ones. */
+  sections: {title: string; rows: LabeledValue[]}[];
+  creditNotes: CreditNoteView[];
+  /** Null unless an owner views a completed bill. */
+  cancellation: {blockedReason: string | null} | null;
+}
+
+function listDetails(
+  {seller, buyer, placeOfSupply, cancelReason}: BillDetail,
+  summary: BillSummary,
+  {t}: ViewContext,
+): LabeledValue[] {
+  return listLabeledValues([
+    [t('fields.counter'), summary.counterName],
+    [t('fields.customer'), summary.customerName],
+    [t('common:fields.phone'), buyer?.phone],
+    [t('common:fields.address'), buyer?.address],
+    [t(isIndianStore(seller) ? 'fields.gstin' : 'fields.taxId'), buyer?.taxId],
+    [
+      t('fields.placeOfSupply'),
+      placeOfSupply &&
+        `${findIndianState(placeOfSupply)?.name ?? ''} (${placeOfSupply})`,
+    ],
+    [t('fields.cancelReason'), cancelReason],
+  ]);
+}
+
+function createCreditNoteView(
+  creditNote: CreditNote,
+  {t, formatAmount, formatDateTime, formatQty}: ViewContext,
+): CreditNoteView {
+  return {
+    creditNote,
+    caption: [formatDateTime(creditNote.createdAt), creditNote.reason]
+      .filter(Boolean)
+      .join(' · '),
+    rows: [
+      ...creditNote.lines.map(({name, qty, unit, lineTotal}) => ({
+        label: `${name} × ${formatQty(qty, unit)}`,
+        value: formatAmount(lineTotal),
+      })),
+      ...creditNote.refunds.map(({mode, amount}) => ({
+        label: t('amounts.refund', {mode: t(`common:paymentModes.${mode}`)}),
+        value: formatAmount(amount),
+      })),
+    ],
+  };
+}
+
+/** Returns the translated and formatted content of a bill's detail screen. */
+export function useBillView(bill: BillDetail): BillView {
+  const {t} = useTranslation(['bills', 'common']);
+  const summarizeBill = useBillSummarizer();
+  const isOwner = useAppSelector(selectIsOwner);
+  const blocker = findCancellationBlocker(
+    bill,
+    bill.creditNotes.length,
+    useCurrentStore(),
+  );
+  const context: ViewContext = {
+    ...useFormatters(),
+    t,
+    formatAmount: amount =>
+      formatMoney(amount, bill.seller.currency, {fixed: true}),
+  };
+
+  return {
+    createdAt: context.formatDateTime(bill.createdAt),
+    lines: createLineViews(bill, context),
+    totals: listTotals(bill, context),
+    sections: [
+      {title: t('fields.payment'), rows: listPayments(bill, context)},
+      {title: t('sections.tax'), rows: listTaxSplit(bill, context)},
+      {
+        title: t('sections.details'),
+        rows: listDetails(bill, summarizeBill(bill), context),
+      },
+    ].filter(section => section.rows.length > 0),
+    creditNotes: bill.creditNotes.map(note =>
+      createCreditNoteView(note, context),
+    ),
+    cancellation:
+      isOwner && bill.status === 'completed'
+        ? {blockedReason: blocker && t(`cancel.${blocker}`)}
+        : null,
+  };
+}

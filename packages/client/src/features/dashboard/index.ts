@@ -1,0 +1,6 @@
+export {useDashboard} from './useDashboard';
+export {
+  useDashboardView,
+  type DashboardFigure,
+  type HourlyPoint,
+} from './useDashboardView';

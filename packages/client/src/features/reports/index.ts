@@ -1,0 +1,15 @@
+export {getCellValue, useReportFormatters, type ReportRecord} from './cells';
+export {
+  createRowChart,
+  STOCK_STATUS_TONES,
+  type Chart,
+  type ChartPoint,
+  type ChartTone,
+} from './charts';
+export * from './chartScale';
+export type {ReportColumn} from './columns';
+export {REPORT_DEFINITIONS} from './definitions';
+export {useReport, type Report} from './useReport';
+export {useReportNotice} from './useReportNotice';
+export * from './useStockFilterOptions';
+export {useReportExport} from './useReportExport';
