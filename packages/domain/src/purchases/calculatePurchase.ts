@@ -90,12 +90,19 @@ export function calculateStockUnitCost(
 }
 
 /**
- * Returns parties for isInterStateSupply and calculateTaxSplit. Those compare
- * only the two states, so the supplier takes the buyer's position.
+ * Returns parties for isInterStateSupply and calculateTaxSplit. Those compare only the two
+ * states, so the supplier takes the buyer's position. An invoiceTaxId that is not the
+ * supplier's own is another registration, whose state comes from the GSTIN.
  */
 export function createPurchaseParties(
   store: Seller,
   supplier: Pick<SupplierProfile, 'name' | 'taxId' | 'stateCode'>,
+  invoiceTaxId?: string | null,
 ): BillParties {
-  return createBillParties(store, supplier);
+  return createBillParties(
+    store,
+    invoiceTaxId && invoiceTaxId !== supplier.taxId
+      ? {name: supplier.name, taxId: invoiceTaxId}
+      : supplier,
+  );
 }

@@ -1,4 +1,6 @@
+export * from './adjustments';
 export * from './serialNumberHistory';
 export * from './stockHistory';
 export * from './stockStatus';
 export * from './taxRateChange';
+export * from './variants';

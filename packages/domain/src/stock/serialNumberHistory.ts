@@ -48,3 +48,7 @@ export function getWarrantyEndDate({
     ? lightFormat(addMonths(parseISO(date), warrantyMonths), 'yyyy-MM-dd')
     : null;
 }
+
+export function isSupplierEvent({kind}: SerialNumberEvent): boolean {
+  return kind === 'purchase' || kind === 'return';
+}

@@ -1,0 +1,111 @@
+import {canChargeTax, isInterStateSupply} from '@counterfoil/domain/billing';
+import {
+  calculatePurchaseReturn,
+  calculatePurchaseTotals,
+  createPurchaseLine,
+  createPurchaseParties,
+  ReturnExceedsPurchaseError,
+  type PurchasedItem,
+  type PurchaseInput,
+  type ReturnInput,
+} from '@counterfoil/domain/purchases';
+import {getSerialNumberStatus} from '@counterfoil/domain/stock';
+import {v7 as createId} from 'uuid';
+import type {StoreTransaction} from '../database';
+import {HttpError, requireFound} from '../http';
+import {listSerialNumberEvents} from '../stock/serialNumberRepository';
+import {findOrCreateSupplier} from '../suppliers/service';
+import {findPurchaseDetail, type NewPurchase} from './repository';
+
+/** A serial number that was sold or returned may be purchased again. */
+async function requireSerialNumbersNotInStock(
+  {db, storeId}: StoreTransaction,
+  {lines}: PurchaseInput,
+): Promise<void> {
+  const itemIdsBySerialNumber = new Map(
+    lines.flatMap(({itemId, serialNumbers}) =>
+      (serialNumbers ?? []).map(serialNumber => [serialNumber, itemId]),
+    ),
+  );
+  if (itemIdsBySerialNumber.size === 0) {
+    return;
+  }
+  const events = await listSerialNumberEvents(db, storeId, [
+    ...itemIdsBySerialNumber.keys(),
+  ]);
+  const lastEvents = new Map(
+    events
+      .filter(
+        event => event.itemId === itemIdsBySerialNumber.get(event.serialNumber),
+      )
+      .map(event => [event.serialNumber, event]),
+  );
+  for (const [serialNumber, lastEvent] of lastEvents) {
+    if (getSerialNumberStatus(lastEvent) === 'inStock') {
+      throw new HttpError(
+        409,
+        'SERIAL_NUMBER_IN_STOCK',
+        `serial number ${JSON.stringify(serialNumber)} is already in stock`,
+      );
+    }
+  }
+}
+
+export async function buildPurchase(
+  transaction: StoreTransaction,
+  input: PurchaseInput,
+  getItem: (itemId: string) => PurchasedItem,
+): Promise<NewPurchase> {
+  await requireSerialNumbersNotInStock(transaction, input);
+  const lines = input.lines.map(line =>
+    createPurchaseLine(line, getItem(line.itemId), input.costIncludesTax),
+  );
+  const supplier = await findOrCreateSupplier(transaction, {
+    name: input.supplier,
+    taxId: input.supplierTaxId,
+  });
+  const parties = createPurchaseParties(
+    transaction.store,
+    supplier,
+    input.supplierTaxId,
+  );
+  return {
+    ...input,
+    ...calculatePurchaseTotals(lines, input.isTotalRounded),
+    lines,
+    linkedPurchaseId: null,
+    supplierId: supplier.id,
+    supplier: supplier.name,
+    supplierTaxId: input.supplierTaxId || supplier.taxId,
+    supplierStateCode: parties.placeOfSupply ?? null,
+    isInterState: isInterStateSupply(parties),
+    hasInputCredit: canChargeTax(transaction.store),
+  };
+}
+
+/** The store's lock is held, so no other return can change what is left of the purchase. */
+export async function buildPurchaseReturn(
+  {db, storeId}: StoreTransaction,
+  input: ReturnInput,
+): Promise<NewPurchase> {
+  const {linkedPurchaseId} = input;
+  const linked = await findPurchaseDetail(db, storeId, linkedPurchaseId);
+  const purchase = requireFound(
+    linked?.kind === 'purchase' ? linked : null,
+    'purchase',
+    linkedPurchaseId,
+  );
+  const {returns, ...inheritedFields} = purchase;
+  try {
+    return {
+      ...inheritedFields,
+      ...input,
+      ...calculatePurchaseReturn(purchase, input.lines, createId),
+      supplier: purchase.supplier,
+    };
+  } catch (error) {
+    throw error instanceof ReturnExceedsPurchaseError
+      ? new HttpError(409, 'RETURN_EXCEEDS_PURCHASE', error.message)
+      : error;
+  }
+}

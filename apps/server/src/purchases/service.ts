@@ -1,0 +1,186 @@
+import {createHash} from 'node:crypto';
+import {getStockUnitQty} from '@counterfoil/domain/billing';
+import {isPositive, negateDecimal} from '@counterfoil/domain/money';
+import {
+  calculateStockUnitCost,
+  findPurchaseViolation,
+  type CreatePurchaseRequest,
+  type PurchaseDetail,
+  type PurchaseLine,
+} from '@counterfoil/domain/purchases';
+import type {Item} from '@counterfoil/domain/schemas';
+import {v7 as createId} from 'uuid';
+import {recordAudit} from '../audit/recordAudit';
+import type {Db, StoreTransaction} from '../database';
+import {HttpError, requireFound} from '../http';
+import {loadItems} from '../stock/loadItems';
+import {
+  insertStockMoves,
+  type DatedStockMove,
+} from '../stockMoves/insertStockMoves';
+import {recordSupplierPayment} from '../suppliers/service';
+import {buildPurchase, buildPurchaseReturn} from './buildPurchase';
+import {
+  findPurchase,
+  findPurchaseDetail,
+  insertPurchase,
+  updateItemCosts,
+  type NewPurchase,
+} from './repository';
+
+export async function getPurchaseDetail(
+  db: Db,
+  storeId: string,
+  id: string,
+): Promise<PurchaseDetail> {
+  return requireFound(
+    await findPurchaseDetail(db, storeId, id),
+    'purchase',
+    id,
+  );
+}
+
+function validateRequest(
+  {store}: StoreTransaction,
+  {date, lines}: CreatePurchaseRequest,
+): void {
+  const violation = findPurchaseViolation(lines);
+  if (violation) {
+    throw new HttpError(400, 'INVALID_REQUEST', violation);
+  }
+  if (store.lockedThrough && date <= store.lockedThrough) {
+    throw new HttpError(
+      409,
+      'PERIOD_LOCKED',
+      `date must be after lockedThrough ${store.lockedThrough}; received ${date}`,
+    );
+  }
+}
+
+function createStockMove(
+  purchase: NewPurchase,
+  line: PurchaseLine,
+  at: string,
+): DatedStockMove {
+  const qty = getStockUnitQty(line);
+  return {
+    id: createId(),
+    itemId: line.itemId,
+    delta: purchase.kind === 'return' ? negateDecimal(qty) : qty,
+    reason: purchase.kind,
+    refId: purchase.id,
+    at,
+    businessDate: purchase.date,
+    cost: calculateStockUnitCost(line, {includesTax: !purchase.hasInputCredit}),
+    batchNo: line.batchNo,
+    expiryDate: line.expiryDate,
+  };
+}
+
+/** Free goods do not change an item's cost. */
+async function applyLatestCosts(
+  transaction: StoreTransaction,
+  {lines}: NewPurchase,
+  getItem: (itemId: string) => Item,
+): Promise<void> {
+  const costsByItemId = new Map(
+    lines
+      .filter(line => isPositive(line.cost))
+      .map(line => [
+        line.itemId,
+        calculateStockUnitCost(line, {includesTax: false}),
+      ]),
+  );
+  await updateItemCosts(transaction, costsByItemId);
+  await recordAudit(
+    transaction,
+    Array.from(costsByItemId, ([itemId, cost]) => ({
+      entity: 'item',
+      entityId: itemId,
+      entityName: getItem(itemId).name,
+      action: 'update',
+      oldValues: getItem(itemId),
+      newValues: {cost},
+    })),
+  );
+}
+
+async function recordSettlement(
+  transaction: StoreTransaction,
+  purchase: NewPurchase,
+): Promise<void> {
+  const {id, kind, supplier, supplierId, paymentMode, total, date} = purchase;
+  if (paymentMode !== 'credit' && isPositive(total)) {
+    await recordSupplierPayment(transaction, supplier, {
+      id: createId(),
+      supplierId,
+      purchaseId: id,
+      kind: kind === 'return' ? 'refund' : 'payment',
+      amount: total,
+      paymentMode,
+      date,
+    });
+  }
+}
+
+async function savePurchase(
+  transaction: StoreTransaction,
+  request: CreatePurchaseRequest,
+  requestHash: string,
+): Promise<void> {
+  validateRequest(transaction, request);
+  const getItem = await loadItems(
+    transaction.db,
+    transaction.storeId,
+    request.lines,
+  );
+  const purchase =
+    request.kind === 'purchase'
+      ? await buildPurchase(transaction, request, getItem)
+      : await buildPurchaseReturn(transaction, request);
+  const {id, kind, supplier, invoiceNo, date, taxTotal, total, lines} =
+    purchase;
+
+  await insertPurchase(transaction, purchase, requestHash);
+  await insertStockMoves(
+    transaction,
+    lines
+      .filter(line => getItem(line.itemId).stockTracking !== 'none')
+      .map(line => createStockMove(purchase, line, transaction.now)),
+  );
+  await recordAudit(transaction, [
+    {
+      entity: kind === 'return' ? 'purchaseReturn' : 'purchase',
+      entityId: id,
+      entityName: supplier,
+      action: 'create',
+      newValues: {invoiceNo, date, taxTotal, total},
+    },
+  ]);
+  await recordSettlement(transaction, purchase);
+  if (kind === 'purchase') {
+    await applyLatestCosts(transaction, purchase, getItem);
+  }
+}
+
+/** A retry returns the stored purchase and changes nothing. */
+export async function createPurchase(
+  transaction: StoreTransaction,
+  request: CreatePurchaseRequest,
+): Promise<PurchaseDetail> {
+  const {db, storeId} = transaction;
+  const requestHash = createHash('sha256')
+    .update(JSON.stringify(request))
+    .digest('base64url');
+  const stored = await findPurchase(db, storeId, request.id);
+  if (!stored) {
+    await savePurchase(transaction, request, requestHash);
+  } else if (stored.requestHash !== requestHash) {
+    throw new HttpError(
+      409,
+      'ID_CONFLICT',
+      `purchase ${request.id} exists with different content`,
+    );
+  }
+  return getPurchaseDetail(db, storeId, request.id);
+}

@@ -1,0 +1,45 @@
+import type {SerialNumberEvent} from '@counterfoil/domain/stock';
+import {sql} from 'kysely';
+import type {Db} from '../database';
+
+type EventRow = SerialNumberEvent & {serialNumber: string};
+
+/**
+ * Returns the oldest events first. Within a day, purchases precede sales,
+ * because a purchase is often recorded after its goods have started to sell.
+ */
+export async function listSerialNumberEvents(
+  db: Db,
+  storeId: string,
+  serialNumbers: readonly string[],
+): Promise<EventRow[]> {
+  const hasSerialNumber = sql`line.store_id = ${storeId} AND line.serial_numbers ?| ${serialNumbers}`;
+  const {rows} = await sql<EventRow>`
+    WITH event AS (
+      SELECT purchase.kind, purchase.date, purchase.received_at AS at, purchase.id AS document_id,
+        purchase.invoice_no AS document_no, purchase.supplier AS party_name, NULL::integer AS warranty_months,
+        line.item_id, line.name AS item_name, line.serial_numbers
+      FROM purchase_line line
+      JOIN purchase ON purchase.store_id = line.store_id AND purchase.id = line.purchase_id
+      WHERE ${hasSerialNumber}
+      UNION ALL
+      SELECT 'sale', bill.business_date, bill.created_at, bill.id,
+        bill.bill_no, bill.buyer ->> 'name', line.warranty_months,
+        line.item_id, line.name, line.serial_numbers
+      FROM bill_line line
+      JOIN bill ON bill.store_id = line.store_id AND bill.id = line.bill_id
+      WHERE ${hasSerialNumber} AND bill.status = 'completed'
+      UNION ALL
+      SELECT 'saleReturn', note.business_date, note.created_at, note.bill_id,
+        note.note_no, NULL, NULL,
+        line.item_id, line.name, line.serial_numbers
+      FROM credit_note_line line
+      JOIN credit_note note ON note.store_id = line.store_id AND note.id = line.credit_note_id
+      WHERE ${hasSerialNumber}
+    )
+    SELECT serial_number, kind, date, document_id, document_no, party_name, warranty_months, item_id, item_name
+    FROM event, jsonb_array_elements_text(serial_numbers) AS serial_number
+    WHERE serial_number = ANY(${serialNumbers})
+    ORDER BY date, kind IN ('sale', 'saleReturn'), at`.execute(db);
+  return rows;
+}

@@ -1,0 +1,40 @@
+import type {Variant} from '../schemas';
+
+export const MAX_VARIANT_COUNT = 100;
+
+export type VariantOptions = Pick<Variant, 'size' | 'colour'>;
+
+/** Splits a comma-separated list, dropping blanks and repeats in any letter case. */
+function parseOptionList(text: string): string[] {
+  const options = text
+    .split(',')
+    .map(option => option.trim())
+    .filter(Boolean);
+  const keys = options.map(option => option.toLowerCase());
+  return options.filter(
+    (option, index) => keys.indexOf(option.toLowerCase()) === index,
+  );
+}
+
+/** Returns every combination of two comma-separated lists. Either list may be empty. */
+export function createVariantGrid(
+  sizesText: string,
+  coloursText: string,
+): VariantOptions[] {
+  const sizes = parseOptionList(sizesText);
+  const colours = parseOptionList(coloursText);
+  if (colours.length === 0) {
+    return sizes.map(size => ({size}));
+  }
+  return colours.flatMap(colour =>
+    sizes.length === 0 ? [{colour}] : sizes.map(size => ({size, colour})),
+  );
+}
+
+export function formatVariantOptions({size, colour}: VariantOptions): string {
+  return [size, colour].filter(Boolean).join(' / ');
+}
+
+export function formatVariantName(variant: Variant): string {
+  return `${variant.productName} (${formatVariantOptions(variant)})`;
+}
