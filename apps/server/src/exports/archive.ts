@@ -1,0 +1,71 @@
+import type {Readable} from 'node:stream';
+import type {CsvCell} from '@counterfoil/domain/csv';
+import {sql} from 'kysely';
+import type {Db} from '../database';
+import {
+  createZipStream,
+  EXPORT_FETCH_SIZE,
+  generateCsv,
+  type TextChunks,
+} from './download';
+
+/** Bookkeeping of the server, and figures derived from the other tables. Every other table with a store_id is exported. */
+const INTERNAL_TABLE_PATTERN =
+  '^(store_clock|item_code|sms_usage|sms_request|import_.*|.*summary.*)$';
+const INTERNAL_COLUMNS = [
+  'store_id',
+  'changed_at',
+  'request_hash',
+  'phone_key',
+];
+
+interface ArchivedTable {
+  name: string;
+  columns: string[];
+}
+
+async function listArchivedTables(db: Db): Promise<ArchivedTable[]> {
+  const {rows} = await sql<ArchivedTable>`
+    SELECT table_name AS name,
+      json_agg(column_name ORDER BY ordinal_position) FILTER (WHERE column_name <> ALL(${INTERNAL_COLUMNS})) AS columns
+    FROM information_schema.columns JOIN information_schema.tables USING (table_schema, table_name)
+    WHERE table_schema = current_schema() AND table_type = 'BASE TABLE' AND table_name !~ ${INTERNAL_TABLE_PATTERN}
+    GROUP BY table_name
+    HAVING table_name = 'store' OR bool_or(column_name = 'store_id')
+    ORDER BY table_name`.execute(db);
+  return rows;
+}
+
+function generateTableCsv(
+  db: Db,
+  storeId: string,
+  {name, columns}: ArchivedTable,
+): TextChunks {
+  const cells = sql<
+    CsvCell[]
+  >`json_build_array(${sql.join(columns.map(column => sql`${sql.id(column)}::text`))})`;
+  const rows = db
+    .selectFrom(sql.table(name).as('source'))
+    .select(cells.as('cells'))
+    .where(sql.id(name === 'store' ? 'id' : 'store_id'), '=', storeId)
+    .stream(EXPORT_FETCH_SIZE);
+  return generateCsv(columns, rows, row => row.cells);
+}
+
+/** Streams one CSV file per table, all from one snapshot, so that the files agree with each other. */
+export function createStoreArchive(db: Db, storeId: string): Readable {
+  return createZipStream(addEntry =>
+    db
+      .transaction()
+      .setIsolationLevel('repeatable read')
+      .setAccessMode('read only')
+      .execute(async snapshot => {
+        for (const table of await listArchivedTables(snapshot)) {
+          await addEntry(
+            `${table.name}.csv`,
+            generateTableCsv(snapshot, storeId, table),
+          );
+        }
+      }),
+  );
+}

@@ -1,0 +1,82 @@
+import {Readable} from 'node:stream';
+import {finished} from 'node:stream/promises';
+import {formatCsv, formatCsvRows, type CsvCell} from '@counterfoil/domain/csv';
+import type {FastifyReply} from 'fastify';
+import {ZipFile} from 'yazl';
+
+const IDLE_TIMEOUT_MS = 120_000;
+
+export const EXPORT_FETCH_SIZE = 1000;
+export const CSV_TYPE = 'text/csv; charset=utf-8';
+export const ZIP_TYPE = 'application/zip';
+
+export type TextChunks = AsyncIterable<string> | Iterable<string>;
+
+/** Formats rows as they arrive, so memory does not grow with their number. */
+export async function* generateCsv<Row>(
+  header: string[],
+  rows: AsyncIterable<Row> | Iterable<Row>,
+  getCells: (row: Row) => CsvCell[],
+): AsyncGenerator<string> {
+  yield formatCsv(header, []);
+  let batch: CsvCell[][] = [];
+  for await (const row of rows) {
+    batch.push(getCells(row));
+    if (batch.length === EXPORT_FETCH_SIZE) {
+      yield formatCsvRows(batch);
+      batch = [];
+    }
+  }
+  yield formatCsvRows(batch);
+}
+
+export type AddZipEntry = (
+  fileName: string,
+  chunks: TextChunks,
+) => Promise<void>;
+
+/**
+ * Streams the entries that addEntries adds, one after another. When the client
+ * disconnects, the pending addEntry rejects, which releases its database cursor.
+ */
+export function createZipStream(
+  addEntries: (addEntry: AddZipEntry) => Promise<void>,
+): Readable {
+  const zip = new ZipFile();
+  const output = zip.outputStream as Readable;
+  const closeController = new AbortController();
+  output.once('close', () => closeController.abort());
+
+  const addEntry: AddZipEntry = (fileName, chunks) => {
+    const input = Readable.from(chunks, {
+      objectMode: false,
+      signal: closeController.signal,
+    });
+    zip.addReadStream(input, fileName);
+    return finished(input);
+  };
+  addEntries(addEntry).then(
+    () => zip.end(),
+    (error: Error) => output.destroy(error),
+  );
+  return output;
+}
+
+/** fileName must not contain text from users. */
+export function sendDownload(
+  reply: FastifyReply,
+  fileName: string,
+  contentType: string,
+  content: Readable | TextChunks,
+): FastifyReply {
+  // A client that stops reading would otherwise hold a database connection for ever.
+  reply.raw.setTimeout(IDLE_TIMEOUT_MS, () => reply.raw.destroy());
+  return reply
+    .type(contentType)
+    .header('content-disposition', `attachment; filename="${fileName}"`)
+    .send(
+      content instanceof Readable
+        ? content
+        : Readable.from(content, {objectMode: false}),
+    );
+}

@@ -1,0 +1,115 @@
+import type {CsvCell} from '@counterfoil/domain/csv';
+import type {ImportKind} from '@counterfoil/domain/importing';
+import {findIndianState} from '@counterfoil/domain/india';
+import {toDecimal, type Decimal} from '@counterfoil/domain/money';
+import type {Buyer} from '@counterfoil/domain/schemas';
+import type {Db} from '../database';
+import {EXPORT_FETCH_SIZE, generateCsv, type TextChunks} from './download';
+
+/** Cell getters by header. Each header is one that the importer matches. */
+type Columns<Row> = Record<string, (row: Row) => CsvCell>;
+
+function formatYesNo(value: boolean): string {
+  return value ? 'Yes' : 'No';
+}
+
+/** Always shows a decimal point, so that the importer can tell the file's separator. */
+function formatAmount(amount: Decimal | null | undefined): CsvCell {
+  const [integerDigits, fractionDigits = ''] = amount
+    ? toDecimal(amount).split('.')
+    : [];
+  return integerDigits && `${integerDigits}.${fractionDigits.padEnd(2, '0')}`;
+}
+
+function generateFile<Row extends {id: string}>(
+  query: {stream(fetchSize: number): AsyncIterable<Row>},
+  columns: Columns<NoInfer<Row>>,
+): TextChunks {
+  const getters = Object.values(columns);
+  return generateCsv(
+    [...Object.keys(columns), 'Counterfoil ID'],
+    query.stream(EXPORT_FETCH_SIZE),
+    row => [...getters.map(getCell => getCell(row)), row.id],
+  );
+}
+
+const PARTY_COLUMNS: Columns<Buyer> = {
+  Name: party => party.name,
+  Phone: party => party.phone,
+  Address: party => party.address,
+  'Tax ID': party => party.taxId,
+  State: party => findIndianState(party.stateCode ?? '')?.name,
+};
+
+function exportItems(db: Db, storeId: string): TextChunks {
+  const items = db
+    .selectFrom('item')
+    .innerJoin('taxRate', join =>
+      join
+        .onRef('taxRate.storeId', '=', 'item.storeId')
+        .onRef('taxRate.id', '=', 'item.taxRateId'),
+    )
+    .selectAll('item')
+    .select('taxRate.percent')
+    .where('item.storeId', '=', storeId)
+    .orderBy('item.name');
+  return generateFile(items, {
+    Name: item => item.name,
+    Barcode: item => item.code,
+    'Selling price': item => formatAmount(item.price),
+    MRP: item => formatAmount(item.mrp),
+    Cost: item => formatAmount(item.cost),
+    'Price includes tax': item => formatYesNo(item.priceIncludesTax),
+    'Tax rate': item => `${toDecimal(item.percent)}%`,
+    HSN: item => item.hsn,
+    Unit: item => item.unit,
+    Stock: item => toDecimal(item.stockQty),
+    'Reorder level': item => toDecimal(item.reorderLevel),
+    Category: item => item.category,
+    Brand: item => item.brand,
+    Author: item => item.author,
+    'Variant of': item => item.variant?.productName,
+    Size: item => item.variant?.size,
+    Colour: item => item.variant?.colour,
+    'Track stock': item => formatYesNo(item.stockTracking !== 'none'),
+    Active: item => formatYesNo(item.active),
+  });
+}
+
+function exportCustomers(db: Db, storeId: string): TextChunks {
+  const customers = db
+    .selectFrom('customer')
+    .selectAll()
+    .where('storeId', '=', storeId)
+    .where('mergedIntoId', 'is', null)
+    .orderBy('name');
+  return generateFile(customers, {
+    ...PARTY_COLUMNS,
+    Balance: customer => formatAmount(customer.balance),
+    'Credit limit': customer => formatAmount(customer.creditLimit),
+    'Price list': customer => customer.priceList,
+    'Accepts offers': customer => formatYesNo(customer.optInOffers),
+  });
+}
+
+function exportSuppliers(db: Db, storeId: string): TextChunks {
+  const suppliers = db
+    .selectFrom('supplier')
+    .selectAll()
+    .where('storeId', '=', storeId)
+    .orderBy('name');
+  return generateFile(suppliers, {
+    ...PARTY_COLUMNS,
+    'Opening balance': supplier => formatAmount(supplier.openingBalance),
+  });
+}
+
+/** Files that the owner can edit and import again. */
+export const EDITABLE_EXPORTS: Record<
+  ImportKind,
+  (db: Db, storeId: string) => TextChunks
+> = {
+  items: exportItems,
+  customers: exportCustomers,
+  suppliers: exportSuppliers,
+};

@@ -1,0 +1,11 @@
+// Runs in a worker thread, which Node loads without the build's TypeScript step.
+import {parentPort, workerData} from 'node:worker_threads';
+import readExcelFile from 'read-excel-file/node';
+
+const {bytes, maxCellCount} = workerData;
+const sheets = await readExcelFile(Buffer.from(bytes));
+const cellCount = sheets.reduce(
+  (sum, {data}) => sum + data.length * (data[0]?.length ?? 0),
+  0,
+);
+parentPort.postMessage(cellCount > maxCellCount ? null : sheets);

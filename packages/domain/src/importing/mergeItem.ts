@@ -1,0 +1,91 @@
+import {getItemCodes} from '../barcodes';
+import {getChargedTaxPercent, isPriceAboveMrp} from '../billing';
+import {isZero} from '../money';
+import type {ItemInput, Seller, TaxRate} from '../schemas';
+import type {ItemRowValues} from './parseItemRow';
+import type {PlannedRow} from './planRow';
+import {isEquivalentCode} from './readItemCode';
+import type {ImportIssue, ImportSettings} from './schemas';
+
+/** A new barcode replaces the item's code. A SKU is its code when it has no other, and otherwise an extra code. */
+function mergeCodes(item: ItemInput, {barcode, sku}: ItemRowValues): ItemInput {
+  const hasCode = (candidate: ItemInput, code: string): boolean =>
+    getItemCodes(candidate).some(other => isEquivalentCode(other, code));
+  const merged =
+    barcode && !hasCode(item, barcode) ? {...item, code: barcode} : item;
+  if (!sku || hasCode(merged, sku)) {
+    return merged;
+  }
+  return merged.code
+    ? {...merged, extraCodes: [...(merged.extraCodes ?? []), sku]}
+    : {...merged, code: sku};
+}
+
+function mergeStockTracking(
+  stored: ItemInput['stockTracking'],
+  tracksStock: boolean | undefined,
+): ItemInput['stockTracking'] {
+  if (tracksStock === false) {
+    return 'none';
+  }
+  return tracksStock && stored === 'none' ? null : stored;
+}
+
+export interface ItemMergeContext {
+  stored: ItemInput | undefined;
+  taxRate: TaxRate;
+  store: Seller;
+  settings: ImportSettings;
+  updatedAt: string;
+}
+
+/** Applies a row to the stored item or, for a new one, to the import's defaults. */
+export function mergeItem(
+  {id, values}: PlannedRow<ItemRowValues>,
+  {stored, taxRate, store, settings, updatedAt}: ItemMergeContext,
+): {item: ItemInput; issues: ImportIssue[]} {
+  const base = stored ?? {
+    id,
+    name: '',
+    unit: settings.defaultUnit,
+    price: settings.defaultPrice ?? '0',
+    priceIncludesTax: settings.defaultPriceIncludesTax,
+    reorderLevel: '0',
+    active: true,
+  };
+  const stockTracking = mergeStockTracking(
+    stored?.stockTracking,
+    values.tracksStock,
+  );
+  const item = mergeCodes(
+    {
+      ...base,
+      ...values.fields,
+      stockTracking,
+      taxRateId: taxRate.id,
+      updatedAt,
+    },
+    values,
+  );
+
+  const issues: ImportIssue[] = [];
+  const {price, priceIncludesTax, mrp} = item;
+  const taxPercent = getChargedTaxPercent(store, taxRate.percent);
+  if (
+    mrp &&
+    isPriceAboveMrp({unitPrice: price, priceIncludesTax, taxPercent}, mrp)
+  ) {
+    issues.push({
+      code: 'priceAboveMrp',
+      field: 'price',
+      value: price,
+      detail: mrp,
+    });
+  }
+  if (!stored && !values.fields.price) {
+    issues.push({code: 'defaultPriceUsed', field: 'price', value: price});
+  } else if (values.fields.price && isZero(price)) {
+    issues.push({code: 'zeroPrice', field: 'price'});
+  }
+  return {item, issues};
+}
