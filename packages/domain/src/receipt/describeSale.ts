@@ -95,7 +95,7 @@ function describeSale(
       {rows: describeTotals(sale)},
       {rows: settlementRows},
     ].filter(section => section.rows.length > 0),
-    signatory: 'Authorised signatory',
+    signatory: [`For ${seller.name}`, 'Authorised signatory'],
   };
 }
 

@@ -54,8 +54,8 @@ export const documentContentSchema = z.object({
   fields: z.array(fieldSchema).max(MAX_LIST_LENGTH),
   sections: z.array(sectionSchema).max(MAX_LIST_LENGTH),
   notes: textListSchema.optional(),
-  /** The caption of the signature space on a full page. */
-  signatory: textSchema.optional(),
+  /** The lines above and below the signature space on a full page. */
+  signatory: z.array(textSchema).length(2).optional(),
 });
 export type DocumentContent = z.infer<typeof documentContentSchema>;
 
@@ -79,4 +79,17 @@ export function getFullPageNotes(
 ): string[] {
   const details = section.columns ? [] : (row.details ?? []);
   return [...details, ...(row.notes ?? [])];
+}
+
+/** A list without a heading that follows a table holds its totals, and sits under its amounts on a full page. */
+export function isTotalsSection(
+  section: DocumentSection,
+  sections: DocumentSection[],
+): boolean {
+  const earlierSections = sections.slice(0, sections.indexOf(section));
+  return (
+    !section.columns &&
+    !section.heading &&
+    earlierSections.some(({columns}) => columns)
+  );
 }

@@ -7,6 +7,7 @@ import {
 } from './templates';
 
 const MAX_TEMPLATE_LENGTH = 500;
+const OFFER_LIMIT_SHARE = 0.9;
 
 const dltIdSchema = z
   .string()
@@ -76,3 +77,11 @@ export const smsSettingsSchema = z.object({
   allowedCountries: z.array(z.string()),
 });
 export type SmsSettings = z.infer<typeof smsSettingsSchema>;
+
+/** Offers stop short of the daily limit, so that bills can still be sent. */
+export function getSegmentLimit(
+  dailySegmentLimit: number,
+  kind: SmsKind,
+): number {
+  return dailySegmentLimit * (kind === 'offer' ? OFFER_LIMIT_SHARE : 1);
+}

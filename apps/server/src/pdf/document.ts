@@ -1,0 +1,27 @@
+import {buffer} from 'node:stream/consumers';
+import type {FastifyReply} from 'fastify';
+import PDFDocument from 'pdfkit';
+
+/** Draw text on it with drawText, which selects the fonts. */
+export function createPdf(
+  options: PDFKit.PDFDocumentOptions,
+): PDFKit.PDFDocument {
+  return new PDFDocument({size: 'A4', margin: 0, ...options});
+}
+
+export function collectPdf(pdf: PDFKit.PDFDocument): Promise<Buffer> {
+  pdf.end();
+  return buffer(pdf);
+}
+
+export function sendPdf(
+  reply: FastifyReply,
+  fileName: string,
+  bytes: Buffer,
+): FastifyReply {
+  const safeFileName = fileName.replace(/[^\w.-]+/g, '-');
+  return reply
+    .type('application/pdf')
+    .header('content-disposition', `inline; filename="${safeFileName}"`)
+    .send(bytes);
+}
