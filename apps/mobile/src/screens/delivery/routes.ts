@@ -1,12 +1,17 @@
-import {PendingScreen} from '../../navigation/PendingScreen';
+import type {StoredDocument} from '@counterfoil/client/features/delivery';
 import type {ScreenComponents} from '../../navigation';
+import {DocumentPdfScreen} from './DocumentPdfScreen';
+import {PrinterSettingsScreen} from './PrinterSettingsScreen';
+import {SmsSettingsScreen} from './SmsSettingsScreen';
 
 export type DeliveryParams = {
   SmsSettings: undefined;
   PrinterSettings: undefined;
+  DocumentPdf: StoredDocument;
 };
 
 export const deliveryScreens: ScreenComponents<DeliveryParams> = {
-  SmsSettings: PendingScreen,
-  PrinterSettings: PendingScreen,
+  SmsSettings: SmsSettingsScreen,
+  PrinterSettings: PrinterSettingsScreen,
+  DocumentPdf: DocumentPdfScreen,
 };

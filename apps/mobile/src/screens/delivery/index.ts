@@ -1,0 +1,3 @@
+export {BillActions, CreditNoteActions} from './DocumentActions';
+export {UpiQrCode} from './UpiQrCode';
+export {useDocumentOutput} from './useDocumentOutput';

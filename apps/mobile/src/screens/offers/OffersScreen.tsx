@@ -1,0 +1,55 @@
+import {useOfferList} from '@counterfoil/client/features/offers';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  AppText,
+  Badge,
+  FloatingButton,
+  List,
+  ListCard,
+  Screen,
+} from '../../components';
+import type {ScreenProps} from '../../navigation';
+
+export function OffersScreen({
+  navigation,
+}: ScreenProps<'Offers'>): ReactElement {
+  const {t} = useTranslation('offers');
+  const {rows, error, refetch, hasMore, isLoadingMore, loadMore} =
+    useOfferList();
+  const newOffer = {
+    label: t('newOffer'),
+    onPress: () => navigation.navigate('OfferRecipients'),
+  };
+  return (
+    <Screen title={t('title')} scroll={false}>
+      <List
+        data={rows}
+        keyExtractor={offer => offer.id}
+        isLoading={!rows && !error}
+        error={error}
+        onRetry={refetch}
+        onEndReached={hasMore ? loadMore : undefined}
+        isLoadingMore={isLoadingMore}
+        empty={{
+          icon: 'megaphone-outline',
+          title: t('emptyTitle'),
+          message: t('emptyMessage'),
+          action: newOffer,
+        }}
+        renderItem={({item: offer}) => (
+          <ListCard
+            title={offer.text}
+            subtitle={offer.time}
+            trailing={<Badge {...offer.badge} />}
+            onPress={() =>
+              navigation.navigate('OfferDetail', {offerId: offer.id})
+            }>
+            <AppText variant="caption">{offer.results}</AppText>
+          </ListCard>
+        )}
+      />
+      {rows?.length ? <FloatingButton {...newOffer} /> : null}
+    </Screen>
+  );
+}

@@ -1,0 +1,77 @@
+import {normalizePhone} from '@counterfoil/domain/phone';
+import {
+  formatDocumentText,
+  type DocumentContent,
+} from '@counterfoil/domain/receipt';
+import {useState} from 'react';
+import type {DownloadedFile} from '../../services';
+import {useAppDispatch} from '../../store';
+import {useCurrentStore} from '../catalog';
+import {
+  downloadContentPdf,
+  downloadStoredPdf,
+  type StoredDocument,
+} from './saleDocument';
+import {useDeliveryErrorMessage} from './useDeliveryErrorMessage';
+
+/** How an app hands a document to the customer. */
+interface SharingChannels {
+  /** phone is in E.164 form. */
+  openWhatsApp(message: {phone: string | null; text: string}): unknown;
+  shareFile(file: DownloadedFile): unknown;
+  showError(message: string): void;
+}
+
+interface DocumentSharing {
+  sendWhatsApp: (
+    content: DocumentContent | string,
+    phone?: string | null,
+  ) => Promise<void>;
+  sharePdf: (source: DocumentContent | StoredDocument) => Promise<void>;
+  isPreparingPdf: boolean;
+}
+
+/** The methods never reject: they show a failure to the user. */
+export interface DocumentOutput extends DocumentSharing {
+  canPrint: boolean;
+  /** Resolves to whether the document was handed to a printer. */
+  print: (content: DocumentContent) => Promise<boolean>;
+}
+
+export function useDocumentSharing(channels: SharingChannels): DocumentSharing {
+  const dispatch = useAppDispatch();
+  const store = useCurrentStore();
+  const getErrorMessage = useDeliveryErrorMessage();
+  const [isPreparingPdf, setIsPreparingPdf] = useState(false);
+
+  async function runReportingErrors(task: () => unknown): Promise<void> {
+    try {
+      await task();
+    } catch (error) {
+      channels.showError(getErrorMessage(error));
+    }
+  }
+
+  return {
+    sendWhatsApp: (content, phone) =>
+      runReportingErrors(() =>
+        channels.openWhatsApp({
+          phone: normalizePhone(phone ?? '', store),
+          text:
+            typeof content === 'string' ? content : formatDocumentText(content),
+        }),
+      ),
+    async sharePdf(source) {
+      const download =
+        'collection' in source
+          ? downloadStoredPdf(source)
+          : downloadContentPdf(source);
+      setIsPreparingPdf(true);
+      await runReportingErrors(async () =>
+        channels.shareFile(await dispatch(download)),
+      );
+      setIsPreparingPdf(false);
+    },
+    isPreparingPdf,
+  };
+}

@@ -1,0 +1,3 @@
+export * from './useOfferForm';
+export * from './useOfferRecipients';
+export * from './useOffers';
