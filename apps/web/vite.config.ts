@@ -1,8 +1,9 @@
-import {darkColors} from '@counterfoil/client/theme';
 import tailwindcss from '@tailwindcss/vite';
 import react from '@vitejs/plugin-react';
 import {defineConfig} from 'vite';
 import {VitePWA} from 'vite-plugin-pwa';
+// Vite compiles only relative imports of its configuration, and the theme is TypeScript.
+import {darkColors} from '../../packages/client/src/theme/index.ts';
 
 export default defineConfig({
   root: import.meta.dirname,

@@ -1,4 +1,3 @@
-import {randomUUID} from 'node:crypto';
 import {formatCounterLetters} from '@counterfoil/domain/billing';
 import {buildStore} from '../support/builders';
 

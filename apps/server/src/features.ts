@@ -4,7 +4,10 @@ import type {JobFactory, RoutePlugin} from './context';
 import {counterRoutes} from './counters/routes';
 import {customerMergeRoutes} from './customerRecords/routes';
 import {dashboardRoutes} from './dashboard/routes';
+import {exportRoutes} from './exports/routes';
 import {rootRoutes} from './http/rootRoutes';
+import {createImportJobs} from './importing/jobs';
+import {importRoutes} from './importing/routes';
 import {labelRoutes} from './labels/routes';
 import {createMailJobs} from './mail/jobs';
 import {memberRoutes} from './members/routes';
@@ -41,6 +44,12 @@ export const ROUTE_PLUGINS: RoutePlugin[] = [
   supplierRoutes,
   stockRoutes,
   labelRoutes,
+  importRoutes,
+  exportRoutes,
 ];
 
-export const JOB_FACTORIES: JobFactory[] = [createMailJobs, createOfferJobs];
+export const JOB_FACTORIES: JobFactory[] = [
+  createMailJobs,
+  createOfferJobs,
+  createImportJobs,
+];

@@ -7,3 +7,6 @@ export const MIGRATIONS_DIRECTORY = fileURLToPath(
 export const WEB_APP_DIRECTORY = fileURLToPath(
   new URL('../../web/dist', import.meta.url),
 );
+export const WORKBOOK_WORKER_PATH = fileURLToPath(
+  new URL('../workers/readWorkbook.js', import.meta.url),
+);

@@ -3,27 +3,23 @@ import './styles/index.css';
 import {ClientProvider} from '@counterfoil/client/app';
 import {StrictMode} from 'react';
 import {createRoot} from 'react-dom/client';
-import {RouterProvider} from 'react-router/dom';
+import {App} from './App';
 import {client} from './platform/browserClient';
-import {createRouter} from './routing/createRouter';
 
 const rootElement = document.getElementById('root');
 if (!rootElement) {
   throw new Error('index.html has no element with id "root"');
 }
 
-// Web Locks exist only in a secure context; SessionGate explains that to the user.
+// Web Locks exist only in a secure context; App explains that to the user.
 if (isSecureContext) {
   void client.start();
 }
 
-createRoot(rootElement).render(
+createRoot(rootElement, {onCaughtError: error => reportError(error)}).render(
   <StrictMode>
     <ClientProvider client={client}>
-      <RouterProvider
-        router={createRouter()}
-        onError={error => reportError(error)}
-      />
+      <App />
     </ClientProvider>
   </StrictMode>,
 );

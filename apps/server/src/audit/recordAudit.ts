@@ -61,14 +61,12 @@ export function recordAudit(
   const {userId, email: userEmail, installationId} = transaction.actor;
   return insertAuditEntries(
     transaction,
-    events
-      .flatMap(keepChangedValues)
-      .map(event => ({
-        ...event,
-        at: transaction.now,
-        userId,
-        userEmail,
-        installationId,
-      })),
+    events.flatMap(keepChangedValues).map(event => ({
+      ...event,
+      at: transaction.now,
+      userId,
+      userEmail,
+      installationId,
+    })),
   );
 }

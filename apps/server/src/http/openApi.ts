@@ -17,6 +17,8 @@ export const OPEN_API_OPTIONS: FastifyDynamicSwaggerOptions = {
     const access = document.route.config?.access;
     const schema = {
       ...document.schema,
+      // The access tests read this document, so no API route may be left out of it.
+      hide: !access,
       'x-access': access,
       tags: [document.url.split('/')[1] || 'app'],
       security: access === 'public' ? [] : [{accessToken: []}],

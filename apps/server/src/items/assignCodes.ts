@@ -10,7 +10,9 @@ interface CodeAssignment {
   notices: NoticeDetails[];
 }
 
-export function getCodeKeys(item: ItemInput): string[] {
+export function getCodeKeys(
+  item: Pick<ItemInput, 'code' | 'extraCodes' | 'packs'>,
+): string[] {
   return getItemCodes(item).map(getCodeKey);
 }
 

@@ -1,36 +1,38 @@
-import {
-  selectLanguage,
-  selectThemePreference,
-} from '@counterfoil/client/features/preferences';
+import {selectIsCatalogLoaded} from '@counterfoil/client/features/catalog';
+import {selectSessionStage} from '@counterfoil/client/features/session';
 import {useAppSelector} from '@counterfoil/client/store';
-import {Suspense, useLayoutEffect, type ReactElement} from 'react';
+import {lazy, type ReactElement} from 'react';
 import {ScrollRestoration} from 'react-router';
 import {PrintProvider} from '../printing';
-import {ConfirmProvider, ToastProvider} from '../ui';
-import {UpdatePrompt} from '../update/UpdatePrompt';
-import {SessionGate} from './SessionGate';
+import {ConfirmProvider} from '../ui';
+import {AppLayout} from './AppLayout';
+import {FirstSyncState} from './FirstSyncState';
 import {Splash} from './Splash';
 
+const CreateStorePage = lazy(async () => ({
+  default: (await import('../pages/account/CreateStorePage')).CreateStorePage,
+}));
+
+/** Renders the pages only while there is a store whose catalog is on this device. */
+function StoreGate(): ReactElement {
+  const sessionStage = useAppSelector(selectSessionStage);
+  const isCatalogLoaded = useAppSelector(selectIsCatalogLoaded);
+  if (sessionStage === 'signedOut') {
+    return <Splash />;
+  }
+  if (sessionStage === 'needsStore') {
+    return <CreateStorePage />;
+  }
+  return isCatalogLoaded ? <AppLayout /> : <FirstSyncState />;
+}
+
 export function RootLayout(): ReactElement {
-  const theme = useAppSelector(selectThemePreference);
-  const language = useAppSelector(selectLanguage);
-
-  useLayoutEffect(() => {
-    document.documentElement.dataset.theme = theme;
-    document.documentElement.lang = language;
-  }, [theme, language]);
-
   return (
-    <ToastProvider>
-      <ConfirmProvider>
-        <PrintProvider>
-          <Suspense fallback={<Splash />}>
-            <SessionGate />
-          </Suspense>
-          <UpdatePrompt />
-          <ScrollRestoration />
-        </PrintProvider>
-      </ConfirmProvider>
-    </ToastProvider>
+    <ConfirmProvider>
+      <PrintProvider>
+        <StoreGate />
+        <ScrollRestoration />
+      </PrintProvider>
+    </ConfirmProvider>
   );
 }

@@ -99,13 +99,9 @@
     @apply z-50 rounded-control border bg-card p-1.5 shadow-xl shadow-black/25 motion-safe:animate-enter;
   }
 
-  /* Mixed with the page background, not the card, so that toned text keeps a contrast of 4.5:1. */
+  /* The text moves toward the foreground color, which keeps a contrast of 4.5:1 on the tint. */
   .tinted {
-    background-color: color-mix(
-      in srgb,
-      var(--tone) 12%,
-      var(--color-background)
-    );
-    color: color-mix(in srgb, var(--tone) 85%, var(--color-foreground));
+    background-color: color-mix(in srgb, var(--tone) 14%, var(--color-card));
+    color: color-mix(in srgb, var(--tone) 78%, var(--color-foreground));
   }
 }

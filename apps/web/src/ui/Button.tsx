@@ -1,7 +1,6 @@
 import clsx from 'clsx';
 import type {ComponentProps, ReactElement} from 'react';
 import type {IconType} from 'react-icons';
-import {Link, type LinkProps} from 'react-router';
 import {KeyHint} from './KeyHint';
 import {Spinner} from './Progress';
 import {TONE_CLASSES} from './tones';
@@ -24,10 +23,17 @@ const SIZE_CLASSES = {
   large: 'min-h-13 px-6 py-2 text-base',
 };
 
-interface ButtonAppearance {
+export interface ButtonAppearance {
   variant?: keyof typeof VARIANT_CLASSES;
   size?: keyof typeof SIZE_CLASSES;
   icon?: IconType;
+}
+
+export function getButtonClasses({
+  variant = 'secondary',
+  size = 'medium',
+}: ButtonAppearance): string {
+  return clsx(BASE_CLASSES, VARIANT_CLASSES[variant], SIZE_CLASSES[size]);
 }
 
 interface ButtonProps extends ComponentProps<'button'>, ButtonAppearance {
@@ -37,8 +43,8 @@ interface ButtonProps extends ComponentProps<'button'>, ButtonAppearance {
 }
 
 export function Button({
-  variant = 'secondary',
-  size = 'medium',
+  variant,
+  size,
   icon: Icon,
   isLoading = false,
   shortcut,
@@ -53,12 +59,7 @@ export function Button({
       disabled={disabled || isLoading}
       aria-busy={isLoading}
       aria-keyshortcuts={shortcut}
-      className={clsx(
-        BASE_CLASSES,
-        VARIANT_CLASSES[variant],
-        SIZE_CLASSES[size],
-        className,
-      )}
+      className={clsx(getButtonClasses({variant, size}), className)}
       {...buttonProps}>
       {isLoading ? (
         <Spinner />
@@ -72,29 +73,6 @@ export function Button({
         </span>
       )}
     </button>
-  );
-}
-
-export function ButtonLink({
-  variant = 'secondary',
-  size = 'medium',
-  icon: Icon,
-  className,
-  children,
-  ...linkProps
-}: LinkProps & ButtonAppearance): ReactElement {
-  return (
-    <Link
-      className={clsx(
-        BASE_CLASSES,
-        VARIANT_CLASSES[variant],
-        SIZE_CLASSES[size],
-        className,
-      )}
-      {...linkProps}>
-      {Icon && <Icon aria-hidden className="size-4.5 shrink-0" />}
-      {children}
-    </Link>
   );
 }
 

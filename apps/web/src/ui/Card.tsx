@@ -33,7 +33,7 @@ export function Card({
             'flex flex-wrap items-center justify-between gap-x-4 gap-y-2 pb-4',
             !isPadded && 'px-4 pt-4 sm:px-5 sm:pt-5',
           )}>
-          <div className="min-w-0 flex-1 basis-40">
+          <div className={clsx('min-w-0 grow', description && 'basis-56')}>
             <h2 className="text-base font-extrabold wrap-anywhere">{title}</h2>
             {description && (
               <p className="mt-0.5 text-secondary">{description}</p>

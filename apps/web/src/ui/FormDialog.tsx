@@ -9,6 +9,8 @@ import {Form} from './Form';
 interface FormDialogProps extends Omit<DialogProps, 'footer' | 'role'> {
   formState: {isDirty: boolean; isSubmitting: boolean};
   submitLabel?: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
   /** The translated reason of a failed save. */
   errorMessage?: string | null;
   onSubmit: () => unknown;
@@ -18,6 +20,8 @@ interface FormDialogProps extends Omit<DialogProps, 'footer' | 'role'> {
 export function FormDialog({
   formState: {isDirty, isSubmitting},
   submitLabel,
+  cancelLabel,
+  isDestructive = false,
   errorMessage,
   onSubmit,
   onClose,
@@ -45,11 +49,13 @@ export function FormDialog({
               <Banner tone="danger">{errorMessage}</Banner>
             </div>
           )}
-          <Button onClick={requestClose}>{t('actions.cancel')}</Button>
+          <Button onClick={requestClose}>
+            {cancelLabel ?? t('actions.cancel')}
+          </Button>
           <Button
             type="submit"
             form={formId}
-            variant="primary"
+            variant={isDestructive ? 'danger' : 'primary'}
             isLoading={isSubmitting}>
             {submitLabel ?? t('actions.save')}
           </Button>

@@ -4,9 +4,18 @@ import {NavLink, type To} from 'react-router';
 import type {Option} from './option';
 
 const LIST_CLASSES =
-  'flex shrink-0 gap-1 overflow-x-auto shadow-[inset_0_-1px_var(--color-border)]';
+  'relative flex shrink-0 gap-1 overflow-x-auto shadow-[inset_0_-1px_var(--color-border)]';
 const TAB_CLASSES =
   'flex min-h-control shrink-0 items-center gap-2 border-b-2 border-transparent px-3 font-bold whitespace-nowrap text-secondary transition-colors hover:text-foreground focus-visible:-outline-offset-2 [&:is([aria-current],[aria-selected=true])]:border-accent [&:is([aria-current],[aria-selected=true])]:text-accent-text';
+
+function centerActiveTab(list: HTMLElement | null): void {
+  const tab = list?.querySelector<HTMLElement>(
+    '[aria-current], [aria-selected=true]',
+  );
+  if (list && tab) {
+    list.scrollLeft = tab.offsetLeft - (list.clientWidth - tab.offsetWidth) / 2;
+  }
+}
 
 interface TabsProps<Value extends string> {
   label: string;
@@ -29,7 +38,10 @@ export function Tabs<Value extends string>({
       value={value}
       onValueChange={nextValue => onChange(nextValue as Value)}
       className="flex min-h-0 flex-1 flex-col gap-4">
-      <RadixTabs.List aria-label={label} className={LIST_CLASSES}>
+      <RadixTabs.List
+        ref={centerActiveTab}
+        aria-label={label}
+        className={LIST_CLASSES}>
         {tabs.map(tab => (
           <RadixTabs.Trigger
             key={tab.value}
@@ -57,7 +69,7 @@ interface TabLinksProps {
 /** Tabs that are routes. */
 export function TabLinks({label, links}: TabLinksProps): ReactElement {
   return (
-    <nav aria-label={label} className={LIST_CLASSES}>
+    <nav ref={centerActiveTab} aria-label={label} className={LIST_CLASSES}>
       {links.map(link => (
         <NavLink key={link.label} to={link.to} end className={TAB_CLASSES}>
           {link.label}

@@ -1,6 +1,7 @@
 export {Badge} from './Badge';
 export {Banner} from './Banner';
-export {Button, ButtonLink, IconButton} from './Button';
+export {Button, IconButton} from './Button';
+export {ButtonLink} from './ButtonLink';
 export {Card} from './Card';
 export {Checkbox} from './Checkbox';
 export {Combobox} from './Combobox';

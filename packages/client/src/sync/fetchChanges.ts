@@ -47,14 +47,16 @@ function attachLines({bills, billLines}: PullResponse): BillWithLines[] {
   }));
 }
 
-/** Fetches the rows changed after query.since. If the database's epoch is not databaseEpoch, it fetches all rows instead. */
+/** Fetches the rows changed after since. If the database's epoch is not databaseEpoch, it fetches all rows instead. */
 export function fetchChanges(
-  query: PullQuery,
+  {since, billsFrom}: {since?: string; billsFrom: string},
   databaseEpoch: string | null,
 ): AppThunk<Promise<PulledChanges>> {
   return async dispatch => {
+    // Recent changes are few, so they are fetched whatever the bill's date.
+    const query = since && since >= billsFrom ? {since} : {since, billsFrom};
     let lastPage = await dispatch(fetchPage(query));
-    const expectedEpoch = query.since ? databaseEpoch : lastPage.databaseEpoch;
+    const expectedEpoch = since ? databaseEpoch : lastPage.databaseEpoch;
     const pages = [lastPage];
     while (lastPage.nextCursor && lastPage.databaseEpoch === expectedEpoch) {
       lastPage = await dispatch(
@@ -63,7 +65,7 @@ export function fetchChanges(
       pages.push(lastPage);
     }
     if (lastPage.databaseEpoch !== expectedEpoch) {
-      return dispatch(fetchChanges({billsFrom: query.billsFrom}, null));
+      return dispatch(fetchChanges({billsFrom}, null));
     }
     return {
       ...lastPage,
@@ -71,7 +73,7 @@ export function fetchChanges(
       customers: pages.flatMap(page => page.customers),
       bills: pages.flatMap(attachLines),
       creditNotes: pages.flatMap(page => page.creditNotes),
-      isSnapshot: !query.since,
+      isSnapshot: !since,
     };
   };
 }

@@ -10,21 +10,24 @@ import {
 } from '../replica';
 import type {PulledChanges} from './fetchChanges';
 
-const HISTORY_RETENTION_MS = 3 * 86_400_000;
+const DAY_MS = 86_400_000;
+const HISTORY_RETENTION_MS = 3 * DAY_MS;
+/** A device that is new, or has been away, fetches only the bills of this period. */
+const BILL_PULL_WINDOW_MS = DAY_MS;
 /** Bounds the storage and start-up time of a device in a store with many counters. */
 const MAX_OTHER_DEVICE_BILLS = 300;
 
-function getRetentionStart(now: string): string {
-  return new Date(Date.parse(now) - HISTORY_RETENTION_MS).toISOString();
+function subtractDuration(time: string, durationMs: number): string {
+  return new Date(Date.parse(time) - durationMs).toISOString();
 }
 
-/** Returns a billsFrom that covers the retention period and every bill on the device, so that their changes arrive. */
-export function getBillsFrom(data: ReplicaData, now: string): string {
-  return [...getAllRows(data.history), ...getAllRows(data.outbox)].reduce(
-    (earliest, {row}) =>
-      'billNo' in row && row.createdAt < earliest ? row.createdAt : earliest,
-    getRetentionStart(now),
-  );
+/** Returns the start of the pull window or, if earlier, of the open shift, whose cancellations must arrive. */
+export function getBillsFrom({installation}: ReplicaData, now: string): string {
+  const windowStart = subtractDuration(now, BILL_PULL_WINDOW_MS);
+  const shift = installation.latestShift;
+  return shift?.isOpen && shift.openingEntry.createdAt < windowStart
+    ? shift.openingEntry.createdAt
+    : windowStart;
 }
 
 function getLedgerRecords({kind, row}: OutboxEntry): LedgerRecord[] {
@@ -39,7 +42,7 @@ function pruneHistory(
   retainedShiftId: string | undefined,
   now: string,
 ): Table<HistoryEntry> {
-  const retentionStart = getRetentionStart(now);
+  const retentionStart = subtractDuration(now, HISTORY_RETENTION_MS);
   const entries = getAllRows(history);
   const expiredEntries = entries.filter(
     ({row, syncedAt}) =>

@@ -1,8 +1,8 @@
 import type {Decimal} from '@counterfoil/domain/money';
 import type {TFunction} from 'i18next';
-import type {useFormatters} from '../formatting';
+import type {Formatters} from '../formatting';
 
-export interface ViewContext extends ReturnType<typeof useFormatters> {
+export interface ViewContext extends Formatters {
   t: TFunction<['bills', 'common']>;
   /** Formats in the currency of the bill, which the store may have changed since. */
   formatAmount: (amount: Decimal) => string;

@@ -27,7 +27,7 @@ export interface CreditNoteDraft
     Pick<CreditNoteInput, 'billId' | 'customerId' | 'reason' | 'refunds'> {
   /** With one id per form, a double tap makes one credit note. */
   id?: string;
-  lines: readonly Omit<CreditNoteLine, 'id'>[];
+  lines: Omit<CreditNoteLine, 'id'>[];
 }
 
 export interface CommitCreditNoteOptions {

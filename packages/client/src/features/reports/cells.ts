@@ -4,7 +4,7 @@ import type {PaymentMode} from '@counterfoil/domain/schemas';
 import type {TFunction} from 'i18next';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useFormatters} from '../formatting';
+import {useFormatters, type Formatters} from '../formatting';
 
 export type CellKind =
   | 'text'
@@ -20,7 +20,7 @@ export type CellKind =
 /** A row of any report. */
 export type ReportRecord = Record<string, string | number | boolean | null>;
 
-export interface ReportFormatters extends ReturnType<typeof useFormatters> {
+export interface ReportFormatters extends Formatters {
   t: TFunction<['reports', 'common']>;
 }
 

@@ -1,8 +1,6 @@
-import {
-  createBrowserRouter,
-  type DataRouter,
-  type RouteObject,
-} from 'react-router';
+import type {ReactElement} from 'react';
+import {createBrowserRouter, type RouteObject} from 'react-router';
+import {RouterProvider} from 'react-router/dom';
 import {CrashState} from '../shell/CrashState';
 import {NotFoundPage} from '../shell/NotFoundPage';
 import {RootLayout} from '../shell/RootLayout';
@@ -30,20 +28,22 @@ function createRouteObject(route: PageRoute): RouteObject {
   };
 }
 
-export function createRouter(): DataRouter {
-  return createBrowserRouter(
-    [
-      {
-        element: <RootLayout />,
-        errorElement: <CrashState />,
-        hydrateFallbackElement: <Splash />,
-        children: [
-          {index: true, element: <HomeRedirect />},
-          ...PAGE_ROUTES.map(createRouteObject),
-          {path: '*', element: <NotFoundPage />},
-        ],
-      },
-    ],
-    {basename: import.meta.env.BASE_URL},
-  );
+const router = createBrowserRouter(
+  [
+    {
+      element: <RootLayout />,
+      errorElement: <CrashState />,
+      hydrateFallbackElement: <Splash />,
+      children: [
+        {index: true, element: <HomeRedirect />},
+        ...PAGE_ROUTES.map(createRouteObject),
+        {path: '*', element: <NotFoundPage />},
+      ],
+    },
+  ],
+  {basename: import.meta.env.BASE_URL},
+);
+
+export function AppRouter(): ReactElement {
+  return <RouterProvider router={router} />;
 }

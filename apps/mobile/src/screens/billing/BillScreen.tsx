@@ -1,0 +1,160 @@
+import {
+  selectCartLinesNewestFirst,
+  selectHasItemsWithoutBarcode,
+  selectHasOpenBill,
+  selectSetupStep,
+  useCartEntry,
+  useCheckout,
+  useItemOptions,
+} from '@counterfoil/client/features/cart';
+import type {ScanResult} from '@counterfoil/client/features/scanner';
+import {selectCurrentCounter} from '@counterfoil/client/features/session';
+import {useAppSelector} from '@counterfoil/client/store';
+import type {Item} from '@counterfoil/domain/schemas';
+import {useEffect, useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Keyboard} from 'react-native';
+import {
+  Column,
+  IconButton,
+  Row,
+  Screen,
+  SearchBar,
+  useToast,
+} from '../../components';
+import type {ScreenProps} from '../../navigation';
+import {BillHeaderActions} from './components/BillHeaderActions';
+import {CartLines} from './components/CartLines';
+import {CheckoutBar} from './components/CheckoutBar';
+import {LineSheet} from './components/LineSheet';
+import {QuickPickTiles} from './components/QuickPickTiles';
+import {SearchResults} from './components/SearchResults';
+import {useCustomerChooser} from './useCustomerChooser';
+
+const SEARCH_RESULT_LIMIT = 40;
+
+export function BillScreen({navigation}: ScreenProps<'Bill'>): ReactElement {
+  const {t} = useTranslation(['billing', 'common']);
+  const showToast = useToast();
+  const chooseCustomer = useCustomerChooser();
+  const {addItem, addCode} = useCartEntry();
+  const counter = useAppSelector(selectCurrentCounter);
+  const hasItems = useAppSelector(selectSetupStep) === null;
+
+  const [query, setQuery] = useState('');
+  const options = useItemOptions(query, SEARCH_RESULT_LIMIT);
+  const isSearching = query.trim() !== '';
+
+  const [editedLineId, setEditedLineId] = useState<string | null>(null);
+  const editedLine = useAppSelector(state =>
+    selectCartLinesNewestFirst(state).find(({id}) => id === editedLineId),
+  );
+
+  const [chosenView, setChosenView] = useState<'tiles' | 'lines' | null>(null);
+  const defaultView = useAppSelector(state =>
+    selectHasItemsWithoutBarcode(state) && !selectHasOpenBill(state)
+      ? 'tiles'
+      : 'lines',
+  );
+  const showsTiles = (chosenView ?? defaultView) === 'tiles';
+  useEffect(
+    () => navigation.addListener('blur', () => setChosenView(null)),
+    [navigation],
+  );
+
+  const checkout = useCheckout({
+    onCompleted: sale => navigation.navigate('BillDone', sale),
+    onRefused(error) {
+      if ('line' in error) {
+        setEditedLineId(error.line.id);
+      } else if (error.code === 'creditNeedsCustomer') {
+        chooseCustomer();
+      } else if (error.code === 'shortfall' || error.code === 'excess') {
+        navigation.navigate('Payment');
+      }
+    },
+  });
+
+  function finishEntry(
+    result: ScanResult,
+    nextView: typeof chosenView = null,
+  ): void {
+    if (result.status === 'accepted') {
+      setQuery('');
+      setChosenView(nextView);
+      Keyboard.dismiss();
+    } else if (result.status === 'rejected') {
+      showToast(result.message, 'danger');
+    }
+  }
+
+  function submitQuery(): void {
+    const [onlyOption] = options.length === 1 ? options : [];
+    finishEntry(
+      onlyOption
+        ? addItem(onlyOption)
+        : addCode({value: query, symbology: 'unknown'}),
+    );
+  }
+
+  function addTileItem(item: Item): void {
+    finishEntry(addItem({item, pack: null}), 'tiles');
+  }
+
+  function openScanner(): void {
+    // The pill's button becomes Scan once the cart clears, which the second tap of a double tap can hit.
+    if (navigation.isFocused()) {
+      navigation.navigate('BillScanner');
+    }
+  }
+
+  const toolbar = (
+    <Row gap="sm">
+      <Column flex>
+        <SearchBar
+          value={query}
+          placeholder={t('search.placeholder')}
+          onChangeText={setQuery}
+          onSubmit={submitQuery}
+          onScan={openScanner}
+        />
+      </Column>
+      <IconButton
+        icon={showsTiles ? 'list-outline' : 'grid-outline'}
+        label={t(showsTiles ? 'quickPick.showBill' : 'quickPick.title')}
+        disabled={isSearching}
+        onPress={() => setChosenView(showsTiles ? 'lines' : 'tiles')}
+      />
+    </Row>
+  );
+
+  return (
+    <Screen
+      scroll={false}
+      title={t('common:tabs.bill')}
+      subtitle={counter?.name}
+      actions={<BillHeaderActions />}
+      toolbar={toolbar}>
+      {isSearching ? (
+        <SearchResults
+          options={options}
+          onSelect={option => finishEntry(addItem(option))}
+        />
+      ) : (
+        <>
+          <Column flex gap="none">
+            {showsTiles ? (
+              <QuickPickTiles onSelect={addTileItem} />
+            ) : (
+              <CartLines onEditLine={setEditedLineId} />
+            )}
+          </Column>
+          {hasItems && <CheckoutBar checkout={checkout} onScan={openScanner} />}
+        </>
+      )}
+      {editedLine && (
+        <LineSheet line={editedLine} onClose={() => setEditedLineId(null)} />
+      )}
+    </Screen>
+  );
+}

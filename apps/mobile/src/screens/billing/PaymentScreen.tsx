@@ -1,0 +1,144 @@
+import {
+  useAmountDue,
+  useCheckout,
+  usePayment,
+  type PaymentFigure,
+} from '@counterfoil/client/features/cart';
+import {spacing} from '@counterfoil/client/theme';
+import type {PaymentMode} from '@counterfoil/domain/schemas';
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {
+  AppText,
+  Banner,
+  Button,
+  Card,
+  Column,
+  Row,
+  Screen,
+  SegmentedControl,
+} from '../../components';
+import type {ColorName} from '../../context/ThemeContext';
+import type {ScreenProps} from '../../navigation';
+import {UpiQrCode} from '../delivery';
+import {CustomerButton} from './components/CustomerButton';
+import {Keypad} from './components/Keypad';
+import {PaymentAmounts} from './components/PaymentAmounts';
+import {useCustomerChooser} from './useCustomerChooser';
+
+const MODE_ICONS = {
+  cash: 'cash-outline',
+  card: 'card-outline',
+  upi: 'qr-code-outline',
+  credit: 'book-outline',
+  split: 'pie-chart-outline',
+} as const;
+
+function Figure({
+  label,
+  value,
+  color,
+}: PaymentFigure & {color?: ColorName}): ReactElement {
+  return (
+    <Column
+      flex
+      gap="none"
+      align="center"
+      accessible
+      aria-label={`${label}: ${value}`}>
+      <AppText variant="label" color="secondaryText">
+        {label}
+      </AppText>
+      <AppText
+        variant="display"
+        color={color}
+        numberOfLines={1}
+        adjustsFontSizeToFit>
+        {value}
+      </AppText>
+    </Column>
+  );
+}
+
+export function PaymentScreen({
+  navigation,
+}: ScreenProps<'Payment'>): ReactElement {
+  const {t} = useTranslation('billing');
+  const chooseCustomer = useCustomerChooser();
+  const amountDue = useAmountDue();
+  const {mode, modeOptions, setMode, fields, balance, upiAmount} = usePayment();
+  const [activeMode, setActiveMode] = useState<PaymentMode>('cash');
+  const activeField =
+    fields.find(field => field.mode === activeMode) ?? fields[0];
+  const {complete, isCompleting, notice} = useCheckout({
+    onCompleted: sale => navigation.replace('BillDone', sale),
+    onRefused(error) {
+      if (error.code === 'creditNeedsCustomer') {
+        chooseCustomer();
+      }
+    },
+  });
+
+  return (
+    <Screen
+      title={t('payment.title')}
+      footer={
+        <>
+          {notice && <Banner {...notice} />}
+          {activeField && (
+            <Keypad
+              text={activeField.text}
+              onChangeText={activeField.setText}
+            />
+          )}
+          <Button
+            icon="checkmark"
+            label={t('complete')}
+            isLoading={isCompleting}
+            onPress={complete}
+          />
+        </>
+      }>
+      <Column gap="sm">
+        <Card style={styles.figures}>
+          <Figure {...amountDue} />
+          {balance && (
+            <Figure
+              {...balance}
+              color={balance.isSettled ? 'successText' : 'warningText'}
+            />
+          )}
+        </Card>
+        <SegmentedControl
+          options={modeOptions.map(option => ({
+            ...option,
+            icon: MODE_ICONS[option.value],
+          }))}
+          value={mode}
+          onChange={setMode}
+        />
+        {activeField && (
+          <PaymentAmounts
+            fields={fields}
+            activeField={activeField}
+            onActivate={field => setActiveMode(field.mode)}
+          />
+        )}
+        <UpiQrCode amount={upiAmount} />
+        {(mode === 'card' || mode === 'upi') && (
+          <Banner message={t('payment.confirmFirst')} />
+        )}
+        {mode === 'credit' && (
+          <Row>
+            <CustomerButton />
+          </Row>
+        )}
+      </Column>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  figures: {flexDirection: 'row', paddingVertical: spacing.md},
+});

@@ -1,0 +1,30 @@
+import {useCartStatus} from '@counterfoil/client/features/cart';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {IconButton, SyncBadge} from '../../../components';
+import {useAppNavigation} from '../../../navigation';
+import {ORDER_ICONS} from '../orderIcons';
+
+export function BillHeaderActions(): ReactElement {
+  const {t} = useTranslation('billing');
+  const navigation = useAppNavigation();
+  const {heldBillCount, heldBillsTitle} = useCartStatus();
+  return (
+    <>
+      {heldBillCount > 0 && (
+        <IconButton
+          icon={ORDER_ICONS.held}
+          label={heldBillsTitle}
+          badgeCount={heldBillCount}
+          onPress={() => navigation.navigate('HeldBills')}
+        />
+      )}
+      <IconButton
+        icon="receipt-outline"
+        label={t('bills')}
+        onPress={() => navigation.navigate('Bills')}
+      />
+      <SyncBadge />
+    </>
+  );
+}

@@ -1,0 +1,21 @@
+import {
+  useCartSummaryRows,
+  usePlaceOfSupply,
+} from '@counterfoil/client/features/cart';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Column, Select} from '../../../components';
+import {SummaryCard} from './SummaryCard';
+
+export function CartFooter(): ReactElement {
+  const {t} = useTranslation('billing');
+  const placeOfSupply = usePlaceOfSupply();
+  return (
+    <Column>
+      <SummaryCard rows={useCartSummaryRows()} />
+      {placeOfSupply && (
+        <Select label={t('customer.placeOfSupply')} {...placeOfSupply} />
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,75 @@
+import {
+  selectCartLinesNewestFirst,
+  selectSetupStep,
+  useCartStatus,
+} from '@counterfoil/client/features/cart';
+import {useAppSelector} from '@counterfoil/client/store';
+import type {PricedLine} from '@counterfoil/domain/cart';
+import type {FlashListRef} from '@shopify/flash-list';
+import {useEffect, useRef, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {List, type EmptyStateProps} from '../../../components';
+import {useAppNavigation} from '../../../navigation';
+import {CartActionBar} from './CartActionBar';
+import {CartFooter} from './CartFooter';
+import {LineCard} from './LineCard';
+import {OrderPanel} from './OrderPanel';
+
+function useEmptyState(): EmptyStateProps {
+  const {t} = useTranslation('billing');
+  const navigation = useAppNavigation();
+  const step = useAppSelector(selectSetupStep);
+  if (!step) {
+    return {
+      icon: 'basket-outline',
+      title: t('empty.title'),
+      message: t('empty.message'),
+    };
+  }
+  const openForm = (): void =>
+    step === 'taxRate'
+      ? navigation.navigate('TaxRates')
+      : navigation.navigate('ItemForm', {});
+  return {
+    icon: step === 'taxRate' ? 'calculator-outline' : 'cube-outline',
+    title: t(`setup.${step}.title`),
+    message: t(`setup.${step}.message`),
+    action:
+      step === 'askOwner'
+        ? undefined
+        : {icon: 'add', label: t(`setup.${step}.action`), onPress: openForm},
+  };
+}
+
+export function CartLines({
+  onEditLine,
+}: {
+  onEditLine: (lineId: string) => void;
+}): ReactElement {
+  const lines = useAppSelector(selectCartLinesNewestFirst);
+  const {hasOpenBill, order, exchangeText} = useCartStatus();
+  const list = useRef<FlashListRef<PricedLine>>(null);
+  const newestLineId = lines[0]?.id;
+  useEffect(() => {
+    list.current?.scrollToTop();
+  }, [newestLineId]);
+
+  return (
+    <List
+      ref={list}
+      data={lines}
+      keyExtractor={line => line.id}
+      renderItem={({item}) => <LineCard line={item} onEdit={onEditLine} />}
+      empty={useEmptyState()}
+      header={
+        hasOpenBill ? (
+          <>
+            {(order !== null || exchangeText !== null) && <OrderPanel />}
+            <CartActionBar />
+          </>
+        ) : null
+      }
+      footer={<CartFooter />}
+    />
+  );
+}

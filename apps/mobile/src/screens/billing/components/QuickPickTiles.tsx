@@ -1,0 +1,99 @@
+import {
+  selectCartQtyOfItem,
+  useQuickPicks,
+} from '@counterfoil/client/features/cart';
+import {useFormatters} from '@counterfoil/client/features/formatting';
+import {useAppSelector} from '@counterfoil/client/store';
+import {radii, spacing} from '@counterfoil/client/theme';
+import type {Item} from '@counterfoil/domain/schemas';
+import {FlashList} from '@shopify/flash-list';
+import type {ReactElement} from 'react';
+import {useWindowDimensions, View} from 'react-native';
+import {AppText, ChipGroup, Row, Touchable} from '../../../components';
+import {createThemedStyles, getTint} from '../../../context/ThemeContext';
+
+const MIN_TILE_WIDTH = 150;
+
+interface TileProps {
+  item: Item;
+  onSelect: (item: Item) => void;
+}
+
+function Tile({item, onSelect}: TileProps): ReactElement {
+  const styles = useStyles();
+  const {formatMoney} = useFormatters();
+  const qty = useAppSelector(state => selectCartQtyOfItem(state, item.id));
+  return (
+    <Touchable
+      onPress={() => onSelect(item)}
+      style={[styles.tile, qty !== null && styles.tileInCart]}>
+      <AppText variant="strong" numberOfLines={2}>
+        {item.name}
+      </AppText>
+      <Row justify="space-between" style={styles.priceRow}>
+        <AppText variant="captionStrong" color="accentText">
+          {formatMoney(item.price)}
+        </AppText>
+        {qty !== null && (
+          <View style={styles.qtyBadge}>
+            <AppText
+              variant="captionStrong"
+              color="buttonText">{`× ${qty}`}</AppText>
+          </View>
+        )}
+      </Row>
+    </Touchable>
+  );
+}
+
+export function QuickPickTiles({
+  onSelect,
+}: Pick<TileProps, 'onSelect'>): ReactElement {
+  const styles = useStyles();
+  const {width} = useWindowDimensions();
+  const {groups, group, setGroup, items, loadMore} = useQuickPicks();
+  return (
+    <>
+      <View style={styles.groups}>
+        <ChipGroup options={groups} value={group} onChange={setGroup} />
+      </View>
+      <FlashList
+        key={group}
+        data={items}
+        numColumns={Math.max(1, Math.floor(width / MIN_TILE_WIDTH))}
+        keyExtractor={item => item.id}
+        renderItem={({item}) => <Tile item={item} onSelect={onSelect} />}
+        onEndReached={loadMore}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.grid}
+      />
+    </>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  groups: {paddingHorizontal: spacing.lg},
+  grid: {paddingHorizontal: spacing.md, paddingBottom: spacing.md},
+  tile: {
+    flexGrow: 1,
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+    margin: spacing.xs,
+    padding: spacing.md,
+    borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  tileInCart: {
+    borderColor: colors.accentText,
+    backgroundColor: getTint(colors, 'accent'),
+  },
+  priceRow: {minHeight: 22},
+  qtyBadge: {
+    paddingHorizontal: spacing.sm,
+    paddingVertical: 2,
+    borderRadius: radii.control,
+    backgroundColor: colors.button,
+  },
+}));

@@ -1,0 +1,127 @@
+import {randomUUID} from 'node:crypto';
+import {afterAll, beforeEach, expect, it} from 'vitest';
+import {
+  buildCancelledSale,
+  buildSale,
+  buildSalesPush,
+} from '../../../../../test/support/builders';
+import {
+  buildReturnPush,
+  createTestStore,
+  getNoticeDetails,
+  getStockQty,
+  pushForRejectionCodes,
+  signInAsBiller,
+  startTestServer,
+} from '../../../../../test/support/server';
+
+const server = await startTestServer();
+afterAll(() => server.close());
+
+let shop, item, sale;
+beforeEach(async () => {
+  shop = await createTestStore(server);
+  item = await shop.addItem({stockQty: '10'});
+  const customer = await shop.addCustomer();
+  sale = await shop.addSale({
+    customerId: customer.id,
+    paymentMode: 'credit',
+    lines: [{item, qty: '2'}],
+  });
+});
+
+it("restores stock and lowers the customer's figures once, however it is replayed", async () => {
+  const push = buildReturnPush(sale, {refundMode: 'credit'});
+  await (await signInAsBiller(server, shop)).push(push);
+  await shop.owner.push(push);
+  await shop.owner.push({creditNotes: (await shop.owner.pull()).creditNotes});
+
+  expect(await shop.owner.pull()).toMatchObject({
+    creditNotes: [
+      {
+        id: push.creditNotes[0].id,
+        grandTotal: '118.00',
+        lines: [{qty: '1', taxAmount: '18.00'}],
+      },
+    ],
+    items: [{stockQty: '9'}],
+    customers: [{visitCount: 1, totalSpent: '118.00', balance: '118.00'}],
+    noticeCount: 0,
+  });
+});
+
+it('accepts a bill and its return in one push', async () => {
+  const newSale = buildSale({counterId: shop.counter.id, lines: [{item}]});
+  const {creditNotes, stockMoves} = buildReturnPush(newSale);
+  const {acceptedIds} = await shop.owner.push({
+    ...buildSalesPush(newSale),
+    creditNotes,
+    stockMoves: [...newSale.moves, ...stockMoves],
+  });
+  expect(acceptedIds).toEqual([newSale.bill.id, creditNotes[0].id]);
+});
+
+it('keeps an over-return from two devices and tells the owner', async () => {
+  await shop.owner.push(buildReturnPush(sale, {qty: '2'}));
+  await shop.owner.push(buildReturnPush(sale));
+  expect(await getStockQty(shop, item)).toBe('11');
+  expect(await getNoticeDetails(shop)).toMatchObject([
+    {kind: 'overReturn', billId: sale.bill.id},
+  ]);
+});
+
+it('keeps a return against a bill that was cancelled meanwhile and tells the owner', async () => {
+  await shop.owner.push(buildSalesPush(buildCancelledSale(sale)));
+  await shop.owner.push(buildReturnPush(sale));
+  expect(await getNoticeDetails(shop)).toMatchObject([
+    {kind: 'returnOfCancelledBill'},
+  ]);
+});
+
+it('flags a note number that was issued twice', async () => {
+  await shop.owner.push(buildReturnPush(sale, {noteNo: 'CN-A-00001'}));
+  await shop.owner.push(buildReturnPush(sale, {noteNo: 'CN-A-00001'}));
+  expect(await getNoticeDetails(shop)).toMatchObject([
+    {kind: 'duplicateCreditNoteNumber'},
+  ]);
+});
+
+it.each([
+  [
+    'an unknown bill',
+    'UNKNOWN_REFERENCE',
+    note => (note.billId = randomUUID()),
+  ],
+  [
+    'an unknown bill line',
+    'INVALID_ROW',
+    note => (note.lines[0].billLineId = randomUUID()),
+  ],
+  ['more than was sold', 'INVALID_ROW', note => (note.lines[0].qty = '3')],
+  [
+    'more than was paid',
+    'TOTALS_MISMATCH',
+    note => (note.lines[0].lineTotal = '500'),
+  ],
+  [
+    'refunds that differ from its total',
+    'TOTALS_MISMATCH',
+    note => (note.refunds = []),
+  ],
+  [
+    'a large round-off',
+    'TOTALS_MISMATCH',
+    note =>
+      Object.assign(note, {
+        roundOff: '100',
+        grandTotal: '218',
+        refunds: [{mode: 'cash', amount: '218'}],
+      }),
+  ],
+  ['a wrong move', 'MOVES_MISMATCH', (_note, move) => (move.delta = '5')],
+])('rejects a note with %s', async (_title, code, corruptNote) => {
+  const push = buildReturnPush(sale);
+  corruptNote(push.creditNotes[0], push.stockMoves[0]);
+  expect(await pushForRejectionCodes(shop.owner, push)).toEqual([code]);
+  expect(await getStockQty(shop, item)).toBe('8');
+});

@@ -1,0 +1,92 @@
+import {randomUUID} from 'node:crypto';
+import {afterAll, beforeEach, expect, it} from 'vitest';
+import {
+  createTestStore,
+  pullRow,
+  pushForRejectionCodes,
+  signInAsBiller,
+  startTestServer,
+} from '../../../../../test/support/server';
+
+const server = await startTestServer();
+afterAll(() => server.close());
+
+let shop, biller, customer;
+beforeEach(async () => {
+  shop = await createTestStore(server);
+  biller = await signInAsBiller(server, shop);
+  customer = await shop.addCustomer();
+});
+
+function buildEntry(fields) {
+  return {
+    id: randomUUID(),
+    createdAt: new Date().toISOString(),
+    amount: '500',
+    ...fields,
+  };
+}
+
+it('derives a balance from the opening entry, credit sales and payments, each counted once', async () => {
+  const customerId = customer.id;
+  const payment = buildEntry({
+    customerId,
+    kind: 'payment',
+    paymentMode: 'upi',
+    amount: '200',
+  });
+  await biller.push({customerEntries: [payment, payment]});
+  await shop.owner.push({
+    customerEntries: [buildEntry({customerId, kind: 'opening'}), payment],
+  });
+  await shop.addSale({
+    customerId,
+    lines: [{item: await shop.addItem()}],
+    payments: [
+      {mode: 'cash', amount: '100'},
+      {mode: 'credit', amount: '18'},
+    ],
+  });
+  expect((await pullRow(shop, 'customers', customer)).balance).toBe('318.00');
+});
+
+it("refuses a biller's opening balance", async () => {
+  const customerEntries = [
+    buildEntry({customerId: customer.id, kind: 'opening'}),
+  ];
+  expect(await pushForRejectionCodes(biller, {customerEntries})).toEqual([
+    'FORBIDDEN',
+  ]);
+});
+
+it('rejects an entry for an unknown customer', async () => {
+  const customerEntries = [
+    buildEntry({customerId: randomUUID(), kind: 'opening'}),
+  ];
+  expect(await pushForRejectionCodes(shop.owner, {customerEntries})).toEqual([
+    'UNKNOWN_REFERENCE',
+  ]);
+});
+
+it('stores a shift entry once and refuses to change it', async () => {
+  const entry = buildEntry({
+    kind: 'open',
+    shiftId: randomUUID(),
+    counterId: shop.counter.id,
+  });
+  await biller.push({shiftEntries: [entry]});
+  await shop.owner.push({shiftEntries: [entry]});
+
+  expect(
+    await pushForRejectionCodes(biller, {
+      shiftEntries: [{...entry, amount: '1'}],
+    }),
+  ).toEqual(['ID_CONFLICT']);
+  expect(
+    await server.db
+      .selectFrom('shiftEntry')
+      .select(['amount', 'createdBy'])
+      .where('id', '=', entry.id)
+      .execute(),
+  ).toEqual([{amount: '500.00', createdBy: biller.member.userId}]);
+});

@@ -1,0 +1,68 @@
+import {
+  selectLanguage,
+  selectThemePreference,
+} from '@counterfoil/client/features/preferences';
+import {selectSessionStage} from '@counterfoil/client/features/session';
+import {
+  selectBootStatus,
+  useAppSelector,
+  type RootState,
+} from '@counterfoil/client/store';
+import {
+  lazy,
+  Suspense,
+  useDeferredValue,
+  useLayoutEffect,
+  type ReactElement,
+} from 'react';
+import {ErrorBoundary} from './shell/ErrorBoundary';
+import {Splash} from './shell/Splash';
+import {InsecureContextState, StorageErrorState} from './shell/startupErrors';
+import {ToastProvider} from './ui';
+import {UpdatePrompt} from './update/UpdatePrompt';
+
+/** The sign-in has no path of its own, so the link that the user opened survives it. */
+const SCREENS = {
+  insecureContext: InsecureContextState,
+  loading: Splash,
+  storageError: StorageErrorState,
+  signedOut: lazy(async () => ({
+    default: (await import('./pages/account/SignInPage')).SignInPage,
+  })),
+  signedIn: lazy(async () => ({
+    default: (await import('./routing/AppRouter')).AppRouter,
+  })),
+};
+
+function selectScreenName(state: RootState): keyof typeof SCREENS {
+  const bootStatus = isSecureContext
+    ? selectBootStatus(state)
+    : 'insecureContext';
+  if (bootStatus !== 'ready') {
+    return bootStatus;
+  }
+  return selectSessionStage(state) === 'signedOut' ? 'signedOut' : 'signedIn';
+}
+
+export function App(): ReactElement {
+  const theme = useAppSelector(selectThemePreference);
+  const language = useAppSelector(selectLanguage);
+  // Deferring avoids the Suspense fallback, which React would show for at least 300 ms.
+  const Screen = SCREENS[useDeferredValue(useAppSelector(selectScreenName))];
+
+  useLayoutEffect(() => {
+    document.documentElement.dataset.theme = theme;
+    document.documentElement.lang = language;
+  }, [theme, language]);
+
+  return (
+    <ToastProvider>
+      <ErrorBoundary>
+        <Suspense fallback={<Splash />}>
+          <Screen />
+        </Suspense>
+      </ErrorBoundary>
+      <UpdatePrompt />
+    </ToastProvider>
+  );
+}

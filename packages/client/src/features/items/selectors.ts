@@ -1,0 +1,75 @@
+import {getCodeKey, type ScannedCode} from '@counterfoil/domain/barcodes';
+import {getChargedTaxPercent} from '@counterfoil/domain/billing';
+import {isIndianStore} from '@counterfoil/domain/india';
+import {createInStoreCode} from '@counterfoil/domain/labels';
+import {isZero, toDecimal, type Decimal} from '@counterfoil/domain/money';
+import {
+  resolveScannedCode,
+  type ScannedItem,
+} from '@counterfoil/domain/scanning';
+import type {RootState} from '../../store';
+import {
+  selectItemByCode,
+  selectItemsWithCode,
+  selectStore,
+  selectTaxRateById,
+} from '../catalog';
+
+export function selectRatePercent(
+  state: RootState,
+  taxRateId: string,
+): Decimal {
+  return toDecimal(selectTaxRateById(state, taxRateId)?.percent ?? '0');
+}
+
+export function selectChargedTaxPercent(
+  state: RootState,
+  taxRateId: string,
+): Decimal {
+  const store = selectStore(state);
+  return store
+    ? getChargedTaxPercent(store, selectRatePercent(state, taxRateId))
+    : '0';
+}
+
+/** Under GST, an item at 0% must say why it carries no tax. */
+export function selectNeedsZeroTaxKind(
+  state: RootState,
+  taxRateId: string,
+): boolean {
+  const store = selectStore(state);
+  const taxRate = selectTaxRateById(state, taxRateId);
+  return Boolean(
+    store && isIndianStore(store) && taxRate && isZero(taxRate.percent),
+  );
+}
+
+export function selectScannedItem(
+  state: RootState,
+  code: ScannedCode,
+): ScannedItem | null {
+  const store = selectStore(state);
+  return (
+    store &&
+    resolveScannedCode(code, store, candidate =>
+      selectItemByCode(state, candidate),
+    )
+  );
+}
+
+/** Returns a function that creates in-store codes that differ from the catalog's and from each other. */
+export function createCodeGenerator(
+  state: RootState,
+): (itemId: string) => string {
+  const generatedKeys = new Set<string>();
+  return itemId => {
+    const code = createInStoreCode(
+      itemId,
+      candidate =>
+        generatedKeys.has(getCodeKey(candidate)) ||
+        selectItemsWithCode(state, candidate).length > 0,
+    );
+    generatedKeys.add(getCodeKey(code));
+    return code;
+  };
+}

@@ -1,0 +1,144 @@
+import {getItemCodeFromScan} from '@counterfoil/domain/scanning';
+import type {Item} from '@counterfoil/domain/schemas';
+import {createVariantGrid, MAX_VARIANT_COUNT} from '@counterfoil/domain/stock';
+import {useEffect, useState} from 'react';
+import {
+  useFieldArray,
+  type FieldPath,
+  type UseFormReturn,
+} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {
+  useAppDispatch,
+  useAppSelector,
+  useAppStore,
+  useCreateId,
+} from '../../store';
+import {selectTaxRates} from '../catalog';
+import {useSubmitForm, type SubmitForm} from '../forms';
+import {findItemFormIssues} from './findItemFormIssues';
+import {
+  createItemFormValues,
+  itemFormSchema,
+  type ItemFormValues,
+  type VariantRow,
+} from './itemFormValues';
+import {saveItemForm} from './saveItemForm';
+import {useItemFormFields, type ItemFormFields} from './useItemFormFields';
+
+/** The fields behind "More details". */
+const DETAIL_FIELDS = [
+  'mrp',
+  'cost',
+  'category',
+  'hsn',
+  'brand',
+  'author',
+  'extraCodes',
+  'packs',
+  'priceRules',
+] as const;
+
+export type ItemCodeField = Extract<FieldPath<ItemFormValues>, `${string}code`>;
+
+interface ItemFormOptions {
+  /** Absent, the form creates an item. */
+  item?: Item;
+  /** The scanned or typed code of a new item. */
+  code?: string | null;
+  /** For a variant grid, receives the first variant. */
+  onSaved(item: Item): void;
+}
+
+export interface ItemForm extends SubmitForm<ItemFormValues>, ItemFormFields {
+  /** id changes whenever the rows are replaced; use it as the React key. */
+  variantRows: (VariantRow & {id: string})[];
+  areDetailsOpen: boolean;
+  toggleDetails(): void;
+  setScannedCode(field: ItemCodeField, scannedValue: string): void;
+}
+
+/** Keeps one row for each size and colour, with what was typed into the rows that remain. */
+function useVariantRows({
+  control,
+  watch,
+  getValues,
+}: UseFormReturn<ItemFormValues>): ItemForm['variantRows'] {
+  const createId = useCreateId();
+  const {fields, replace} = useFieldArray({control, name: 'variants'});
+  const [sizes = '', colours = ''] = watch(['sizes', 'colours']);
+
+  useEffect(() => {
+    const rows = getValues('variants');
+    const grid = createVariantGrid(sizes, colours).slice(0, MAX_VARIANT_COUNT);
+    if (grid.length > 0 || rows.length > 0) {
+      replace(
+        grid.map(
+          ({size, colour}) =>
+            rows.find(row => row.size === size && row.colour === colour) ?? {
+              itemId: createId(),
+              size,
+              colour,
+              code: '',
+              price: '',
+              openingStock: '',
+            },
+        ),
+      );
+    }
+  }, [colours, createId, getValues, replace, sizes]);
+
+  return fields;
+}
+
+export function useItemForm({item, code, onSaved}: ItemFormOptions): ItemForm {
+  const {t} = useTranslation('items');
+  const dispatch = useAppDispatch();
+  const {getState} = useAppStore();
+  const [firstRate, secondRate] = useAppSelector(selectTaxRates);
+  const [newId] = useState(useCreateId());
+  const [areDetailsOpen, setAreDetailsOpen] = useState(false);
+
+  const submitForm = useSubmitForm<ItemFormValues>({
+    schema: itemFormSchema.superRefine((values, context) => {
+      for (const issue of findItemFormIssues(values, getState(), t)) {
+        context.addIssue({code: 'custom', ...issue});
+      }
+    }),
+    defaultValues: createItemFormValues(
+      item ?? {
+        id: newId,
+        code: code && getItemCodeFromScan(code),
+        // A preselected rate among several would go unnoticed when it is the wrong one.
+        taxRateId: secondRate ? undefined : firstRate?.id,
+      },
+    ),
+    onSubmit: async values => {
+      const [savedItem] = await dispatch(saveItemForm(values));
+      if (savedItem) {
+        onSaved(savedItem);
+      }
+    },
+  });
+  const {form} = submitForm;
+  const variantRows = useVariantRows(form);
+
+  return {
+    ...submitForm,
+    ...useItemFormFields(form, {item, hasVariants: variantRows.length > 0}),
+    variantRows,
+    areDetailsOpen,
+    toggleDetails: () => setAreDetailsOpen(!areDetailsOpen),
+    setScannedCode: (field, scannedValue) =>
+      form.setValue(field, getItemCodeFromScan(scannedValue), {
+        shouldDirty: true,
+        shouldValidate: true,
+      }),
+    submit: async () => {
+      await submitForm.submit();
+      if (DETAIL_FIELDS.some(field => form.getFieldState(field).invalid)) {
+        setAreDetailsOpen(true);
+      }
+    },
+  };
+}

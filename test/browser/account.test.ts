@@ -1,0 +1,131 @@
+import type {Page} from 'playwright-core';
+import {expect, it} from 'vitest';
+import {
+  findAccessibilityViolations,
+  openPath,
+  setUpWebApp,
+  signInThroughForm,
+  waitUntilLoaded,
+} from '../support/browser';
+import {
+  createEmail,
+  createTestStore,
+  signInAsMember,
+  waitUntil,
+} from '../support/server';
+
+const {server, openPage} = await setUpWebApp();
+
+function listSidebarPaths(page: Page) {
+  return page
+    .locator('aside a')
+    .evaluateAll(links => links.map(link => link.pathname.replace('/app', '')));
+}
+
+it('takes a new user from sign-in to a store with a picked counter', async () => {
+  const page = await openPage();
+  await page.getByLabel('Email').waitFor();
+  expect(await findAccessibilityViolations(page)).toEqual([]);
+  await signInThroughForm(page, server, createEmail());
+
+  await page.getByLabel('Store name').fill('Lakshmi Stores');
+  await page.getByLabel('State').selectOption('Kerala');
+  expect(await findAccessibilityViolations(page)).toEqual([]);
+  await page.getByRole('button', {name: 'Create store'}).click();
+
+  await page.getByRole('button', {name: 'Add counter'}).click();
+  await page.getByRole('button', {name: 'Save'}).click();
+  await page.getByRole('button', {name: /^Counter 1/}).click();
+  await page.getByText('Owner · Counter 1').waitFor();
+});
+
+it('refuses a wrong code, then accepts the right one', async () => {
+  const {owner} = await createTestStore(server);
+  const page = await openPage({path: '/settings/team'});
+  await page.getByLabel('Email').fill(owner.email);
+  await page.keyboard.press('Enter');
+  const code = await server.mailer.waitForCode(owner.email);
+
+  await page
+    .getByLabel('6-digit code')
+    .fill(code === '000000' ? '111111' : '000000');
+  await page.keyboard.press('Enter');
+  await page.getByText('That code is wrong').waitFor();
+  await page.getByLabel('6-digit code').fill(code);
+  await page.getByRole('button', {name: 'Sign in'}).click();
+
+  await waitUntilLoaded(page);
+  expect(page.url()).toBe(`${server.url}/app/settings/team`);
+});
+
+it('keeps the session across a reload, in a cookie that scripts cannot read', async () => {
+  const {owner} = await createTestStore(server);
+  const page = await openPage({user: owner});
+
+  await openPath(page, '/settings/team');
+
+  expect(await page.getByRole('table').textContent()).toContain(owner.email);
+  expect(await page.context().cookies()).toMatchObject([
+    {httpOnly: true, sameSite: 'Strict'},
+  ]);
+});
+
+it('signs out while offline, and ends the server session on reconnect', async () => {
+  const {owner} = await createTestStore(server);
+  const page = await openPage({user: owner});
+  await page.context().setOffline(true);
+
+  await page.getByRole('main').getByRole('button', {name: 'Sign out'}).click();
+  await page
+    .getByRole('alertdialog')
+    .getByRole('button', {name: 'Sign out'})
+    .click();
+  await page.getByRole('heading', {name: 'Sign in'}).waitFor();
+  await page.context().setOffline(false);
+
+  await waitUntil(async () => (await page.context().cookies()).length === 0);
+  await page.reload();
+  expect(await page.locator('h1').textContent()).toBe('Sign in');
+});
+
+it('signs a removed member out and says why', async () => {
+  const shop = await createTestStore(server);
+  const biller = await signInAsMember(server, shop, 'biller');
+  const page = await openPage({user: biller});
+
+  await shop.owner.delete(`/members/${biller.member.id}`);
+
+  await page.getByText('The owner has removed you from the store.').waitFor();
+  expect(await page.locator('h1').textContent()).toBe('Sign in');
+});
+
+it.each([
+  {
+    role: 'biller',
+    allowedPath: '/counter',
+    refusedPaths: ['/dashboard', '/reports', '/purchases', '/settings/team'],
+  },
+  {
+    role: 'accountant',
+    allowedPath: '/reports',
+    refusedPaths: ['/counter', '/offers', '/settings/store'],
+  },
+])(
+  'hides and refuses pages outside the $role role',
+  async ({role, allowedPath, refusedPaths}) => {
+    const user = await signInAsMember(
+      server,
+      await createTestStore(server),
+      role,
+    );
+    const page = await openPage({user});
+    const sidebarPaths = await listSidebarPaths(page);
+
+    expect(sidebarPaths).toContain(allowedPath);
+    for (const path of refusedPaths) {
+      expect(sidebarPaths).not.toContain(path);
+      await openPath(page, path);
+      expect(await page.locator('h1').textContent()).toBe('Page not found');
+    }
+  },
+);

@@ -1,0 +1,331 @@
+import assert from 'node:assert/strict';
+import {
+  selectAllCustomers,
+  selectAllItems,
+  selectCustomerById,
+  selectItemById,
+} from '@counterfoil/client/features/catalog';
+import {
+  selectOpenShift,
+  selectRejectedEntries,
+  selectShiftRecords,
+  selectUnsyncedCount,
+} from '@counterfoil/client/features/outbox';
+import {summarizeShift} from '@counterfoil/domain/shifts';
+import {
+  assertFields,
+  filterRows,
+  getLines,
+  sumPayments,
+  sumStockUnits,
+  sumValues,
+} from './recount';
+
+const ALLOWED_ROW_COUNTS = {confirmed: [1], refused: [0], interrupted: [0, 1]};
+
+function findAttemptRows(server, {table, marker}) {
+  if (table !== 'stockCounts') {
+    return server[table].filter(
+      row => (row.note ?? row.reason ?? row.lines[0].name) === marker,
+    );
+  }
+  const moves = filterRows(server.stockMoves, {refId: marker});
+  return moves
+    .slice(0, 1)
+    .map(move => ({...move, delta: sumValues(moves, 'delta')}));
+}
+
+function getSales(server, fields = {}) {
+  return filterRows(server.bills, {status: 'completed', ...fields});
+}
+
+/** A confirmed record is stored once and unchanged, a refused one never, and an interrupted one at most once. */
+function checkRecords({attempts}, server) {
+  for (const attempt of attempts) {
+    const subject = `${attempt.outcome} ${attempt.table} ${attempt.marker}`;
+    const rows = findAttemptRows(server, attempt);
+    assert(
+      ALLOWED_ROW_COUNTS[attempt.outcome].includes(rows.length),
+      `${subject} is on the server ${rows.length} times`,
+    );
+    if (attempt.outcome === 'confirmed') {
+      const {status, syncState, businessDate, ...immutableFields} = attempt.row;
+      assertFields(rows[0], immutableFields, subject);
+    }
+  }
+  const numbers = [...server.bills, ...server.creditNotes].map(
+    row => row.billNo ?? row.noteNo,
+  );
+  assert.equal(
+    new Set(numbers).size,
+    numbers.length,
+    `a number repeats in ${numbers}`,
+  );
+}
+
+function checkCancellations(
+  {cancelledBillIds: {confirmed, interrupted}},
+  server,
+) {
+  for (const {id, billNo, status} of server.bills) {
+    const hasReturn = server.creditNotes.some(note => note.billId === id);
+    const isExpected =
+      status === 'cancelled'
+        ? confirmed.has(id) || interrupted.has(id)
+        : !confirmed.has(id) || hasReturn;
+    assert(isExpected, `bill ${billNo} must not be ${status}`);
+  }
+}
+
+function checkQueues({devices, network}) {
+  assert.deepEqual(network.unexpectedResponses, []);
+  for (const device of devices) {
+    // Another device's return can come before a cancellation. No other row may be refused.
+    const rejections = device
+      .selectState(selectRejectedEntries)
+      .map(({kind, rejection}) => ({kind, ...rejection}))
+      .filter(({code}) => code !== 'BILL_HAS_RETURN');
+    const crashes = device.services.crashReporter.errors.filter(
+      error => !/^(Sync|Loading state) failed/.test(error.message),
+    );
+    assert.deepEqual(
+      {
+        rejections,
+        crashes,
+        unsyncedCount: device.selectState(selectUnsyncedCount),
+      },
+      {rejections: [], crashes: [], unsyncedCount: 0},
+    );
+  }
+}
+
+function checkStock({devices}, server) {
+  const getBatchQtys = batches =>
+    Object.fromEntries(
+      batches
+        .filter(({batchNo}) => batchNo)
+        .map(({batchNo}) => [
+          batchNo,
+          sumValues(
+            filterRows(batches, {batchNo}),
+            row => row.qty ?? row.delta,
+          ),
+        ])
+        .filter(([, qty]) => !qty.eq(0)),
+    );
+  for (const {batches, ...item} of server.items) {
+    const itemId = item.id;
+    const moves = filterRows(server.stockMoves, {itemId});
+    const recountedQty = sumValues(
+      filterRows(moves, {reason: 'adjust'}),
+      'delta',
+    )
+      .minus(sumStockUnits(getLines(getSales(server), {itemId})))
+      .plus(sumStockUnits(getLines(server.creditNotes, {itemId})));
+    const stockQty = item.stockTracking === 'none' ? '0' : recountedQty;
+    assertFields(
+      {stockQty: sumValues(moves, 'delta')},
+      {stockQty},
+      `moves of ${item.name}`,
+    );
+
+    const expected = {...item, stockQty, batches: getBatchQtys(moves)};
+    const copies = [
+      ['the server', {...item, batches}],
+      ...devices.map(device => [
+        device.name,
+        device.selectState(selectItemById, itemId),
+      ]),
+    ];
+    for (const [holder, copy] of copies) {
+      const actual = {...copy, batches: getBatchQtys(copy?.batches ?? [])};
+      assertFields(actual, expected, `${item.name} on ${holder}`);
+    }
+  }
+  for (const device of devices) {
+    assert.equal(
+      device.selectState(selectAllItems).length,
+      server.items.length,
+    );
+  }
+}
+
+function checkCustomers({devices}, server) {
+  for (const customer of server.customers) {
+    const customerId = customer.id;
+    const sales = getSales(server, {customerId});
+    const notes = filterRows(server.creditNotes, {customerId});
+    const sumEntries = kind =>
+      sumValues(
+        filterRows(server.customerEntries, {customerId, kind}),
+        'amount',
+      );
+    const expected = {
+      ...customer,
+      visitCount: sales.length,
+      lastVisitAt: sales
+        .map(bill => bill.createdAt)
+        .sort()
+        .at(-1),
+      totalSpent: sumValues(sales, 'grandTotal').minus(
+        sumValues(notes, 'grandTotal'),
+      ),
+      balance: sumEntries('opening')
+        .plus(sumPayments(sales, 'credit'))
+        .minus(sumPayments(notes, 'credit'))
+        .minus(sumEntries('payment')),
+    };
+    assertFields(customer, expected, `${customer.name} on the server`);
+    for (const device of devices) {
+      const copy = device.selectState(selectCustomerById, customerId);
+      assertFields(copy, expected, `${customer.name} on ${device.name}`);
+    }
+  }
+  for (const device of devices) {
+    assert.equal(
+      device.selectState(selectAllCustomers).length,
+      server.customers.length,
+    );
+  }
+}
+
+function checkExpectedCash({devices}, server) {
+  for (const device of devices.filter(candidate =>
+    candidate.selectState(selectOpenShift),
+  )) {
+    const {shiftId} = device.selectState(selectOpenShift);
+    const sumEntries = kind =>
+      sumValues(filterRows(server.shiftEntries, {shiftId, kind}), 'amount');
+    const collections = filterRows(server.customerEntries, {
+      shiftId,
+      paymentMode: 'cash',
+    });
+    const expectedCash = sumEntries('open')
+      .plus(sumEntries('cashIn'))
+      .minus(sumEntries('cashOut'))
+      .minus(sumEntries('expense'))
+      .plus(sumPayments(getSales(server, {shiftId}), 'cash'))
+      .minus(sumPayments(filterRows(server.creditNotes, {shiftId}), 'cash'))
+      .plus(sumValues(collections, 'amount'));
+    const summary = summarizeShift(
+      device.selectState(selectShiftRecords, shiftId),
+    );
+    assertFields(summary, {expectedCash}, `the shift on ${device.name}`);
+  }
+}
+
+function checkSerialNumbers(_world, server) {
+  const getSerialNumbers = documents =>
+    getLines(documents, {}).flatMap(line => line.serialNumbers ?? []);
+  const sold = getSerialNumbers(getSales(server));
+  const returned = getSerialNumbers(server.creditNotes);
+  for (const serialNumber of sold) {
+    const countMatches = numbers =>
+      numbers.filter(other => other === serialNumber).length;
+    assert(
+      countMatches(sold) - countMatches(returned) < 2 ||
+        server.notices.some(
+          ({details}) => details.serialNumber === serialNumber,
+        ),
+      `${serialNumber} was sold twice without a notice`,
+    );
+  }
+}
+
+/** Compares each key of the report or of the documents. A key without a row counts as zeros. */
+function checkReport(server, name, keyField, documentKeys, recountRow) {
+  const rows = server.reports[name];
+  for (const key of new Set([
+    ...rows.map(row => row[keyField]),
+    ...documentKeys,
+  ])) {
+    const expected = recountRow(key);
+    const keyRows = filterRows(rows, {[keyField]: key});
+    const actual = Object.keys(expected).map(field => [
+      field,
+      sumValues(keyRows, field),
+    ]);
+    assertFields(Object.fromEntries(actual), expected, `${name} for ${key}`);
+  }
+}
+
+function checkReports(_world, server) {
+  const sales = getSales(server);
+  const notes = server.creditNotes;
+  const getColumn = (rows, field) => rows.map(row => row[field]);
+  const recountSales = fields => ({
+    billCount: String(getSales(server, fields).length),
+    taxTotal: sumValues(getSales(server, fields), 'taxTotal'),
+    grandTotal: sumValues(getSales(server, fields), 'grandTotal'),
+    returnTotal: sumValues(filterRows(notes, fields), 'grandTotal'),
+  });
+  const itemIds = getColumn(server.items, 'id');
+
+  checkReport(
+    server,
+    'sales-by-day',
+    'date',
+    getColumn([...sales, ...notes], 'businessDate'),
+    businessDate => recountSales({businessDate}),
+  );
+  checkReport(
+    server,
+    'sales-by-counter',
+    'counterId',
+    getColumn(server.counters, 'id'),
+    counterId => recountSales({counterId}),
+  );
+  checkReport(
+    server,
+    'payment-modes',
+    'mode',
+    ['cash', 'card', 'upi', 'credit'],
+    mode => ({
+      amount: sumPayments(sales, mode),
+      returnTotal: sumPayments(notes, mode),
+    }),
+  );
+  checkReport(
+    server,
+    'tax-summary',
+    'taxPercent',
+    getColumn(getLines(sales, {}), 'taxPercent'),
+    taxPercent => {
+      const lines = getLines(sales, {taxPercent});
+      return {
+        taxAmount: sumValues(lines, 'taxAmount'),
+        taxableAmount: sumValues(lines, 'lineTotal').minus(
+          sumValues(lines, 'taxAmount'),
+        ),
+        returnedTaxAmount: sumValues(
+          getLines(notes, {taxPercent}),
+          'taxAmount',
+        ),
+      };
+    },
+  );
+  checkReport(
+    server,
+    'top-items',
+    'itemId',
+    getColumn(getLines(sales, {}), 'itemId'),
+    itemId => ({
+      qty: sumStockUnits(getLines(sales, {itemId})),
+    }),
+  );
+  checkReport(server, 'stock', 'itemId', itemIds, itemId => ({
+    stockQty: sumValues(filterRows(server.stockMoves, {itemId}), 'delta'),
+  }));
+}
+
+/** Each takes (world, server), where server is the result of readServerState, and throws when it does not hold. */
+export const INVARIANTS = [
+  checkRecords,
+  checkQueues,
+  checkCancellations,
+  checkStock,
+  checkCustomers,
+  checkExpectedCash,
+  checkSerialNumbers,
+  checkReports,
+];

@@ -1,0 +1,3 @@
+export {createEmail, createTestStore} from '../server/accounts';
+export * from './startPhone';
+export * from './userActions';
