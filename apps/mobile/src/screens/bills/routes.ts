@@ -1,12 +1,13 @@
-import {PendingScreen} from '../../navigation/PendingScreen';
 import type {ScreenComponents} from '../../navigation';
+import {BillDetailScreen} from './BillDetailScreen';
+import {BillsScreen} from './BillsScreen';
 
 export type BillsParams = {
-  Bills: undefined;
+  Bills: {customerId: string} | undefined;
   BillDetail: {billId: string};
 };
 
 export const billsScreens: ScreenComponents<BillsParams> = {
-  Bills: PendingScreen,
-  BillDetail: PendingScreen,
+  Bills: BillsScreen,
+  BillDetail: BillDetailScreen,
 };
