@@ -10,8 +10,9 @@ import {selectPricedCart} from '../state/cartSelectors';
 import {linesTicketed, selectCart} from '../state/cartSlice';
 
 interface KitchenTicket {
-  /** The number of lines that changed since the last ticket. */
-  lineCount: number;
+  label: string;
+  /** True when a line has changed since the last ticket. */
+  hasNewLines: boolean;
   isSending: boolean;
   sendTicket(): Promise<void>;
 }
@@ -38,8 +39,8 @@ export function useKitchenTicket(
     }));
     return {
       title: t('ticket.title'),
+      issuer: {name: t('table.named', {name: order?.name}), details: []},
       fields: [
-        {label: t('table.title'), value: order?.name ?? ''},
         {
           label: t('ticket.time'),
           value: formatDateTime(dispatch(getCurrentTime())),
@@ -64,5 +65,13 @@ export function useKitchenTicket(
     setIsSending(false);
   }
 
-  return {lineCount: lines.length, isSending, sendTicket};
+  const hasNewLines = lines.length > 0;
+  return {
+    label: hasNewLines
+      ? t('ticket.send', {lineCount: lines.length})
+      : t('ticket.upToDate'),
+    hasNewLines,
+    isSending,
+    sendTicket,
+  };
 }

@@ -9,6 +9,7 @@ import {
 import {getLocalDate, type IsoDate} from '@counterfoil/domain/dates';
 import {isPositive, type Decimal} from '@counterfoil/domain/money';
 import {
+  getItemCodeFromScan,
   isValidImei,
   isValidSerialNumber,
   resolveScannedCode,
