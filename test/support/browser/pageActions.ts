@@ -89,3 +89,8 @@ export async function findAccessibilityViolations(page: Page) {
       nodes.map(node => `${id}: ${node.html} ${node.failureSummary}`),
     );
 }
+
+/** Waits until the service worker has cached the app and controls the page. Needs `serviceWorkers: 'allow'`. */
+export async function waitForServiceWorker(page: Page) {
+  await page.waitForFunction(() => navigator.serviceWorker.controller);
+}

@@ -1,5 +1,6 @@
 import type {BrowserContextOptions} from 'playwright-core';
 import {startTestServer} from '../server';
+import {createFakeCamera} from './fakeCamera';
 import {launchChromium} from './launchChromium';
 import {openPath, signInThroughForm, waitUntilLoaded} from './pageActions';
 import {recordFaults} from './recordFaults';
@@ -8,9 +9,7 @@ export const DESKTOP_VIEWPORT = {width: 1366, height: 768};
 export const PHONE_VIEWPORT = {width: 360, height: 640};
 const ACTION_TIMEOUT_MS = 60_000;
 
-export type WebAppOptions = NonNullable<
-  Parameters<typeof startTestServer>[0]
-> & {chromiumArgs?: string[]};
+export type WebAppOptions = NonNullable<Parameters<typeof startTestServer>[0]>;
 
 interface PageOptions extends BrowserContextOptions {
   /** Without it, the page stays signed out. */
@@ -24,7 +23,6 @@ interface PageOptions extends BrowserContextOptions {
 
 /** Starts the real server with the production build of the web app, and Chromium. */
 export async function startWebApp({
-  chromiumArgs,
   settings,
   ...serverOptions
 }: WebAppOptions = {}) {
@@ -35,7 +33,8 @@ export async function startWebApp({
       ...settings,
     },
   });
-  const browser = await launchChromium(chromiumArgs);
+  const camera = await createFakeCamera();
+  const browser = await launchChromium(camera.chromiumArgs);
   const faults: string[] = [];
 
   /** Opens a page in a new browser profile. `page.context().newPage()` opens a second tab. */
@@ -82,10 +81,12 @@ export async function startWebApp({
   return {
     server,
     browser,
+    camera,
     faults,
     openPage,
     async close() {
       await browser.close();
+      await camera.close();
       await server.close();
     },
   };
