@@ -1,20 +1,26 @@
 import type {Item} from '@counterfoil/domain/schemas';
-import {PendingScreen} from '../../navigation/PendingScreen';
 import type {ScreenComponents} from '../../navigation';
+import {ItemFormScreen} from './ItemFormScreen';
+import {ItemPickerScreen} from './ItemPickerScreen';
+import {ItemScannerScreen} from './ItemScannerScreen';
+import {ItemsScreen} from './ItemsScreen';
 
 export type ItemsParams = {
   Items: undefined;
   ItemForm: {itemId?: string; code?: string};
   ItemPicker: undefined;
+  ItemScanner: undefined;
 };
 
 export type ItemsResults = {
   ItemForm: Item;
   ItemPicker: Item;
+  ItemScanner: Item;
 };
 
 export const itemsScreens: ScreenComponents<ItemsParams> = {
-  Items: PendingScreen,
-  ItemForm: PendingScreen,
-  ItemPicker: PendingScreen,
+  Items: ItemsScreen,
+  ItemForm: ItemFormScreen,
+  ItemPicker: ItemPickerScreen,
+  ItemScanner: ItemScannerScreen,
 };

@@ -1,6 +1,10 @@
-export {ITEM_FORM_LISTS, type ItemFormListName} from './itemFormValues';
+export * from './handleItemScan';
+export type {ItemFormListName} from './itemFormValues';
 export * from './selectors';
+export * from './useItem';
 export * from './useItemFacts';
 export * from './useItemForm';
 export {useTaxRateOptions} from './useItemFormFields';
+export * from './useItemFormList';
 export * from './useItemList';
+export * from './useItemTools';

@@ -71,6 +71,7 @@ export function createItemFormValues(
     mrp: item.mrp ?? '',
     cost: item.cost ?? '',
     category: item.category ?? '',
+    isQuickPick: item.isQuickPick ?? null,
     hsn: item.hsn ?? '',
     zeroTaxKind: item.zeroTaxKind ?? 'nilRated',
     stockTracking: item.stockTracking ?? null,

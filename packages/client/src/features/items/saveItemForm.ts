@@ -2,6 +2,7 @@ import {isPositive, type Decimal} from '@counterfoil/domain/money';
 import type {Item} from '@counterfoil/domain/schemas';
 import {formatVariantName} from '@counterfoil/domain/stock';
 import type {AppThunk, RootState} from '../../store';
+import {selectItemById} from '../catalog';
 import {saveItems, type ItemChange, type ItemDraft} from '../outbox';
 import type {ItemFormValues} from './itemFormValues';
 import {createCodeGenerator, selectNeedsZeroTaxKind} from './selectors';
@@ -35,6 +36,10 @@ function createItemChanges(
   } = values;
   const item: ItemDraft = {
     ...fields,
+    // The server keeps its cost when the field is absent, because a device may not have received it.
+    cost:
+      fields.cost ??
+      (selectItemById(state, fields.id)?.cost ? null : undefined),
     extraCodes: fields.extraCodes.map(({code}) => code),
     zeroTaxKind: selectNeedsZeroTaxKind(state, fields.taxRateId)
       ? fields.zeroTaxKind

@@ -1,19 +1,10 @@
-import {getCodeKey, type ScannedCode} from '@counterfoil/domain/barcodes';
+import {getCodeKey} from '@counterfoil/domain/barcodes';
 import {getChargedTaxPercent} from '@counterfoil/domain/billing';
 import {isIndianStore} from '@counterfoil/domain/india';
 import {createInStoreCode} from '@counterfoil/domain/labels';
 import {isZero, toDecimal, type Decimal} from '@counterfoil/domain/money';
-import {
-  resolveScannedCode,
-  type ScannedItem,
-} from '@counterfoil/domain/scanning';
 import type {RootState} from '../../store';
-import {
-  selectItemByCode,
-  selectItemsWithCode,
-  selectStore,
-  selectTaxRateById,
-} from '../catalog';
+import {selectItemsWithCode, selectStore, selectTaxRateById} from '../catalog';
 
 export function selectRatePercent(
   state: RootState,
@@ -41,19 +32,6 @@ export function selectNeedsZeroTaxKind(
   const taxRate = selectTaxRateById(state, taxRateId);
   return Boolean(
     store && isIndianStore(store) && taxRate && isZero(taxRate.percent),
-  );
-}
-
-export function selectScannedItem(
-  state: RootState,
-  code: ScannedCode,
-): ScannedItem | null {
-  const store = selectStore(state);
-  return (
-    store &&
-    resolveScannedCode(code, store, candidate =>
-      selectItemByCode(state, candidate),
-    )
   );
 }
 

@@ -6,11 +6,13 @@ import {useTranslation} from 'react-i18next';
 import {useAppSelector} from '../../store';
 import {selectTaxRateById, useCurrentStore} from '../catalog';
 import {useFormatters} from '../formatting';
+import {selectRole} from '../session';
 import {selectNeedsZeroTaxKind} from './selectors';
 
 export interface Fact {
   label: string;
   value: string;
+  isTotal?: boolean;
 }
 
 export interface StatusBadge {
@@ -30,6 +32,31 @@ export function joinDetails(
   details: readonly (string | false | null | undefined)[],
 ): string {
   return details.filter(Boolean).join(' · ');
+}
+
+/** Omits the candidates that have no value. */
+export function listFacts(
+  candidates: readonly {
+    label: string;
+    value: string | false | null | undefined;
+  }[],
+): Fact[] {
+  return candidates.flatMap(({label, value}) =>
+    value ? [{label, value}] : [],
+  );
+}
+
+export function useDescribeBatch(): (batch: {
+  batchNo?: string | null;
+  expiryDate?: string | null;
+}) => string {
+  const {t} = useTranslation('items');
+  const {formatDate} = useFormatters();
+  return ({batchNo, expiryDate}) =>
+    joinDetails([
+      batchNo && batchNo !== expiryDate && t('detail.batch', {batchNo}),
+      expiryDate && t('detail.expires', {date: formatDate(expiryDate)}),
+    ]);
 }
 
 export function useStockBadge(item: Item): StatusBadge {
@@ -55,9 +82,12 @@ export function useItemFacts(item: Item): Fact[] {
   const hasZeroTaxKind = useAppSelector(state =>
     selectNeedsZeroTaxKind(state, item.taxRateId),
   );
+  // A shared device can still hold the costs that an owner pulled.
+  const isBiller = useAppSelector(selectRole) === 'biller';
+  const describeBatch = useDescribeBatch();
   const {unit, mrp, cost, reorderLevel} = item;
 
-  const candidates = [
+  return listFacts([
     {
       label: t('fields.code'),
       value: joinDetails([item.code, ...(item.extraCodes ?? [])]),
@@ -70,7 +100,7 @@ export function useItemFacts(item: Item): Fact[] {
       ]),
     },
     {label: t('fields.mrp'), value: mrp && formatMoney(mrp)},
-    {label: t('fields.cost'), value: cost && formatMoney(cost)},
+    {label: t('fields.cost'), value: !isBiller && cost && formatMoney(cost)},
     {
       label: t('fields.reorderLevel'),
       value: isPositive(reorderLevel) && formatQty(reorderLevel, unit),
@@ -95,8 +125,9 @@ export function useItemFacts(item: Item): Fact[] {
       ]),
       value: formatMoney(price),
     })),
-  ];
-  return candidates.flatMap(({label, value}) =>
-    value ? [{label, value}] : [],
-  );
+    ...(item.batches ?? []).map(batch => ({
+      label: describeBatch(batch),
+      value: formatQty(batch.qty, unit),
+    })),
+  ]);
 }

@@ -14,7 +14,7 @@ import {
   useAppStore,
   useCreateId,
 } from '../../store';
-import {selectTaxRates} from '../catalog';
+import {selectTaxRates, useCurrentStore} from '../catalog';
 import {useSubmitForm, type SubmitForm} from '../forms';
 import {findItemFormIssues} from './findItemFormIssues';
 import {
@@ -28,7 +28,6 @@ import {useItemFormFields, type ItemFormFields} from './useItemFormFields';
 
 /** The fields behind "More details". */
 const DETAIL_FIELDS = [
-  'mrp',
   'cost',
   'category',
   'hsn',
@@ -95,6 +94,7 @@ export function useItemForm({item, code, onSaved}: ItemFormOptions): ItemForm {
   const {t} = useTranslation('items');
   const dispatch = useAppDispatch();
   const {getState} = useAppStore();
+  const store = useCurrentStore();
   const [firstRate, secondRate] = useAppSelector(selectTaxRates);
   const [newId] = useState(useCreateId());
   const [areDetailsOpen, setAreDetailsOpen] = useState(false);
@@ -108,7 +108,7 @@ export function useItemForm({item, code, onSaved}: ItemFormOptions): ItemForm {
     defaultValues: createItemFormValues(
       item ?? {
         id: newId,
-        code: code && getItemCodeFromScan(code),
+        code: code && getItemCodeFromScan(code, store),
         // A preselected rate among several would go unnoticed when it is the wrong one.
         taxRateId: secondRate ? undefined : firstRate?.id,
       },
@@ -130,7 +130,7 @@ export function useItemForm({item, code, onSaved}: ItemFormOptions): ItemForm {
     areDetailsOpen,
     toggleDetails: () => setAreDetailsOpen(!areDetailsOpen),
     setScannedCode: (field, scannedValue) =>
-      form.setValue(field, getItemCodeFromScan(scannedValue), {
+      form.setValue(field, getItemCodeFromScan(scannedValue, store), {
         shouldDirty: true,
         shouldValidate: true,
       }),

@@ -1,4 +1,3 @@
-import {hasCapability} from '@counterfoil/domain/capabilities';
 import type {Item} from '@counterfoil/domain/schemas';
 import {getStockStatus} from '@counterfoil/domain/stock';
 import {useCallback} from 'react';
@@ -8,10 +7,10 @@ import {
   selectCategories,
   selectItemCount,
   selectTaxRates,
-  useCurrentStore,
   useItemSearch,
   type PagedSearch,
 } from '../catalog';
+import {useFormatters} from '../formatting';
 import {selectIsOwner} from '../session';
 import type {SelectOption} from '../settings';
 
@@ -29,9 +28,6 @@ const STATUS_PREDICATES: Record<ItemStatusFilter, (item: Item) => boolean> = {
 export type EmptyItemListReason =
   'noTaxRate' | 'noItems' | 'noItemsForReader' | 'noMatches';
 
-export type ItemTool =
-  'expiring' | 'serialNumbers' | 'labels' | 'taxRateChange' | 'import';
-
 interface ItemListFilter {
   query: string;
   status: ItemStatusFilter;
@@ -41,6 +37,8 @@ interface ItemListFilter {
 
 export interface ItemList extends PagedSearch<Item> {
   itemCount: number;
+  /** Undefined while the store has no items. */
+  countLabel: string | undefined;
   emptyReason: EmptyItemListReason;
   statusOptions: SelectOption<ItemStatusFilter>[];
   categories: string[];
@@ -62,6 +60,8 @@ export function useItemList({
   category,
 }: ItemListFilter): ItemList {
   const {t} = useTranslation('items');
+  const {formatCount} = useFormatters();
+  const itemCount = useAppSelector(selectItemCount);
   const filter = useCallback(
     (item: Item) =>
       (!category || item.category === category) &&
@@ -70,7 +70,11 @@ export function useItemList({
   );
   return {
     ...useItemSearch(query, {filter}),
-    itemCount: useAppSelector(selectItemCount),
+    itemCount,
+    countLabel:
+      itemCount > 0
+        ? t('count', {count: itemCount, total: formatCount(itemCount)})
+        : undefined,
     emptyReason: useAppSelector(selectEmptyReason),
     statusOptions: ITEM_STATUS_FILTERS.map(value => ({
       value,
@@ -78,20 +82,4 @@ export function useItemList({
     })),
     categories: useAppSelector(selectCategories),
   };
-}
-
-/** Returns the tools that the member's role and the store's capabilities allow. */
-export function useItemTools(): ItemTool[] {
-  const store = useCurrentStore();
-  const isOwner = useAppSelector(selectIsOwner);
-  const availability: [ItemTool, boolean][] = [
-    ['expiring', hasCapability(store, 'batches')],
-    ['serialNumbers', hasCapability(store, 'serialNumbers')],
-    ['labels', isOwner],
-    ['taxRateChange', isOwner],
-    ['import', isOwner],
-  ];
-  return availability
-    .filter(([, isAvailable]) => isAvailable)
-    .map(([tool]) => tool);
 }

@@ -1,0 +1,137 @@
+import {useFormatters} from '@counterfoil/client/features/formatting';
+import {useItem, useItemForm} from '@counterfoil/client/features/items';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  Banner,
+  Button,
+  DecimalField,
+  Row,
+  RowGroup,
+  Screen,
+  SelectField,
+  SubmitFooter,
+  SwitchField,
+  TextField,
+  useDiscardGuard,
+  useToast,
+} from '../../components';
+import {useReturnResult, type ScreenProps} from '../../navigation';
+import {CodeField} from './components/CodeField';
+import {ItemDetailFields} from './components/ItemDetailFields';
+import {ItemStockFields} from './components/ItemStockFields';
+import {VariantFields} from './components/VariantFields';
+
+export function ItemFormScreen({
+  route: {params},
+  navigation,
+}: ScreenProps<'ItemForm'>): ReactElement {
+  const {t} = useTranslation('items');
+  const {currencySymbol} = useFormatters();
+  const showToast = useToast();
+  const returnResult = useReturnResult<'ItemForm'>();
+  const item = useItem(params.itemId);
+  const itemForm = useItemForm({
+    item,
+    code: params.code,
+    onSaved: savedItem => {
+      disableGuard();
+      showToast(t('saved'));
+      returnResult(savedItem);
+    },
+  });
+  const disableGuard = useDiscardGuard(itemForm.isDirty);
+  const {control, isVisible, areDetailsOpen, taxRateOptions} = itemForm;
+
+  return (
+    <Screen
+      title={t(item ? 'form.editTitle' : 'form.newTitle')}
+      footer={<SubmitFooter form={itemForm} />}>
+      {taxRateOptions.length === 0 && (
+        <Banner
+          tone="warning"
+          message={t('empty.noTaxRate.message')}
+          action={{
+            label: t('empty.noTaxRate.action'),
+            onPress: () => navigation.navigate('TaxRates'),
+          }}
+        />
+      )}
+      <TextField
+        control={control}
+        name="name"
+        label={t('fields.name')}
+        autoFocus={!item}
+        autoCapitalize="words"
+      />
+      {isVisible.code && (
+        <CodeField itemForm={itemForm} name="code" label={t('fields.code')} />
+      )}
+      <Row align="flex-start">
+        <DecimalField
+          flex
+          control={control}
+          name="price"
+          label={t('fields.price')}
+          prefix={currencySymbol}
+        />
+        <DecimalField
+          flex
+          control={control}
+          name="mrp"
+          label={t('fields.mrp')}
+          prefix={currencySymbol}
+        />
+      </Row>
+      <Row align="flex-start">
+        <SelectField
+          flex
+          control={control}
+          name="taxRateId"
+          label={t('fields.taxRate')}
+          options={taxRateOptions}
+        />
+        <SelectField
+          flex
+          control={control}
+          name="unit"
+          label={t('fields.unit')}
+          options={itemForm.unitOptions}
+        />
+      </Row>
+      {isVisible.zeroTaxKind && (
+        <SelectField
+          control={control}
+          name="zeroTaxKind"
+          label={t('fields.zeroTaxKind')}
+          options={itemForm.zeroTaxKindOptions}
+        />
+      )}
+      <RowGroup>
+        <SwitchField
+          control={control}
+          name="priceIncludesTax"
+          label={t('fields.priceIncludesTax')}
+          hint={t('form.priceIncludesTaxHint')}
+        />
+        {isVisible.active && (
+          <SwitchField
+            control={control}
+            name="active"
+            label={t('fields.active')}
+            hint={t('form.activeHint')}
+          />
+        )}
+      </RowGroup>
+      <ItemStockFields itemForm={itemForm} />
+      {isVisible.variants && <VariantFields itemForm={itemForm} />}
+      <Button
+        variant="ghost"
+        icon={areDetailsOpen ? 'chevron-up' : 'chevron-down'}
+        label={t(areDetailsOpen ? 'form.fewerDetails' : 'form.moreDetails')}
+        onPress={itemForm.toggleDetails}
+      />
+      {areDetailsOpen && <ItemDetailFields itemForm={itemForm} />}
+    </Screen>
+  );
+}
