@@ -30,6 +30,7 @@ CREATE TABLE item (
   variant jsonb,
   packs jsonb,
   price_rules jsonb,
+  is_quick_pick boolean,
   stock_qty numeric NOT NULL DEFAULT 0,
   updated_at timestamptz NOT NULL,
   changed_at timestamptz NOT NULL,

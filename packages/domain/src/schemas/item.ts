@@ -108,6 +108,8 @@ export const itemInputSchema = z.object({
   variant: variantSchema.nullish(),
   packs: z.array(packSchema).max(5).nullish(),
   priceRules: z.array(priceRuleSchema).max(20).nullish(),
+  /** Shows a quick-pick tile although the item has a barcode. */
+  isQuickPick: z.boolean().nullish(),
 });
 export type ItemInput = z.infer<typeof itemInputSchema>;
 
