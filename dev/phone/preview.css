@@ -19,6 +19,11 @@ html {
   display: flex;
   overflow: hidden;
 }
+/* Android's typefaces. Icons set their font inline, which overrides this rule. */
+body [class] {
+  font-family:
+    Roboto, Arial, 'Noto Sans Devanagari', 'Noto Sans Tamil', sans-serif;
+}
 /* A phone draws neither focus rings around inputs nor permanent scroll bars. */
 * {
   scrollbar-width: none;

@@ -14,6 +14,7 @@ import {PlatformContext} from './context/PlatformContext';
 import {DARK_THEME, LIGHT_THEME, ThemeContext} from './context/ThemeContext';
 import {RootNavigator} from './navigation/RootNavigator';
 import type {PlatformServices} from './platform/types';
+import {TextRasterizerProvider} from './screens/delivery/TextRasterizer';
 
 interface AppProps {
   /** Created by the entry point, because the background task uses it while no screen is mounted. */
@@ -52,9 +53,11 @@ function ThemedApp({platform}: Pick<AppProps, 'platform'>): ReactElement {
     <ThemeContext value={isLight ? LIGHT_THEME : DARK_THEME}>
       <StatusBar barStyle={isLight ? 'dark-content' : 'light-content'} />
       <ErrorBoundary crashReporter={platform.crashReporter}>
-        <FeedbackProvider>
-          <RootNavigator />
-        </FeedbackProvider>
+        <TextRasterizerProvider>
+          <FeedbackProvider>
+            <RootNavigator />
+          </FeedbackProvider>
+        </TextRasterizerProvider>
       </ErrorBoundary>
     </ThemeContext>
   );

@@ -1,16 +1,15 @@
-import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 import {DeviceEventEmitter} from 'react-native';
 
 const PRESSABLE_ROLE = /^(button|tab|radio|checkbox|switch)$/;
 
 /** Waits for an enabled control with this label or text and presses it. Of several, it takes the last, which is frontmost. */
 export async function press(name: string | RegExp) {
-  const control = await waitFor(() => {
-    const match = screen.getAllByRole(PRESSABLE_ROLE, {name}).at(-1);
-    expect(match).toBeEnabled();
-    return match;
+  const controls = await screen.findAllByRole(PRESSABLE_ROLE, {
+    name,
+    disabled: false,
   });
-  await act(async () => fireEvent.press(control));
+  await act(async () => fireEvent.press(controls.at(-1)));
 }
 
 export async function typeText(label: string | RegExp, text: string) {
@@ -18,13 +17,16 @@ export async function typeText(label: string | RegExp, text: string) {
   await act(async () => fireEvent.changeText(input, text));
 }
 
+/** Sends the event of Android's picker dialog. */
 export async function selectOption(label: string, optionLabel: string) {
   const picker = (await screen.findAllByLabelText(label)).at(-1);
-  const option = picker.props.items.find(item => item.label === optionLabel);
-  if (!option) {
+  const position = picker.props.items.findIndex(
+    item => item.label === optionLabel,
+  );
+  if (position < 0) {
     throw new Error(`picker "${label}" has no option "${optionLabel}"`);
   }
-  await act(async () => fireEvent(picker, 'valueChange', option.value));
+  await act(async () => fireEvent(picker, 'select', {nativeEvent: {position}}));
 }
 
 export async function pickDate(label: string, isoDate: string) {
