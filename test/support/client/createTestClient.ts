@@ -1,5 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {createClient} from '@counterfoil/client/app';
+import {selectItemById} from '@counterfoil/client/features/catalog';
 import {commitBill} from '@counterfoil/client/features/outbox';
 import {
   claimCounter,
@@ -18,6 +19,7 @@ import {
   FakeStatusSource,
   MemorySecretStore,
   RecordingCrashReporter,
+  VirtualClock,
 } from './fakes';
 import {MemoryStorage} from './MemoryStorage';
 
@@ -109,6 +111,27 @@ export async function addReadyClient(fixture, {role = 'owner', services} = {}) {
 export function createReadyClient({role, services, ...rows} = {}) {
   const server = new StandInServer();
   return addReadyClient(createStandInShop(server, rows), {role, services});
+}
+
+/** Like createReadyClient, with the network off and services.clock a VirtualClock. */
+export async function createOfflineClient({services, ...options} = {}) {
+  const device = await createReadyClient({
+    items: [{stockQty: '10'}],
+    ...options,
+    services: {clock: new VirtualClock(), ...services},
+  });
+  device.services.network.set(false);
+  return device;
+}
+
+/** Resolves to whether the sync after the reconnect succeeded. */
+export function reconnectClient({dispatch, services}) {
+  services.network.set(true);
+  return dispatch(syncNow());
+}
+
+export function getLocalStockQty({getState}, item) {
+  return selectItemById(getState(), item.id).stockQty;
 }
 
 export function buildLineDraft(item, overrides = {}) {

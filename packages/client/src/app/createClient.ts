@@ -5,6 +5,7 @@ import {selectBootStatus, type AppStore} from '../store';
 import {bootStatusChanged} from '../store/bootSlice';
 import {createAppStore} from './createAppStore';
 import {loadState} from './loadState';
+import {retryFailedLoads} from './retryFailedLoads';
 import {startListeners} from './startListeners';
 
 export interface Client {
@@ -59,6 +60,7 @@ export function createClient(services: ClientServices): Client {
         await openState();
         unsubscribes ??= [
           startListeners(store, context, services),
+          retryFailedLoads(store, context.clock, reloadState),
           tabs?.subscribeToSessionChanges(() => {
             authenticator.resetSession();
             void reloadState();

@@ -1,7 +1,8 @@
 import {selectLanguage} from '../features/preferences';
 import {completeLogout, verifyDevice} from '../features/session';
 import {loadLanguage} from '../locales';
-import type {AppThunk} from '../store';
+import {redactError} from '../services';
+import {selectBootStatus, type AppThunk} from '../store';
 import {bootStatusChanged} from '../store/bootSlice';
 
 /** Loads the stored state and its language, and sets the boot status. It never rejects. */
@@ -12,9 +13,9 @@ export function loadState(isWriter: boolean): AppThunk<Promise<void>> {
       await persistence.load(isWriter);
       await dispatch(verifyDevice());
     } catch (error) {
-      // A JSON error's message quotes stored data, so only the error's name is reported.
-      const {name} = Object(error) as Partial<Error>;
-      crashReporter.recordError(new Error(`Loading state failed with ${name}`));
+      if (selectBootStatus(getState()) !== 'storageError') {
+        crashReporter.recordError(redactError('Loading state', error));
+      }
       dispatch(bootStatusChanged('storageError'));
       return;
     }

@@ -1,33 +1,11 @@
-import {shallowEqual} from 'react-redux';
 import {warmUpIndexes} from '../features/catalog';
 import {completeLogout} from '../features/session';
 import type {ClientServices, Unsubscribe} from '../platform';
 import {api} from '../services';
 import {connectSocketIo} from '../services/connectSocketIo';
-import type {AppStore, RootState, ThunkContext} from '../store';
+import type {AppStore, ThunkContext} from '../store';
 import {foregroundChanged, networkChanged} from '../sync/syncSlice';
-
-/** Like useEffect: runs effect now and whenever a selected value changes, after the previous run's cleanup. */
-function watchState<Values extends object>(
-  store: AppStore,
-  selectValues: (state: RootState) => Values,
-  runEffect: (values: Values) => Unsubscribe | void,
-): Unsubscribe {
-  let values = selectValues(store.getState());
-  let cleanUp = runEffect(values);
-  const unsubscribe = store.subscribe(() => {
-    const nextValues = selectValues(store.getState());
-    if (!shallowEqual(values, nextValues)) {
-      values = nextValues;
-      cleanUp?.();
-      cleanUp = runEffect(values);
-    }
-  });
-  return () => {
-    unsubscribe();
-    cleanUp?.();
-  };
-}
+import {watchState} from './watchState';
 
 /** Starts everything that runs while the app is open. Returns a function that stops it. */
 export function startListeners(

@@ -70,6 +70,7 @@ export function createCancellationRecord(
     kind: 'cancellation',
     row: {...bill, status: 'cancelled', syncState: 'local'},
     moves: createStockMoves(bill.lines, source, createId),
+    saleMoves: createBillRecord(bill, createId).moves,
   };
 }
 

@@ -17,7 +17,7 @@ export const UNCLAIMED_INSTALLATION: Installation = {
   deviceMarker: null,
   counterId: null,
   seriesByCounterId: {},
-  needsRegistration: false,
+  unregisteredCounterIds: [],
   latestShift: null,
 };
 

@@ -33,6 +33,8 @@ export type OutboxRecord = (
 ) & {
   /** The stock moves of a bill, a cancellation or a credit note. */
   moves?: StockMove[];
+  /** Sent with a cancellation, so that a database without the sale can store it first. */
+  saleMoves?: StockMove[];
   /** Set on a record that is sent again after a database restore. The pulled figures may already include it. */
   isReplay?: boolean;
 };
@@ -82,8 +84,8 @@ export interface Installation {
   deviceMarker: string | null;
   counterId: string | null;
   seriesByCounterId: Record<string, CounterSeries>;
-  /** True from a database restore until the server knows the current series again. */
-  needsRegistration: boolean;
+  /** The counters whose series a restored database may not know. */
+  unregisteredCounterIds: string[];
   latestShift: {openingEntry: ShiftEntry; isOpen: boolean} | null;
 }
 

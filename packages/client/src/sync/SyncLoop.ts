@@ -1,14 +1,14 @@
 import {coalesceCalls} from '../concurrency';
 import {getCurrentTime} from '../features/session';
 import type {Clock, CrashReporter, Unsubscribe} from '../platform';
-import {toApiError} from '../services';
+import {redactError, toApiError} from '../services';
 import {selectIsWriter, type AppStore, type AppThunk} from '../store';
 import {createLiveQueryRefresher} from './createLiveQueryRefresher';
 import {synchronize} from './synchronize';
 import {syncCompleted, syncFailed, syncStarted} from './syncSlice';
 
-export const SYNC_INTERVAL_MS = 60_000;
-export const RETRY_DELAYS_MS = [5000, 30_000, 300_000];
+const SYNC_INTERVAL_MS = 60_000;
+const RETRY_DELAYS_MS = [5000, 30_000, 300_000];
 
 export type AfterSyncTask = () => AppThunk<Promise<unknown>>;
 
@@ -25,6 +25,7 @@ export class SyncLoop {
   private isStarted = false;
   private failureCount = 0;
   private hasRefreshedSinceSync = false;
+  private isRetryRequested = false;
   private cancelTimer: Unsubscribe | null = null;
 
   constructor(private readonly options: SyncLoopOptions) {
@@ -35,17 +36,10 @@ export class SyncLoop {
   }
 
   /** Resolves to whether a sync that started after the call succeeded. It never rejects. */
-  readonly runSync = coalesceCalls(async () => {
-    const {boot, replica} = this.options.store.getState();
-    if (boot.status !== 'ready' || !replica.storeId) {
-      return false;
-    }
-    this.cancelTimer?.();
-    const isSuccessful = await this.attemptSync();
-    this.failureCount = isSuccessful ? 0 : this.failureCount + 1;
-    this.scheduleNextSync();
-    return isSuccessful;
-  });
+  runSync(): Promise<boolean> {
+    this.isRetryRequested = true;
+    return this.queueSync();
+  }
 
   /** Starts a sync unless the device is offline. */
   requestSync(): void {
@@ -54,11 +48,16 @@ export class SyncLoop {
     }
   }
 
-  /** Refreshes the open pages without waiting for the sync. */
+  /**
+   * Refreshes the open pages without waiting for the sync. Every push causes this
+   * event, so retrying a failed sync or a deferred entry here would never pause.
+   */
   handleStoreChanged(): void {
     this.hasRefreshedSinceSync = true;
     void this.refreshLiveQueries();
-    void this.runSync();
+    if (this.failureCount === 0) {
+      void this.queueSync();
+    }
   }
 
   start(): void {
@@ -70,14 +69,28 @@ export class SyncLoop {
     this.cancelTimer?.();
   }
 
+  private readonly queueSync = coalesceCalls(async () => {
+    const {boot, replica} = this.options.store.getState();
+    if (boot.status !== 'ready' || !replica.storeId) {
+      return false;
+    }
+    this.cancelTimer?.();
+    const isSuccessful = await this.attemptSync();
+    this.failureCount = isSuccessful ? 0 : this.failureCount + 1;
+    this.scheduleNextSync();
+    return isSuccessful;
+  });
+
   private async attemptSync(): Promise<boolean> {
     const {dispatch, getState} = this.options.store;
     const {checkpoint} = getState().replica.data;
     const {hasRefreshedSinceSync} = this;
+    const retriesDeferred = this.isRetryRequested || this.failureCount > 0;
     this.hasRefreshedSinceSync = false;
+    this.isRetryRequested = false;
     dispatch(syncStarted());
     try {
-      const acceptedCount = await dispatch(synchronize());
+      const acceptedCount = await dispatch(synchronize({retriesDeferred}));
       const hasChanged = getState().replica.data.checkpoint !== checkpoint;
       dispatch(syncCompleted({completedAt: dispatch(getCurrentTime())}));
       const areQueriesStale =
@@ -108,15 +121,9 @@ export class SyncLoop {
     }
   }
 
-  /** A server's message can quote customer data, so only its code and status are reported. */
   private reportError(operation: string, error: unknown): void {
-    const {code, status} = toApiError(error);
-    if (code !== 'SIGNED_OUT') {
-      this.options.crashReporter.recordError(
-        code === 'UNKNOWN' && error instanceof Error
-          ? error
-          : new Error(`${operation} failed: code ${code}, status ${status}`),
-      );
+    if (toApiError(error).code !== 'SIGNED_OUT') {
+      this.options.crashReporter.recordError(redactError(operation, error));
     }
   }
 

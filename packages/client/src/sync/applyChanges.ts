@@ -2,7 +2,9 @@ import {copyWithStructuralSharing} from '@reduxjs/toolkit/query';
 import {
   createTable,
   getAllRows,
+  getRow,
   updateTable,
+  type OutboxEntry,
   type ReplicaData,
   type Table,
   type TableRow,
@@ -16,6 +18,25 @@ export function findMissingRows<Row extends TableRow>(
 ): Row[] {
   const pulledIds = new Set(pulledRows.map(({id}) => id));
   return heldRows.filter(({id}) => !pulledIds.has(id));
+}
+
+/** Returns the replays that another device has already sent. A biller cannot send them, and they would hide later changes. */
+function findRedundantReplays(
+  entries: OutboxEntry[],
+  changes: PulledChanges,
+): OutboxEntry[] {
+  const replays = entries.filter(entry => entry.isReplay);
+  if (replays.length === 0) {
+    return [];
+  }
+  const items = createTable(changes.items);
+  const bills = createTable(changes.bills);
+  return replays.filter(({kind, row}) =>
+    kind === 'item'
+      ? row.updatedAt <= (getRow(items, row.id)?.updatedAt ?? '')
+      : kind === 'cancellation' &&
+        getRow(bills, row.id)?.status === 'cancelled',
+  );
 }
 
 /**
@@ -37,9 +58,14 @@ export function applyChanges(
     heldRows: Row[],
     rows: Row[],
   ): Row[] => [...rows, ...findMissingRows(heldRows, rows)];
-  const acknowledgedEntries = getAllRows(data.outbox).filter(
+  const entries = getAllRows(data.outbox);
+  const acknowledgedEntries = entries.filter(
     entry => entry.status === 'acknowledged',
   );
+  const removedIds = [
+    ...acknowledgedEntries,
+    ...findRedundantReplays(entries, changes),
+  ].map(({id}) => id);
   return {
     ...data,
     settings: copyWithStructuralSharing(data.settings, {
@@ -55,11 +81,7 @@ export function applyChanges(
     }),
     pulledItems: applyRows(data.pulledItems, changes.items),
     pulledCustomers: applyRows(data.pulledCustomers, changes.customers),
-    outbox: updateTable(
-      data.outbox,
-      [],
-      acknowledgedEntries.map(({id}) => id),
-    ),
+    outbox: updateTable(data.outbox, [], removedIds),
     history: updateHistory(data, acknowledgedEntries, changes),
   };
 }

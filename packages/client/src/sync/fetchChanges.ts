@@ -4,8 +4,11 @@ import type {
   PullQuery,
   PullResponse,
 } from '@counterfoil/domain/schemas';
+import {getCurrentTime} from '../features/session';
+import type {ReplicaData} from '../replica';
 import {sendRequest} from '../services';
 import type {AppThunk} from '../store';
+import {createPullQuery} from './history';
 import {clockCorrected} from './syncSlice';
 
 const PULL_TIMEOUT_MS = 120_000;
@@ -47,16 +50,15 @@ function attachLines({bills, billLines}: PullResponse): BillWithLines[] {
   }));
 }
 
-/** Fetches the rows changed after since. If the database's epoch is not databaseEpoch, it fetches all rows instead. */
+/** Fetches the rows changed after since. If the database's epoch has changed, it fetches all rows instead. */
 export function fetchChanges(
-  {since, billsFrom}: {since?: string; billsFrom: string},
-  databaseEpoch: string | null,
+  data: ReplicaData,
+  since: string | null,
 ): AppThunk<Promise<PulledChanges>> {
   return async dispatch => {
-    // Recent changes are few, so they are fetched whatever the bill's date.
-    const query = since && since >= billsFrom ? {since} : {since, billsFrom};
+    const query = createPullQuery(data, since, dispatch(getCurrentTime()));
     let lastPage = await dispatch(fetchPage(query));
-    const expectedEpoch = since ? databaseEpoch : lastPage.databaseEpoch;
+    const expectedEpoch = (since ? data.checkpoint : lastPage).databaseEpoch;
     const pages = [lastPage];
     while (lastPage.nextCursor && lastPage.databaseEpoch === expectedEpoch) {
       lastPage = await dispatch(
@@ -65,7 +67,7 @@ export function fetchChanges(
       pages.push(lastPage);
     }
     if (lastPage.databaseEpoch !== expectedEpoch) {
-      return dispatch(fetchChanges({billsFrom}, null));
+      return dispatch(fetchChanges(data, null));
     }
     return {
       ...lastPage,

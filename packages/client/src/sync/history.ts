@@ -1,3 +1,4 @@
+import type {PullQuery} from '@counterfoil/domain/schemas';
 import {
   getAllRows,
   getRow,
@@ -22,12 +23,32 @@ function subtractDuration(time: string, durationMs: number): string {
 }
 
 /** Returns the start of the pull window or, if earlier, of the open shift, whose cancellations must arrive. */
-export function getBillsFrom({installation}: ReplicaData, now: string): string {
+function getBillsFrom({installation}: ReplicaData, now: string): string {
   const windowStart = subtractDuration(now, BILL_PULL_WINDOW_MS);
   const shift = installation.latestShift;
   return shift?.isOpen && shift.openingEntry.createdAt < windowStart
     ? shift.openingEntry.createdAt
     : windowStart;
+}
+
+/**
+ * A held bill's cancellation must arrive whatever the bill's date, so billsFrom is
+ * omitted while any entry is retained. The last pull is then at most that old.
+ */
+export function createPullQuery(
+  data: ReplicaData,
+  since: string | null,
+  now: string,
+): PullQuery {
+  const billsFrom = getBillsFrom(data, now);
+  if (!since) {
+    return {billsFrom};
+  }
+  const retentionStart = subtractDuration(now, HISTORY_RETENTION_MS);
+  const isRecent =
+    since >= billsFrom ||
+    getAllRows(data.history).some(({syncedAt}) => syncedAt >= retentionStart);
+  return isRecent ? {since} : {since, billsFrom};
 }
 
 function getLedgerRecords({kind, row}: OutboxEntry): LedgerRecord[] {

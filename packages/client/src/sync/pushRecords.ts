@@ -15,6 +15,11 @@ import {createPushRequest, PUSH_BATCH_SIZE, takeBatch} from './pushRequests';
 
 const PUSH_TIMEOUT_MS = 120_000;
 
+export interface PushOptions {
+  /** Whether to send the entries that were answered with UNKNOWN_REFERENCE again. */
+  retriesDeferred: boolean;
+}
+
 function sendRecords(
   records: readonly OutboxRecord[],
 ): AppThunk<Promise<PushResponse>> {
@@ -112,7 +117,9 @@ function saveBatchResult(
 }
 
 /** Pushes until the server has answered every entry once. Resolves to the number that it accepted. */
-export function pushPendingEntries(): AppThunk<Promise<number>> {
+export function pushPendingEntries({
+  retriesDeferred,
+}: PushOptions): AppThunk<Promise<number>> {
   return async (dispatch, getState) => {
     const answeredSequences = new Set<number>();
     let batchSize = PUSH_BATCH_SIZE;
@@ -120,7 +127,9 @@ export function pushPendingEntries(): AppThunk<Promise<number>> {
     const getNextBatch = (): OutboxEntry[] =>
       takeBatch(
         selectSendableEntries(getState()).filter(
-          entry => !answeredSequences.has(entry.sequence),
+          entry =>
+            !answeredSequences.has(entry.sequence) &&
+            (retriesDeferred || !entry.rejection),
         ),
         batchSize,
       );

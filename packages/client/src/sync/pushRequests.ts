@@ -36,7 +36,10 @@ function addRecord(request: PushRequest, record: OutboxRecord): void {
       break;
   }
   if (record.moves) {
-    (request.stockMoves ??= []).push(...record.moves);
+    (request.stockMoves ??= []).push(
+      ...(record.saleMoves ?? []),
+      ...record.moves,
+    );
   }
 }
 

@@ -95,7 +95,12 @@ export function applyRestoredSnapshot(
   return addOutboxRecords(
     {
       ...restored,
-      installation: {...held.installation, needsRegistration: true},
+      installation: {
+        ...held.installation,
+        unregisteredCounterIds: Object.keys(
+          held.installation.seriesByCounterId,
+        ),
+      },
     },
     findLostRecords(held, restored, changes, createId).map(record => ({
       ...record,

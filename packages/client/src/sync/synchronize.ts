@@ -1,32 +1,30 @@
-import {
-  claimCounter,
-  getCurrentTime,
-  selectRole,
-  updateMember,
-} from '../features/session';
+import {claimSeries, selectRole, updateMember} from '../features/session';
 import {replicaUpdated} from '../replica';
 import {toApiError} from '../services';
 import {selectIsWriter, type AppThunk} from '../store';
 import {applyChanges} from './applyChanges';
 import {fetchChanges} from './fetchChanges';
-import {getBillsFrom} from './history';
-import {pushPendingEntries} from './pushRecords';
+import {pushPendingEntries, type PushOptions} from './pushRecords';
 import {applyRestoredSnapshot, uploadLostSettings} from './restoreRecovery';
 
 /** Statuses of a claim that only an owner's action can fix. They must not block the queue. */
 const DEFERRED_CLAIM_STATUSES: (number | null)[] = [403, 404, 409];
+/** After a larger correction, the billsFrom of the pull that brought it was wrong. */
+const MAX_CLOCK_CORRECTION_MS = 3_600_000;
 
 function registerSeries(): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
-    const {needsRegistration, counterId} = getState().replica.data.installation;
-    if (!needsRegistration || !counterId || !selectIsWriter(getState())) {
+    if (!selectIsWriter(getState())) {
       return;
     }
-    await dispatch(claimCounter(counterId)).catch(error => {
-      if (!DEFERRED_CLAIM_STATUSES.includes(toApiError(error).status)) {
-        throw error;
-      }
-    });
+    const {unregisteredCounterIds} = getState().replica.data.installation;
+    for (const counterId of unregisteredCounterIds) {
+      await dispatch(claimSeries(counterId)).catch(error => {
+        if (!DEFERRED_CLAIM_STATUSES.includes(toApiError(error).status)) {
+          throw error;
+        }
+      });
+    }
   };
 }
 
@@ -36,14 +34,13 @@ function pullChanges(): AppThunk<Promise<boolean>> {
     const {data, storeId} = getState().replica;
     const {checkpoint} = data;
     const role = selectRole(getState());
-    const query = {
-      since:
-        checkpoint.role === role ? (checkpoint.since ?? undefined) : undefined,
-      billsFrom: getBillsFrom(data, dispatch(getCurrentTime())),
-    };
-    const changes = await dispatch(
-      fetchChanges(query, checkpoint.databaseEpoch),
-    );
+    const {clockOffsetMs} = getState().sync;
+    const since = checkpoint.role === role ? checkpoint.since : null;
+    const changes = await dispatch(fetchChanges(data, since));
+    const correctionMs = getState().sync.clockOffsetMs - clockOffsetMs;
+    if (Math.abs(correctionMs) > MAX_CLOCK_CORRECTION_MS) {
+      return false;
+    }
     if (changes.member.role !== role || changes.member.storeId !== storeId) {
       await dispatch(updateMember(changes.member));
       return false;
@@ -71,13 +68,12 @@ function pullChanges(): AppThunk<Promise<boolean>> {
 }
 
 /** Pushes until the queue is answered, then pulls. Only one may run at a time. Resolves to the number of accepted rows. */
-export function synchronize(): AppThunk<Promise<number>> {
+export function synchronize(options: PushOptions): AppThunk<Promise<number>> {
   return async dispatch => {
-    let acceptedCount = 0;
-    do {
-      await dispatch(registerSeries());
-      acceptedCount += await dispatch(pushPendingEntries());
-    } while (!(await dispatch(pullChanges())));
-    return acceptedCount;
+    await dispatch(registerSeries());
+    const acceptedCount = await dispatch(pushPendingEntries(options));
+    return (await dispatch(pullChanges()))
+      ? acceptedCount
+      : acceptedCount + (await dispatch(synchronize({retriesDeferred: true})));
   };
 }

@@ -1,4 +1,4 @@
-import {getItemCodes} from '@counterfoil/domain/barcodes';
+import {getCodeKey, getItemCodes} from '@counterfoil/domain/barcodes';
 import {isZero} from '@counterfoil/domain/money';
 import {
   customerInputSchema,
@@ -45,16 +45,22 @@ function getUpdatedAt(now: string, existing?: {updatedAt: string}): string {
     : now;
 }
 
-function assertCodesUnused(state: RootState, item: ItemInput): void {
-  for (const code of getItemCodes(item)) {
-    const other = selectItemsWithCode(state, code).find(
-      ({id}) => id !== item.id,
-    );
-    if (other) {
-      throw new ClientError(
-        'DUPLICATE_CODE',
-        `code "${code}" already belongs to item ${other.id}`,
-      );
+/** Checks the codes of items against each other and against the rest of the catalog. */
+function assertCodesUnused(state: RootState, items: ItemInput[]): void {
+  const savedIds = new Set(items.map(({id}) => id));
+  const savedIdsByCodeKey = new Map<string, string>();
+  for (const item of items) {
+    for (const code of getItemCodes(item)) {
+      const ownerId =
+        savedIdsByCodeKey.get(getCodeKey(code)) ??
+        selectItemsWithCode(state, code).find(({id}) => !savedIds.has(id))?.id;
+      if (ownerId && ownerId !== item.id) {
+        throw new ClientError(
+          'DUPLICATE_CODE',
+          `code "${code}" already belongs to item ${ownerId}`,
+        );
+      }
+      savedIdsByCodeKey.set(getCodeKey(code), item.id);
     }
   }
 }
@@ -84,7 +90,6 @@ function addItem(
     id: item.id ?? createId(),
     updatedAt: getUpdatedAt(now, selectItemById(state, item.id)),
   });
-  assertCodesUnused(state, row);
   transaction.records.push({kind: 'item', row});
   adjustments.forEach(adjustment =>
     addAdjustment(transaction, {...adjustment, itemId: row.id}),
@@ -97,9 +102,11 @@ export function saveItems(
 ): AppThunk<Promise<Item[]>> {
   return async (dispatch, getState) => {
     const rows = await dispatch(
-      queueRecords(transaction =>
-        changes.map(change => addItem(transaction, change)),
-      ),
+      queueRecords(transaction => {
+        const items = changes.map(change => addItem(transaction, change));
+        assertCodesUnused(transaction.state, items);
+        return items;
+      }),
     );
     return rows.map(
       row => selectItemById(getState(), row.id) ?? {...row, stockQty: '0'},

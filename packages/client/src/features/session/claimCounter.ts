@@ -1,4 +1,7 @@
-import type {CounterSeries} from '@counterfoil/domain/schemas';
+import {
+  counterSeriesSchema,
+  type CounterSeries,
+} from '@counterfoil/domain/schemas';
 import {replicaUpdated, type Installation} from '../../replica';
 import {ClientError, createNotWriterError} from '../../services';
 import {selectIsWriter, type AppThunk} from '../../store';
@@ -21,8 +24,11 @@ function mergeSeries(
   };
 }
 
-/** Claims this installation's number series on a counter, and saves the counter as the device's. */
-export function claimCounter(counterId: string): AppThunk<Promise<void>> {
+/** Claims this installation's number series on a counter, and stores it in one write with changes. */
+export function claimSeries(
+  counterId: string,
+  changes: Partial<Installation> = {},
+): AppThunk<Promise<void>> {
   return async (_dispatch, getState, {createId, http, persistence}) => {
     if (!selectIsWriter(getState())) {
       throw createNotWriterError();
@@ -50,20 +56,25 @@ export function claimCounter(counterId: string): AppThunk<Promise<void>> {
       deviceMarker: getState().session.deviceMarker,
     }));
     const {installation} = getState().replica.data;
-    const {data: claimed} = await http.post<CounterSeries>(
-      `/counters/${counterId}/claim`,
-      {
-        installationId: installation.id,
-        ...installation.seriesByCounterId[counterId],
-      },
-    );
-    await updateInstallation(({seriesByCounterId}) => ({
-      counterId,
-      needsRegistration: false,
+    const response = await http.post(`/counters/${counterId}/claim`, {
+      installationId: installation.id,
+      ...installation.seriesByCounterId[counterId],
+    });
+    const claimed = counterSeriesSchema.parse(response.data);
+    await updateInstallation(({seriesByCounterId, unregisteredCounterIds}) => ({
+      ...changes,
+      unregisteredCounterIds: unregisteredCounterIds.filter(
+        id => id !== counterId,
+      ),
       seriesByCounterId: {
         ...seriesByCounterId,
         [counterId]: mergeSeries(seriesByCounterId[counterId], claimed),
       },
     }));
   };
+}
+
+/** Claims a series on the counter, and saves the counter as the device's. */
+export function claimCounter(counterId: string): AppThunk<Promise<void>> {
+  return claimSeries(counterId, {counterId});
 }
