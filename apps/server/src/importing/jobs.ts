@@ -1,4 +1,4 @@
-import {addToSummary} from '@counterfoil/domain/importing';
+import {addToSummary, isImportError} from '@counterfoil/domain/importing';
 import type {JobFactory, ServerContext} from '../context';
 import {writeToStore, type Db, type StoreTransaction} from '../database';
 import type {Actor} from '../http';
@@ -41,7 +41,7 @@ async function applyChunk(
   const skippedRows = sourceRows.flatMap((row, index) => {
     const result = results[index];
     return result?.outcome === 'skipped'
-      ? [{...row, issues: result.issues}]
+      ? [{...row, issues: result.issues.filter(isImportError)}]
       : [];
   });
   await saveSkippedRows(db, file, chunkIndex, skippedRows);

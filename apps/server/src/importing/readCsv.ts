@@ -16,7 +16,6 @@ import {createTooManyRowsError, createUnreadableFileError} from './errors';
 const ENCODINGS = [
   'ascii',
   'utf-8',
-  'utf-8-sig',
   'utf-16',
   'utf-16-le',
   'utf-16-be',

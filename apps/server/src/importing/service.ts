@@ -6,6 +6,7 @@ import {
   getMappedCell,
   inferDecimalSeparator,
   matchColumns,
+  mayUseMinorUnit,
   NUMERIC_FIELDS,
   type ImportKind,
   type ImportPreview,
@@ -34,7 +35,7 @@ import {
 
 const MAX_STORED_IMPORTS = 10;
 const SEPARATOR_SAMPLE_ROW_COUNT = 10_000;
-const PREVIEW_ROW_COUNT = 20;
+const PREVIEW_ROW_COUNT = 6;
 const MAX_EXAMPLE_LENGTH = 60;
 const CHUNKS_PER_SKIPPED_PAGE = 20;
 
@@ -103,15 +104,12 @@ export async function previewImport(
         .slice(0, PREVIEW_ROW_COUNT - rows.length),
     );
   }
-  const firstRows = await getChunkRows(context.db, key, 0);
+  const sample = (await getChunkRows(context.db, key, 0)).map(row => row.cells);
   return {
     ...summary,
     rows,
-    columnIssues: findColumnIssues(
-      file.headers,
-      firstRows.map(row => row.cells),
-      settings,
-    ),
+    columnIssues: findColumnIssues(file.headers, sample, settings.mapping),
+    mayUseMinorUnit: mayUseMinorUnit(sample, settings.mapping),
   };
 }
 

@@ -28,8 +28,8 @@ export const HEADER_ALIASES: Record<ImportField, string> = {
     'reorderlevel reorderpoint minimumstockquantity minimumstock minstock lowstock stockalertcount*',
   brand: 'brand manufacturer vendor publisher',
   author: 'author authors',
-  size: 'size option1value optionvalue1',
-  colour: 'colour color option2value optionvalue2',
+  size: 'option1value optionvalue1 size',
+  colour: 'option2value optionvalue2 colour color',
   productName: 'variantof',
   productKey: 'handle urlhandle',
   tracksStock: 'trackstock trackinventory',
@@ -49,11 +49,18 @@ export const HEADER_ALIASES: Record<ImportField, string> = {
   priceList: 'pricelist',
 };
 
-/** Lowercases a header and drops punctuation and bracketed parts: "Price [Main store]" becomes "price". */
+/**
+ * Lowercases a header and drops punctuation and bracketed parts: "Price [Main store]"
+ * becomes "price". Shopify's "Size (product.metafields…)" keeps its suffix, because it
+ * lists the sizes of a whole product.
+ */
 export function normalizeHeader(header: string): string {
   return header
     .toLowerCase()
-    .replace(/\[[^[\]]*\]|\([^()]*\)|[^a-z0-9\u0900-\u0DFF]/g, '');
+    .replace(
+      /\[[^[\]]*\]|\((?!product\.metafields)[^()]*\)|[^a-z0-9\u0900-\u0DFF]/g,
+      '',
+    );
 }
 
 /** Such a column holds stock in one file and pack sizes in another. */

@@ -10,7 +10,7 @@ import {
   normalizeHeader,
 } from './headerAliases';
 import {splitQuantity} from './parseUnit';
-import type {ImportIssue, ImportSettings} from './schemas';
+import type {ImportIssue} from './schemas';
 
 export const HEADER_SEARCH_ROW_COUNT = 30;
 const MIN_MINOR_UNIT_SAMPLE_COUNT = 20;
@@ -148,7 +148,7 @@ export function matchColumns(
 export function findColumnIssues(
   headers: readonly string[],
   rows: Table,
-  {mapping, amountUnit}: ImportSettings,
+  mapping: ColumnMapping,
 ): ImportIssue[] {
   const issues: ImportIssue[] = [];
   const quantityColumn = headers.findIndex(isBareQuantityHeader);
@@ -167,13 +167,13 @@ export function findColumnIssues(
       value: headers[quantityColumn],
     });
   }
+  return issues;
+}
+
+export function mayUseMinorUnit(rows: Table, mapping: ColumnMapping): boolean {
   const prices = getFilledCells(rows, mapping.price ?? -1);
-  if (
-    amountUnit === 'major' &&
+  return (
     prices.length >= MIN_MINOR_UNIT_SAMPLE_COUNT &&
     prices.every(price => /^(\d+0)?0$/.test(price))
-  ) {
-    issues.push({code: 'pricesLookMinor', value: prices[0]});
-  }
-  return issues;
+  );
 }

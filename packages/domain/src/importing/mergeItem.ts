@@ -87,5 +87,8 @@ export function mergeItem(
   } else if (values.fields.price && isZero(price)) {
     issues.push({code: 'zeroPrice', field: 'price'});
   }
+  if (!stored && values.taxPercent === undefined) {
+    issues.push({code: 'defaultTaxUsed', value: taxRate.label});
+  }
   return {item, issues};
 }

@@ -3,7 +3,7 @@ import {unitSchema} from '../schemas';
 import {idSchema, percentSchema, priceSchema} from '../validation';
 import {IMPORT_FIELDS, IMPORT_KINDS} from './fields';
 
-const MEGABYTE = 1024 * 1024;
+export const MEGABYTE = 1024 * 1024;
 
 export const MAX_IMPORT_BYTES = 20 * MEGABYTE;
 export const MAX_WORKBOOK_EXPANDED_BYTES = 120 * MEGABYTE;
@@ -65,6 +65,7 @@ const NOTE_CODES = [
   'leadingZeroLost',
   'zeroPrice',
   'defaultPriceUsed',
+  'defaultTaxUsed',
   'stockKept',
   'balanceKept',
   'taxRateCreated',
@@ -74,7 +75,6 @@ const COLUMN_CODES = [
   'packSizeColumn',
   'quantityReadAsStock',
   'quantityNotUsed',
-  'pricesLookMinor',
 ] as const;
 
 export const importIssueSchema = z.object({
@@ -140,6 +140,8 @@ export type RowResult = z.infer<typeof rowResultSchema>;
 
 export const importPreviewSchema = importSummarySchema.extend({
   columnIssues: z.array(importIssueSchema),
+  /** Every price is a multiple of 100, as prices in paise or cents are. */
+  mayUseMinorUnit: z.boolean(),
   /** The first rows that would not be skipped. */
   rows: z.array(rowResultSchema),
 });

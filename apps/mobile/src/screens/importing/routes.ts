@@ -1,10 +1,11 @@
-import {PendingScreen} from '../../navigation/PendingScreen';
+import type {ImportKind} from '@counterfoil/domain/importing';
 import type {ScreenComponents} from '../../navigation';
+import {ImportScreen} from './ImportScreen';
 
 export type ImportingParams = {
-  Import: undefined;
+  Import: {kind: ImportKind} | undefined;
 };
 
 export const importingScreens: ScreenComponents<ImportingParams> = {
-  Import: PendingScreen,
+  Import: ImportScreen,
 };
