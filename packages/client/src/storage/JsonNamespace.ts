@@ -61,6 +61,9 @@ export class JsonNamespace {
 
   /** Writes all of the entries or none. */
   async writeEntries(entries: JsonEntries): Promise<void> {
+    if (entries.size === 0) {
+      return;
+    }
     const texts: Record<string, string> = {};
     entries.forEach((value, key) => {
       const chunks =

@@ -66,6 +66,7 @@ const partitionCodec: FieldCodec<Table<TableRow>> = {
 };
 
 const CODECS_BY_FIELD: Record<string, FieldCodec<unknown>> = {
+  _persist: propertyCodec,
   slices: propertyCodec,
   outbox: rowCodec,
   history: rowCodec,

@@ -1,6 +1,9 @@
 const NON_ASCII_CHARACTER = /[^ -~]/;
 // Latin accents, the Devanagari nukta and joiners. Indic vowel signs are letters, so they stay.
 const IGNORED_MARK = /[\u0300-\u036f]|\u093c|\u200c|\u200d|’/g;
+// Hindi spells many words with either sign.
+const CANDRABINDU = '\u0901';
+const ANUSVARA = '\u0902';
 // In the Devanagari and Tamil blocks, the digit 0 has a code point that ends in hexadecimal 6.
 const INDIC_DIGIT = /[\u0966-\u096f\u0be6-\u0bef]/g;
 // Letters end at a digit, a space, a danda or punctuation.
@@ -10,6 +13,7 @@ function foldUnicode(text: string): string {
   return text
     .normalize('NFKD')
     .replace(IGNORED_MARK, '')
+    .replaceAll(CANDRABINDU, ANUSVARA)
     .replace(INDIC_DIGIT, digit => String((digit.charCodeAt(0) % 16) - 6));
 }
 

@@ -1,0 +1,116 @@
+import {describe, expect, it} from 'vitest';
+import {
+  createOfflineClient,
+  sellItem,
+} from '../../../../../test/support/client';
+import {saveItem} from '../outbox';
+import {
+  selectCustomerByPhone,
+  selectCustomerSearchResults,
+  selectItemSearchResults,
+} from '.';
+
+const {getState} = await createOfflineClient({
+  items: [
+    {name: 'Amul Butter 100 g'},
+    {name: 'Amul Butter 500 g', code: '0012345678905'},
+    {name: 'Amul Cheese 500g'},
+    {name: 'Butter Cookies'},
+    {name: 'Butter Knife', active: false, code: 'OLD1'},
+    {name: 'Nescafé Classic'},
+    {name: 'Haldiram’s Bhujia'},
+    {name: '501 Bar Soap', code: '5012'},
+    {name: 'Zip Pouch', code: '501', extraCodes: ['ZP-9']},
+    {name: 'Malgudi Days', author: 'R. K. Narayan', code: '9780306406157'},
+    {name: 'Galaxy A15', brand: 'Samsung'},
+    {name: 'बासमती चावल ५ किलो'},
+    {name: 'ताज़ा चीनी'},
+    {name: 'मूँग दाल'},
+    {name: 'பொன்னி அரிசி 5 கிலோ'},
+    {name: 'பால்'},
+  ],
+  customers: [
+    {name: 'Asha Raman', phone: '+919876543210'},
+    {name: 'Raman Iyer', phone: '+919123456789'},
+    {name: 'முருகன் செல்வம்'},
+  ],
+});
+
+describe('item search', () => {
+  it.each([
+    ['word prefixes', 'amul but 500', ['Amul Butter 500 g']],
+    ['any case and word order', '500 BUTTER aMul', ['Amul Butter 500 g']],
+    [
+      'a size with or without a space',
+      'amul 500g',
+      ['Amul Butter 500 g', 'Amul Cheese 500g'],
+    ],
+    [
+      'names that start with the word first',
+      'butter',
+      ['Butter Cookies', 'Amul Butter 100 g', 'Amul Butter 500 g'],
+    ],
+    ['a name with an accent', 'nescafe', ['Nescafé Classic']],
+    ['a query with an accent', 'chéese', ['Amul Cheese 500g']],
+    ['a name with an apostrophe', 'haldirams', ['Haldiram’s Bhujia']],
+    ['an exact code first', '501', ['Zip Pouch', '501 Bar Soap']],
+    ['an extra code', 'zp-9', ['Zip Pouch']],
+    ['the UPC-A form of a code', ' 012345678905 ', ['Amul Butter 500 g']],
+    ['the ISBN-10 form of a code', '0-306-40615-2', ['Malgudi Days']],
+    ['an author', 'narayan', ['Malgudi Days']],
+    ['a brand', 'sams a15', ['Galaxy A15']],
+    ['Hindi prefixes in any order', 'चाव बास', ['बासमती चावल ५ किलो']],
+    ['Devanagari digits', 'चावल 5', ['बासमती चावल ५ किलो']],
+    ['Hindi without the nukta', 'ताजा', ['ताज़ा चीनी']],
+    ['an anusvara for a candrabindu', 'मूंग', ['मूँग दाल']],
+    ['Hindi vowel signs as letters', 'ची', ['ताज़ा चीनी']],
+    ['Tamil prefixes in any order', 'அரி பொன்', ['பொன்னி அரிசி 5 கிலோ']],
+    [
+      'a decomposed Tamil vowel',
+      'பொன்னி'.normalize('NFD'),
+      ['பொன்னி அரிசி 5 கிலோ'],
+    ],
+    ['Tamil vowel signs as letters', 'பா', ['பால்']],
+    ['no inactive item, even by code', 'OLD1', []],
+    ['nothing for punctuation', '.*', []],
+  ])('matches %s', (_name, query, names) => {
+    expect(
+      selectItemSearchResults(getState(), query).map(({name}) => name),
+    ).toEqual(names);
+  });
+
+  it('reflects an unsynced rename and sale', async () => {
+    const device = await createOfflineClient();
+    const searchItems = query =>
+      selectItemSearchResults(device.getState(), query);
+    expect(searchItems('tea')).toHaveLength(1);
+
+    await device.dispatch(saveItem({...device.items[0], name: 'Coffee'}));
+    await device.dispatch(sellItem(device.items[0]));
+
+    expect(searchItems('tea')).toEqual([]);
+    expect(searchItems('cof')).toMatchObject([{stockQty: '9'}]);
+  });
+});
+
+describe('customer search', () => {
+  it.each([
+    ['raman', ['Raman Iyer', 'Asha Raman']],
+    ['ram ASH', ['Asha Raman']],
+    ['செல்', ['முருகன் செல்வம்']],
+    ['98765', ['Asha Raman']],
+    ['3210', ['Asha Raman']],
+    ['+91 98765-43210', ['Asha Raman']],
+    ['09876543210', ['Asha Raman']],
+  ])('matches "%s"', (query, names) => {
+    expect(
+      selectCustomerSearchResults(getState(), query).map(({name}) => name),
+    ).toEqual(names);
+  });
+
+  it('finds the existing customer for a known phone', () => {
+    expect(selectCustomerByPhone(getState(), '+919123456789').name).toBe(
+      'Raman Iyer',
+    );
+  });
+});

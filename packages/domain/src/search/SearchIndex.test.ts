@@ -1,0 +1,49 @@
+import fc from 'fast-check';
+import {expect, it} from 'vitest';
+import {SearchIndex} from './SearchIndex';
+
+const textArbitrary = fc
+  .array(
+    fc.constantFrom('a', 'am', 'amul', 'b', 'but', '5', '50', 'चा', 'चावल'),
+    {minLength: 1, maxLength: 3},
+  )
+  .map(words => words.join(' '));
+const stepArbitrary = fc.record({
+  id: fc.constantFrom('1', '2', '3', '4', '5'),
+  name: fc.option(textArbitrary),
+  query: textArbitrary,
+});
+
+it('finds the same rows as a full scan after any edits and deletions', () => {
+  const property = fc.property(
+    fc.array(stepArbitrary, {size: 'medium'}),
+    steps => {
+      const index = new SearchIndex({getKeywords: () => ''});
+      const rowsById = new Map();
+      for (const {id, name, query} of steps) {
+        if (name) {
+          rowsById.set(id, {id, name});
+          index.setRow({id, name});
+        } else {
+          rowsById.delete(id);
+          index.deleteRow(id);
+        }
+        const expectedRows = [...rowsById.values()].filter(row =>
+          query.split(' ').every(term => ` ${row.name}`.includes(` ${term}`)),
+        );
+        const getIds = rows => rows.map(row => row.id).sort();
+        expect(getIds(index.search(query))).toEqual(getIds(expectedRows));
+      }
+    },
+  );
+  fc.assert(property, {seed: 1, numRuns: 50});
+});
+
+it('applies the limit after the filter', () => {
+  const index = new SearchIndex({getKeywords: () => ''});
+  ['1', '2', '3', '4'].forEach(id => index.setRow({id, name: `Tea ${id}`}));
+
+  const rows = index.search('tea', {limit: 2, filter: ({id}) => id !== '1'});
+
+  expect(rows.map(({id}) => id)).toEqual(['2', '3']);
+});
