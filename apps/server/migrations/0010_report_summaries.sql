@@ -31,14 +31,19 @@ CREATE TABLE payment_summary (
   PRIMARY KEY (store_id, business_date, counter_id, is_return, mode)
 );
 
+-- The four text columns decide between CGST with SGST or UTGST, and IGST. An absent value is ''.
 CREATE TABLE tax_summary (
   store_id uuid NOT NULL,
   business_date date NOT NULL,
   is_return boolean NOT NULL,
   tax_percent numeric NOT NULL,
+  currency text NOT NULL,
+  seller_state text NOT NULL,
+  seller_tax_id text NOT NULL,
+  place_of_supply text NOT NULL,
   taxable_amount numeric NOT NULL,
   tax_amount numeric NOT NULL,
-  PRIMARY KEY (store_id, business_date, is_return, tax_percent)
+  PRIMARY KEY (store_id, business_date, is_return, tax_percent, currency, seller_state, seller_tax_id, place_of_supply)
 );
 
 -- Each line counts once per grain: 'day', 'month' and 'year'. qty is in the item's own unit.

@@ -1,7 +1,7 @@
 import type {BillFilter, BillListTotals} from '@counterfoil/domain/bills';
 import type {Bill} from '@counterfoil/domain/schemas';
 import {sql} from 'kysely';
-import type {Db} from '../database';
+import {matchAny, type Db} from '../database';
 import {BILL_FIELDS, toBill} from '../sales/billRepository';
 import {matchDatesAndCounter, type Condition} from './billConditions';
 
@@ -29,6 +29,20 @@ export async function findBills(
     .limit(limit)
     .execute();
   return rows.map(toBill);
+}
+
+export async function findReturnedBillIds(
+  db: Db,
+  storeId: string,
+  bills: readonly Bill[],
+): Promise<Set<string>> {
+  const notes = await db
+    .selectFrom('creditNote')
+    .select('billId')
+    .where('storeId', '=', storeId)
+    .where('billId', '=', matchAny(bills.map(({id}) => id)))
+    .execute();
+  return new Set(notes.map(({billId}) => billId));
 }
 
 /** Adds up the bills themselves. Its cost grows with the number of bills that match condition. */

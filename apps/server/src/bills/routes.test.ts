@@ -201,6 +201,19 @@ describe('GET /bills', () => {
     ).toEqual(sales.map(sale => sale.bill.billNo));
   });
 
+  it('marks the bills that have a return', async () => {
+    const shop = await createTestStore(server);
+    const lines = [{item: await shop.addItem()}];
+    const returnedSale = await shop.addSale({lines});
+    await shop.addSale({lines});
+    await shop.owner.push(buildCreditNotePush(returnedSale));
+
+    const {rows} = await shop.owner.get('/bills');
+    expect(getBillNumbers(rows.filter(bill => bill.hasReturn))).toEqual([
+      returnedSale.bill.billNo,
+    ]);
+  });
+
   it('includes the bills of a customer that was merged into the filtered one', async () => {
     const shop = await createTestStore(server);
     const [survivor, duplicate] = [

@@ -11,7 +11,12 @@ import {refreshSummaries} from '../reports/summaries/refreshSummaries';
 import {findBillsWithLines} from '../sales/billRepository';
 import {findCreditNotesOfBills} from '../sales/creditNoteRepository';
 import {matchBillFilter, type Condition} from './billConditions';
-import {findBills, sumBills, sumBillSummaries} from './repository';
+import {
+  findBills,
+  findReturnedBillIds,
+  sumBills,
+  sumBillSummaries,
+} from './repository';
 
 export const BILL_PAGE_SIZE = 50;
 
@@ -55,7 +60,15 @@ export async function listBills(
     bills.length > rows.length
       ? encodeCursor(positionSchema.parse(rows.at(-1)))
       : null;
-  return {rows, nextCursor, totals};
+  const returnedBillIds = await findReturnedBillIds(db, storeId, rows);
+  return {
+    rows: rows.map(bill => ({
+      ...bill,
+      hasReturn: returnedBillIds.has(bill.id),
+    })),
+    nextCursor,
+    totals,
+  };
 }
 
 export async function getBillDetail(

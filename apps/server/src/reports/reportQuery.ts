@@ -3,6 +3,7 @@ import {
   type DateRange,
   type IsoDate,
 } from '@counterfoil/domain/dates';
+import type {Seller} from '@counterfoil/domain/schemas';
 import type {ServerContext} from '../context';
 import type {Db} from '../database';
 import {getStoreRow} from '../stores/repository';
@@ -11,6 +12,7 @@ import {refreshSummaries} from './summaries/refreshSummaries';
 export interface ReportQuery extends DateRange {
   db: Db;
   storeId: string;
+  store: Seller;
   timeZone: string;
   now: Date;
   today: IsoDate;
@@ -24,15 +26,17 @@ export async function prepareReportQuery(
   storeId: string,
   {from, to, limit}: Partial<DateRange> & {limit: number},
 ): Promise<ReportQuery> {
-  const [{timeZone}] = await Promise.all([
+  const [store] = await Promise.all([
     getStoreRow(db, storeId),
     refreshSummaries(db, storeId),
   ]);
+  const {timeZone} = store;
   const now = clock.now();
   const today = getLocalDate(now, timeZone);
   return {
     db,
     storeId,
+    store,
     timeZone,
     now,
     today,

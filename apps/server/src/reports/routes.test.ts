@@ -98,6 +98,59 @@ describe('sales reports', () => {
   });
 });
 
+describe('GST in the tax summary', () => {
+  async function addSale(overrides = {}, qty = '1') {
+    const item = await shop.addItem({price: '100'});
+    return shop.addSale({createdAt, lines: [{item, qty}], ...overrides});
+  }
+
+  it('splits local tax into exact halves, and nets an inter-state return from IGST', async () => {
+    const customer = await shop.addCustomer({stateCode: '29'});
+    await addSale();
+    const sale = await addSale({customerId: customer.id}, '3');
+    await shop.owner.push(buildCreditNotePush(sale, {createdAt}));
+
+    expect(await getRows('tax-summary')).toMatchObject([
+      {
+        netTaxAmount: '45.76',
+        cgstAmount: '7.625',
+        sgstAmount: '7.625',
+        utgstAmount: '0',
+        igstAmount: '30.51',
+      },
+    ]);
+  });
+
+  it("keeps each bill's split after the store moves to a union territory", async () => {
+    await addSale();
+    await shop.owner.patch(`/stores/${shop.store.id}`, {state: 'Chandigarh'});
+    await addSale();
+
+    expect(await getRows('tax-summary')).toMatchObject([
+      {
+        cgstAmount: '15.25',
+        sgstAmount: '7.625',
+        utgstAmount: '7.625',
+        igstAmount: '0',
+      },
+    ]);
+  });
+
+  it('reports no GST outside India', async () => {
+    shop = await createTestStore(server, {state: 'Dubai', currency: 'AED'});
+    await addSale();
+
+    expect(await getRows('tax-summary')).toMatchObject([
+      {
+        netTaxAmount: '15.25',
+        cgstAmount: '0',
+        sgstAmount: '0',
+        igstAmount: '0',
+      },
+    ]);
+  });
+});
+
 describe('item reports', () => {
   it('ranks by stock units net of returns, up to limit', async () => {
     const [pen, book, eraser] = await Promise.all(

@@ -17,10 +17,10 @@ import {
   listPaymentModes,
   listSalesByCounter,
   listSalesByDay,
-  listTaxSummary,
 } from './salesReports';
 import {listStock} from './stockReport';
 import {refreshAllSummaries} from './summaries/refreshSummaries';
+import {listTaxSummary} from './taxSummary';
 
 const SUMMARY_REFRESH_INTERVAL_MS = 60_000;
 

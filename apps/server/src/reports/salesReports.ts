@@ -1,23 +1,8 @@
 import type {ReportRow} from '@counterfoil/domain/reports';
 import {PAYMENT_MODES} from '@counterfoil/domain/schemas';
-import {sql, type RawBuilder} from 'kysely';
+import {sql} from 'kysely';
 import type {ReportQuery} from './reportQuery';
-
-function sumSales(column: string): RawBuilder<unknown> {
-  return sql`coalesce(sum(${sql.ref(column)}) FILTER (WHERE NOT is_return), 0.00)`;
-}
-
-function sumReturns(column: string): RawBuilder<unknown> {
-  return sql`coalesce(sum(${sql.ref(column)}) FILTER (WHERE is_return), 0.00)`;
-}
-
-function sumNet(column: string): RawBuilder<unknown> {
-  return sql`${sumSales(column)} - ${sumReturns(column)}`;
-}
-
-function matchRange({storeId, from, to}: ReportQuery): RawBuilder<unknown> {
-  return sql`store_id = ${storeId} AND business_date BETWEEN ${from} AND ${to}`;
-}
+import {matchRange, sumNet, sumReturns, sumSales} from './summaryExpressions';
 
 const BILL_COUNT = sql`coalesce(sum(document_count) FILTER (WHERE NOT is_return), 0) AS bill_count`;
 
@@ -71,23 +56,5 @@ export async function listPaymentModes(
     WHERE ${matchRange(query)} AND document_count > 0
     GROUP BY mode
     ORDER BY array_position(${PAYMENT_MODES}::text[], mode)`.execute(query.db);
-  return rows;
-}
-
-export async function listTaxSummary(
-  query: ReportQuery,
-): Promise<ReportRow<'tax-summary'>[]> {
-  const {rows} = await sql<ReportRow<'tax-summary'>>`
-    SELECT tax_percent,
-      ${sumSales('taxable_amount')} AS taxable_amount,
-      ${sumSales('tax_amount')} AS tax_amount,
-      ${sumReturns('taxable_amount')} AS returned_taxable_amount,
-      ${sumReturns('tax_amount')} AS returned_tax_amount,
-      ${sumNet('taxable_amount')} AS net_taxable_amount,
-      ${sumNet('tax_amount')} AS net_tax_amount
-    FROM tax_summary
-    WHERE ${matchRange(query)} AND taxable_amount + tax_amount > 0
-    GROUP BY tax_percent
-    ORDER BY tax_percent`.execute(query.db);
   return rows;
 }

@@ -1,4 +1,11 @@
-import type {Bill, Store} from '../schemas';
+import {z} from 'zod';
+import {billInputSchema, type Bill, type Store} from '../schemas';
+
+/** The apps require a reason. POST /sync/push also accepts a cancellation without one. */
+export const cancellationSchema = z.object({
+  cancelReason: billInputSchema.shape.cancelReason.unwrap().unwrap(),
+});
+export type Cancellation = z.infer<typeof cancellationSchema>;
 
 export type CancellationBlocker = 'hasReturn' | 'periodLocked';
 

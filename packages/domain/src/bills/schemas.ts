@@ -32,8 +32,11 @@ const billListTotalsSchema = z.object({
 });
 export type BillListTotals = z.infer<typeof billListTotalsSchema>;
 
+const listedBillSchema = billSchema.extend({hasReturn: z.boolean()});
+export type ListedBill = z.infer<typeof listedBillSchema>;
+
 export const billPageSchema = z.object({
-  rows: z.array(billSchema),
+  rows: z.array(listedBillSchema),
   nextCursor: z.string().nullable(),
   totals: billListTotalsSchema.nullable(),
 });

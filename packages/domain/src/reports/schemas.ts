@@ -73,6 +73,11 @@ export const REPORT_ROW_SCHEMAS = {
     returnedTaxAmount: decimalSchema,
     netTaxableAmount: decimalSchema,
     netTaxAmount: decimalSchema,
+    /** The four GST parts of netTaxAmount: exact, so up to 3 decimal places, and zero outside India. */
+    cgstAmount: decimalSchema,
+    sgstAmount: decimalSchema,
+    utgstAmount: decimalSchema,
+    igstAmount: decimalSchema,
   }),
   stock: itemReferenceSchema.extend({
     stockQty: decimalSchema,

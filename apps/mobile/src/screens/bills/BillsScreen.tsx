@@ -1,6 +1,7 @@
 import {useBillList} from '@counterfoil/client/features/bills';
-import {getPresetRange} from '@counterfoil/client/features/dateRanges';
+import {selectCustomerById} from '@counterfoil/client/features/catalog';
 import {useToday} from '@counterfoil/client/features/session';
+import {useAppSelector} from '@counterfoil/client/store';
 import type {BillFilter} from '@counterfoil/domain/bills';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -23,15 +24,24 @@ import {BillFilterSheet} from './components/BillFilterSheet';
 export function BillsScreen({route}: ScreenProps<'Bills'>): ReactElement {
   const {t} = useTranslation(['bills', 'common']);
   const today = useToday();
-  const [range, setRange] = useState(() => getPresetRange('today', today));
+  const {
+    from = today,
+    to = today,
+    customerId,
+    ...initialFilter
+  } = route.params ?? {};
+  const customer = useAppSelector(state =>
+    selectCustomerById(state, customerId),
+  );
+  const [range, setRange] = useState({from, to});
   const [search, setSearch] = useState('');
-  const [filter, setFilter] = useState<BillFilter>({});
+  const [filter, setFilter] = useState<BillFilter>(initialFilter);
   const [isFilterOpen, setIsFilterOpen] = useState(false);
   const list = useBillList({
     ...filter,
     ...range,
     search,
-    customerId: route.params?.customerId,
+    customerId,
   });
   const activeFilterCount = Object.values(filter).filter(Boolean).length;
 
@@ -43,6 +53,7 @@ export function BillsScreen({route}: ScreenProps<'Bills'>): ReactElement {
   return (
     <Screen
       title={t('title')}
+      subtitle={customer?.name}
       scroll={false}
       actions={
         <>

@@ -1,9 +1,11 @@
+import type {BillFilter} from '@counterfoil/domain/bills';
 import type {ScreenComponents} from '../../navigation';
 import {BillDetailScreen} from './BillDetailScreen';
 import {BillsScreen} from './BillsScreen';
 
 export type BillsParams = {
-  Bills: {customerId: string} | undefined;
+  /** The initial filter. Without one, the list shows today's bills. */
+  Bills: Omit<BillFilter, 'search'> | undefined;
   BillDetail: {billId: string};
 };
 

@@ -1,8 +1,10 @@
 import {getPresetRange} from '@counterfoil/client/features/dateRanges';
 import {
+  getRowBillFilter,
   useReport,
   useReportExport,
   useStockFilterOptions,
+  type ReportRecord,
   type StockFilter,
 } from '@counterfoil/client/features/reports';
 import {useToday} from '@counterfoil/client/features/session';
@@ -23,7 +25,10 @@ import type {ScreenProps} from '../../navigation';
 import {ReportRowCard} from './components/ReportRowCard';
 import {ReportSummary} from './components/ReportSummary';
 
-export function ReportScreen({route}: ScreenProps<'Report'>): ReactElement {
+export function ReportScreen({
+  route,
+  navigation,
+}: ScreenProps<'Report'>): ReactElement {
   const {name} = route.params;
   const {t} = useTranslation('common');
   const {files, sharing} = usePlatform();
@@ -40,6 +45,19 @@ export function ReportScreen({route}: ScreenProps<'Report'>): ReactElement {
         mimeType,
       }),
   );
+
+  function renderRow(row: ReportRecord): ReactElement {
+    const filter = getRowBillFilter(row, range);
+    return (
+      <ReportRowCard
+        row={row}
+        columns={report.columns}
+        onPress={
+          filter ? () => navigation.navigate('Bills', filter) : undefined
+        }
+      />
+    );
+  }
 
   function renderToolbar(): ReactElement {
     if (name === 'stock') {
@@ -80,9 +98,7 @@ export function ReportScreen({route}: ScreenProps<'Report'>): ReactElement {
         data={report.rows}
         extraData={report.columns}
         keyExtractor={report.getRowKey}
-        renderItem={({item}) => (
-          <ReportRowCard row={item} columns={report.columns} />
-        )}
+        renderItem={({item}) => renderRow(item)}
         isLoading={!report.rows && !report.error}
         error={report.error}
         onRetry={report.retry}

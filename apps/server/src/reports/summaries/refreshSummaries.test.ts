@@ -9,6 +9,7 @@ import {getLocalDate} from '@counterfoil/domain/dates';
 import {
   addDecimals,
   isZero,
+  multiplyDecimals,
   negateDecimal,
   subtractDecimals,
 } from '@counterfoil/domain/money';
@@ -94,6 +95,11 @@ function addFigures(sums, report, key, figures) {
   }
 }
 
+function splitNetTax(netTaxAmount) {
+  const half = multiplyDecimals(netTaxAmount, '0.5');
+  return {netTaxAmount, cgstAmount: half, sgstAmount: half};
+}
+
 function recountSale(sums, date, {bill, lines}) {
   const {subtotal, taxTotal, roundOff, grandTotal} = bill;
   const discountTotal = lines
@@ -124,7 +130,7 @@ function recountSale(sums, date, {bill, lines}) {
       taxableAmount,
       taxAmount: line.taxAmount,
       netTaxableAmount: taxableAmount,
-      netTaxAmount: line.taxAmount,
+      ...splitNetTax(line.taxAmount),
     });
     addFigures(sums, 'slow-items', line.itemId, {
       qty,
@@ -158,7 +164,7 @@ function recountCreditNote(
       returnedTaxableAmount: net,
       returnedTaxAmount: line.taxAmount,
       netTaxableAmount: negateDecimal(net),
-      netTaxAmount: negateDecimal(line.taxAmount),
+      ...splitNetTax(negateDecimal(line.taxAmount)),
     });
     addFigures(sums, 'slow-items', line.itemId, {
       returnedQty: qty,

@@ -23,21 +23,31 @@ function formatAccumulation(
     ON CONFLICT (store_id, ${keyColumns}) DO UPDATE SET ${assignments.join(', ')}`;
 }
 
+const SUPPLY_COLUMNS = 'currency, seller_state, seller_tax_id, place_of_supply';
+const BILL_SUPPLY = `
+  seller->>'currency' AS currency,
+  coalesce(seller->>'state', '') AS seller_state,
+  coalesce(seller->>'taxId', '') AS seller_tax_id,
+  coalesce(place_of_supply, '') AS place_of_supply`;
+
 // sign is whether the bill counts now minus whether it counted at the watermark: 1, 0 or -1.
 const CHANGED_DOCUMENTS = `
   SELECT id, false AS is_return, sign, business_date, counter_id, subtotal, tax_total, grand_total,
     coalesce(
       nullif(nullif(payments, '[]'), 'null'),
       jsonb_build_array(jsonb_build_object('mode', payment_mode, 'amount', grand_total))
-    ) AS payments
+    ) AS payments,
+    ${BILL_SUPPLY}
   FROM bill, LATERAL (
     SELECT (status = 'completed')::int
       - (received_at <= $2 AND coalesce(cancelled_at > $2, status = 'completed'))::int AS sign
   ) AS change
   WHERE store_id = $1 AND changed_at > $2 AND sign <> 0
   UNION ALL
-  SELECT id, true, 1, business_date, counter_id, subtotal, tax_total, grand_total, refunds
-  FROM credit_note
+  SELECT id, true, 1, business_date, counter_id, subtotal, tax_total, grand_total, refunds, supply.*
+  FROM credit_note, LATERAL (
+    SELECT ${BILL_SUPPLY} FROM bill WHERE bill.store_id = $1 AND bill.id = credit_note.bill_id
+  ) AS supply
   WHERE store_id = $1 AND changed_at > $2`;
 
 // Equals the domain's calculateLineDiscount.
@@ -48,7 +58,7 @@ const LINE_DISCOUNT = `
     0), 2)`;
 
 const CHANGED_LINES = `
-  SELECT is_return, business_date, counter_id, item_id,
+  SELECT is_return, business_date, counter_id, item_id, ${SUPPLY_COLUMNS},
     trim_scale(tax_percent) AS tax_percent,
     sign * round(qty * coalesce(pack_size, 1), 3) AS qty,
     sign * tax_amount AS tax_amount,
@@ -92,7 +102,7 @@ const ACCUMULATIONS = [
   ),
   formatAccumulation(
     'tax_summary',
-    'business_date, is_return, tax_percent',
+    `business_date, is_return, tax_percent, ${SUPPLY_COLUMNS}`,
     {
       taxable_amount: 'sum(line_total - tax_amount)',
       tax_amount: 'sum(tax_amount)',

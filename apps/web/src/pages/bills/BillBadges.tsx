@@ -1,13 +1,20 @@
 import type {Bill} from '@counterfoil/domain/schemas';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {IoCheckmarkCircle, IoCloseCircle, IoCloudUpload} from 'react-icons/io5';
+import {
+  IoArrowUndo,
+  IoCheckmarkCircle,
+  IoCloseCircle,
+  IoCloudUpload,
+} from 'react-icons/io5';
 import {Badge} from '../../ui';
 
 export function BillBadges({
   bill: {status, syncState},
+  hasReturn,
 }: {
   bill: Bill;
+  hasReturn: boolean;
 }): ReactElement {
   const {t} = useTranslation('bills');
   return (
@@ -22,7 +29,12 @@ export function BillBadges({
           {t('status.unsynced')}
         </Badge>
       )}
-      {status === 'completed' && syncState === 'synced' && (
+      {hasReturn && (
+        <Badge tone="warning" icon={IoArrowUndo}>
+          {t('status.returned')}
+        </Badge>
+      )}
+      {status === 'completed' && syncState === 'synced' && !hasReturn && (
         <Badge tone="success" icon={IoCheckmarkCircle}>
           {t('status.completed')}
         </Badge>

@@ -61,15 +61,22 @@ function LineItem({line}: {line: BillLineView}): ReactElement {
 
 export function BillDetailView({bill}: {bill: BillDetail}): ReactElement {
   const {t} = useTranslation('bills');
-  const {createdAt, lines, totals, sections, creditNotes, cancellation} =
-    useBillView(bill);
+  const {
+    createdAt,
+    lines,
+    totals,
+    sections,
+    creditNotes,
+    rejectionMessage,
+    cancellation,
+  } = useBillView(bill);
   const [isCancelOpen, setIsCancelOpen] = useState(false);
 
   return (
     <Page
       title={bill.billNo}
       description={createdAt}
-      badge={<BillBadges bill={bill} />}
+      badge={<BillBadges bill={bill} hasReturn={creditNotes.length > 0} />}
       backTo="/bills"
       actions={
         cancellation && (
@@ -82,14 +89,12 @@ export function BillDetailView({bill}: {bill: BillDetail}): ReactElement {
           </Button>
         )
       }>
+      {rejectionMessage && <Banner tone="danger">{rejectionMessage}</Banner>}
       {cancellation?.blockedReason && (
         <Banner tone="neutral">{cancellation.blockedReason}</Banner>
       )}
-      <div className="grid items-start gap-4 lg:grid-cols-[minmax(0,1fr)_22rem]">
+      <div className="grid items-start gap-4 xl:grid-cols-[minmax(0,1fr)_26rem]">
         <div className="min-w-0 space-y-4">
-          <Card>
-            <BillActions bill={bill} />
-          </Card>
           <Card title={t('sections.items')}>
             <ul>
               {lines.map(line => (
@@ -104,15 +109,18 @@ export function BillDetailView({bill}: {bill: BillDetail}): ReactElement {
             <Card
               key={creditNote.id}
               title={`${t('sections.returns')}: ${creditNote.noteNo}`}
-              description={caption}
-              actions={
+              description={caption}>
+              <div className="space-y-4">
+                <ValueList rows={rows} />
                 <CreditNoteActions creditNote={creditNote} bill={bill} />
-              }>
-              <ValueList rows={rows} />
+              </div>
             </Card>
           ))}
         </div>
         <div className="min-w-0 space-y-4">
+          <Card>
+            <BillActions bill={bill} />
+          </Card>
           {sections.map(({title, rows}) => (
             <Card key={title} title={title}>
               <ValueList rows={rows} />

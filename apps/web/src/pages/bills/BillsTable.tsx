@@ -3,7 +3,7 @@ import {
   type BillList,
 } from '@counterfoil/client/features/bills';
 import {useFormatters} from '@counterfoil/client/features/formatting';
-import type {Bill} from '@counterfoil/domain/schemas';
+import type {ListedBill} from '@counterfoil/domain/bills';
 import clsx from 'clsx';
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -26,7 +26,7 @@ export function BillsTable({
   const {formatDateTime, formatMoney} = useFormatters();
   const summarizeBill = useBillSummarizer();
 
-  const columns: Column<Bill>[] = [
+  const columns: Column<ListedBill>[] = [
     {
       id: 'billNo',
       header: t('fields.billNo'),
@@ -65,9 +65,9 @@ export function BillsTable({
     {
       id: 'status',
       header: t('fields.status'),
-      width: 170,
+      width: 190,
       hideBelow: 'md',
-      renderCell: bill => <BillBadges bill={bill} />,
+      renderCell: bill => <BillBadges bill={bill} hasReturn={bill.hasReturn} />,
     },
     {
       id: 'grandTotal',

@@ -2,7 +2,7 @@ import {useCancelBillForm} from '@counterfoil/client/features/bills';
 import type {BillDetail} from '@counterfoil/domain/bills';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {FormDialog, TextField, useToast} from '../../ui';
+import {Button, FormDialog, TextField, useToast} from '../../ui';
 
 interface CancelBillDialogProps {
   bill: BillDetail;
@@ -15,10 +15,13 @@ export function CancelBillDialog({
 }: CancelBillDialogProps): ReactElement {
   const {t} = useTranslation('bills');
   const showToast = useToast();
-  const {form, errorMessage, submit} = useCancelBillForm(bill, () => {
-    onClose();
-    showToast(t('cancel.done', {billNo: bill.billNo}));
-  });
+  const {form, errorMessage, commonReasons, submit} = useCancelBillForm(
+    bill,
+    () => {
+      onClose();
+      showToast(t('cancel.done', {billNo: bill.billNo}));
+    },
+  );
 
   return (
     <FormDialog
@@ -32,11 +35,17 @@ export function CancelBillDialog({
       onSubmit={submit}
       onClose={onClose}>
       <TextField
-        isOptional
         control={form.control}
         name="cancelReason"
         label={t('fields.cancelReason')}
       />
+      <div className="flex flex-wrap gap-2">
+        {commonReasons.map(({label, fillReason}) => (
+          <Button key={label} size="small" onClick={fillReason}>
+            {label}
+          </Button>
+        ))}
+      </div>
     </FormDialog>
   );
 }

@@ -29,7 +29,7 @@ export default function HourlyChart({
       width="100%"
       height="100%"
       data={points}
-      margin={{top: 8, right: 8}}
+      margin={{top: 8, right: 20}}
       aria-label={t('hourly.title')}>
       <defs>
         <linearGradient id={gradientId} x2="0" y2="1">

@@ -1,11 +1,13 @@
 import {
   getCellValue,
+  getRowBillFilter,
   STOCK_STATUS_TONES,
   type Report,
   type ReportColumn,
   type ReportRecord,
 } from '@counterfoil/client/features/reports';
 import type {DateRange} from '@counterfoil/domain/dates';
+import {toMoney} from '@counterfoil/domain/money';
 import {
   STOCK_REPORT_STATUSES,
   type StockReportStatus,
@@ -14,18 +16,48 @@ import {useMemo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {IoBarChartOutline} from 'react-icons/io5';
 import {useUrlSort} from '../../hooks/urlState';
-import {Badge, DataTable, EmptyState, type Column} from '../../ui';
+import {Badge, DataTable, EmptyState, TwoLineCell, type Column} from '../../ui';
 
-const COUNT_COLUMN_WIDTH_PX = 110;
+const COUNT_COLUMN_WIDTH_PX = 96;
+const FIGURE_COLUMN_WIDTH_PX = 140;
+/** Up to this many figure columns have a fixed width, which leaves the rest to the name. */
+const MAX_FIXED_COLUMN_COUNT = 5;
 
-function createTableColumn(
+function createNameColumn(
+  {key, kind, label, formatCell}: ReportColumn,
+  captionColumn: ReportColumn | undefined,
+): Column<ReportRecord> {
+  return {
+    id: key,
+    header: label,
+    renderCell: row =>
+      captionColumn ? (
+        <TwoLineCell
+          primary={formatCell(row)}
+          secondary={captionColumn.formatCell(row)}
+        />
+      ) : (
+        <span className="line-clamp-2 font-semibold whitespace-normal">
+          {formatCell(row)}
+        </span>
+      ),
+    // Text sorting compares each run of digits as an integer, so rates need equal decimal places.
+    getSortValue: row =>
+      kind === 'percent'
+        ? toMoney(getCellValue(row, key))
+        : getCellValue(row, key),
+  };
+}
+
+function createFigureColumn(
   {key, kind, label, role, isNumeric, formatCell, total}: ReportColumn,
-  totalLabel: string | undefined,
+  width: number | undefined,
 ): Column<ReportRecord> {
   if (kind === 'stockStatus') {
     return {
       id: key,
       header: label,
+      width,
       hideBelow: 'sm',
       renderCell: row => (
         <Badge tone={STOCK_STATUS_TONES[row[key] as StockReportStatus]}>
@@ -40,7 +72,7 @@ function createTableColumn(
     id: key,
     header: label,
     isNumeric,
-    width: kind === 'count' ? COUNT_COLUMN_WIDTH_PX : undefined,
+    width: width ?? (kind === 'count' ? COUNT_COLUMN_WIDTH_PX : undefined),
     hideBelow: role === 'detail' ? 'sm' : undefined,
     renderCell: row =>
       role === 'detail' ? (
@@ -49,21 +81,31 @@ function createTableColumn(
         <span className="font-semibold">{formatCell(row)}</span>
       ),
     getSortValue: row => getCellValue(row, key),
-    total: role === 'name' ? totalLabel : total,
+    total,
   };
 }
 
-/** Returns the path of the bills that a row adds up, if the bill list has a filter for them. */
-function getBillsPath(
-  {date, counterId, mode, customerId}: ReportRecord,
-  {from, to}: DateRange,
-): string | undefined {
-  const query =
-    (date && `from=${date}&to=${date}`) ||
-    (counterId && `from=${from}&to=${to}&counterId=${counterId}`) ||
-    (mode && `from=${from}&to=${to}&paymentMode=${mode}`) ||
-    (customerId && `customerId=${customerId}`);
-  return query ? `/bills?${query}` : undefined;
+function createTableColumns(
+  columns: readonly ReportColumn[],
+  totalLabel: string,
+): Column<ReportRecord>[] {
+  const captionColumn = columns.find(({role}) => role === 'caption');
+  const tableColumns = columns.filter(column => column !== captionColumn);
+  const figureWidth =
+    tableColumns.length - 1 <= MAX_FIXED_COLUMN_COUNT
+      ? FIGURE_COLUMN_WIDTH_PX
+      : undefined;
+  const total = columns.some(column => column.total) ? totalLabel : undefined;
+  return tableColumns.map(column =>
+    column.role === 'name'
+      ? {...createNameColumn(column, captionColumn), total}
+      : createFigureColumn(column, figureWidth),
+  );
+}
+
+function getBillsPath(row: ReportRecord, range: DateRange): string | undefined {
+  const filter = getRowBillFilter(row, range);
+  return filter ? `/bills?${new URLSearchParams(filter)}` : undefined;
 }
 
 export function ReportTable({
@@ -75,12 +117,10 @@ export function ReportTable({
 }): ReactElement {
   const {t} = useTranslation('common');
   const [sort, setSort] = useUrlSort({columnId: '', direction: 'asc'});
-  const columns = useMemo(() => {
-    const totalLabel = report.columns.some(column => column.total)
-      ? t('fields.total')
-      : undefined;
-    return report.columns.map(column => createTableColumn(column, totalLabel));
-  }, [report.columns, t]);
+  const columns = useMemo(
+    () => createTableColumns(report.columns, t('fields.total')),
+    [report.columns, t],
+  );
 
   return (
     <DataTable

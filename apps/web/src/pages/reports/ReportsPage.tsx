@@ -86,7 +86,14 @@ function ReportView({name}: {name: ReportName}): ReactElement {
           title={report.title}
           description={report.description}
           actions={
-            <p className="caption text-secondary">{report.chart.title}</p>
+            <div className="sm:text-right">
+              <p className="caption text-secondary">{report.chart.title}</p>
+              {report.chart.kind !== 'donut' && (
+                <p className="text-2xl font-black tracking-tight tabular-nums">
+                  {report.chart.total}
+                </p>
+              )}
+            </div>
           }>
           <ReportChart chart={report.chart} />
         </Card>

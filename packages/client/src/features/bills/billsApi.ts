@@ -1,13 +1,11 @@
 import type {BillDetail, BillFilter, BillPage} from '@counterfoil/domain/bills';
 import {api, LIVE_TAG} from '../../services';
+import {CURSOR_PAGING} from '../paging';
 
 export const billsApi = api.injectEndpoints({
   endpoints: build => ({
     listBills: build.infiniteQuery<BillPage, BillFilter, string | null>({
-      infiniteQueryOptions: {
-        initialPageParam: null,
-        getNextPageParam: page => page.nextCursor,
-      },
+      infiniteQueryOptions: CURSOR_PAGING,
       query: ({queryArg, pageParam}) => ({
         url: '/bills',
         params: pageParam

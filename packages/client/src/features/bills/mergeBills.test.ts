@@ -1,6 +1,6 @@
 import {expect, it} from 'vitest';
 import {buildBillWithLines} from '../../../../../test/support/builders';
-import {mergeBills} from './mergeBills';
+import {markReturns, mergeBills} from './mergeBills';
 
 function buildBill(hour, overrides = {}) {
   return buildBillWithLines({
@@ -69,6 +69,16 @@ it('leaves a synced bill for its own page, but shows an unsynced one at once', (
       {},
     ).rows,
   ).toEqual([loaded, unsynced]);
+});
+
+it('marks a return that the server or only the device knows', () => {
+  const bills = [buildBill(5), buildBill(4), buildBill(3)];
+  const page = buildPage([{...bills[0], hasReturn: true}]);
+  expect(
+    markReturns(bills, [page], [{billId: bills[1].id}]).map(
+      bill => bill.hasReturn,
+    ),
+  ).toEqual([true, true, false]);
 });
 
 it("filters and totals the device's bills when there is no page", () => {

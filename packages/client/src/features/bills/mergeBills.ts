@@ -4,9 +4,10 @@ import {
   type BillFilter,
   type BillListTotals,
   type BillPage,
+  type ListedBill,
 } from '@counterfoil/domain/bills';
 import {negateDecimal, sumMoney} from '@counterfoil/domain/money';
-import type {Bill} from '@counterfoil/domain/schemas';
+import type {Bill, CreditNote} from '@counterfoil/domain/schemas';
 
 export interface MergedBills {
   rows: Bill[];
@@ -26,6 +27,24 @@ export function pickCurrentBill<Row extends Bill>(
   return localBill?.status === 'cancelled' && serverBill.status !== 'cancelled'
     ? localBill
     : serverBill;
+}
+
+/** Sets hasReturn from the server's pages and from the credit notes that the device holds. */
+export function markReturns(
+  bills: readonly Bill[],
+  pages: readonly BillPage[],
+  localNotes: readonly Pick<CreditNote, 'billId'>[],
+): ListedBill[] {
+  const returnedBillIds = new Set([
+    ...pages
+      .flatMap(page => page.rows)
+      .flatMap(bill => (bill.hasReturn ? bill.id : [])),
+    ...localNotes.map(note => note.billId),
+  ]);
+  return bills.map(bill => ({
+    ...bill,
+    hasReturn: returnedBillIds.has(bill.id),
+  }));
 }
 
 /** Adds the bills and cancellations that the device holds to the pages that the server returned. */

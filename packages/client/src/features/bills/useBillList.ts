@@ -1,23 +1,23 @@
 import {
   MAX_BILL_SEARCH_LENGTH,
   type BillFilter,
+  type ListedBill,
 } from '@counterfoil/domain/bills';
-import type {Bill} from '@counterfoil/domain/schemas';
 import {useEffect, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useAppSelector} from '../../store';
 import {selectIsOnline} from '../../sync';
 import {useFormatters} from '../formatting';
-import {selectLocalBills} from '../outbox';
+import {selectLocalBills, selectLocalCreditNotes} from '../outbox';
 import {selectRole} from '../session';
 import {billsApi} from './billsApi';
-import {mergeBills} from './mergeBills';
+import {markReturns, mergeBills} from './mergeBills';
 
 const SEARCH_DEBOUNCE_MS = 250;
 
 export interface BillList {
   /** Undefined while there is nothing to show and the first page loads. */
-  rows: Bill[] | undefined;
+  rows: ListedBill[] | undefined;
   /** Null for a biller, who may not read sales totals, and while the first page loads. */
   totals: {label: string; amount: string} | null;
   /** True with a search or a customer, which apply to all dates. */
@@ -73,6 +73,7 @@ export function useBillList(selectedFilter: BillFilter): BillList {
   const isOnline = useAppSelector(selectIsOnline);
   const isBiller = useAppSelector(selectRole) === 'biller';
   const localBills = useAppSelector(selectLocalBills);
+  const localNotes = useAppSelector(selectLocalCreditNotes);
   const query = billsApi.useListBillsInfiniteQuery(filter, {
     skip: !isOnline,
     refetchOnMountOrArgChange: true,
@@ -82,10 +83,10 @@ export function useBillList(selectedFilter: BillFilter): BillList {
   const pages = isDeviceOnly ? undefined : query.currentData?.pages;
   const isLoading = !isDeviceOnly && !pages;
   const hasMore = Boolean(pages?.at(-1)?.nextCursor);
-  const {rows, totals} = useMemo(
-    () => mergeBills(pages ?? [], localBills, filter),
-    [pages, localBills, filter],
-  );
+  const {rows, totals} = useMemo(() => {
+    const merged = mergeBills(pages ?? [], localBills, filter);
+    return {...merged, rows: markReturns(merged.rows, pages ?? [], localNotes)};
+  }, [pages, localBills, localNotes, filter]);
 
   function formatTotalsLabel(count: number): string {
     const countLabel = t(

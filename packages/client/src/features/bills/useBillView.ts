@@ -9,6 +9,7 @@ import {useTranslation} from 'react-i18next';
 import {useAppSelector} from '../../store';
 import {useCurrentStore} from '../catalog';
 import {useFormatters} from '../formatting';
+import {useRejectedRows} from '../outbox';
 import {selectIsOwner} from '../session';
 import {listPayments, listTaxSplit, listTotals} from './billAmountViews';
 import {createLineViews, type BillLineView} from './billLineViews';
@@ -34,6 +35,8 @@ export interface BillView {
   /** Payment, tax split and details, without the empty ones. */
   sections: {title: string; rows: LabeledValue[]}[];
   creditNotes: CreditNoteView[];
+  /** Why the server refused the bill or its cancellation, if it did. */
+  rejectionMessage: string | null;
   /** Null unless an owner views a completed bill. */
   cancellation: {blockedReason: string | null} | null;
 }
@@ -85,6 +88,7 @@ export function useBillView(bill: BillDetail): BillView {
   const {t} = useTranslation(['bills', 'common']);
   const summarizeBill = useBillSummarizer();
   const isOwner = useAppSelector(selectIsOwner);
+  const rejection = useRejectedRows().find(({rowId}) => rowId === bill.id);
   const blocker = findCancellationBlocker(
     bill,
     bill.creditNotes.length,
@@ -112,6 +116,9 @@ export function useBillView(bill: BillDetail): BillView {
     creditNotes: bill.creditNotes.map(note =>
       createCreditNoteView(note, context),
     ),
+    rejectionMessage: rejection
+      ? `${rejection.title}: ${rejection.reason} ${rejection.advice}`
+      : null,
     cancellation:
       isOwner && bill.status === 'completed'
         ? {blockedReason: blocker && t(`cancel.${blocker}`)}

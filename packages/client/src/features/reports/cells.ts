@@ -1,4 +1,4 @@
-import {toDecimal, toMoney} from '@counterfoil/domain/money';
+import {isEqualDecimal, toDecimal, toMoney} from '@counterfoil/domain/money';
 import type {StockReportStatus} from '@counterfoil/domain/reports';
 import type {PaymentMode} from '@counterfoil/domain/schemas';
 import type {TFunction} from 'i18next';
@@ -70,7 +70,8 @@ export function formatCsvCell(
   const value = getCellValue(row, column.key);
   switch (value && column.kind) {
     case 'money':
-      return toMoney(value);
+      // A GST half keeps its third decimal place.
+      return isEqualDecimal(value, toMoney(value)) ? toMoney(value) : value;
     case 'qty':
     case 'percent':
       return toDecimal(value);

@@ -40,7 +40,7 @@ export interface Chart {
   kind: ReportDefinition['chartKind'];
   title: string;
   points: ChartPoint[];
-  /** The text in the centre of a donut. */
+  /** The sum over all rows, also those without a point, if the figure can be summed. */
   total?: string;
 }
 
@@ -66,6 +66,18 @@ function getChartColumn({
   return columns.find(({key}) => key === chartKey) ?? columns[0];
 }
 
+function formatTotal(
+  column: ColumnDefinition,
+  rows: readonly ReportRecord[],
+  formatters: ReportFormatters,
+): string | undefined {
+  if (!column.isSummed) {
+    return undefined;
+  }
+  const sum = sumDecimals(rows.map(row => getCellValue(row, column.key)));
+  return formatCell({[column.key]: sum}, column, formatters);
+}
+
 /** Plots the first rows of a report, one point for each. */
 export function createRowChart(
   definition: ReportDefinition,
@@ -77,16 +89,10 @@ export function createRowChart(
   const plottedRows = rows
     .filter(row => getCellValue(row, column.key))
     .slice(0, MAX_BAR_COUNT);
-  const sum = sumDecimals(
-    plottedRows.map(row => getCellValue(row, column.key)),
-  );
   return {
     kind: definition.chartKind,
     title: formatters.t(`columns.${column.label}`),
-    total:
-      definition.chartKind === 'donut'
-        ? formatCell({[column.key]: sum}, column, formatters)
-        : undefined,
+    total: formatTotal(column, rows, formatters),
     points: plottedRows.map(row => ({
       key: getCellValue(row, definition.idKey),
       label: formatCell(row, nameColumn, formatters),
@@ -140,6 +146,7 @@ export function createTimelineChart(
   return {
     kind: 'timeline',
     title: isMonthly ? t('byMonth', {label}) : label,
+    total: formatTotal(column, rows, formatters),
     points: [...amountsByPeriod].map(([period, amount]) => ({
       key: period,
       label: isMonthly ? formatMonth(period) : formatShortDate(period),

@@ -11,6 +11,10 @@ export interface ColumnDefinition<Key = string> {
   label: keyof typeof reportStrings.columns;
   kind: CellKind;
   isSummed?: boolean;
+  /** Leaves the column out of the screen and the export when it is zero in every row. */
+  isOptional?: boolean;
+  /** The column that holds this figure less returns. */
+  netKey?: Key;
 }
 
 export interface ReportDefinition<Key = string> {
@@ -37,17 +41,27 @@ const SALES_COLUMNS: ColumnDefinition<keyof SalesFigures>[] = [
   {key: 'subtotal', label: 'subtotal', kind: 'money', isSummed: true},
   {key: 'taxTotal', label: 'tax', kind: 'money', isSummed: true},
   {key: 'roundOff', label: 'roundOff', kind: 'money', isSummed: true},
-  {key: 'grandTotal', label: 'sales', kind: 'money', isSummed: true},
+  {
+    key: 'grandTotal',
+    label: 'sales',
+    kind: 'money',
+    isSummed: true,
+    netKey: 'netTotal',
+  },
   ...NET_SALES_COLUMNS,
 ];
 
-const TAX_AMOUNT_KEYS = [
-  'taxableAmount',
-  'taxAmount',
-  'returnedTaxableAmount',
-  'returnedTaxAmount',
-  'netTaxableAmount',
-  'netTaxAmount',
+const TAX_AMOUNT_COLUMNS = [
+  {key: 'taxableAmount', netKey: 'netTaxableAmount'},
+  {key: 'taxAmount', netKey: 'netTaxAmount'},
+  {key: 'returnedTaxableAmount'},
+  {key: 'returnedTaxAmount'},
+  {key: 'netTaxableAmount'},
+  {key: 'netTaxAmount'},
+  {key: 'cgstAmount', isOptional: true},
+  {key: 'sgstAmount', isOptional: true},
+  {key: 'utgstAmount', isOptional: true},
+  {key: 'igstAmount', isOptional: true},
 ] as const;
 
 const ITEM_COLUMNS = [
@@ -61,7 +75,7 @@ const TOP_ITEMS: ReportDefinition<keyof ReportRow<'top-items'>> = {
   columns: [
     ...ITEM_COLUMNS,
     {key: 'stockQty', label: 'stockQty', kind: 'qty'},
-    {key: 'qty', label: 'qty', kind: 'qty'},
+    {key: 'qty', label: 'qty', kind: 'qty', netKey: 'netQty'},
     {key: 'returnedQty', label: 'returnedQty', kind: 'qty'},
     {key: 'netQty', label: 'netQty', kind: 'qty'},
     {key: 'netTotal', label: 'netTotal', kind: 'money'},
@@ -97,7 +111,13 @@ export const REPORT_DEFINITIONS: {
     columns: [
       {key: 'mode', label: 'mode', kind: 'paymentMode'},
       {key: 'billCount', label: 'paymentCount', kind: 'count', isSummed: true},
-      {key: 'amount', label: 'sales', kind: 'money', isSummed: true},
+      {
+        key: 'amount',
+        label: 'sales',
+        kind: 'money',
+        isSummed: true,
+        netKey: 'netTotal',
+      },
       ...NET_SALES_COLUMNS,
     ],
     valueKey: 'netTotal',
@@ -110,8 +130,14 @@ export const REPORT_DEFINITIONS: {
     idKey: 'taxPercent',
     columns: [
       {key: 'taxPercent', label: 'taxPercent', kind: 'percent'},
-      ...TAX_AMOUNT_KEYS.map(
-        key => ({key, label: key, kind: 'money', isSummed: true}) as const,
+      ...TAX_AMOUNT_COLUMNS.map(
+        column =>
+          ({
+            ...column,
+            label: column.key,
+            kind: 'money',
+            isSummed: true,
+          }) as const,
       ),
     ],
     valueKey: 'netTaxAmount',

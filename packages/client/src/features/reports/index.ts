@@ -9,6 +9,7 @@ export {
 export * from './chartScale';
 export type {ReportColumn} from './columns';
 export {REPORT_DEFINITIONS} from './definitions';
+export {getRowBillFilter} from './getRowBillFilter';
 export {useReport, type Report} from './useReport';
 export {useReportNotice} from './useReportNotice';
 export * from './useStockFilterOptions';

@@ -55,6 +55,24 @@ describe('columns and CSV', () => {
     expect(column.total).toBe('₹9,00,71,99,25,47,40,993.10');
   });
 
+  it.each([
+    [{}, '', ''],
+    [{cgstAmount: '7.625', sgstAmount: '7.625'}, ',CGST,SGST', ',7.625,7.625'],
+    [{igstAmount: '15.25'}, ',IGST', ',15.25'],
+  ])('exports only the GST parts in %j, unrounded', (parts, headers, cells) => {
+    const row = {
+      ...Object.fromEntries(
+        REPORT_DEFINITIONS['tax-summary'].columns.map(({key}) => [key, '0']),
+      ),
+      netTaxAmount: '15.25',
+      ...parts,
+    };
+    expect(getCsvLines('tax-summary', [row])).toEqual([
+      expect.stringMatching(`,Net tax${headers}$`),
+      `0,0.00,0.00,0.00,0.00,0.00,15.25${cells}`,
+    ]);
+  });
+
   it.each(['=1+1', '+1', '-A1', '@SUM(A1)'])(
     'exports the text %s so that it is not a formula',
     text => {

@@ -68,13 +68,17 @@ export function useReport(
     {refetchOnMountOrArgChange: true},
   );
   const serverRows = query.currentData?.rows;
-  const rows = useMemo(
-    () =>
-      stockRows?.filter(
+  const rows = useMemo(() => {
+    if (stockRows) {
+      return stockRows.filter(
         row => stockFilter === 'all' || row.status === stockFilter,
-      ) ?? serverRows,
-    [stockRows, stockFilter, serverRows],
-  );
+      );
+    }
+    // Screens show the newest day first. The chart and the export keep the server's order.
+    return serverRows && definition.chartKind === 'timeline'
+      ? [...serverRows].reverse()
+      : serverRows;
+  }, [definition, stockRows, stockFilter, serverRows]);
   const columns = useMemo(
     () => createReportColumns(definition, rows ?? [], formatters),
     [definition, rows, formatters],
@@ -106,7 +110,7 @@ export function useReport(
             sendRequest<ReportResponse>({url: `/reports/${name}`, params}),
           )
         ).rows
-      : (rows ?? []);
+      : (serverRows ?? rows ?? []);
   }
 
   return {

@@ -3,7 +3,18 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Badge, Row} from '../../../components';
 
-export function BillBadges({bill}: {bill: Bill}): ReactElement {
+interface BillBadgesProps {
+  bill: Bill;
+  hasReturn: boolean;
+  /** Adds a badge to a synced bill too. */
+  showsSynced?: boolean;
+}
+
+export function BillBadges({
+  bill,
+  hasReturn,
+  showsSynced,
+}: BillBadgesProps): ReactElement {
   const {t} = useTranslation('bills');
   return (
     <Row gap="xs" wrap>
@@ -14,13 +25,17 @@ export function BillBadges({bill}: {bill: Bill}): ReactElement {
           label={t('status.cancelled')}
         />
       )}
-      {bill.syncState === 'local' ? (
+      {hasReturn && (
+        <Badge tone="warning" icon="arrow-undo" label={t('status.returned')} />
+      )}
+      {bill.syncState === 'local' && (
         <Badge
           tone="warning"
           icon="cloud-upload"
           label={t('status.unsynced')}
         />
-      ) : (
+      )}
+      {bill.syncState === 'synced' && showsSynced && (
         <Badge tone="success" icon="cloud-done" label={t('status.synced')} />
       )}
     </Row>

@@ -1,13 +1,13 @@
 import {useBillSummarizer} from '@counterfoil/client/features/bills';
 import {useFormatters} from '@counterfoil/client/features/formatting';
 import {useToday} from '@counterfoil/client/features/session';
-import type {Bill} from '@counterfoil/domain/schemas';
+import type {ListedBill} from '@counterfoil/domain/bills';
 import type {ReactElement} from 'react';
 import {AppText, ListCard} from '../../../components';
 import {useAppNavigation} from '../../../navigation';
 import {BillBadges} from './BillBadges';
 
-export function BillCard({bill}: {bill: Bill}): ReactElement {
+export function BillCard({bill}: {bill: ListedBill}): ReactElement {
   const navigation = useAppNavigation();
   const {formatDateTime, formatMoney, formatTime} = useFormatters();
   const {customerName, counterName, paymentModes} = useBillSummarizer()(bill);
@@ -29,9 +29,7 @@ export function BillCard({bill}: {bill: Bill}): ReactElement {
           {customerName}
         </AppText>
       )}
-      {(bill.status === 'cancelled' || bill.syncState === 'local') && (
-        <BillBadges bill={bill} />
-      )}
+      <BillBadges bill={bill} hasReturn={bill.hasReturn} />
     </ListCard>
   );
 }

@@ -11,6 +11,7 @@ import {StyleSheet} from 'react-native';
 import {
   AppText,
   Badge,
+  Banner,
   Button,
   Card,
   Column,
@@ -48,12 +49,20 @@ function LineRow({line}: {line: BillLineView}): ReactElement {
 
 export function BillDetailBody({bill}: {bill: BillDetail}): ReactElement {
   const {t} = useTranslation('bills');
-  const {createdAt, lines, totals, sections, creditNotes, cancellation} =
-    useBillView(bill);
+  const {
+    createdAt,
+    lines,
+    totals,
+    sections,
+    creditNotes,
+    rejectionMessage,
+    cancellation,
+  } = useBillView(bill);
   const [isCancelOpen, setIsCancelOpen] = useState(false);
 
   return (
     <>
+      {rejectionMessage && <Banner tone="danger" message={rejectionMessage} />}
       <Card>
         <Column gap="xs" align="center">
           <AppText
@@ -62,7 +71,11 @@ export function BillDetailBody({bill}: {bill: BillDetail}): ReactElement {
             {formatMoney(bill.grandTotal, bill.seller.currency)}
           </AppText>
           <AppText variant="caption">{createdAt}</AppText>
-          <BillBadges bill={bill} />
+          <BillBadges
+            showsSynced
+            bill={bill}
+            hasReturn={creditNotes.length > 0}
+          />
         </Column>
       </Card>
       <BillActions bill={bill} />

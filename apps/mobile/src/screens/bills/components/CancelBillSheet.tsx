@@ -6,7 +6,9 @@ import {
   AppText,
   BottomSheet,
   Button,
+  Chip,
   ErrorBanner,
+  Row,
   TextField,
   useToast,
 } from '../../../components';
@@ -22,7 +24,7 @@ export function CancelBillSheet({
 }: CancelBillSheetProps): ReactElement {
   const {t} = useTranslation('bills');
   const showToast = useToast();
-  const {control, isDirty, isSubmitting, errorMessage, submit} =
+  const {control, isDirty, isSubmitting, errorMessage, commonReasons, submit} =
     useCancelBillForm(bill, () => {
       onClose();
       showToast(t('cancel.done', {billNo: bill.billNo}));
@@ -43,11 +45,15 @@ export function CancelBillSheet({
       }>
       <AppText color="secondaryText">{t('cancel.message')}</AppText>
       <TextField
-        optional
         control={control}
         name="cancelReason"
         label={t('fields.cancelReason')}
       />
+      <Row gap="xs" wrap>
+        {commonReasons.map(({label, fillReason}) => (
+          <Chip key={label} label={label} onPress={fillReason} />
+        ))}
+      </Row>
       <ErrorBanner error={errorMessage} />
     </BottomSheet>
   );

@@ -1,11 +1,8 @@
 import {
-  getCellValue,
   STOCK_STATUS_TONES,
   type ReportColumn,
   type ReportRecord,
 } from '@counterfoil/client/features/reports';
-import {spacing} from '@counterfoil/client/theme';
-import {isZero} from '@counterfoil/domain/money';
 import type {StockReportStatus} from '@counterfoil/domain/reports';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
@@ -14,55 +11,71 @@ import {AppText, Badge, Card, Column, Row} from '../../../components';
 interface ReportRowCardProps {
   row: ReportRecord;
   columns: ReportColumn[];
+  onPress: (() => void) | undefined;
 }
 
-/** A table row as a card: its name and main figure, then each other cell that is neither empty nor zero. */
+/** A table row as a card: its name and main figure, then each other informative cell. */
 export function ReportRowCard({
   row,
   columns,
+  onPress,
 }: ReportRowCardProps): ReactElement {
-  const formatRole = (role: ReportColumn['role']): string | undefined =>
-    columns.find(column => column.role === role)?.formatCell(row);
-  const detailColumns = columns.filter(({key, role, isNumeric}) => {
-    const value = getCellValue(row, key);
-    return role === 'detail' && value !== '' && !(isNumeric && isZero(value));
-  });
+  const findColumn = (role: ReportColumn['role']): ReportColumn | undefined =>
+    columns.find(column => column.role === role);
+  const name = findColumn('name')?.formatCell(row);
+  const caption = findColumn('caption')?.formatCell(row);
+  const valueColumn = findColumn('value');
+  const statusColumn = columns.find(({kind}) => kind === 'stockStatus');
+  const detailColumns = columns.filter(
+    column =>
+      column.role === 'detail' &&
+      column !== statusColumn &&
+      column.isInformative(row),
+  );
 
   return (
-    <Card>
-      <Row
-        accessible
-        aria-label={`${formatRole('name')}: ${formatRole('value')}`}>
-        <Column flex>
+    <Card onPress={onPress}>
+      <Row accessible align="flex-start">
+        <Column flex gap="xs" align="flex-start">
           <AppText variant="strong" numberOfLines={2}>
-            {formatRole('name')}
+            {name}
+          </AppText>
+          <Row gap="sm" wrap>
+            {statusColumn && (
+              <Badge
+                tone={
+                  STOCK_STATUS_TONES[row[statusColumn.key] as StockReportStatus]
+                }
+                label={statusColumn.formatCell(row)}
+              />
+            )}
+            {caption ? <AppText variant="caption">{caption}</AppText> : null}
+          </Row>
+        </Column>
+        <Column gap="none" align="flex-end" style={styles.value}>
+          <AppText variant="heading" color="accentText" align="right">
+            {valueColumn?.formatCell(row)}
+          </AppText>
+          <AppText variant="caption" align="right">
+            {valueColumn?.label}
           </AppText>
         </Column>
-        <AppText variant="heading" color="accentText">
-          {formatRole('value')}
-        </AppText>
       </Row>
-      <Row wrap style={styles.details}>
-        {detailColumns.map(({key, kind, label, formatCell}) =>
-          kind === 'stockStatus' ? (
-            <Badge
-              key={key}
-              tone={STOCK_STATUS_TONES[row[key] as StockReportStatus]}
-              label={formatCell(row)}
-            />
-          ) : (
+      {detailColumns.length > 0 && (
+        <Row gap="sm" align="flex-end" wrap>
+          {detailColumns.map(({key, label, formatCell}) => (
             <View key={key} accessible style={styles.detail}>
               <AppText variant="caption">{label}</AppText>
               <AppText variant="captionStrong">{formatCell(row)}</AppText>
             </View>
-          ),
-        )}
-      </Row>
+          ))}
+        </Row>
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  details: {rowGap: spacing.sm},
-  detail: {minWidth: '30%', maxWidth: '100%'},
+  value: {maxWidth: '55%'},
+  detail: {minWidth: '31%', maxWidth: '100%'},
 });

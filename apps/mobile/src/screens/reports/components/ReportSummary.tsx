@@ -37,6 +37,7 @@ export function ReportSummary({
           <AppText variant="label" color="secondaryText">
             {chart.title}
           </AppText>
+          {chart.total && <AppText variant="figure">{chart.total}</AppText>}
           <ChartComponent chart={chart} />
         </Card>
       )}

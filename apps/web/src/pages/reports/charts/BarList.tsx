@@ -15,7 +15,7 @@ export function BarList({
       {points.map(point => (
         <li
           key={point.key}
-          className="grid grid-cols-[minmax(0,1fr)_auto] items-center gap-x-4 gap-y-1.5 @2xl:grid-cols-[14rem_1fr_8rem]">
+          className="grid grid-cols-[minmax(0,1fr)_auto] items-center gap-x-4 gap-y-1.5 @2xl:grid-cols-[minmax(0,1fr)_2fr_8rem]">
           <span className="truncate font-semibold">{point.label}</span>
           <span className="text-right font-bold tabular-nums @2xl:order-last">
             {point.text}

@@ -23,9 +23,10 @@ const AXIS_PROPS = {
 export const LABEL_AXIS_PROPS = {
   ...AXIS_PROPS,
   dataKey: 'label',
-  minTickGap: 20,
+  interval: 'equidistantPreserveStart',
+  minTickGap: 12,
   tickMargin: 8,
-};
+} as const;
 export const GRID_PROPS = {
   vertical: false,
   stroke: CHART_COLORS.neutral,
