@@ -1,7 +1,7 @@
 import {createContext, use, type ReactElement, type ReactNode} from 'react';
 import {I18nextProvider} from 'react-i18next';
 import {Provider} from 'react-redux';
-import type {Client} from './createClient';
+import type {Client} from './createBaseClient';
 
 const ClientContext = createContext<Client | null>(null);
 

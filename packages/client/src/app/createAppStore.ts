@@ -3,7 +3,7 @@ import {v4 as createUuid} from 'uuid';
 import {languageChanged} from '../features/preferences/preferencesSlice';
 import {endSession, selectEmail, updateMember} from '../features/session';
 import {createI18n, matchLanguage} from '../locales';
-import type {ClientServices, Clock} from '../platform';
+import type {BaseClientServices, Clock} from '../platform';
 import {api} from '../services';
 import {Authenticator} from '../services/Authenticator';
 import {createAuthorizedHttp} from '../services/createAuthorizedHttp';
@@ -25,7 +25,7 @@ const systemClock: Clock = {
 };
 
 function createThunkContext(
-  services: ClientServices,
+  services: BaseClientServices,
   store: StoreApi,
 ): ThunkContext {
   const {clock = systemClock, crashReporter, secretStore, tabs} = services;
@@ -48,7 +48,7 @@ function createThunkContext(
       authenticator,
       () => store.getState().replica.data.installation.id,
     ),
-    i18n: createI18n(),
+    i18n: createI18n(services.defaultTranslations),
     loadTranslations: services.loadTranslations,
     persistence: new Persistence(services.storage, store),
     secretStore,
@@ -62,7 +62,7 @@ function createThunkContext(
   };
 }
 
-export function createAppStore(services: ClientServices): {
+export function createAppStore(services: BaseClientServices): {
   store: AppStore;
   context: ThunkContext;
 } {

@@ -1,2 +1,3 @@
 export * from './ClientProvider';
+export * from './createBaseClient';
 export * from './createClient';

@@ -1,8 +1,7 @@
 import {warmUpIndexes} from '../features/catalog';
 import {completeLogout} from '../features/session';
-import type {ClientServices, Unsubscribe} from '../platform';
+import type {BaseClientServices, Unsubscribe} from '../platform';
 import {api} from '../services';
-import {connectSocketIo} from '../services/connectSocketIo';
 import type {AppStore, ThunkContext} from '../store';
 import {foregroundChanged, networkChanged} from '../sync/syncSlice';
 import {watchState} from './watchState';
@@ -11,12 +10,7 @@ import {watchState} from './watchState';
 export function startListeners(
   store: AppStore,
   {authenticator, crashReporter, persistence, syncLoop}: ThunkContext,
-  {
-    apiUrl,
-    network,
-    foreground,
-    connectSocket = connectSocketIo,
-  }: ClientServices,
+  {apiUrl, network, foreground, connectSocket}: BaseClientServices,
 ): Unsubscribe {
   syncLoop.start();
   const unsubscribes = [

@@ -1,5 +1,5 @@
 import {createInstance, type i18n as I18n} from 'i18next';
-import en from './en';
+import type en from './en';
 import {DEFAULT_LANGUAGE, type Language} from './languages';
 
 declare module 'i18next' {
@@ -9,23 +9,25 @@ declare module 'i18next' {
   }
 }
 
-/** Resolves to a language's translations by namespace. */
+/** A language's translations by namespace. */
+export type Translations = Record<string, object>;
+
 export type TranslationLoader = (
   language: Exclude<Language, typeof DEFAULT_LANGUAGE>,
-) => Promise<Record<string, object>>;
+) => Promise<Translations>;
 
 export const importTranslations: TranslationLoader = async language =>
   (await (language === 'hi' ? import('./hi') : import('./ta'))).default;
 
 /** Hermes has no Intl.PluralRules; i18next then uses _one for 1 and _other otherwise, which suits all three languages. */
-export function createI18n(): I18n {
+export function createI18n(defaultTranslations: Translations): I18n {
   const i18n = createInstance();
   void i18n.init({
     lng: DEFAULT_LANGUAGE,
     fallbackLng: DEFAULT_LANGUAGE,
     defaultNS: 'common',
-    ns: Object.keys(en),
-    resources: {en},
+    ns: Object.keys(defaultTranslations),
+    resources: {[DEFAULT_LANGUAGE]: defaultTranslations},
     initAsync: false,
     // React escapes text when it renders.
     interpolation: {escapeValue: false},

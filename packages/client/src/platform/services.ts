@@ -1,5 +1,5 @@
 import type {AxiosAdapter} from 'axios';
-import type {TranslationLoader} from '../locales';
+import type {TranslationLoader, Translations} from '../locales';
 
 export type Unsubscribe = () => void;
 
@@ -74,4 +74,9 @@ export interface ClientServices {
   createId?: () => string;
   httpAdapter?: AxiosAdapter;
   connectSocket?: SocketConnector;
+}
+
+export interface BaseClientServices extends ClientServices {
+  defaultTranslations: Translations;
+  connectSocket: SocketConnector;
 }
