@@ -32,6 +32,7 @@ const ITEM_COLUMNS = {
   variant: 'jsonb',
   packs: 'jsonb',
   priceRules: 'jsonb',
+  isQuickPick: 'boolean',
 } satisfies Record<keyof ItemInput, string>;
 
 export const ITEM_FIELDS = [
