@@ -1,5 +1,8 @@
-import {isIndianStore, isValidGstin} from '@counterfoil/domain/india';
-import type {Supplier, SupplierProfile} from '@counterfoil/domain/suppliers';
+import {
+  isValidSupplierTaxId,
+  type Supplier,
+  type SupplierProfile,
+} from '@counterfoil/domain/suppliers';
 import {v7 as createId} from 'uuid';
 import {findChangedFields} from '../audit/compareValues';
 import {recordAudit} from '../audit/recordAudit';
@@ -63,7 +66,7 @@ function requireValidTaxId(
   {store}: StoreTransaction,
   taxId: SupplierProfile['taxId'],
 ): void {
-  if (taxId && isIndianStore(store) && !isValidGstin(taxId)) {
+  if (!isValidSupplierTaxId(taxId, store)) {
     throw new HttpError(
       400,
       'INVALID_REQUEST',

@@ -1,2 +1,3 @@
 export * from './inStoreCode';
 export * from './labelFormats';
+export * from './purchaseLabels';

@@ -1,5 +1,6 @@
 import {getStockUnitQty} from '../billing';
 import {compareDecimals, isPositive} from '../money';
+import {isValidSerialNumber} from '../scanning';
 import type {PurchaseLineInput} from './purchase';
 
 type CheckedLine = Pick<
@@ -12,18 +13,37 @@ function findDuplicate(values: readonly string[]): string | undefined {
   return values.find(value => seenValues.size === seenValues.add(value).size);
 }
 
+export function hasExcessSerialNumbers({
+  qty,
+  pack,
+  serialNumbers,
+}: Omit<CheckedLine, 'id'>): boolean {
+  return (
+    compareDecimals(
+      String(serialNumbers?.length ?? 0),
+      getStockUnitQty({qty, packSize: pack?.size}),
+    ) > 0
+  );
+}
+
 /** Checks the rules that span fields or lines. Returns a technical message for the first violation, else null. */
 export function findPurchaseViolation(
   lines: readonly CheckedLine[],
 ): string | null {
-  for (const [index, {qty, pack, serialNumbers}] of lines.entries()) {
+  for (const [index, line] of lines.entries()) {
+    const {qty, pack, serialNumbers} = line;
     const stockUnitQty = getStockUnitQty({qty, packSize: pack?.size});
     if (!isPositive(stockUnitQty)) {
       return `lines.${index}.qty × pack.size must be at least 0.001`;
     }
-    const serialNumberCount = String(serialNumbers?.length ?? 0);
-    if (compareDecimals(serialNumberCount, stockUnitQty) > 0) {
-      return `lines.${index}.serialNumbers must have at most ${stockUnitQty} entries; received ${serialNumberCount}`;
+    if (hasExcessSerialNumbers(line)) {
+      return `lines.${index}.serialNumbers must have at most ${stockUnitQty} entries; received ${serialNumbers?.length}`;
+    }
+    const invalidImei = serialNumbers?.find(
+      serialNumber => !isValidSerialNumber(serialNumber),
+    );
+    if (invalidImei) {
+      return `lines.${index}.serialNumbers has an IMEI with a wrong check digit: ${invalidImei}`;
     }
   }
   const duplicateId = findDuplicate(lines.map(line => line.id));

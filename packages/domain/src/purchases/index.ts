@@ -1,4 +1,5 @@
 export * from './calculatePurchase';
 export * from './calculatePurchaseReturn';
+export * from './draftLines';
 export * from './findPurchaseViolation';
 export * from './purchase';

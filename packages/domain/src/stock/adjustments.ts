@@ -49,15 +49,22 @@ export function convertDeltaToQty(
     : convertQtyToDelta(reason, delta, stockQty);
 }
 
-/** Takes a loss from the item's batches as a sale would. An expiry takes the expired batches first. */
+/** Takes a loss from the item's batches as a sale would. An expiry takes the expired batches first. A gain goes to the given batch. */
 export function splitAdjustmentByBatch(
   item: Item,
-  {reason, delta}: {reason: CountReason; delta: Decimal},
+  {
+    reason,
+    delta,
+    batchNo,
+    expiryDate,
+  }: Omit<StockChange, 'itemId'> & {reason: CountReason},
   today: IsoDate,
 ): StockChange[] {
   const itemId = item.id;
   if (!isNegative(delta)) {
-    return isZero(delta) ? [] : [{itemId, delta}];
+    return isZero(delta)
+      ? []
+      : [{itemId, delta, batchNo: batchNo ?? expiryDate, expiryDate}];
   }
   const qty = negateDecimal(delta);
   const [batches] = allocateBatches(

@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {isIndianStore, isValidGstin} from '../india';
 import {
   addressSchema,
   phoneSchema,
@@ -28,6 +29,14 @@ export const supplierProfileSchema = z.object({
   openingBalance: signedAmountSchema.default('0'),
 });
 export type SupplierProfile = z.infer<typeof supplierProfileSchema>;
+
+/** An Indian store's supplier has a GSTIN or no tax ID. */
+export function isValidSupplierTaxId(
+  taxId: SupplierProfile['taxId'],
+  store: {currency: string},
+): boolean {
+  return !taxId || !isIndianStore(store) || isValidGstin(taxId);
+}
 
 export const supplierSchema = supplierProfileSchema.extend({
   id: idSchema,

@@ -1,5 +1,6 @@
 import type {Item} from '@counterfoil/domain/schemas';
 import type {ScreenComponents} from '../../navigation';
+import {ItemDetailScreen} from './ItemDetailScreen';
 import {ItemFormScreen} from './ItemFormScreen';
 import {ItemPickerScreen} from './ItemPickerScreen';
 import {ItemScannerScreen} from './ItemScannerScreen';
@@ -7,6 +8,7 @@ import {ItemsScreen} from './ItemsScreen';
 
 export type ItemsParams = {
   Items: undefined;
+  ItemDetail: {itemId: string};
   ItemForm: {itemId?: string; code?: string};
   ItemPicker: undefined;
   ItemScanner: undefined;
@@ -20,6 +22,7 @@ export type ItemsResults = {
 
 export const itemsScreens: ScreenComponents<ItemsParams> = {
   Items: ItemsScreen,
+  ItemDetail: ItemDetailScreen,
   ItemForm: ItemFormScreen,
   ItemPicker: ItemPickerScreen,
   ItemScanner: ItemScannerScreen,

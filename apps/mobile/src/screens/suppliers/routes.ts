@@ -1,5 +1,13 @@
 import type {ScreenComponents} from '../../navigation';
+import {SupplierDetailScreen} from './SupplierDetailScreen';
+import {SuppliersScreen} from './SuppliersScreen';
 
-export type SuppliersParams = Record<never, never>;
+export type SuppliersParams = {
+  Suppliers: undefined;
+  SupplierDetail: {supplierId: string};
+};
 
-export const suppliersScreens: ScreenComponents<SuppliersParams> = {};
+export const suppliersScreens: ScreenComponents<SuppliersParams> = {
+  Suppliers: SuppliersScreen,
+  SupplierDetail: SupplierDetailScreen,
+};

@@ -1,0 +1,106 @@
+import {useLabelForm} from '@counterfoil/client/features/labels';
+import {spacing} from '@counterfoil/client/theme';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {
+  AppText,
+  Button,
+  Column,
+  EmptyState,
+  IconButton,
+  IntegerField,
+  OfflineBanner,
+  Row,
+  RowGroup,
+  Screen,
+  SelectField,
+  SubmitFooter,
+  useDiscardGuard,
+} from '../../components';
+import {usePlatform} from '../../context/PlatformContext';
+import type {ScreenProps} from '../../navigation';
+import {ItemEntryButtons} from '../items/components/ItemEntryButtons';
+
+export function LabelsScreen({route}: ScreenProps<'Labels'>): ReactElement {
+  const {t} = useTranslation(['labels', 'items']);
+  const {files, sharing} = usePlatform();
+  const form = useLabelForm(
+    route.params?.entries ?? [],
+    async ({fileName, bytes, mimeType}) =>
+      sharing.shareFile({
+        uri: await files.writeCacheFile(fileName, new Uint8Array(bytes)),
+        mimeType,
+      }),
+  );
+  const {control, rows, addItemsWithoutCode} = form;
+  useDiscardGuard(form.isDirty);
+
+  return (
+    <Screen
+      title={t('items:tools.labels')}
+      footer={
+        rows.length > 0 && (
+          <SubmitFooter form={form} submitLabel={form.submitLabel} />
+        )
+      }>
+      <OfflineBanner />
+      <SelectField
+        control={control}
+        name="format"
+        label={t('format')}
+        hint={t('printHint')}
+        options={form.formatOptions}
+      />
+      <Column gap="xs">
+        <ItemEntryButtons onPick={form.addItem} />
+        {addItemsWithoutCode && (
+          <Button
+            variant="ghost"
+            label={t('addWithoutCode')}
+            onPress={addItemsWithoutCode}
+          />
+        )}
+      </Column>
+      {rows.length === 0 ? (
+        <EmptyState
+          icon="pricetags-outline"
+          title={t('emptyTitle')}
+          message={t('emptyMessage')}
+        />
+      ) : (
+        <RowGroup>
+          {rows.map(({key, index, name, description}) => (
+            <Row key={key} gap="xs" style={styles.row}>
+              <Column flex gap="xs">
+                <AppText variant="strong" numberOfLines={3}>
+                  {name}
+                </AppText>
+                <AppText variant="caption">{description}</AppText>
+              </Column>
+              <Column style={styles.count}>
+                <IntegerField
+                  control={control}
+                  name={`entries.${index}.count`}
+                  label={t('count')}
+                />
+              </Column>
+              <IconButton
+                variant="plain"
+                icon="close"
+                color="secondaryText"
+                label={t('items:remove', {name})}
+                onPress={() => form.removeRow(index)}
+              />
+            </Row>
+          ))}
+        </RowGroup>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {paddingVertical: spacing.md, paddingLeft: spacing.lg},
+  count: {width: 80},
+});

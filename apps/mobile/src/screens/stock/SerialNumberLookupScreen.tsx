@@ -1,0 +1,74 @@
+import {joinDetails} from '@counterfoil/client/features/items';
+import {useSerialNumberLookup} from '@counterfoil/client/features/stock';
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  AppText,
+  Badge,
+  Card,
+  List,
+  ListCard,
+  Screen,
+  SearchBar,
+} from '../../components';
+import {useOpenForResult} from '../../navigation';
+import {useGetDocumentOpener} from './useGetDocumentOpener';
+
+export function SerialNumberLookupScreen(): ReactElement {
+  const {t} = useTranslation(['stock', 'items']);
+  const openForResult = useOpenForResult();
+  const getDocumentOpener = useGetDocumentOpener();
+  const [search, setSearch] = useState({text: '', isSubmitted: false});
+  const {rows, summary, emptyState, error, onRetry} = useSerialNumberLookup(
+    search.isSubmitted ? search.text : '',
+  );
+
+  async function scanSerialNumber(): Promise<void> {
+    const code = await openForResult('ScanCode');
+    if (code) {
+      setSearch({text: code.value, isSubmitted: true});
+    }
+  }
+
+  return (
+    <Screen
+      title={t('items:tools.serialNumbers')}
+      scroll={false}
+      toolbar={
+        <SearchBar
+          autoFocus
+          value={search.text}
+          placeholder={t('serial.search')}
+          onChangeText={text => setSearch({text, isSubmitted: false})}
+          onSubmit={() => setSearch({...search, isSubmitted: true})}
+          onScan={scanSerialNumber}
+        />
+      }>
+      <List
+        data={rows}
+        keyExtractor={event => event.key}
+        isLoading={!rows && !error}
+        error={error}
+        onRetry={onRetry}
+        empty={{icon: 'shield-checkmark-outline', ...emptyState}}
+        header={
+          summary && (
+            <Card>
+              <AppText variant="heading">{summary.itemName}</AppText>
+              {summary.badges.map(badge => (
+                <Badge key={badge.label} {...badge} />
+              ))}
+            </Card>
+          )
+        }
+        renderItem={({item: event}) => (
+          <ListCard
+            title={event.title}
+            subtitle={joinDetails([event.date, event.details])}
+            onPress={getDocumentOpener(event)}
+          />
+        )}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,99 @@
+import {useFormatters} from '@counterfoil/client/features/formatting';
+import {
+  useDescribeBalance,
+  useSupplierDetail,
+} from '@counterfoil/client/features/suppliers';
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  AppText,
+  Button,
+  IconButton,
+  List,
+  ListCard,
+  Screen,
+} from '../../components';
+import type {ScreenProps} from '../../navigation';
+import {FactCard} from '../items/components/FactCard';
+import {SupplierPaymentSheet} from './components/SupplierPaymentSheet';
+import {SupplierSheet} from './components/SupplierSheet';
+
+export function SupplierDetailScreen({
+  route,
+  navigation,
+}: ScreenProps<'SupplierDetail'>): ReactElement {
+  const {t} = useTranslation('purchases');
+  const {formatMoney} = useFormatters();
+  const describeBalance = useDescribeBalance();
+  const {supplier, facts, entries} = useSupplierDetail(route.params.supplierId);
+  const [openSheet, setOpenSheet] = useState<'profile' | 'payment' | null>(
+    null,
+  );
+  const balance = supplier && describeBalance(supplier.balance);
+  const Sheet = openSheet === 'profile' ? SupplierSheet : SupplierPaymentSheet;
+
+  return (
+    <Screen
+      title={supplier?.name ?? t('form.supplier')}
+      scroll={false}
+      actions={
+        supplier && (
+          <IconButton
+            icon="create-outline"
+            label={t('suppliers.edit')}
+            onPress={() => setOpenSheet('profile')}
+          />
+        )
+      }
+      footer={
+        supplier && (
+          <Button
+            icon="cash-outline"
+            label={t('suppliers.recordPayment')}
+            onPress={() => setOpenSheet('payment')}
+          />
+        )
+      }>
+      <List
+        data={entries.rows}
+        keyExtractor={entry => entry.id}
+        isLoading={!entries.rows && !entries.error}
+        error={entries.error}
+        onRetry={entries.onRetry}
+        onEndReached={entries.onLoadMore}
+        isLoadingMore={entries.isLoadingMore}
+        header={
+          balance && (
+            <FactCard
+              facts={[
+                {label: balance.label, value: balance.amount, isTotal: true},
+                ...facts,
+              ]}
+            />
+          )
+        }
+        empty={{icon: 'document-text-outline', title: t('suppliers.noEntries')}}
+        renderItem={({item: {purchaseId, ...entry}}) => (
+          <ListCard
+            title={entry.title}
+            subtitle={entry.details}
+            value={formatMoney(entry.amount)}
+            trailing={
+              <AppText
+                variant="caption"
+                align="right">{`${t('suppliers.balance')} ${formatMoney(entry.balance)}`}</AppText>
+            }
+            onPress={
+              purchaseId
+                ? () => navigation.navigate('PurchaseDetail', {purchaseId})
+                : undefined
+            }
+          />
+        )}
+      />
+      {supplier && openSheet && (
+        <Sheet supplier={supplier} onClose={() => setOpenSheet(null)} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,142 @@
+import {purchaseInputSchema} from '@counterfoil/domain/purchases';
+import {useEffect, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useAppDispatch, useAppSelector} from '../../store';
+import {syncNow} from '../../sync';
+import type {Confirm} from '../delivery';
+import {useSubmitForm, type SubmitForm} from '../forms';
+import type {Fact} from '../items';
+import {useToday} from '../session';
+import type {SelectOption} from '../settings';
+import {
+  usePastDateSchema,
+  useSettlementOptions,
+  useSupplierList,
+  useSupplierTaxIdField,
+} from '../suppliers';
+import {
+  draftCleared,
+  draftHeaderChanged,
+  selectPurchaseDraft,
+  type PurchaseHeader,
+} from './draftSlice';
+import {parseDraftLine, selectDraftTotals} from './draftTotals';
+import {purchasesApi} from './purchasesApi';
+import {useListTotals} from './useListTotals';
+
+const headerSchema = purchaseInputSchema.omit({
+  id: true,
+  kind: true,
+  lines: true,
+});
+
+export interface PurchaseForm extends SubmitForm<PurchaseHeader> {
+  supplierNames: string[];
+  taxIdLabel: string;
+  /** The chosen supplier's tax ID, which applies while the field is blank. */
+  storedTaxId: string | undefined;
+  paymentModeOptions: SelectOption[];
+  totals: Fact[];
+  /** True after an attempt to save invalid lines. */
+  showsLineErrors: boolean;
+  discardDraft(confirm: Confirm): Promise<void>;
+}
+
+export function usePurchaseForm(
+  onSaved: (purchaseId: string) => void,
+): PurchaseForm {
+  const {t} = useTranslation(['purchases', 'common']);
+  const dispatch = useAppDispatch();
+  const listTotals = useListTotals();
+  const taxIdField = useSupplierTaxIdField();
+  const {rows: suppliers = []} = useSupplierList();
+  const [createPurchase] = purchasesApi.useCreatePurchaseMutation();
+  const [showsLineErrors, setShowsLineErrors] = useState(false);
+  const draft = useAppSelector(selectPurchaseDraft);
+  const lines = draft.lines.flatMap(line => parseDraftLine(line) ?? []);
+  const areLinesValid = lines.length > 0 && lines.length === draft.lines.length;
+  const blankHeader: PurchaseHeader = {
+    supplier: '',
+    supplierTaxId: '',
+    invoiceNo: '',
+    date: useToday(),
+    paymentMode: 'credit',
+    costIncludesTax: false,
+    isTotalRounded: false,
+  };
+
+  const submitForm = useSubmitForm<PurchaseHeader>({
+    schema: headerSchema.extend({
+      supplierTaxId: taxIdField.schema,
+      date: usePastDateSchema(),
+    }),
+    defaultValues: {...blankHeader, ...draft.header},
+    async onSubmit(header) {
+      if (!draft.id || !areLinesValid) {
+        return;
+      }
+      // An item that was created for this purchase must reach the server first.
+      await dispatch(syncNow());
+      await createPurchase({
+        ...header,
+        id: draft.id,
+        kind: 'purchase',
+        lines,
+      }).unwrap();
+      onSaved(draft.id);
+      dispatch(draftCleared());
+    },
+  });
+  const {form} = submitForm;
+
+  useEffect(() => {
+    // A reset reports no field name, and must not restore a draft that was just cleared.
+    const {unsubscribe} = form.watch((_values, {name}) => {
+      if (name) {
+        dispatch(draftHeaderChanged(form.getValues()));
+      }
+    });
+    return unsubscribe;
+  }, [dispatch, form]);
+
+  const supplierKey = form.watch('supplier').trim().toLowerCase();
+  const linesMessage = t(
+    draft.lines.length === 0 ? 'form.noLines' : 'form.invalidLines',
+  );
+
+  return {
+    ...submitForm,
+    errorMessage:
+      showsLineErrors && !areLinesValid
+        ? linesMessage
+        : submitForm.errorMessage,
+    supplierNames: suppliers.map(supplier => supplier.name),
+    taxIdLabel: taxIdField.label,
+    storedTaxId:
+      suppliers.find(({name}) => name.toLowerCase() === supplierKey)?.taxId ??
+      undefined,
+    paymentModeOptions: [
+      {value: 'credit', label: t('paymentModes.credit')},
+      ...useSettlementOptions(),
+    ],
+    totals: listTotals(useAppSelector(selectDraftTotals)),
+    showsLineErrors,
+    submit() {
+      setShowsLineErrors(!areLinesValid);
+      return submitForm.submit();
+    },
+    async discardDraft(confirm) {
+      if (
+        await confirm({
+          title: t('form.discardTitle'),
+          message: t('common:discard.message'),
+          confirmLabel: t('common:discard.confirm'),
+        })
+      ) {
+        form.reset(blankHeader);
+        setShowsLineErrors(false);
+        dispatch(draftCleared());
+      }
+    },
+  };
+}

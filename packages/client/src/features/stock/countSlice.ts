@@ -1,0 +1,56 @@
+import type {StockChange} from '@counterfoil/domain/billing';
+import type {CountReason} from '@counterfoil/domain/stock';
+import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import {registerSlice} from '../../store';
+
+/** Keeps the stored slice under the 1 MB limit of one value. */
+export const MAX_COUNT_ENTRY_COUNT = 4000;
+
+interface CountState {
+  reason: CountReason;
+  /** Newest first. An entry is a delta, so a sale after it still reduces the stock. */
+  entriesByReason: Record<CountReason, StockChange[]>;
+}
+
+const initialState: CountState = {
+  reason: 'count',
+  entriesByReason: {count: [], damage: [], expiry: [], production: []},
+};
+
+const countSlice = createSlice({
+  name: 'stockCount',
+  initialState,
+  reducers: {
+    countReasonChanged(state, {payload}: PayloadAction<CountReason>) {
+      state.reason = payload;
+    },
+    countEntrySet(
+      {entriesByReason},
+      {
+        payload: {reason, entry},
+      }: PayloadAction<{reason: CountReason; entry: StockChange}>,
+    ) {
+      entriesByReason[reason] = [
+        entry,
+        ...entriesByReason[reason].filter(
+          ({itemId}) => itemId !== entry.itemId,
+        ),
+      ];
+    },
+    countEntriesRemoved(
+      {entriesByReason},
+      {
+        payload: {reason, itemIds},
+      }: PayloadAction<{reason: CountReason; itemIds: string[]}>,
+    ) {
+      const removedIds = new Set(itemIds);
+      entriesByReason[reason] = entriesByReason[reason].filter(
+        ({itemId}) => !removedIds.has(itemId),
+      );
+    },
+  },
+});
+
+export const {countReasonChanged, countEntrySet, countEntriesRemoved} =
+  countSlice.actions;
+export const selectCount = registerSlice(countSlice, 'store');

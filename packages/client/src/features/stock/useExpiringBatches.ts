@@ -1,0 +1,145 @@
+import {countDaysBetween} from '@counterfoil/domain/dates';
+import {isPositive, negateDecimal} from '@counterfoil/domain/money';
+import type {BatchQty, Item} from '@counterfoil/domain/schemas';
+import {useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {createTableIndex} from '../../replica';
+import {useAppDispatch, useAppSelector, type AppThunk} from '../../store';
+import {selectItemById} from '../catalog';
+import {useFormatters} from '../formatting';
+import type {StatusBadge} from '../items';
+import {adjustStock} from '../outbox';
+import {selectIsOwner, useToday} from '../session';
+import type {SelectOption} from '../settings';
+import {useConfirmedWrite, type Feedback} from './useConfirmedWrite';
+
+/** Day counts. The first is the default. */
+export const EXPIRY_WINDOWS = ['30', '7', '90'] as const;
+export type ExpiryWindow = (typeof EXPIRY_WINDOWS)[number];
+
+const URGENT_DAY_COUNT = 7;
+
+export interface ExpiringBatch extends BatchQty {
+  key: string;
+  item: Item;
+  /** Negative after the expiry date. */
+  remainingDayCount: number;
+}
+
+interface ExpiringBatches {
+  rows: ExpiringBatch[];
+  windowOptions: SelectOption<ExpiryWindow>[];
+  getBadge(batch: ExpiringBatch): StatusBadge;
+  /** Null unless the member is an owner. */
+  writeOff: ((batch: ExpiringBatch) => Promise<void>) | null;
+  writeOffError: unknown;
+}
+
+const getItemsWithBatches = createTableIndex<Item, Map<string, Item>>(
+  () => new Map(),
+  (itemsById, previous, next) => {
+    if (next?.batches?.length) {
+      itemsById.set(next.id, next);
+    } else if (previous) {
+      itemsById.delete(previous.id);
+    }
+  },
+);
+
+function listDatedBatches(item: Item, today: string): ExpiringBatch[] {
+  return (item.batches ?? []).flatMap(batch =>
+    batch.expiryDate && isPositive(batch.qty)
+      ? [
+          {
+            ...batch,
+            key: item.id + batch.batchNo,
+            item,
+            remainingDayCount: countDaysBetween(today, batch.expiryDate),
+          },
+        ]
+      : [],
+  );
+}
+
+/** Reads the qty again, because a sale can arrive while the confirmation is open. */
+function writeOffBatch({
+  item: {id: itemId},
+  batchNo,
+  expiryDate,
+}: ExpiringBatch): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const batch = selectItemById(getState(), itemId)?.batches?.find(
+      candidate => candidate.batchNo === batchNo,
+    );
+    if (batch && isPositive(batch.qty)) {
+      await dispatch(
+        adjustStock([
+          {
+            itemId,
+            batchNo,
+            expiryDate,
+            delta: negateDecimal(batch.qty),
+            adjustmentReason: 'expiry',
+          },
+        ]),
+      );
+    }
+  };
+}
+
+/** Lists the batches in stock that have expired or expire within expiryWindow, earliest first. */
+export function useExpiringBatches(
+  expiryWindow: ExpiryWindow,
+  feedback: Feedback,
+): ExpiringBatches {
+  const {t} = useTranslation('stock');
+  const {formatQty} = useFormatters();
+  const dispatch = useAppDispatch();
+  const today = useToday();
+  const isOwner = useAppSelector(selectIsOwner);
+  const items = useAppSelector(state => state.replica.items);
+  const {runWrite, error} = useConfirmedWrite(feedback);
+
+  const writeOff = (batch: ExpiringBatch): Promise<void> =>
+    runWrite(
+      {
+        title: t('expiring.writeOffTitle'),
+        message: t('expiring.writeOffMessage', {
+          qty: formatQty(batch.qty, batch.item.unit),
+          name: batch.item.name,
+        }),
+        confirmLabel: t('expiring.writeOff'),
+        isDestructive: true,
+      },
+      () => dispatch(writeOffBatch(batch)),
+      t('adjust.saved'),
+    );
+
+  return {
+    rows: useMemo(
+      () =>
+        [...getItemsWithBatches(items).values()]
+          .flatMap(item => listDatedBatches(item, today))
+          .filter(batch => batch.remainingDayCount <= Number(expiryWindow))
+          .sort(
+            (left, right) => left.remainingDayCount - right.remainingDayCount,
+          ),
+      [expiryWindow, items, today],
+    ),
+    windowOptions: [...EXPIRY_WINDOWS]
+      .sort((left, right) => Number(left) - Number(right))
+      .map(value => ({value, label: t('expiring.window', {dayCount: value})})),
+    getBadge: ({remainingDayCount: count}) =>
+      count > 0
+        ? {
+            label: t('expiring.daysLeft', {count}),
+            tone: count <= URGENT_DAY_COUNT ? 'warning' : 'neutral',
+          }
+        : {
+            label: t(count < 0 ? 'expiring.expired' : 'expiring.lastDay'),
+            tone: 'danger',
+          },
+    writeOff: isOwner ? writeOff : null,
+    writeOffError: error,
+  };
+}

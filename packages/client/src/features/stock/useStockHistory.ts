@@ -1,0 +1,34 @@
+import type {Item} from '@counterfoil/domain/schemas';
+import type {StockHistoryRow} from '@counterfoil/domain/stock';
+import {useTranslation} from 'react-i18next';
+import {useFormatters} from '../formatting';
+import {joinDetails, useDescribeBatch, type StatusBadge} from '../items';
+import {usePagedRows, type PagedRows} from '../paging';
+import {createDeltaBadge} from './createDeltaBadge';
+import {stockApi} from './stockApi';
+
+export interface StockMoveView extends StockHistoryRow {
+  title: string;
+  time: string;
+  details: string;
+  badge: StatusBadge;
+}
+
+export function useStockHistory(item: Item): PagedRows<StockMoveView> {
+  const {t} = useTranslation('stock');
+  const {formatDateTime} = useFormatters();
+  const describeBatch = useDescribeBatch();
+  const history = usePagedRows(
+    stockApi.useListStockMovesInfiniteQuery(item.id),
+  );
+  return {
+    ...history,
+    rows: history.rows?.map(move => ({
+      ...move,
+      title: t(`reasons.${move.adjustmentReason ?? move.reason}`),
+      time: formatDateTime(move.at),
+      details: joinDetails([move.reference, describeBatch(move)]),
+      badge: createDeltaBadge(move.delta, item.unit),
+    })),
+  };
+}

@@ -1,0 +1,5 @@
+export * from './usePastDateSchema';
+export * from './useSupplierForm';
+export * from './useSupplierPaymentForm';
+export * from './useSuppliers';
+export * from './useSupplierTaxIdField';
