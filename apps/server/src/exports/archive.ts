@@ -11,7 +11,7 @@ import {
 
 /** Bookkeeping of the server, and figures derived from the other tables. Every other table with a store_id is exported. */
 const INTERNAL_TABLE_PATTERN =
-  '^(store_clock|item_code|sms_usage|sms_request|import_.*|.*summary.*)$';
+  '^(session|store_clock|item_code|sms_usage|sms_request|import_.*|.*summary.*)$';
 const INTERNAL_COLUMNS = [
   'store_id',
   'changed_at',
