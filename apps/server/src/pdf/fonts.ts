@@ -1,7 +1,7 @@
 import {readFileSync} from 'node:fs';
 import {createRequire} from 'node:module';
 import {transliterateText} from '@counterfoil/domain/thermal';
-import {create as parseFont} from 'fontkit';
+import {create as parseFont, type Font} from 'fontkit';
 
 const FONT_FAMILIES = {
   latin: {packageName: 'noto-sans', filePrefix: 'NotoSans'},
@@ -21,14 +21,32 @@ export interface TextRun {
 // Danda and the zero-width joiners belong to no one script, but are shaped with their word.
 const SCRIPT_RUN =
   /(?<devanagari>(?:[\p{Script=Devanagari}।॥]\p{Join_Control}*)+)|(?<tamil>(?:\p{Script=Tamil}\p{Join_Control}*)+)|[^\p{Script=Devanagari}\p{Script=Tamil}।॥]+/gu;
-const TEXT_WITHOUT_FONT =
-  /[^\p{Script=Latin}\p{Script=Greek}\p{Script=Cyrillic}\p{Script=Common}\p{Script=Inherited}]+|[^\P{So}©®™°]/gu;
+const NON_ASCII_CHARACTER = /[^ -~]/gu;
 
 const require = createRequire(import.meta.url);
 // Parsing a font takes far longer than drawing a bill, so documents share the parsed fonts.
-const fontsByPath = new Map<string, object>();
+const fontsByPath = new Map<string, Font>();
 
-/** PDFKit has no font fallback, so text is drawn in runs of one script. A script without a font is transliterated. */
+function loadFont(script: Script, isBold = false): Font {
+  const {packageName, filePrefix} = FONT_FAMILIES[script];
+  const weight = isBold ? '700Bold' : '400Regular';
+  const path = `@expo-google-fonts/${packageName}/${weight}/${filePrefix}_${weight}.ttf`;
+  const font =
+    fontsByPath.get(path) ??
+    (parseFont(readFileSync(require.resolve(path))) as Font);
+  fontsByPath.set(path, font);
+  return font;
+}
+
+function transliterateMissingGlyphs(text: string): string {
+  return text.replace(NON_ASCII_CHARACTER, character =>
+    loadFont('latin').hasGlyphForCodePoint(character.codePointAt(0) ?? 0)
+      ? character
+      : transliterateText(character),
+  );
+}
+
+/** PDFKit has no font fallback, so text is drawn in runs of one script. A character without a glyph is transliterated. */
 export function splitIntoRuns(text: string): TextRun[] {
   return Array.from(text.matchAll(SCRIPT_RUN), ({0: run, groups}): TextRun => {
     if (groups?.devanagari) {
@@ -36,10 +54,7 @@ export function splitIntoRuns(text: string): TextRun[] {
     }
     return groups?.tamil
       ? {text: run, script: 'tamil'}
-      : {
-          text: run.replace(TEXT_WITHOUT_FONT, transliterateText),
-          script: 'latin',
-        };
+      : {text: transliterateMissingGlyphs(run), script: 'latin'};
   });
 }
 
@@ -48,12 +63,7 @@ export function selectFont(
   script: Script,
   isBold: boolean,
 ): void {
-  const {packageName, filePrefix} = FONT_FAMILIES[script];
-  const weight = isBold ? '700Bold' : '400Regular';
-  const path = `@expo-google-fonts/${packageName}/${weight}/${filePrefix}_${weight}.ttf`;
-  const font =
-    fontsByPath.get(path) ?? parseFont(readFileSync(require.resolve(path)));
-  fontsByPath.set(path, font);
   // PDFKit accepts a fontkit font, which @types/pdfkit does not declare yet.
+  const font: object = loadFont(script, isBold);
   pdf.font(font as PDFKit.Mixins.PDFFontSource);
 }

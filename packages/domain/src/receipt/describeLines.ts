@@ -7,7 +7,12 @@ import {isIndianStore} from '../india';
 import {isPositive, toDecimal, type Decimal} from '../money';
 import type {BillLine, Seller, ZeroTaxKind} from '../schemas';
 import type {DocumentSection} from './documentContent';
-import {formatDocumentDate, formatFigure, removeEmpty} from './format';
+import {
+  formatDocumentDate,
+  formatFigure,
+  formatLineQty,
+  removeEmpty,
+} from './format';
 import {isGstRegistered} from './describeParties';
 
 /** A line of a bill or quotation, or a credit note line, which has no price. */
@@ -81,7 +86,7 @@ function formatCells(
   const discount = getLineDiscount(line);
   return {
     hsn: isGstRegistered(seller) ? (line.hsn ?? '') : '',
-    qty: `${toDecimal(line.qty)} ${line.unit}`,
+    qty: formatLineQty(line),
     mrp: formatCell(line.mrp),
     price: formatCell(line.unitPrice),
     discount: formatCell(isPositive(discount) && discount),

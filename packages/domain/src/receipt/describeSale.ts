@@ -103,6 +103,7 @@ export function describeBill(
   bill: BillWithLines,
   timeZone: string,
 ): DocumentContent {
+  const isCancelled = bill.status === 'cancelled';
   const content = describeSale(bill, {
     title: getBillTitle(bill),
     fields: [
@@ -111,9 +112,11 @@ export function describeBill(
       ...describeSupply(bill),
     ],
     settlementRows: describeSettlement(bill),
-    warrantyStartDate: getLocalDate(bill.createdAt, timeZone),
+    warrantyStartDate: isCancelled
+      ? undefined
+      : getLocalDate(bill.createdAt, timeZone),
   });
-  return bill.status === 'cancelled'
+  return isCancelled
     ? {...content, stamp: 'CANCELLED', notes: ['This bill was cancelled.']}
     : {...content, notes: ['Thank you!']};
 }

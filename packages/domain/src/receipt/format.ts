@@ -1,6 +1,6 @@
 import {formatInTimeZone} from 'date-fns-tz/formatInTimeZone';
 import type {IsoDate} from '../dates';
-import {formatMoney, type Decimal} from '../money';
+import {formatMoney, toDecimal, type Decimal} from '../money';
 
 const ASCII_CURRENCY_SYMBOLS: Record<string, string> = {
   '₹': 'Rs ',
@@ -19,6 +19,10 @@ export function formatDocumentTime(instant: string, timeZone: string): string {
 /** Formats an amount for a column, without the currency symbol. */
 export function formatFigure(amount: Decimal, currency: string): string {
   return formatMoney(amount, currency, {fixed: true, symbol: ''});
+}
+
+export function formatLineQty(line: {qty: Decimal; unit: string}): string {
+  return `${toDecimal(line.qty)} ${line.unit}`;
 }
 
 /** No printer code page has ₹, and one ₹ more than doubles the segment count of an SMS. */

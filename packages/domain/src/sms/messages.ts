@@ -3,6 +3,7 @@ import {formatMoney, roundToUnit, toDecimal, type Decimal} from '../money';
 import {
   describeBill,
   formatDocumentDate,
+  formatLineQty,
   removeEmpty,
   replaceCurrencySymbols,
   type DocumentRow,
@@ -16,13 +17,11 @@ function formatWholeAmount(amount: Decimal): string {
   return toDecimal(roundToUnit(amount));
 }
 
-function formatRow({label, details, value}: DocumentRow): string {
-  return details?.[0]
-    ? `${label}: ${details[0]} = ${value}`
-    : `${label}: ${value}`;
+function formatRow({label, value}: DocumentRow): string {
+  return `${label}: ${value}`;
 }
 
-/** Lists every item, or only the item count and the total when that would pass MAX_SMS_SEGMENTS. */
+/** Lists the items, totals and payments. Past MAX_SMS_SEGMENTS, the item count replaces the items and the tax split. */
 export function composeBillSms(
   bill: BillWithLines,
   timeZone: string,
@@ -42,13 +41,23 @@ export function composeBillSms(
   const header = [bill.seller.name, `${title} ${bill.billNo}, ${date}`];
   const formatMessage = (rows: DocumentRow[]): string =>
     replaceCurrencySymbols([...header, ...rows.map(formatRow)].join('\n'));
-  const allRows = sections.flatMap(section => section.rows);
-  const itemized = formatMessage(allRows);
+  const [itemRows = [], totalRows = [], settlementRows = []] = sections.map(
+    section => section.rows,
+  );
+  const itemized = formatMessage([
+    ...bill.lines.map((line, index) => ({
+      label: `${line.name} (${formatLineQty(line)})`,
+      value: itemRows[index]?.value,
+    })),
+    ...totalRows,
+    ...settlementRows,
+  ]);
   return countSmsSegments(itemized) <= MAX_SMS_SEGMENTS
     ? itemized
     : formatMessage([
         {label: 'Items', value: String(bill.lines.length)},
-        ...allRows.filter(row => row.isEmphasized),
+        ...totalRows.filter(row => row.isEmphasized),
+        ...settlementRows,
       ]);
 }
 

@@ -3,8 +3,8 @@ import {isPrintableAscii, layoutThermalLines} from './layoutThermalLines';
 import type {ThermalPaper} from './paper';
 import {
   alignBitmap,
+  doubleBitmapHeight,
   getRowByteCount,
-  RASTER_LINE_HEIGHT_DOTS,
   type LineBitmap,
   type TextRasterizer,
 } from './raster';
@@ -52,8 +52,10 @@ function encodeRasterLine(line: NarrowLine, bitmaps: BitmapsByText): number[] {
   if (!bitmap) {
     return [];
   }
-  const size = [getRowByteCount(bitmap), 0, RASTER_LINE_HEIGHT_DOTS, 0];
-  return [...PRINT_RASTER, ...size, ...bitmap];
+  const rowByteCount = getRowByteCount(bitmap);
+  const dots = line.emphasis === 'large' ? doubleBitmapHeight(bitmap) : bitmap;
+  const size = [rowByteCount, 0, dots.length / rowByteCount, 0];
+  return [...PRINT_RASTER, ...size, ...dots];
 }
 
 function encodeLines(

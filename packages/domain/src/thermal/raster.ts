@@ -51,3 +51,12 @@ export function alignBitmap(bitmap: LineBitmap, fraction: number): LineBitmap {
   // The bytes that cross into the next row are blank.
   return bitmap.map((_byte, index) => bitmap[index - shift] ?? 0);
 }
+
+/** Repeats each row of dots, as the printer does for double-height text. */
+export function doubleBitmapHeight(bitmap: LineBitmap): Uint8Array {
+  const rowByteCount = getRowByteCount(bitmap);
+  return new Uint8Array(2 * bitmap.length).map((_byte, index) => {
+    const rowIndex = Math.floor(index / rowByteCount / 2);
+    return bitmap[rowIndex * rowByteCount + (index % rowByteCount)] ?? 0;
+  });
+}

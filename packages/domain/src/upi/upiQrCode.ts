@@ -13,21 +13,25 @@ export interface QrCode {
   path: string;
 }
 
+interface UpiRequest {
+  /** A uuid. NPCI requires a reference of at most 35 characters on a code that has an amount. */
+  paymentId: string;
+  amount: Decimal;
+  note?: string;
+}
+
 /** Returns null when the store cannot take UPI payments, or there is nothing to pay. */
 export function createUpiLink(
   store: Pick<Store, 'name' | 'currency' | 'upiId'>,
-  amount: Decimal,
-  reference?: string,
+  {paymentId, amount, note}: UpiRequest,
 ): string | null {
   if (!store.upiId || !isIndianStore(store) || !isPositive(amount)) {
     return null;
   }
   const payeeName = [...store.name].slice(0, MAX_PAYEE_NAME_LENGTH).join('');
   // URLSearchParams would write a space as "+", which payment apps show as it is.
-  const link = `upi://pay?pa=${store.upiId}&pn=${encodeURIComponent(payeeName)}&am=${toMoney(amount)}&cu=INR`;
-  return reference
-    ? `${link}&tr=${reference.replace(/[^A-Za-z0-9]/g, '')}&tn=${encodeURIComponent(reference)}`
-    : link;
+  const link = `upi://pay?pa=${store.upiId}&pn=${encodeURIComponent(payeeName)}&am=${toMoney(amount)}&cu=INR&tr=${paymentId.replaceAll('-', '')}`;
+  return note ? `${link}&tn=${encodeURIComponent(note)}` : link;
 }
 
 export function createQrCode(text: string): QrCode {

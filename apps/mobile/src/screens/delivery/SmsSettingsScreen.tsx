@@ -11,12 +11,14 @@ import {
   Banner,
   Card,
   ErrorState,
+  ListRow,
   RowGroup,
   Screen,
   Skeleton,
   SwitchField,
   TextField,
 } from '../../components';
+import {useAppNavigation} from '../../navigation';
 import {SettingsFormScreen} from '../settings/components/SettingsFormScreen';
 
 function DltFields({control, templates}: SmsSettingsForm): ReactElement {
@@ -62,7 +64,8 @@ function DltFields({control, templates}: SmsSettingsForm): ReactElement {
 }
 
 function SmsSettingsEditor({settings}: {settings: SmsSettings}): ReactElement {
-  const {t} = useTranslation('delivery');
+  const {t} = useTranslation(['delivery', 'offers']);
+  const navigation = useAppNavigation();
   const form = useSmsSettingsForm(settings);
   return (
     <SettingsFormScreen title={t('smsSettings.title')} form={form}>
@@ -73,6 +76,13 @@ function SmsSettingsEditor({settings}: {settings: SmsSettings}): ReactElement {
         ))}
       </RowGroup>
       {form.usesDlt && <DltFields {...form} />}
+      <RowGroup>
+        <ListRow
+          icon="megaphone-outline"
+          title={t('offers:title')}
+          onPress={() => navigation.navigate('Offers')}
+        />
+      </RowGroup>
     </SettingsFormScreen>
   );
 }

@@ -23,10 +23,11 @@ interface SharingChannels {
 }
 
 interface DocumentSharing {
+  /** Resolves to whether the text was handed to WhatsApp or the share sheet. */
   sendWhatsApp: (
     content: DocumentContent | string,
     phone?: string | null,
-  ) => Promise<void>;
+  ) => Promise<boolean>;
   sharePdf: (source: DocumentContent | StoredDocument) => Promise<void>;
   isPreparingPdf: boolean;
 }
@@ -44,11 +45,13 @@ export function useDocumentSharing(channels: SharingChannels): DocumentSharing {
   const getErrorMessage = useDeliveryErrorMessage();
   const [isPreparingPdf, setIsPreparingPdf] = useState(false);
 
-  async function runReportingErrors(task: () => unknown): Promise<void> {
+  async function runReportingErrors(task: () => unknown): Promise<boolean> {
     try {
       await task();
+      return true;
     } catch (error) {
       channels.showError(getErrorMessage(error));
+      return false;
     }
   }
 

@@ -1,7 +1,12 @@
 import type {Bill, SmsState} from '@counterfoil/domain/schemas';
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import {sendRequest, toApiError, type ApiError} from '../../services';
-import {registerSlice, type AppThunk, type RootState} from '../../store';
+import {
+  registerSlice,
+  selectIsWriter,
+  type AppThunk,
+  type RootState,
+} from '../../store';
 import {syncNow} from '../../sync';
 import {selectIsRecordUnsynced} from '../outbox';
 
@@ -92,7 +97,9 @@ function sendIfReady(billId: string): AppThunk<Promise<void>> {
       dispatch(smsProgressed({billId, smsState}));
     } catch (thrown) {
       const error = toApiError(thrown);
-      const smsState = isTemporary(error) ? 'queued' : 'failed';
+      // A second browser tab stores no queue, so it must not promise to send later.
+      const canQueue = isTemporary(error) && selectIsWriter(getState());
+      const smsState = canQueue ? 'queued' : 'failed';
       dispatch(smsProgressed({billId, smsState, error}));
     }
   };

@@ -4,8 +4,9 @@ import {
   createUpiLink,
   type QrCode,
 } from '@counterfoil/domain/upi';
-import {useMemo} from 'react';
+import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useCreateId} from '../../store';
 import {useCurrentStore} from '../catalog';
 import {useFormatters} from '../formatting';
 
@@ -29,7 +30,8 @@ export function useUpiQrCode({
   const {t} = useTranslation('delivery');
   const {formatMoney} = useFormatters();
   const store = useCurrentStore();
-  const link = createUpiLink(store, amount, reference);
+  const [paymentId] = useState(useCreateId());
+  const link = createUpiLink(store, {paymentId, amount, note: reference});
   const qrCode = useMemo(() => (link ? createQrCode(link) : null), [link]);
   return (
     qrCode && {

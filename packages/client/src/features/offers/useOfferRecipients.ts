@@ -2,7 +2,7 @@ import {addDaysToDate, getStartOfLocalDate} from '@counterfoil/domain/dates';
 import {formatPhone, removeEmpty} from '@counterfoil/domain/receipt';
 import {REGULAR_CUSTOMER_WINDOW_DAYS} from '@counterfoil/domain/reports';
 import type {Customer} from '@counterfoil/domain/schemas';
-import {useRef, useState} from 'react';
+import {useCallback, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {sendRequest} from '../../services';
 import {useAppDispatch, useAppStore} from '../../store';
@@ -28,7 +28,7 @@ export interface OfferRecipients extends ReturnType<typeof useCustomerSearch> {
   describeCustomer: (customer: Customer) => string;
   audienceOptions: {value: Audience | 'manual'; label: string}[];
   audience: Audience | 'manual';
-  /** Replaces the selection. "manual" clears it. */
+  /** Selects and lists the audience. "manual" clears the selection. */
   chooseAudience: (audience: Audience | 'manual') => Promise<void>;
   /** Set when the regular customers could not be loaded. */
   error: unknown;
@@ -65,37 +65,48 @@ export function useOfferRecipients(initialIds: string[] = []): OfferRecipients {
   const [selectedIds, setSelectedIds] = useState(() => new Set(initialIds));
   const [audience, setAudience] = useState<Audience | 'manual'>('manual');
   const [error, setError] = useState<unknown>(null);
+  const [audienceIds, setAudienceIds] = useState<Set<string> | null>(null);
   const latestAudience = useRef(audience);
 
-  function selectCustomers(
-    source: Audience | 'manual',
-    ids: Iterable<string>,
-  ): void {
-    latestAudience.current = source;
-    setAudience(source);
-    setSelectedIds(new Set(ids));
-    setError(null);
-  }
+  // A search covers every customer, so that one can be added to the audience.
+  const listedIds = query ? null : audienceIds;
+  const isListed = useCallback(
+    (customer: Customer) =>
+      canReceiveOffers(customer) && (listedIds?.has(customer.id) ?? true),
+    [listedIds],
+  );
 
   async function chooseAudience(choice: Audience | 'manual'): Promise<void> {
-    selectCustomers(choice, []);
+    latestAudience.current = choice;
+    setAudience(choice);
+    setAudienceIds(null);
+    setSelectedIds(new Set());
+    setError(null);
     const ids =
-      choice === 'manual' ? [] : await loadAudience(choice).catch(setError);
+      choice !== 'manual' && (await loadAudience(choice).catch(setError));
     if (ids && latestAudience.current === choice) {
-      selectCustomers(choice, ids);
+      setAudienceIds(new Set(ids));
+      setSelectedIds(new Set(ids));
     }
   }
 
   function toggleCustomer(customerId: string): void {
     const ids = new Set(selectedIds);
-    selectCustomers(
-      'manual',
-      ids.delete(customerId) ? ids : ids.add(customerId),
+    setSelectedIds(ids.delete(customerId) ? ids : ids.add(customerId));
+    setAudienceIds(audienceIds && new Set(audienceIds).add(customerId));
+  }
+
+  function getEmptyTitle(): string {
+    if (query) {
+      return t('common:states.noMatches');
+    }
+    return t(
+      audienceIds ? 'recipients.emptyAudience' : 'recipients.emptyTitle',
     );
   }
 
   return {
-    ...useCustomerSearch(query, {filter: canReceiveOffers}),
+    ...useCustomerSearch(query, {filter: isListed}),
     query,
     setQuery,
     selectedIds,
@@ -113,14 +124,13 @@ export function useOfferRecipients(initialIds: string[] = []): OfferRecipients {
     audience,
     chooseAudience,
     error,
-    emptyState: query
-      ? {
-          title: t('common:states.noMatches'),
-          message: t('recipients.onlyOptedIn'),
-        }
-      : {
-          title: t('recipients.emptyTitle'),
-          message: t('recipients.emptyMessage'),
-        },
+    emptyState: {
+      title: getEmptyTitle(),
+      message: t(
+        query || audienceIds
+          ? 'recipients.onlyOptedIn'
+          : 'recipients.emptyMessage',
+      ),
+    },
   };
 }
