@@ -10,6 +10,8 @@ it.each([
   ['96385074', '96385074', 'ean-8'],
   ['9781857982183', '1-85798-218-5', 'unknown'],
   ['9780439655484', '043965548X', 'unknown'],
+  ['54028367911', '054028367911', 'upc-a'],
+  ['54028367911', '0054028367911', 'ean-13'],
 ])('finds the stored code %s from %s (%s)', (storedCode, value, symbology) => {
   expect(getLookupKeys({value, symbology})).toContain(getCodeKey(storedCode));
 });

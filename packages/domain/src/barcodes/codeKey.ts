@@ -27,11 +27,14 @@ export function getCodeKey(code: string): string {
 /** Returns the keys to look a scanned or typed code up by, most literal first. */
 export function getLookupKeys({value, symbology}: ScannedCode): string[] {
   const compactValue = value.replace(/[\s-]/g, '');
+  const gtin = isValidGtin(compactValue) ? compactValue : null;
   const forms = [
     symbology === 'upc-e' ? expandUpcE(value) : null,
     value,
-    isValidGtin(compactValue) ? compactValue : null,
+    gtin,
     convertIsbn10(compactValue),
+    // Spreadsheets drop the leading zeros of imported codes.
+    gtin && gtin.replace(/^0+(?=\d{7})/, ''),
   ];
   return [...new Set(forms.filter(form => form !== null).map(getCodeKey))];
 }

@@ -1,9 +1,10 @@
 import {
-  selectCartLinesNewestFirst,
-  selectHasItemsWithoutBarcode,
-  selectHasOpenBill,
+  selectCartLineById,
+  selectHasCartLines,
+  selectHasQuickPickItems,
   selectSetupStep,
   useCartEntry,
+  useCartStatus,
   useCheckout,
   useItemOptions,
 } from '@counterfoil/client/features/cart';
@@ -27,6 +28,7 @@ import {BillHeaderActions} from './components/BillHeaderActions';
 import {CartLines} from './components/CartLines';
 import {CheckoutBar} from './components/CheckoutBar';
 import {LineSheet} from './components/LineSheet';
+import {OrderPanel} from './components/OrderPanel';
 import {QuickPickTiles} from './components/QuickPickTiles';
 import {SearchResults} from './components/SearchResults';
 import {useCustomerChooser} from './useCustomerChooser';
@@ -37,7 +39,8 @@ export function BillScreen({navigation}: ScreenProps<'Bill'>): ReactElement {
   const {t} = useTranslation(['billing', 'common']);
   const showToast = useToast();
   const chooseCustomer = useCustomerChooser();
-  const {addItem, addCode} = useCartEntry();
+  const {addItem, addCode, pickItem} = useCartEntry();
+  const {order, exchangeText} = useCartStatus();
   const counter = useAppSelector(selectCurrentCounter);
   const hasItems = useAppSelector(selectSetupStep) === null;
 
@@ -47,12 +50,12 @@ export function BillScreen({navigation}: ScreenProps<'Bill'>): ReactElement {
 
   const [editedLineId, setEditedLineId] = useState<string | null>(null);
   const editedLine = useAppSelector(state =>
-    selectCartLinesNewestFirst(state).find(({id}) => id === editedLineId),
+    selectCartLineById(state, editedLineId),
   );
 
   const [chosenView, setChosenView] = useState<'tiles' | 'lines' | null>(null);
   const defaultView = useAppSelector(state =>
-    selectHasItemsWithoutBarcode(state) && !selectHasOpenBill(state)
+    selectHasQuickPickItems(state) && !selectHasCartLines(state)
       ? 'tiles'
       : 'lines',
   );
@@ -76,14 +79,14 @@ export function BillScreen({navigation}: ScreenProps<'Bill'>): ReactElement {
   });
 
   function finishEntry(
-    result: ScanResult,
+    result: ScanResult | null,
     nextView: typeof chosenView = null,
   ): void {
-    if (result.status === 'accepted') {
+    if (result?.status === 'accepted') {
       setQuery('');
       setChosenView(nextView);
       Keyboard.dismiss();
-    } else if (result.status === 'rejected') {
+    } else if (result?.status === 'rejected') {
       showToast(result.message, 'danger');
     }
   }
@@ -98,7 +101,7 @@ export function BillScreen({navigation}: ScreenProps<'Bill'>): ReactElement {
   }
 
   function addTileItem(item: Item): void {
-    finishEntry(addItem({item, pack: null}), 'tiles');
+    finishEntry(pickItem(item, setEditedLineId), 'tiles');
   }
 
   function openScanner(): void {
@@ -143,6 +146,7 @@ export function BillScreen({navigation}: ScreenProps<'Bill'>): ReactElement {
       ) : (
         <>
           <Column flex gap="none">
+            {(order !== null || exchangeText !== null) && <OrderPanel />}
             {showsTiles ? (
               <QuickPickTiles onSelect={addTileItem} />
             ) : (

@@ -7,7 +7,14 @@ import {
 import {useAppDispatch} from '@counterfoil/client/store';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Badge, List, ListCard, Screen, SwipeActions} from '../../components';
+import {
+  AppText,
+  Badge,
+  List,
+  ListCard,
+  Screen,
+  SwipeActions,
+} from '../../components';
 import type {ScreenProps} from '../../navigation';
 import {ORDER_ICONS} from './orderIcons';
 import {useBillActions} from './useBillActions';
@@ -53,6 +60,9 @@ export function HeldBillsScreen({
               subtitle={row.details}
               value={row.total}
               onPress={() => resumeBill(row)}>
+              <AppText variant="caption" numberOfLines={1}>
+                {row.preview}
+              </AppText>
               {row.needsTicket && (
                 <Badge tone="warning" label={t('ticket.pending')} />
               )}

@@ -23,6 +23,7 @@ import type {ColorName} from '../../context/ThemeContext';
 import type {ScreenProps} from '../../navigation';
 import {UpiQrCode} from '../delivery';
 import {CustomerButton} from './components/CustomerButton';
+import {CustomerDues} from './components/CustomerDues';
 import {Keypad} from './components/Keypad';
 import {PaymentAmounts} from './components/PaymentAmounts';
 import {useCustomerChooser} from './useCustomerChooser';
@@ -67,7 +68,16 @@ export function PaymentScreen({
   const {t} = useTranslation('billing');
   const chooseCustomer = useCustomerChooser();
   const amountDue = useAmountDue();
-  const {mode, modeOptions, setMode, fields, balance, upiAmount} = usePayment();
+  const {
+    mode,
+    modeOptions,
+    setMode,
+    fields,
+    balance,
+    upiPayment,
+    usesCredit,
+    reminder,
+  } = usePayment();
   const [activeMode, setActiveMode] = useState<PaymentMode>('cash');
   const activeField =
     fields.find(field => field.mode === activeMode) ?? fields[0];
@@ -125,14 +135,15 @@ export function PaymentScreen({
             onActivate={field => setActiveMode(field.mode)}
           />
         )}
-        <UpiQrCode amount={upiAmount} />
-        {(mode === 'card' || mode === 'upi') && (
-          <Banner message={t('payment.confirmFirst')} />
-        )}
-        {mode === 'credit' && (
-          <Row>
-            <CustomerButton />
-          </Row>
+        {upiPayment && <UpiQrCode {...upiPayment} />}
+        {reminder !== null && <Banner message={reminder} />}
+        {usesCredit && (
+          <>
+            <Row>
+              <CustomerButton />
+            </Row>
+            <CustomerDues />
+          </>
         )}
       </Column>
     </Screen>

@@ -1,7 +1,7 @@
 export {useCreditText, useCustomerDetails} from './customer/customerText';
 export {usePlaceOfSupply} from './customer/usePlaceOfSupply';
 export {useQuickAddCustomer} from './customer/useQuickAddCustomer';
-export {useDiscountFieldText} from './items/discountFields';
+export {useDiscountField} from './items/discountFields';
 export {selectSetupStep} from './items/setupStep';
 export {useBillDiscountForm} from './items/useBillDiscountForm';
 export {useCartEntry} from './items/useCartEntry';
@@ -10,11 +10,16 @@ export {useLineForm} from './items/useLineForm';
 export {useLineText} from './items/useLineText';
 export {
   selectCartQtyOfItem,
-  selectHasItemsWithoutBarcode,
+  selectHasQuickPickItems,
 } from './items/quickPickSelectors';
 export {useQuickPicks} from './items/useQuickPicks';
 export {useQuotation} from './orders/useQuotation';
 export {useCartActions, type CartActions} from './orders/useCartActions';
+export {
+  useCartCommands,
+  type CartCommand,
+  type CartFormName,
+} from './orders/useCartCommands';
 export {useCartStatus} from './orders/useCartStatus';
 export {useHeldBillRows, type HeldBillRow} from './orders/useHeldBillRows';
 export {useKitchenTicket} from './orders/useKitchenTicket';
@@ -31,8 +36,10 @@ export {useCartSummaryRows, type SummaryRow} from './payment/useSummaryRows';
 export {addItemToCart, addScannedCode} from './state/addToCart';
 export {
   selectCartCustomer,
+  selectCartLineById,
   selectCartLineCount,
   selectCartLinesNewestFirst,
+  selectHasCartLines,
   selectHasOpenBill,
 } from './state/cartSelectors';
 export {

@@ -2,7 +2,7 @@ import {useBillDiscountForm} from '@counterfoil/client/features/cart';
 import type {ReactElement} from 'react';
 import {FormProvider} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {BottomSheet, Button} from '../../../components';
+import {FormSheet} from '../../../components';
 import {DiscountField} from './DiscountField';
 
 export function BillDiscountSheet({
@@ -11,16 +11,16 @@ export function BillDiscountSheet({
   onClose: () => void;
 }): ReactElement {
   const {t} = useTranslation(['billing', 'common']);
-  const {form, isDirty, submit} = useBillDiscountForm(onClose);
+  const discountForm = useBillDiscountForm(onClose);
   return (
-    <BottomSheet
+    <FormSheet
       title={t('discount.onBill')}
-      isDirty={isDirty}
-      onClose={onClose}
-      footer={<Button label={t('common:actions.apply')} onPress={submit} />}>
-      <FormProvider {...form}>
+      form={discountForm}
+      submitLabel={t('common:actions.apply')}
+      onClose={onClose}>
+      <FormProvider {...discountForm.form}>
         <DiscountField autoFocus />
       </FormProvider>
-    </BottomSheet>
+    </FormSheet>
   );
 }

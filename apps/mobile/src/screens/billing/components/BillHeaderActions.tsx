@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {IconButton, SyncBadge} from '../../../components';
 import {useAppNavigation} from '../../../navigation';
 import {ORDER_ICONS} from '../orderIcons';
+import {BillMenu} from './BillMenu';
 
 export function BillHeaderActions(): ReactElement {
   const {t} = useTranslation('billing');
@@ -25,6 +26,7 @@ export function BillHeaderActions(): ReactElement {
         onPress={() => navigation.navigate('Bills')}
       />
       <SyncBadge />
+      <BillMenu />
     </>
   );
 }

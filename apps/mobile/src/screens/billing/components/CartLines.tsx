@@ -1,7 +1,6 @@
 import {
   selectCartLinesNewestFirst,
   selectSetupStep,
-  useCartStatus,
 } from '@counterfoil/client/features/cart';
 import {useAppSelector} from '@counterfoil/client/store';
 import type {PricedLine} from '@counterfoil/domain/cart';
@@ -10,10 +9,8 @@ import {useEffect, useRef, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {List, type EmptyStateProps} from '../../../components';
 import {useAppNavigation} from '../../../navigation';
-import {CartActionBar} from './CartActionBar';
 import {CartFooter} from './CartFooter';
 import {LineCard} from './LineCard';
-import {OrderPanel} from './OrderPanel';
 
 function useEmptyState(): EmptyStateProps {
   const {t} = useTranslation('billing');
@@ -47,7 +44,6 @@ export function CartLines({
   onEditLine: (lineId: string) => void;
 }): ReactElement {
   const lines = useAppSelector(selectCartLinesNewestFirst);
-  const {hasOpenBill, order, exchangeText} = useCartStatus();
   const list = useRef<FlashListRef<PricedLine>>(null);
   const newestLineId = lines[0]?.id;
   useEffect(() => {
@@ -59,16 +55,14 @@ export function CartLines({
       ref={list}
       data={lines}
       keyExtractor={line => line.id}
-      renderItem={({item}) => <LineCard line={item} onEdit={onEditLine} />}
+      renderItem={({item}) => (
+        <LineCard
+          line={item}
+          hasStepper={item.id === newestLineId}
+          onEdit={onEditLine}
+        />
+      )}
       empty={useEmptyState()}
-      header={
-        hasOpenBill ? (
-          <>
-            {(order !== null || exchangeText !== null) && <OrderPanel />}
-            <CartActionBar />
-          </>
-        ) : null
-      }
       footer={<CartFooter />}
     />
   );

@@ -1,5 +1,5 @@
 import {
-  selectCartLineCount,
+  selectHasCartLines,
   usePayment,
   type Checkout,
 } from '@counterfoil/client/features/cart';
@@ -11,6 +11,7 @@ import {StyleSheet, View} from 'react-native';
 import {Banner, Column, IconButton, Row, Select} from '../../../components';
 import {useAppNavigation} from '../../../navigation';
 import {CustomerButton} from './CustomerButton';
+import {CustomerDues} from './CustomerDues';
 import {SalePill} from './SalePill';
 
 interface CheckoutBarProps {
@@ -37,11 +38,32 @@ function PaymentControls(): ReactElement {
         />
       </View>
       <IconButton
-        icon={mode === 'upi' ? 'qr-code-outline' : 'calculator-outline'}
+        icon="calculator-outline"
         label={t('payment.open')}
         onPress={() => navigation.navigate('Payment')}
       />
     </>
+  );
+}
+
+/** A UPI payment needs its QR code on the payment screen before the bill completes. */
+function CompletePill({checkout}: {checkout: Checkout}): ReactElement {
+  const {t} = useTranslation('billing');
+  const navigation = useAppNavigation();
+  const {mode, upiPayment} = usePayment();
+  return mode === 'upi' && upiPayment ? (
+    <SalePill
+      icon="qr-code-outline"
+      label={t('payment.showQr')}
+      onPress={() => navigation.navigate('Payment')}
+    />
+  ) : (
+    <SalePill
+      icon="checkmark"
+      label={t('complete')}
+      isLoading={checkout.isCompleting}
+      onPress={checkout.complete}
+    />
   );
 }
 
@@ -50,21 +72,17 @@ export function CheckoutBar({
   onScan,
 }: CheckoutBarProps): ReactElement {
   const {t} = useTranslation('billing');
-  const hasLines = useAppSelector(state => selectCartLineCount(state) > 0);
+  const hasLines = useAppSelector(selectHasCartLines);
   return (
     <Column gap="sm" style={styles.bar}>
       {checkout.notice && hasLines && <Banner {...checkout.notice} />}
+      <CustomerDues />
       <Row gap="sm">
         <CustomerButton />
         {hasLines && <PaymentControls />}
       </Row>
       {hasLines ? (
-        <SalePill
-          icon="checkmark"
-          label={t('complete')}
-          isLoading={checkout.isCompleting}
-          onPress={checkout.complete}
-        />
+        <CompletePill checkout={checkout} />
       ) : (
         <SalePill
           icon="barcode-outline"

@@ -1,20 +1,12 @@
 import {
   customerChanged,
   selectCartCustomer,
-  useCreditText,
 } from '@counterfoil/client/features/cart';
 import {useAppDispatch, useAppSelector} from '@counterfoil/client/store';
 import {radii, sizes, spacing} from '@counterfoil/client/theme';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {
-  AppText,
-  Column,
-  Icon,
-  IconButton,
-  Row,
-  Touchable,
-} from '../../../components';
+import {AppText, Icon, IconButton, Row, Touchable} from '../../../components';
 import {createThemedStyles} from '../../../context/ThemeContext';
 import {useCustomerChooser} from '../useCustomerChooser';
 
@@ -24,26 +16,18 @@ export function CustomerButton(): ReactElement {
   const dispatch = useAppDispatch();
   const chooseCustomer = useCustomerChooser();
   const customer = useAppSelector(selectCartCustomer);
-  const creditText = useCreditText(customer);
   return (
     <Row flex gap="none" style={styles.box}>
       <Touchable onPress={chooseCustomer} style={styles.button}>
         {!customer && (
           <Icon name="person-add-outline" size={18} color="accentText" />
         )}
-        <Column flex gap="none">
-          <AppText
-            variant="strong"
-            numberOfLines={1}
-            color={customer ? 'text' : 'accentText'}>
-            {customer?.name ?? t('customer.title')}
-          </AppText>
-          {creditText !== '' && (
-            <AppText variant="caption" color="warningText" numberOfLines={1}>
-              {creditText}
-            </AppText>
-          )}
-        </Column>
+        <AppText
+          variant={customer ? 'captionStrong' : 'strong'}
+          numberOfLines={customer ? 2 : 1}
+          color={customer ? 'text' : 'accentText'}>
+          {customer?.name ?? t('customer.title')}
+        </AppText>
       </Touchable>
       {customer && (
         <IconButton

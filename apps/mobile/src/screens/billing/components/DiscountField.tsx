@@ -1,34 +1,23 @@
-import {useDiscountFieldText} from '@counterfoil/client/features/cart';
-import type {Discount} from '@counterfoil/domain/billing';
+import {useDiscountField} from '@counterfoil/client/features/cart';
 import type {ReactElement} from 'react';
-import {useController, useFormContext} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {Chip, DecimalField} from '../../../components';
 
-/** Edits the `discount` value of the enclosing FormProvider. */
 export function DiscountField({
   autoFocus,
 }: {
   autoFocus?: boolean;
 }): ReactElement {
-  const {t} = useTranslation('billing');
-  const {control} = useFormContext<{discount: Discount}>();
-  const {field: kind} = useController({control, name: 'discount.kind'});
-  const {kindOptions, limitHint} = useDiscountFieldText();
+  const {valueField, kindField} = useDiscountField();
   return (
     <DecimalField
-      control={control}
-      name="discount.value"
-      label={t('discount.title')}
-      hint={limitHint}
-      placeholder="0"
+      {...valueField}
       autoFocus={autoFocus}
-      trailing={kindOptions.map(({value, label}) => (
+      trailing={kindField.options.map(({value, label}) => (
         <Chip
           key={value}
           label={label}
-          isSelected={value === kind.value}
-          onPress={() => kind.onChange(value)}
+          isSelected={value === kindField.value}
+          onPress={() => kindField.onChange(value)}
         />
       ))}
     />

@@ -22,68 +22,88 @@ import {
 
 interface LineCardProps {
   line: PricedLine;
+  hasStepper: boolean;
   onEdit: (lineId: string) => void;
+}
+
+/** Decreasing the last unit removes the line. */
+function LineStepper({line}: Pick<LineCardProps, 'line'>): ReactElement {
+  const dispatch = useAppDispatch();
+  const {id: lineId, name, qty} = line;
+  return (
+    <Stepper
+      name={name}
+      value={toDecimal(qty)}
+      onDecrement={() =>
+        dispatch(
+          compareDecimals(qty, '1') <= 0
+            ? lineRemoved(lineId)
+            : lineQtyStepped({lineId, step: '-1'}),
+        )
+      }
+      onIncrement={() => dispatch(lineQtyStepped({lineId, step: '1'}))}
+    />
+  );
 }
 
 export const LineCard = memo(function LineCard({
   line,
+  hasStepper,
   onEdit,
 }: LineCardProps): ReactElement {
   const {t} = useTranslation('billing');
-  const dispatch = useAppDispatch();
-  const {qty, unitPrice, tax, total, notes, flags} = useLineText(line);
-  const {id: lineId, name} = line;
-  const isLastUnit = compareDecimals(line.qty, '1') <= 0;
+  const {pricing, total, notes, flags} = useLineText(line);
+  const totalText = (
+    <AppText variant="strong" style={styles.total}>
+      {total}
+    </AppText>
+  );
 
   return (
     <RowGroup>
       <Row gap="none" align="stretch">
         <Touchable
-          accessibilityHint={t('line.edit', {name})}
-          onPress={() => onEdit(lineId)}
-          style={styles.details}>
-          <AppText variant="strong" numberOfLines={2}>
-            {name}
+          accessibilityHint={t('line.edit', {name: line.name})}
+          onPress={() => onEdit(line.id)}
+          style={[styles.details, hasStepper && styles.detailsBesideStepper]}>
+          <Row align="flex-start" justify="space-between">
+            <AppText variant="strong" numberOfLines={2}>
+              {line.name}
+            </AppText>
+            {!hasStepper && totalText}
+          </Row>
+          <AppText variant="caption">
+            {notes ? `${pricing} · ${notes}` : pricing}
           </AppText>
-          <Column gap="none">
-            <AppText variant="caption">{`${qty} × ${unitPrice}`}</AppText>
-            {tax && <AppText variant="caption">{t('line.tax', tax)}</AppText>}
-            {notes !== '' && <AppText variant="caption">{notes}</AppText>}
-          </Column>
           {flags.map(flag => (
             <Badge key={flag.label} {...flag} icon="warning" />
           ))}
         </Touchable>
-        <Column
-          gap="xs"
-          align="flex-end"
-          justify="space-between"
-          style={styles.amounts}>
-          <AppText variant="strong">{total}</AppText>
-          <Stepper
-            name={name}
-            value={toDecimal(line.qty)}
-            onDecrement={() =>
-              dispatch(
-                isLastUnit
-                  ? lineRemoved(lineId)
-                  : lineQtyStepped({lineId, step: '-1'}),
-              )
-            }
-            onIncrement={() => dispatch(lineQtyStepped({lineId, step: '1'}))}
-          />
-        </Column>
+        {hasStepper && (
+          <Column
+            gap="xs"
+            align="flex-end"
+            justify="space-between"
+            style={styles.amounts}>
+            {totalText}
+            <LineStepper line={line} />
+          </Column>
+        )}
       </Row>
     </RowGroup>
   );
 });
 
+const VERTICAL_PADDING = 10;
+
 const styles = StyleSheet.create({
   details: {
     flex: 1,
-    gap: spacing.xs,
-    paddingVertical: spacing.md,
-    paddingLeft: spacing.lg,
+    gap: 2,
+    paddingVertical: VERTICAL_PADDING,
+    paddingHorizontal: spacing.lg,
   },
-  amounts: {padding: spacing.md, paddingLeft: spacing.sm},
+  detailsBesideStepper: {paddingRight: spacing.sm},
+  total: {flexShrink: 0},
+  amounts: {paddingVertical: VERTICAL_PADDING, paddingRight: spacing.lg},
 });

@@ -1,7 +1,11 @@
 import {lineRemoved, useLineForm} from '@counterfoil/client/features/cart';
 import {useFormatters} from '@counterfoil/client/features/formatting';
 import {useAppDispatch} from '@counterfoil/client/store';
-import type {PricedLine} from '@counterfoil/domain/cart';
+import {
+  countMissingSerialNumbers,
+  isMeasuredUnit,
+  type PricedLine,
+} from '@counterfoil/domain/cart';
 import type {ReactElement} from 'react';
 import {FormProvider} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
@@ -31,6 +35,7 @@ export function LineSheet({line, onClose}: LineSheetProps): ReactElement {
     submit,
     unitOptions,
     canSellByAmount,
+    unit,
     listPrice,
     mrpHint,
   } = useLineForm(line, onClose);
@@ -61,6 +66,7 @@ export function LineSheet({line, onClose}: LineSheetProps): ReactElement {
         <TextField
           control={control}
           name="serialNumbers"
+          autoFocus={countMissingSerialNumbers(line) > 0}
           label={t('line.serialNumbers')}
           hint={t('line.serialNumbersHint')}
           autoCapitalize="characters"
@@ -73,6 +79,8 @@ export function LineSheet({line, onClose}: LineSheetProps): ReactElement {
           control={control}
           name="qty"
           label={t('common:fields.qty')}
+          suffix={unit}
+          autoFocus={isMeasuredUnit(line.unit)}
           onSubmitEditing={submit}
         />
         {canSellByAmount && (
@@ -82,6 +90,7 @@ export function LineSheet({line, onClose}: LineSheetProps): ReactElement {
             name="amount"
             label={t('line.amount')}
             prefix={currencySymbol}
+            onSubmitEditing={submit}
           />
         )}
       </Row>

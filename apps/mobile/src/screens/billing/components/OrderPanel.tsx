@@ -3,64 +3,72 @@ import {
   useKitchenTicket,
   useQuotation,
 } from '@counterfoil/client/features/cart';
+import {radii, spacing} from '@counterfoil/client/theme';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Banner, Button, Chip, Column, Row} from '../../../components';
+import {
+  AppText,
+  Banner,
+  Chip,
+  Column,
+  IconButton,
+  Row,
+} from '../../../components';
+import {createThemedStyles, getTint} from '../../../context/ThemeContext';
 import {useDocumentOutput} from '../../delivery';
 import {ORDER_ICONS} from '../orderIcons';
 import {useBillActions} from '../useBillActions';
 
-function KitchenTicketButton(): ReactElement {
+function KitchenTicketButton(): ReactElement | null {
   const {canPrint, print, sendWhatsApp} = useDocumentOutput();
-  const {label, hasNewLines, isSending, sendTicket} = useKitchenTicket(
-    content => (canPrint ? print(content) : sendWhatsApp(content)),
+  const {label, hasNewLines, sendTicket} = useKitchenTicket(
+    canPrint ? print : sendWhatsApp,
   );
-  return (
-    <Button
-      variant="secondary"
-      icon={canPrint ? 'print-outline' : 'logo-whatsapp'}
-      label={label}
-      disabled={!hasNewLines}
-      isLoading={isSending}
-      onPress={sendTicket}
-    />
-  );
+  return hasNewLines ? (
+    <Chip isSelected label={label} onPress={sendTicket} />
+  ) : null;
 }
 
 function QuotationButtons(): ReactElement {
   const {t} = useTranslation(['orders', 'common']);
-  const {canPrint, print, sendWhatsApp, sharePdf} = useDocumentOutput();
+  const {canPrint, print, sendWhatsApp, sharePdf, isPreparingPdf} =
+    useDocumentOutput();
   const {issueQuotation, phone} = useQuotation();
   return (
-    <Row wrap gap="sm">
-      <Chip
+    <>
+      <IconButton
+        variant="plain"
         icon="logo-whatsapp"
         label={t('quotation.whatsApp')}
         onPress={() => sendWhatsApp(issueQuotation(), phone)}
       />
-      <Chip
-        icon="document-outline"
+      <IconButton
+        variant="plain"
+        icon="share-social-outline"
         label={t('quotation.pdf')}
+        disabled={isPreparingPdf}
         onPress={() => sharePdf(issueQuotation())}
       />
       {canPrint && (
-        <Chip
+        <IconButton
+          variant="plain"
           icon="print-outline"
           label={t('common:actions.print')}
           onPress={() => print(issueQuotation())}
         />
       )}
-    </Row>
+    </>
   );
 }
 
 /** Says when the open bill is an exchange, a resumed bill, a table or a quotation, and offers its actions. */
 export function OrderPanel(): ReactElement {
   const {t} = useTranslation(['orders', 'common']);
+  const styles = useStyles();
   const {order, exchangeText} = useCartStatus();
   const {holdBill, cancelExchange} = useBillActions();
   return (
-    <Column gap="sm">
+    <Column gap="sm" style={styles.panel}>
       {exchangeText !== null && (
         <Banner
           icon="swap-horizontal"
@@ -69,14 +77,33 @@ export function OrderPanel(): ReactElement {
         />
       )}
       {order && (
-        <Banner
-          icon={ORDER_ICONS[order.kind]}
-          message={order.title}
-          action={{label: t('held.action'), onPress: holdBill}}
-        />
+        <Row gap="none" style={styles.order}>
+          <AppText
+            variant="captionStrong"
+            numberOfLines={2}
+            style={styles.title}>
+            {order.title}
+          </AppText>
+          {order.kind === 'table' && <KitchenTicketButton />}
+          {order.kind === 'quotation' && <QuotationButtons />}
+          <IconButton
+            variant="plain"
+            icon={ORDER_ICONS.held}
+            label={t('held.action')}
+            onPress={holdBill}
+          />
+        </Row>
       )}
-      {order?.kind === 'table' && <KitchenTicketButton />}
-      {order?.kind === 'quotation' && <QuotationButtons />}
     </Column>
   );
 }
+
+const useStyles = createThemedStyles(colors => ({
+  panel: {paddingHorizontal: spacing.lg, paddingBottom: spacing.sm},
+  order: {
+    paddingLeft: spacing.md,
+    borderRadius: radii.control,
+    backgroundColor: getTint(colors, 'accent'),
+  },
+  title: {flex: 1},
+}));

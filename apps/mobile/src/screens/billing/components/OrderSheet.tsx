@@ -1,7 +1,7 @@
 import {useOrderForm, type OrderKind} from '@counterfoil/client/features/cart';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {BottomSheet, Button, TextField} from '../../../components';
+import {FormSheet, TextField} from '../../../components';
 import {useBillActions} from '../useBillActions';
 
 interface OrderSheetProps {
@@ -11,25 +11,21 @@ interface OrderSheetProps {
 
 export function OrderSheet({kind, onClose}: OrderSheetProps): ReactElement {
   const {t} = useTranslation('orders');
-  const {control, isDirty, submit} = useOrderForm(
-    kind,
-    useBillActions(),
-    onClose,
-  );
+  const orderForm = useOrderForm(kind, useBillActions(), onClose);
   return (
-    <BottomSheet
+    <FormSheet
       title={t(`${kind}.title`)}
-      isDirty={isDirty}
-      onClose={onClose}
-      footer={<Button label={t(`${kind}.submit`)} onPress={submit} />}>
+      form={orderForm}
+      submitLabel={t(`${kind}.submit`)}
+      onClose={onClose}>
       <TextField
         autoFocus
-        control={control}
+        control={orderForm.control}
         name="name"
         label={t(`${kind}.nameLabel`)}
         optional={kind !== 'table'}
-        onSubmitEditing={submit}
+        onSubmitEditing={orderForm.submit}
       />
-    </BottomSheet>
+    </FormSheet>
   );
 }

@@ -32,6 +32,8 @@ export function QuickAddSheet({
     submit,
     submitLabel,
     duplicateMessage,
+    hasGstinField,
+    hasAddressField,
   } = useQuickAddCustomer(query, onSelect);
   return (
     <BottomSheet
@@ -70,6 +72,26 @@ export function QuickAddSheet({
           label={t('customer.optIn')}
         />
       </RowGroup>
+      {hasGstinField && (
+        <TextField
+          optional
+          control={control}
+          name="taxId"
+          label={t('customer.gstin')}
+          hint={t('customer.gstinHint')}
+          autoCapitalize="characters"
+          autoCorrect={false}
+        />
+      )}
+      {hasAddressField && (
+        <TextField
+          optional
+          multiline
+          control={control}
+          name="address"
+          label={t('common:fields.address')}
+        />
+      )}
     </BottomSheet>
   );
 }

@@ -1,8 +1,8 @@
 import {
   selectCartQtyOfItem,
+  useItemOptionText,
   useQuickPicks,
 } from '@counterfoil/client/features/cart';
-import {useFormatters} from '@counterfoil/client/features/formatting';
 import {useAppSelector} from '@counterfoil/client/store';
 import {radii, spacing} from '@counterfoil/client/theme';
 import type {Item} from '@counterfoil/domain/schemas';
@@ -21,7 +21,7 @@ interface TileProps {
 
 function Tile({item, onSelect}: TileProps): ReactElement {
   const styles = useStyles();
-  const {formatMoney} = useFormatters();
+  const {price} = useItemOptionText({item, pack: null});
   const qty = useAppSelector(state => selectCartQtyOfItem(state, item.id));
   return (
     <Touchable
@@ -32,7 +32,7 @@ function Tile({item, onSelect}: TileProps): ReactElement {
       </AppText>
       <Row justify="space-between" style={styles.priceRow}>
         <AppText variant="captionStrong" color="accentText">
-          {formatMoney(item.price)}
+          {price}
         </AppText>
         {qty !== null && (
           <View style={styles.qtyBadge}>

@@ -1,7 +1,9 @@
+import {isIndianStore, isValidGstin} from '@counterfoil/domain/india';
 import {normalizePhone} from '@counterfoil/domain/phone';
 import {
   customerInputSchema,
   phoneSchema,
+  taxIdSchema,
   type Customer,
 } from '@counterfoil/domain/schemas';
 import {describeRule} from '@counterfoil/domain/validation';
@@ -18,6 +20,8 @@ const quickAddSchema = customerInputSchema.pick({
   name: true,
   phone: true,
   optInOffers: true,
+  taxId: true,
+  address: true,
 });
 type QuickAddValues = z.infer<typeof quickAddSchema>;
 
@@ -25,6 +29,10 @@ interface QuickAddForm extends SubmitForm<QuickAddValues> {
   /** Set when a customer already has the typed phone number. submit then selects them and adds nobody. */
   duplicateMessage: string | null;
   submitLabel: string;
+  /** False outside India. */
+  hasGstinField: boolean;
+  /** A registered buyer's invoice must carry an address. */
+  hasAddressField: boolean;
 }
 
 /** query, the text that found no customer, fills the name or the phone number. */
@@ -37,7 +45,7 @@ export function useQuickAddCustomer(
   const store = useCurrentStore();
   const text = query.trim();
   const isPhoneQuery = PHONE_QUERY.test(text);
-  const quickAddForm = useSubmitForm<QuickAddValues>({
+  const submitForm = useSubmitForm<QuickAddValues>({
     schema: quickAddSchema.extend({
       phone: phoneSchema
         .transform(phone => normalizePhone(phone, store))
@@ -46,15 +54,25 @@ export function useQuickAddCustomer(
           describeRule('phone', 'must be a valid phone number'),
         )
         .optional(),
+      taxId: taxIdSchema
+        .refine(isValidGstin, describeRule('gstin', 'must be a valid GSTIN'))
+        .optional(),
     }),
     defaultValues: {
       name: isPhoneQuery ? '' : text,
       phone: isPhoneQuery ? text : '',
       optInOffers: false,
+      taxId: '',
+      address: '',
     },
     onSubmit: async values => onSelect(await dispatch(saveCustomer(values))),
   });
-  const phone = normalizePhone(quickAddForm.form.watch('phone') ?? '', store);
+  const quickAddForm = {
+    ...submitForm,
+    hasGstinField: isIndianStore(store),
+    hasAddressField: Boolean(submitForm.form.watch('taxId')),
+  };
+  const phone = normalizePhone(submitForm.form.watch('phone') ?? '', store);
   const existingCustomer = useAppSelector(
     state => (phone && selectCustomerByPhone(state, phone)) || null,
   );

@@ -13,18 +13,20 @@ interface ItemNameIndex {
   sortedIds: string[] | null;
 }
 
-function isActiveWithoutBarcode(item: Item | undefined): item is Item {
+function isQuickPickItem(item: Item | undefined): item is Item {
   return (
-    Boolean(item?.active) && (item?.code?.length ?? 0) < MIN_BARCODE_LENGTH
+    item !== undefined &&
+    item.active &&
+    (item.isQuickPick || (item.code?.length ?? 0) < MIN_BARCODE_LENGTH)
   );
 }
 
 // The search index would also answer this, but only after indexing the whole catalog at start-up.
-const getItemsWithoutBarcode = createTableIndex<Item, ItemNameIndex>(
+const getQuickPickIndex = createTableIndex<Item, ItemNameIndex>(
   () => ({itemsById: new Map(), sortedIds: null}),
   (index, previous, next) => {
-    const removed = isActiveWithoutBarcode(previous) ? previous : undefined;
-    const added = isActiveWithoutBarcode(next) ? next : undefined;
+    const removed = isQuickPickItem(previous) ? previous : undefined;
+    const added = isQuickPickItem(next) ? next : undefined;
     if (added) {
       index.itemsById.set(added.id, added);
     } else if (removed) {
@@ -36,16 +38,13 @@ const getItemsWithoutBarcode = createTableIndex<Item, ItemNameIndex>(
   },
 );
 
-export function selectHasItemsWithoutBarcode(state: RootState): boolean {
-  return getItemsWithoutBarcode(state.replica.items).itemsById.size > 0;
+export function selectHasQuickPickItems(state: RootState): boolean {
+  return getQuickPickIndex(state.replica.items).itemsById.size > 0;
 }
 
 /** Returns the first limit items in name order. */
-export function selectItemsWithoutBarcode(
-  state: RootState,
-  limit: number,
-): Item[] {
-  const index = getItemsWithoutBarcode(state.replica.items);
+export function selectQuickPickItems(state: RootState, limit: number): Item[] {
+  const index = getQuickPickIndex(state.replica.items);
   index.sortedIds ??= Array.from(index.itemsById.values(), ({id, name}) => ({
     id,
     sortKey: name.toLowerCase(),

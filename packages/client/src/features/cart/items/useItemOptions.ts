@@ -1,13 +1,13 @@
+import {getCatalogPrice, isMeasuredUnit} from '@counterfoil/domain/cart';
 import {isPositive} from '@counterfoil/domain/money';
-import {getCatalogPrice} from '@counterfoil/domain/cart';
 import type {ScannedItem} from '@counterfoil/domain/scanning';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
+import {shallowEqual} from 'react-redux';
 import {useAppSelector, useAppStore} from '../../../store';
 import {selectItemSearchResults} from '../../catalog';
 import {useFormatters} from '../../formatting';
 import {selectScannedItem} from '../state/addToCart';
-import {shallowEqual} from 'react-redux';
 
 interface ItemOptionText {
   name: string;
@@ -41,9 +41,10 @@ export function useItemOptionText({item, pack}: ScannedItem): ItemOptionText {
   const stock = isPositive(item.stockQty)
     ? t('search.inStock', {qty: formatQty(item.stockQty, item.unit)})
     : t('search.outOfStock');
+  const price = formatMoney(getCatalogPrice(item, pack ?? undefined));
   return {
     name: item.name,
-    price: formatMoney(getCatalogPrice(item, pack ?? undefined)),
+    price: !pack && isMeasuredUnit(item.unit) ? `${price}/${item.unit}` : price,
     details: [
       pack && formatQty('1', pack.unit),
       item.author ?? item.brand,

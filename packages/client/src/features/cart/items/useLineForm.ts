@@ -3,6 +3,7 @@ import {hasCapability} from '@counterfoil/domain/capabilities';
 import {
   countMissingSerialNumbers,
   findLinePriceError,
+  isDivisibleUnit,
   type CartLine,
   type PricedLine,
 } from '@counterfoil/domain/cart';
@@ -29,21 +30,11 @@ import {
   type LineFormValues,
 } from './lineFormSchema';
 
-const COUNTED_UNITS = [
-  'pcs',
-  'pack',
-  'box',
-  'bag',
-  'bottle',
-  'pair',
-  'set',
-  'carton',
-];
-
 interface LineForm extends SubmitForm<LineFormValues, CartLine> {
   /** Empty unless the item can be sold in packs. */
   unitOptions: {value: string; label: string}[];
   canSellByAmount: boolean;
+  unit: string;
   /** The price for the typed qty and unit when there is no override. */
   listPrice: string;
   mrpHint: string | undefined;
@@ -160,6 +151,9 @@ export function useLineForm(line: PricedLine, onSaved: () => void): LineForm {
   });
 
   const {watch, getValues, setValue} = lineForm.form;
+  // A keyboard scanner can add to the line while its form is open.
+  useEffect(() => setValue('qty', line.qty), [line.qty, setValue]);
+
   const values = watch();
   const typedLine = applyLineFields(line, {
     qty: qtySchema.safeParse(values.qty).data ?? line.qty,
@@ -167,7 +161,7 @@ export function useLineForm(line: PricedLine, onSaved: () => void): LineForm {
     priceOverride: priceSchema.safeParse(values.priceOverride).data,
     discount: undefined,
   });
-  const {listPrice, mrp} = priceEditedLine(getState(), typedLine) ?? line;
+  const {listPrice, mrp, unit} = priceEditedLine(getState(), typedLine) ?? line;
 
   // Priced at the saved qty: with the typed one, a quantity break would feed back into the result.
   const amountPricing =
@@ -185,8 +179,8 @@ export function useLineForm(line: PricedLine, onSaved: () => void): LineForm {
     ...lineForm,
     unitOptions: useUnitOptions(line),
     canSellByAmount:
-      line.requiredSerialCount === 0 &&
-      !COUNTED_UNITS.includes(line.item.unit.toLowerCase()),
+      line.requiredSerialCount === 0 && isDivisibleUnit(line.item.unit),
+    unit,
     listPrice,
     mrpHint: mrp ? t('line.mrp', {amount: formatMoney(mrp)}) : undefined,
     appendSerialNumber: serialNumber =>

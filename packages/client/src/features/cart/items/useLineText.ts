@@ -10,7 +10,8 @@ interface LineFlag {
 }
 
 interface LineText {
-  qty: string;
+  /** Quantity, unit price and tax in one phrase, for a narrow row. */
+  pricing: string;
   unitPrice: string;
   /** Null when the line carries no tax. */
   tax: {percent: string; amount: string} | null;
@@ -18,6 +19,11 @@ interface LineText {
   /** MRP, discount, batches and serial numbers, where the line has them. */
   notes: string;
   flags: LineFlag[];
+}
+
+/** Keeps a short phrase on one line when its row wraps. */
+function preventWrapping(phrase: string): string {
+  return phrase.replaceAll(' ', '\u00a0');
 }
 
 export function useLineText(line: PricedLine): LineText {
@@ -36,23 +42,30 @@ export function useLineText(line: PricedLine): LineText {
   const notes = [
     mrp &&
       !isEqualDecimal(mrp, unitPrice) &&
-      t('line.mrp', {amount: formatMoney(mrp)}),
-    isPositive(discount) && t('line.discount', {amount: formatMoney(discount)}),
+      preventWrapping(t('line.mrp', {amount: formatMoney(mrp)})),
+    isPositive(discount) &&
+      preventWrapping(t('line.discount', {amount: formatMoney(discount)})),
     batches &&
       t('line.batch', {
         batchNo: batches.map(batch => batch.batchNo).join(', '),
       }),
     serialNumbers?.join(', '),
   ];
+  const tax = isPositive(line.taxPercent)
+    ? {
+        percent: toDecimal(line.taxPercent),
+        amount: formatMoney(line.taxAmount, {fixed: true}),
+      }
+    : null;
   return {
-    qty: formatQty(line.qty, line.unit),
-    unitPrice: formatMoney(unitPrice),
-    tax: isPositive(line.taxPercent)
-      ? {
-          percent: toDecimal(line.taxPercent),
-          amount: formatMoney(line.taxAmount, {fixed: true}),
-        }
-      : null,
+    pricing: [
+      `${formatQty(line.qty, line.unit)} × ${formatMoney(unitPrice)}`,
+      ...(tax ? [t('line.tax', tax)] : []),
+    ]
+      .map(preventWrapping)
+      .join(' · '),
+    unitPrice: formatMoney(unitPrice, {fixed: true}),
+    tax,
     total: formatMoney(line.lineTotal, {fixed: true}),
     notes: notes.filter(Boolean).join(' · '),
     flags,

@@ -5,14 +5,14 @@ import {shallowEqual} from 'react-redux';
 import {useAppSelector} from '../../../store';
 import {selectCategories, selectItemSearchResults} from '../../catalog';
 import {
-  selectHasItemsWithoutBarcode,
-  selectItemsWithoutBarcode,
+  selectHasQuickPickItems,
+  selectQuickPickItems,
 } from './quickPickSelectors';
 
 const PAGE_SIZE = 24;
 
 // A category is trimmed and not empty, so it never equals either of these.
-const NO_BARCODE_GROUP = '';
+const QUICK_PICK_GROUP = '';
 const ALL_ITEMS_GROUP = ' ';
 
 interface QuickPicks {
@@ -28,9 +28,9 @@ interface QuickPicks {
 export function useQuickPicks(): QuickPicks {
   const {t} = useTranslation(['billing', 'common']);
   const categories = useAppSelector(selectCategories);
-  const hasItemsWithoutBarcode = useAppSelector(selectHasItemsWithoutBarcode);
+  const hasQuickPickItems = useAppSelector(selectHasQuickPickItems);
   const [{group, limit}, setSelection] = useState({
-    group: hasItemsWithoutBarcode ? NO_BARCODE_GROUP : ALL_ITEMS_GROUP,
+    group: hasQuickPickItems ? QUICK_PICK_GROUP : ALL_ITEMS_GROUP,
     limit: PAGE_SIZE,
   });
   const filter = useCallback(
@@ -40,16 +40,16 @@ export function useQuickPicks(): QuickPicks {
   );
   const matches = useAppSelector(
     state =>
-      group === NO_BARCODE_GROUP
-        ? selectItemsWithoutBarcode(state, limit + 1)
+      group === QUICK_PICK_GROUP
+        ? selectQuickPickItems(state, limit + 1)
         : selectItemSearchResults(state, '', {limit: limit + 1, filter}),
     shallowEqual,
   );
 
   return {
     groups: [
-      ...(hasItemsWithoutBarcode
-        ? [{value: NO_BARCODE_GROUP, label: t('quickPick.noBarcode')}]
+      ...(hasQuickPickItems
+        ? [{value: QUICK_PICK_GROUP, label: t('quickPick.title')}]
         : []),
       {value: ALL_ITEMS_GROUP, label: t('common:all')},
       ...categories.map(category => ({value: category, label: category})),

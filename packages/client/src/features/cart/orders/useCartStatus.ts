@@ -10,8 +10,8 @@ import {selectHeldBills} from '../state/heldBills';
 interface CartStatus {
   hasOpenBill: boolean;
   order: {kind: OrderKind; title: string} | null;
-  /** The kinds of order that the open cart can become. */
-  availableOrderKinds: OrderKind[];
+  /** True when the open cart can become a table or a quotation. */
+  canStartOrder: boolean;
   exchangeText: string | null;
   heldBillCount: number;
   heldBillsTitle: string;
@@ -34,12 +34,7 @@ export function useCartStatus(): CartStatus {
         ? t(`${order.kind}.named`, {name: order.name})
         : t(`${order.kind}.title`),
     },
-    availableOrderKinds: [
-      ...(order ? [] : (['held'] as const)),
-      ...(hasOpenOrders && isPlainBill
-        ? (['table', 'quotation'] as const)
-        : []),
-    ],
+    canStartOrder: hasOpenOrders && isPlainBill,
     exchangeText:
       pendingReturn &&
       t('billing:exchange', {

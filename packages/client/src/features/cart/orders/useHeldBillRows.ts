@@ -1,16 +1,21 @@
-import {calculateTicketLines, priceCart} from '@counterfoil/domain/cart';
+import {calculateTicketLines} from '@counterfoil/domain/cart';
 import {useTranslation} from 'react-i18next';
 import {useAppSelector, useAppStore} from '../../../store';
 import {useFormatters} from '../../formatting';
 import {selectCustomerOfCart, selectLinesOfCart} from '../state/cartSelectors';
 import type {OrderKind} from '../state/cartSlice';
 import {selectHeldBills} from '../state/heldBills';
+import {priceCart} from '../state/priceCart';
+
+const PREVIEW_LINE_COUNT = 5;
 
 export interface HeldBillRow {
   id: string;
   kind: OrderKind;
   title: string;
   details: string;
+  /** The first item names, which tell unnamed bills apart. */
+  preview: string;
   total: string;
   needsTicket: boolean;
 }
@@ -33,6 +38,10 @@ export function useHeldBillRows(): HeldBillRow[] {
       kind,
       title: name ? t(`${kind}.named`, {name}) : t(`${kind}.title`),
       details: `${t('billing:itemCount', {count: lines.length})} · ${formatDateTime(heldAt)}`,
+      preview: lines
+        .slice(0, PREVIEW_LINE_COUNT)
+        .map(line => line.name)
+        .join(', '),
       total: formatMoney(grandTotal),
       needsTicket:
         kind === 'table' &&

@@ -1,19 +1,20 @@
 import type {CartError} from '@counterfoil/domain/cart';
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {toApiError, useErrorMessage} from '../../../services';
 import {useAppSelector, useAppStore} from '../../../store';
+import {selectCart, type Cart} from '../state/cartSlice';
 import {
   selectCartError,
   selectCreditLimitError,
 } from '../state/checkoutSelectors';
 import {completeSale, type CompletedSale} from '../state/completeSale';
 import {useCartErrorMessage} from '../useCartErrorMessage';
-import {selectCart, type Cart} from '../state/cartSlice';
 
 interface CheckoutHandlers {
   onCompleted(sale: CompletedSale): void;
   /** Lets the screen open the input that resolves the error. */
-  onRefused(error: CartError): void;
+  onRefused?(error: CartError): void;
 }
 
 export interface Checkout {
@@ -30,6 +31,7 @@ export function useCheckout({
   const {t} = useTranslation('billing');
   const {dispatch, getState} = useAppStore();
   const getCartErrorMessage = useCartErrorMessage();
+  const getErrorMessage = useErrorMessage();
   const isPending = useRef(false);
   const [isCompleting, setIsCompleting] = useState(false);
   // A failure is shown until the cart changes.
@@ -52,15 +54,18 @@ export function useCheckout({
         cart: selectCart(getState()),
         message: getCartErrorMessage(error),
       });
-      onRefused(error);
+      onRefused?.(error);
       return;
     }
     isPending.current = true;
     setIsCompleting(true);
-    const sale = await dispatch(completeSale()).catch(() =>
+    const sale = await dispatch(completeSale()).catch(saveError =>
       setFailure({
         cart: selectCart(getState()),
-        message: t('errors.saveFailed'),
+        message:
+          toApiError(saveError).code === 'STORAGE_WRITE'
+            ? t('errors.saveFailed')
+            : getErrorMessage(saveError),
       }),
     );
     isPending.current = false;

@@ -4,6 +4,7 @@ import {isPositive, toDecimal, type Decimal} from '@counterfoil/domain/money';
 import {PAYMENT_MODES, type PaymentMode} from '@counterfoil/domain/schemas';
 import {useTranslation} from 'react-i18next';
 import {useAppDispatch, useAppSelector} from '../../../store';
+import {useCurrentStore} from '../../catalog';
 import {useFormatters} from '../../formatting';
 import {
   paymentAmountChanged,
@@ -12,6 +13,7 @@ import {
 } from '../state/cartSlice';
 import {
   isInvalidPaymentAmount,
+  selectNextBillNo,
   selectSettlement,
 } from '../state/checkoutSelectors';
 
@@ -43,7 +45,12 @@ interface PaymentInput {
   fields: PaymentField[];
   /** The change, shortfall or excess. Null while the exact amount is assumed. */
   balance: PaymentBalance | null;
-  upiAmount: Decimal;
+  /** Null when nothing is paid by UPI or the store has no UPI id. */
+  upiPayment: {amount: Decimal; reference: string | undefined} | null;
+  /** True when any part goes on the customer's account. */
+  usesCredit: boolean;
+  /** Set for a payment that is taken outside the app. */
+  reminder: string | null;
 }
 
 /** Returns the amount to collect or, when an exchange returns more than it sells, to refund. */
@@ -78,7 +85,14 @@ export function usePayment(): PaymentInput {
   const dispatch = useAppDispatch();
   const {paymentMode, paymentAmounts} = useAppSelector(selectCart);
   const {amountDue, shortfall, payments} = useAppSelector(selectSettlement);
+  const store = useCurrentStore();
+  const reference = useAppSelector(selectNextBillNo);
   const isSplit = paymentMode === 'split';
+  const upiAmount = sumPaymentsByMode(payments, 'upi');
+  const upiPayment =
+    store.upiId && isPositive(upiAmount)
+      ? {amount: upiAmount, reference}
+      : null;
 
   function createField(mode: PaymentMode): PaymentField {
     const text = paymentAmounts[mode] ?? '';
@@ -114,6 +128,11 @@ export function usePayment(): PaymentInput {
       mode => isSplit || (mode === 'cash' && paymentMode === 'cash'),
     ).map(createField),
     balance: usePaymentBalance(),
-    upiAmount: sumPaymentsByMode(payments, 'upi'),
+    upiPayment,
+    reminder:
+      paymentMode === 'card' || (paymentMode === 'upi' && !upiPayment)
+        ? t('payment.confirmFirst')
+        : null,
+    usesCredit: payments.some(({mode}) => mode === 'credit'),
   };
 }

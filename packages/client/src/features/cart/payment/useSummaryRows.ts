@@ -1,22 +1,13 @@
-import {
-  calculateSavings,
-  calculateTaxSplit,
-  type BillParties,
-} from '@counterfoil/domain/billing';
-import {
-  isPositive,
-  isZero,
-  sumMoney,
-  type Decimal,
-} from '@counterfoil/domain/money';
-import type {BillLine, DocumentTotals} from '@counterfoil/domain/schemas';
-import {weakMapMemoize} from '@reduxjs/toolkit';
+import {calculateTaxSplit, type BillParties} from '@counterfoil/domain/billing';
+import type {SaleLine} from '@counterfoil/domain/cart';
+import {isPositive, isZero, type Decimal} from '@counterfoil/domain/money';
+import type {DocumentTotals} from '@counterfoil/domain/schemas';
 import {useTranslation} from 'react-i18next';
 import {useAppSelector} from '../../../store';
 import {useFormatters} from '../../formatting';
 import {selectCartParties, selectPricedCart} from '../state/cartSelectors';
+import {summarizeLines} from '../state/priceCart';
 
-type SaleLine = Omit<BillLine, 'billId'>;
 type Sale = DocumentTotals & BillParties & {lines: SaleLine[]};
 
 export interface SummaryRow {
@@ -26,10 +17,6 @@ export interface SummaryRow {
   isSaving?: boolean;
 }
 
-const calculateLineSavings = weakMapMemoize((line: SaleLine) =>
-  calculateSavings([line]),
-);
-
 /** Returns the net amount, tax split, round-off, total and savings. A row whose amount is zero is omitted. */
 export function useSummaryRows(sale: Sale | null): SummaryRow[] {
   const {t} = useTranslation(['billing', 'common']);
@@ -38,6 +25,7 @@ export function useSummaryRows(sale: Sale | null): SummaryRow[] {
     return [];
   }
   const {lines, subtotal, taxTotal, roundOff, grandTotal} = sale;
+  const {rateTotals, billDiscount, savings} = summarizeLines(lines);
   const createRows = (
     label: string,
     amount: Decimal,
@@ -47,7 +35,7 @@ export function useSummaryRows(sale: Sale | null): SummaryRow[] {
       ? []
       : [{label, value: formatMoney(amount, {fixed: true}), isSaving}];
 
-  const taxRows = calculateTaxSplit(lines, sale).flatMap(
+  const taxRows = calculateTaxSplit(rateTotals, sale).flatMap(
     ({components, taxPercent, taxAmount}) =>
       components.length > 0
         ? components.flatMap(({name, percent, amount}) =>
@@ -72,16 +60,8 @@ export function useSummaryRows(sale: Sale | null): SummaryRow[] {
       value: formatMoney(grandTotal),
       isTotal: true,
     },
-    ...createRows(
-      t('summary.billDiscount'),
-      sumMoney(lines.flatMap(line => line.billDiscountAmount ?? [])),
-      true,
-    ),
-    ...createRows(
-      t('summary.savings'),
-      sumMoney(lines.map(line => calculateLineSavings(line))),
-      true,
-    ),
+    ...createRows(t('summary.billDiscount'), billDiscount, true),
+    ...createRows(t('summary.savings'), savings, true),
   ];
 }
 

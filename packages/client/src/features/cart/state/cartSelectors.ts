@@ -1,9 +1,7 @@
 import {createBillParties, type BillParties} from '@counterfoil/domain/billing';
 import {
-  priceCart,
   priceItemLines,
   type CartLine,
-  type PricedCart,
   type PricedLine,
 } from '@counterfoil/domain/cart';
 import type {IsoDate} from '@counterfoil/domain/dates';
@@ -20,6 +18,7 @@ import {
 } from '../../catalog';
 import {selectIsOwner} from '../../session';
 import {selectCart, type Cart} from './cartSlice';
+import {priceCart, type PricedCart} from './priceCart';
 
 const groupLinesByItemId = weakMapMemoize((lines: CartLine[]) => {
   const groups = new Map<string, CartLine[]>();
@@ -89,12 +88,25 @@ export const selectPricedCart: (state: RootState) => PricedCart =
 export const selectCartLinesNewestFirst: (state: RootState) => PricedLine[] =
   createSelector([selectPricedCart], ({lines}) => [...lines].reverse());
 
+export function selectCartLineById(
+  state: RootState,
+  lineId: string | null,
+): PricedLine | undefined {
+  return lineId
+    ? selectPricedCart(state).lines.find(({id}) => id === lineId)
+    : undefined;
+}
+
 export function selectCartGrandTotal(state: RootState): Decimal {
   return selectPricedCart(state).grandTotal;
 }
 
 export function selectCartLineCount(state: RootState): number {
   return selectPricedCart(state).lines.length;
+}
+
+export function selectHasCartLines(state: RootState): boolean {
+  return selectCartLineCount(state) > 0;
 }
 
 export function selectHasOpenBill(state: RootState): boolean {

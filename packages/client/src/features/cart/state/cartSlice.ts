@@ -9,7 +9,7 @@ import type {IsoDate} from '@counterfoil/domain/dates';
 import {addDecimals, isPositive} from '@counterfoil/domain/money';
 import type {CalculatedReturn} from '@counterfoil/domain/returns';
 import type {PaymentMode} from '@counterfoil/domain/schemas';
-import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import {createSlice, original, type PayloadAction} from '@reduxjs/toolkit';
 import {registerSlice} from '../../../store';
 import type {CreditNoteDraft} from '../../outbox';
 
@@ -75,9 +75,13 @@ const cartSlice = createSlice({
       cart,
       {payload: {line, today}}: PayloadAction<{line: CartLine; today: IsoDate}>,
     ) {
-      const index = cart.lines.findIndex(other => canMergeLines(other, line));
-      const [existing] = index < 0 ? [] : cart.lines.splice(index, 1);
-      cart.lines.push(existing ? mergeLines(existing, line) : line);
+      // Reading the lines through the draft would create a proxy for each of them.
+      const {lines} = original(cart) ?? cart;
+      const existing = lines.find(other => canMergeLines(other, line));
+      cart.lines = [
+        ...lines.filter(other => other !== existing),
+        existing ? mergeLines(existing, line) : line,
+      ];
       cart.pricingDate = today;
     },
     lineReplaced(cart, {payload}: PayloadAction<CartLine>) {
@@ -101,6 +105,7 @@ const cartSlice = createSlice({
       // An empty cart does not show these, so they must not carry over to the next sale.
       if (cart.lines.length === 0) {
         cart.discount = null;
+        cart.paymentMode = EMPTY_CART.paymentMode;
         cart.paymentAmounts = {};
       }
     },

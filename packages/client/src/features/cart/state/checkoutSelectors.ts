@@ -1,3 +1,4 @@
+import {formatBillNumber} from '@counterfoil/domain/billing';
 import {
   calculateSettlement,
   findBillDiscountError,
@@ -14,8 +15,9 @@ import {PAYMENT_MODES} from '@counterfoil/domain/schemas';
 import {createDecimalSchema} from '@counterfoil/domain/validation';
 import {createSelector} from '@reduxjs/toolkit';
 import type {RootState} from '../../../store';
+import {selectStore} from '../../catalog';
 import {selectLocalBillById, selectLocalCreditNotes} from '../../outbox';
-import {selectIsOwner} from '../../session';
+import {selectIsOwner, selectSeries} from '../../session';
 import {
   selectCartCustomer,
   selectCartGrandTotal,
@@ -60,6 +62,18 @@ export const selectSettlement: (state: RootState) => Settlement =
       parseTender(cart),
     ),
   );
+
+export function selectNextBillNo(state: RootState): string | undefined {
+  const prefix = selectStore(state)?.billPrefix;
+  const series = selectSeries(state);
+  return prefix && series
+    ? formatBillNumber({
+        prefix,
+        counterCode: series.counterCode,
+        sequence: series.nextBillSeq,
+      })
+    : undefined;
+}
 
 /** cart may be a proposed edit of the open cart. */
 export function selectDiscountError(

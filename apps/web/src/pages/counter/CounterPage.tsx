@@ -1,0 +1,155 @@
+import {
+  selectCartCustomer,
+  selectCartLineById,
+  selectCartLinesNewestFirst,
+  selectHasOpenBill,
+  selectHasQuickPickItems,
+  useCheckout,
+  type CompletedSale,
+} from '@counterfoil/client/features/cart';
+import {selectCurrentCounter} from '@counterfoil/client/features/session';
+import {useAppSelector, useAppStore} from '@counterfoil/client/store';
+import {findLineError} from '@counterfoil/domain/cart';
+import {useRef, useState, type MouseEvent, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {IoGrid, IoGridOutline} from 'react-icons/io5';
+import {useShortcuts} from '../../hooks/useShortcuts';
+import {useKeyboardScanner} from '../../scanner';
+import {Badge, Button, Page} from '../../ui';
+import {BillDonePanel} from './checkout/BillDonePanel';
+import {CheckoutPanel} from './checkout/CheckoutPanel';
+import {PaymentDialog} from './checkout/PaymentDialog';
+import {ItemEntryBar} from './entry/ItemEntryBar';
+import {QuickPickPanel} from './entry/QuickPickPanel';
+import {useItemEntry} from './entry/useItemEntry';
+import {CartLines} from './lines/CartLines';
+import {LineDialog} from './lines/LineDialog';
+import {HeldBillsButton} from './orders/HeldBillsButton';
+import {OrderPanel} from './orders/OrderPanel';
+import {SHORTCUTS} from './shortcuts';
+
+/** A clicked button leaves the focus in the search box, so that Enter does not press it again. */
+function preventButtonFocus(event: MouseEvent): void {
+  const {target, currentTarget} = event;
+  if (
+    target instanceof Element &&
+    currentTarget.contains(target.closest('button'))
+  ) {
+    event.preventDefault();
+  }
+}
+
+export function CounterPage(): ReactElement {
+  const {t} = useTranslation(['counter', 'billing']);
+  const {getState} = useAppStore();
+  const counter = useAppSelector(selectCurrentCounter);
+  const searchRef = useRef<HTMLInputElement>(null);
+  const focusSearch = (): void => searchRef.current?.focus();
+  const entry = useItemEntry();
+
+  const hasQuickPickItems = useAppSelector(selectHasQuickPickItems);
+  const [showsTiles = hasQuickPickItems, setShowsTiles] = useState<boolean>();
+  const toggleTiles = (): void => setShowsTiles(!showsTiles);
+
+  const [editedLineId, setEditedLineId] = useState<string | null>(null);
+  const editedLine = useAppSelector(state =>
+    selectCartLineById(state, editedLineId),
+  );
+
+  const [completedSale, setCompletedSale] = useState<CompletedSale | null>(
+    null,
+  );
+  const isBillStarted = useAppSelector(
+    state => selectHasOpenBill(state) || selectCartCustomer(state) !== null,
+  );
+  if (completedSale && isBillStarted) {
+    setCompletedSale(null);
+  }
+
+  const [isPaying, setIsPaying] = useState(false);
+  const checkout = useCheckout({
+    onCompleted(sale) {
+      setIsPaying(false);
+      setCompletedSale(sale);
+      entry.clearResult();
+    },
+  });
+
+  function startPayment(): void {
+    const lines = selectCartLinesNewestFirst(getState());
+    const invalidLine = lines.find(findLineError);
+    setEditedLineId(invalidLine?.id ?? null);
+    setIsPaying(lines.length > 0 && !invalidLine);
+  }
+
+  useKeyboardScanner(code => {
+    if (checkout.isCompleting) {
+      entry.rejectCode(t('scanIgnored'));
+      return;
+    }
+    // Leaving the payment step also keeps a scanner that sends Enter twice from completing the bill.
+    setIsPaying(false);
+    entry.addCode(code);
+    focusSearch();
+  });
+  useShortcuts({
+    [SHORTCUTS.search]: focusSearch,
+    [SHORTCUTS.tiles]: toggleTiles,
+  });
+
+  return (
+    <Page
+      layout="fill"
+      title={t('title')}
+      badge={<Badge>{counter?.name}</Badge>}
+      actions={
+        <div className="contents" onMouseDown={preventButtonFocus}>
+          <Button
+            icon={showsTiles ? IoGrid : IoGridOutline}
+            shortcut={SHORTCUTS.tiles}
+            aria-expanded={showsTiles}
+            onClick={toggleTiles}>
+            <span className="max-sm:sr-only">
+              {t('billing:quickPick.title')}
+            </span>
+          </Button>
+          <HeldBillsButton />
+        </div>
+      }>
+      <div
+        className="flex min-h-0 flex-1 gap-4 max-lg:flex-col"
+        onMouseDown={preventButtonFocus}>
+        <div className="flex min-h-0 min-w-0 flex-1 flex-col gap-3">
+          <ItemEntryBar entry={entry} searchRef={searchRef} />
+          <OrderPanel />
+          {showsTiles && <QuickPickPanel onEditLine={setEditedLineId} />}
+          <CartLines
+            entry={entry}
+            searchRef={searchRef}
+            onEditLine={setEditedLineId}
+            onSubmit={startPayment}
+          />
+        </div>
+        <div className="flex w-80 shrink-0 flex-col gap-3 max-lg:contents 2xl:w-96">
+          {completedSale ? (
+            <BillDonePanel
+              sale={completedSale}
+              onClose={() => setCompletedSale(null)}
+            />
+          ) : (
+            <CheckoutPanel
+              onCustomerSelected={focusSearch}
+              onPay={startPayment}
+            />
+          )}
+        </div>
+      </div>
+      {editedLine && (
+        <LineDialog line={editedLine} onClose={() => setEditedLineId(null)} />
+      )}
+      {isPaying && (
+        <PaymentDialog checkout={checkout} onClose={() => setIsPaying(false)} />
+      )}
+    </Page>
+  );
+}

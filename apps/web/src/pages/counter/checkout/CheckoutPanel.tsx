@@ -1,0 +1,55 @@
+import {
+  selectHasCartLines,
+  useCartSummaryRows,
+  usePlaceOfSupply,
+} from '@counterfoil/client/features/cart';
+import {useAppSelector} from '@counterfoil/client/store';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button, Card, Field, Select} from '../../../ui';
+import {AmountDue} from './AmountDue';
+import {CartCommands} from './CartCommands';
+import {CustomerField} from './CustomerField';
+import {SummaryList} from './SummaryList';
+
+interface CheckoutPanelProps {
+  onCustomerSelected: () => void;
+  onPay: () => void;
+}
+
+export function CheckoutPanel({
+  onCustomerSelected,
+  onPay,
+}: CheckoutPanelProps): ReactElement {
+  const {t} = useTranslation(['counter', 'billing']);
+  const hasLines = useAppSelector(selectHasCartLines);
+  const placeOfSupply = usePlaceOfSupply();
+  const summaryRows = useCartSummaryRows();
+  return (
+    <>
+      <Card className="flex min-h-0 flex-col gap-4 overflow-y-auto lg:grow">
+        <CustomerField scope="page" onSelected={onCustomerSelected} />
+        {placeOfSupply && (
+          <Field label={t('billing:customer.placeOfSupply')}>
+            {attributes => <Select {...attributes} {...placeOfSupply} />}
+          </Field>
+        )}
+        <div className="mt-auto">
+          <SummaryList rows={summaryRows} />
+        </div>
+      </Card>
+      <CartCommands />
+      <div className="sticky bottom-3 z-10 flex justify-between gap-3 rounded-pill border bg-card p-5 shadow-lg shadow-black/20 max-lg:items-center max-lg:py-2 max-lg:pr-3 lg:flex-col">
+        <AmountDue />
+        <Button
+          variant="primary"
+          size="large"
+          shortcut="Enter"
+          disabled={!hasLines}
+          onClick={onPay}>
+          {t('takePayment')}
+        </Button>
+      </div>
+    </>
+  );
+}

@@ -1,0 +1,65 @@
+import {
+  useItemOptions,
+  useItemOptionText,
+} from '@counterfoil/client/features/cart';
+import type {ScannedItem} from '@counterfoil/domain/scanning';
+import {useState, type KeyboardEvent, type ReactElement, type Ref} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Combobox, TwoLineCell} from '../../../ui';
+import {SHORTCUTS} from '../shortcuts';
+import type {ItemEntry} from './useItemEntry';
+
+const RESULT_LIMIT = 12;
+
+export interface ItemSearchProps {
+  entry: ItemEntry;
+  searchRef: Ref<HTMLInputElement>;
+}
+
+function ItemOption({option}: {option: ScannedItem}): ReactElement {
+  const {name, details, price} = useItemOptionText(option);
+  return (
+    <div className="flex items-center justify-between gap-4">
+      <TwoLineCell primary={name} secondary={details} />
+      <span className="shrink-0 font-bold tabular-nums">{price}</span>
+    </div>
+  );
+}
+
+export function ItemSearch({entry, searchRef}: ItemSearchProps): ReactElement {
+  const {t} = useTranslation(['counter', 'common']);
+  const [query, setQuery] = useState('');
+  const options = useItemOptions(query, RESULT_LIMIT);
+
+  /** Text without a match may still be a serial number, or the code of a new item. */
+  function submitUnmatchedQuery(event: KeyboardEvent): void {
+    if (event.key === 'Enter' && query.trim() !== '') {
+      event.preventDefault();
+      entry.addCode({value: query.trim(), symbology: 'unknown'});
+      setQuery('');
+    }
+  }
+
+  return (
+    <Combobox
+      ref={searchRef}
+      autoFocus
+      size="large"
+      className="min-w-0 flex-1"
+      label={t('search')}
+      shortcut={SHORTCUTS.search}
+      query={query}
+      options={options}
+      getOptionKey={({item}) => item.id}
+      renderOption={option => <ItemOption option={option} />}
+      emptyMessage={`${t('common:states.noMatches')}. ${t('common:states.noMatchesHint')}`}
+      onQueryChange={setQuery}
+      onKeyDown={submitUnmatchedQuery}
+      onKeyUp={({key}) => key === 'Escape' && setQuery('')}
+      onSelect={option => {
+        entry.addItem(option);
+        setQuery('');
+      }}
+    />
+  );
+}
