@@ -17,8 +17,8 @@ export class StandInServer {
   now = () => Date.now();
   private shopsById = new Map();
   private codesByEmail = new Map();
-  private emailsByAccessToken = new Map();
-  private emailsByRefreshToken = new Map();
+  private sessionsByAccessToken = new Map();
+  private grantsByRefreshToken = new Map();
   private faults = [];
   private sockets = new Set();
 
@@ -49,7 +49,7 @@ export class StandInServer {
 
   /** Makes every access token issued so far get a 401. */
   expireAccessTokens() {
-    this.emailsByAccessToken.clear();
+    this.sessionsByAccessToken.clear();
   }
 
   countRequests(route) {
@@ -88,10 +88,32 @@ export class StandInServer {
       throw new HttpFailure(401, 'INVALID_CODE');
     }
     this.codesByEmail.delete(email);
-    return this.issueTokens(email);
+    return this.startSession(email);
   }
 
-  issueTokens(email) {
+  startSession(email) {
+    return this.issueTokens({email, usedGeneration: 0, isRevoked: false}, 0);
+  }
+
+  /** A token stays valid until one of a later generation is used. */
+  refreshTokens(refreshToken) {
+    const {session, generation} =
+      this.grantsByRefreshToken.get(refreshToken) ?? {};
+    this.authenticateUser(
+      generation >= session?.usedGeneration ? session : null,
+    );
+    session.usedGeneration = generation;
+    return this.issueTokens(session, generation + 1);
+  }
+
+  revokeToken(refreshToken) {
+    const grant = this.grantsByRefreshToken.get(refreshToken);
+    if (grant) {
+      grant.session.isRevoked = true;
+    }
+  }
+
+  private issueTokens(session, generation) {
     const iat = Math.floor(this.now() / 1000);
     const claims = {
       jti: randomUUID(),
@@ -100,32 +122,22 @@ export class StandInServer {
     };
     const accessToken = `e30.${Buffer.from(JSON.stringify(claims)).toString('base64url')}.`;
     const refreshToken = randomUUID();
-    this.emailsByAccessToken.set(accessToken, email);
-    this.emailsByRefreshToken.set(refreshToken, email);
-    const member = this.findMember(email);
+    this.sessionsByAccessToken.set(accessToken, session);
+    this.grantsByRefreshToken.set(refreshToken, {session, generation});
+    const member = this.findMember(session.email);
     return {accessToken, refreshToken, member: member?.active ? member : null};
-  }
-
-  refreshTokens(refreshToken) {
-    const {email} = this.authenticateUser(
-      this.emailsByRefreshToken.get(refreshToken),
-    );
-    return this.issueTokens(email);
-  }
-
-  revokeToken(refreshToken) {
-    this.emailsByRefreshToken.delete(refreshToken);
   }
 
   private findMember(email) {
     return this.members.find(member => member.email === email);
   }
 
-  private authenticateUser(email) {
-    const member = this.findMember(email);
-    if (!email) {
+  private authenticateUser(session) {
+    if (!session || session.isRevoked) {
       throw new HttpFailure(401, 'UNAUTHORIZED');
     }
+    const {email} = session;
+    const member = this.findMember(email);
     if (member && !member.active) {
       throw new HttpFailure(403, 'MEMBER_REMOVED');
     }
@@ -138,7 +150,7 @@ export class StandInServer {
     }
     const accessToken = authorization.replace('Bearer ', '');
     const caller = this.authenticateUser(
-      this.emailsByAccessToken.get(accessToken),
+      this.sessionsByAccessToken.get(accessToken),
     );
     if (access !== 'user' && !caller.member) {
       throw new HttpFailure(403, 'STORE_REQUIRED');

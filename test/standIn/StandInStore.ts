@@ -1,6 +1,7 @@
 import {
   createBillParties,
   findBillTotalsMismatch,
+  findStockMoveMismatch,
   formatCounterCode,
   getBillPayments,
   sumPaymentsByMode,
@@ -15,6 +16,13 @@ import {
 import {pushRequestSchema} from '@counterfoil/domain/schemas';
 
 const PULL_PAGE_SIZE = 2000;
+const IMMUTABLE_BILL_FIELDS = [
+  'billNo',
+  'counterId',
+  'createdAt',
+  'paymentMode',
+  'grandTotal',
+];
 
 class RowRejection extends Error {}
 
@@ -51,6 +59,12 @@ export class StandInStore {
     this.version += 1;
     this.versionsById.set(row.id, this.version);
     return row;
+  }
+
+  getCreditNotes(billId) {
+    return [...this.creditNotes.values()].filter(
+      note => note.billId === billId,
+    );
   }
 
   claimSeries(counter, installationId) {
@@ -168,14 +182,20 @@ export class StandInStore {
   }
 
   private addSale(bill, moves, member) {
-    const {id, billNo, customerId, lines} = bill;
+    const {id, counterId, customerId, lines} = bill;
+    const stored = this.bills.get(id);
+    if (stored) {
+      requireRow(
+        IMMUTABLE_BILL_FIELDS.every(field => stored[field] === bill[field]),
+        'ID_CONFLICT',
+      );
+      return;
+    }
     requireRow(!findBillTotalsMismatch(bill, lines), 'TOTALS_MISMATCH');
+    requireRow(!findStockMoveMismatch(lines, moves, 'sale'), 'MOVES_MISMATCH');
     requireRow(
-      (this.bills.get(id)?.billNo ?? billNo) === billNo,
-      'ID_CONFLICT',
-    );
-    requireRow(
-      lines.every(line => this.items.has(line.itemId)) &&
+      this.counters.has(counterId) &&
+        lines.every(line => this.items.has(line.itemId)) &&
         (!customerId || this.customers.has(customerId)),
       'UNKNOWN_REFERENCE',
     );
@@ -195,8 +215,7 @@ export class StandInStore {
     if (bill.status === 'cancelled') {
       return;
     }
-    const notes = [...this.creditNotes.values()];
-    requireRow(!notes.some(note => note.billId === id), 'BILL_HAS_RETURN');
+    requireRow(this.getCreditNotes(id).length === 0, 'BILL_HAS_RETURN');
     this.saveRow('bills', {...bill, status: 'cancelled', cancelReason});
     this.applyMoves(moves);
     this.recountCustomer(customerId);

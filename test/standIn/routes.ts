@@ -24,8 +24,20 @@ function createPatchHandler(table) {
 
 function requireGateway(server) {
   if (server.isSmsGatewayDown) {
-    throw new HttpFailure(502, 'SMS_FAILED');
+    throw new HttpFailure(502, 'SMS_GATEWAY_FAILED');
   }
+}
+
+function listBills({shop, query: {from = '', to = '9999', counterId}}) {
+  const rows = [...shop.bills.values()]
+    .filter(bill => bill.businessDate >= from && bill.businessDate <= to)
+    .filter(bill => !counterId || bill.counterId === counterId)
+    .map(({lines, ...bill}) => ({
+      ...bill,
+      hasReturn: shop.getCreditNotes(bill.id).length > 0,
+    }))
+    .reverse();
+  return {rows, nextCursor: null, totals: null};
 }
 
 /** Handlers by access rule and route. A handler that returns nothing answers 204. */
@@ -46,7 +58,7 @@ export const ROUTES = {
       }
       const {store} = server.addStore(buildStore(body));
       server.addMember(store.id, {email, role: 'owner'});
-      return {store, ...server.issueTokens(email)};
+      return {store, ...server.startSession(email)};
     },
   },
   member: {
@@ -58,19 +70,10 @@ export const ROUTES = {
       databaseEpoch: 'stand-in',
       serverTime: new Date(server.now()).toISOString(),
     }),
-    'GET /bills': ({shop, query: {from = '', to = '9999', counterId}}) => ({
-      rows: [...shop.bills.values()]
-        .filter(bill => bill.businessDate >= from && bill.businessDate <= to)
-        .filter(bill => !counterId || bill.counterId === counterId)
-        .map(({lines, ...bill}) => bill)
-        .reverse(),
-      nextCursor: null,
-    }),
+    'GET /bills': listBills,
     'GET /bills/:id': ({shop, id}) => ({
       ...requireRow(shop, 'bills', id),
-      creditNotes: [...shop.creditNotes.values()].filter(
-        note => note.billId === id,
-      ),
+      creditNotes: shop.getCreditNotes(id),
     }),
     'POST /bills/:id/sms': ({server, shop, id}) => {
       const smsState = server.isSmsGatewayDown ? 'failed' : 'sent';
