@@ -19,6 +19,7 @@ const WRITE_FAULT_WEIGHTS = {
 const READ_FAILURE_PROBABILITY = 0.05;
 const EXPECTED_ERROR_CODES = [
   'NETWORK',
+  'HTTP_504',
   'STORAGE_WRITE',
   'SIGNED_OUT',
   'MEMBER_REMOVED',
@@ -34,17 +35,23 @@ function waitForever() {
 /** A phone that runs the real client. Its storage and keychain outlive each app process. */
 export class SimulatedDevice {
   name;
+  counterId;
   client;
   clock;
   isStorageFull = false;
-  services = createTestServices({connectSocket: () => () => {}});
-  private storage = new MemoryStorage();
+  /** True once a sign-out may have left a stored session without its token. */
+  hasSignedOut = false;
+  services = createTestServices();
+  storage = new MemoryStorage();
+  /** True from a store write that committed but reported a failure until the write that reverses it. */
+  private hasUnreversedWrite = false;
   private appProcess;
   private world;
   private randoms;
 
-  constructor(name, world) {
-    this.name = name;
+  constructor(world, counterId) {
+    this.name = `device ${world.devices.length + 1}`;
+    this.counterId = counterId;
     this.world = world;
     this.clock = new VirtualClock(world.server.clock.now().getTime());
     this.randoms = {
@@ -69,6 +76,10 @@ export class SimulatedDevice {
       : 'stopped';
   }
 
+  receiveStoreChanged() {
+    this.appProcess?.socket?.onStoreChanged();
+  }
+
   /** Ends the app process at once: nothing that it still tries reaches storage or the network. */
   killApp() {
     if (this.appProcess?.isAlive) {
@@ -78,14 +89,34 @@ export class SimulatedDevice {
   }
 
   async restartApp() {
+    this.launchAppProcess();
+    await this.waitForOutcome(this.client.start());
+  }
+
+  async runBackgroundTask() {
+    this.launchAppProcess();
+    await this.waitForOutcome(this.client.syncOnce());
     this.killApp();
-    const appProcess = {isAlive: true};
+  }
+
+  /** Resolves to {outcome, value}. The outcome is "confirmed", "refused" with an error, or "interrupted" when either may hold. */
+  runThunk(thunk) {
+    return this.waitForOutcome(this.client.store.dispatch(thunk));
+  }
+
+  private launchAppProcess() {
+    this.killApp();
+    const appProcess = {isAlive: true, socket: null};
     this.appProcess = appProcess;
     this.client = createClient({
       ...this.services,
       clock: this.clock,
       createId: this.randoms.id.createId,
       storage: this.createStorage(appProcess),
+      connectSocket: options => {
+        appProcess.socket = options;
+        return () => (appProcess.socket = null);
+      },
       httpAdapter: createHttpAdapter(async request => {
         const response =
           appProcess.isAlive &&
@@ -98,12 +129,6 @@ export class SimulatedDevice {
         return appProcess.isAlive ? response : waitForever();
       }),
     });
-    await this.waitForOutcome(this.client.start());
-  }
-
-  /** Resolves to {outcome, value}. The outcome is "confirmed", "refused" with an error, or "interrupted" by a crash. */
-  runThunk(thunk) {
-    return this.waitForOutcome(this.client.store.dispatch(thunk));
   }
 
   private async waitForOutcome(promise) {
@@ -131,8 +156,8 @@ export class SimulatedDevice {
     ) {
       throw result.error;
     }
-    // A crash can also come between a write that reported failure and its rollback.
-    return this.appProcess.isAlive || result?.outcome === 'confirmed'
+    const isCertain = this.appProcess.isAlive && !this.hasUnreversedWrite;
+    return isCertain || result?.outcome === 'confirmed'
       ? result
       : {outcome: 'interrupted'};
   }
@@ -141,7 +166,6 @@ export class SimulatedDevice {
     const {storage, randoms, world} = this;
     return {
       getAllKeys: () => storage.getAllKeys(),
-      removeMany: keys => storage.removeMany(keys),
       getMany: async keys => {
         if (
           world.network.hasFaults &&
@@ -153,23 +177,37 @@ export class SimulatedDevice {
         return storage.getMany(keys);
       },
       setMany: entries =>
-        appProcess.isAlive ? this.writeEntries(entries) : waitForever(),
+        this.runWrite(appProcess, fault => {
+          if (Object.keys(entries)[0].startsWith('store-')) {
+            this.hasUnreversedWrite = fault === 'failAfterWrite';
+          }
+          return storage.setMany(entries);
+        }),
+      removeMany: keys =>
+        this.runWrite(appProcess, () => storage.removeMany(keys)),
     };
   }
 
-  private async writeEntries(entries) {
+  private pickWriteFault() {
     if (!this.world.network.hasFaults) {
-      return this.storage.setMany(entries);
+      return 'none';
     }
-    const fault = this.isStorageFull
+    return this.isStorageFull
       ? 'failWrite'
       : this.randoms.storage.pickKeyByWeight(WRITE_FAULT_WEIGHTS);
+  }
+
+  private async runWrite(appProcess, applyWrite) {
+    if (!appProcess.isAlive) {
+      return waitForever();
+    }
+    const fault = this.pickWriteFault();
     if (fault === 'none') {
-      return this.storage.setMany(entries);
+      return applyWrite(fault);
     }
     this.logEvent(fault);
     if (fault.endsWith('AfterWrite')) {
-      await this.storage.setMany(entries);
+      await applyWrite(fault);
     }
     if (fault.startsWith('fail')) {
       throw new Error(`Injected fault: ${fault}`);

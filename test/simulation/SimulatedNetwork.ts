@@ -2,8 +2,9 @@ import {setImmediate as waitForMicrotasks} from 'node:timers/promises';
 
 const FAULT_WEIGHTS = {
   none: 70,
-  dropRequest: 5,
-  dropResponse: 7,
+  dropRequest: 4,
+  dropResponse: 6,
+  answerGatewayTimeout: 2,
   repeatRequest: 5,
   delayRequest: 4,
   delayResponse: 5,
@@ -36,6 +37,11 @@ export class SimulatedNetwork {
         return null;
       case 'dropResponse':
         return this.deliverRequest(request).then(() => null);
+      case 'answerGatewayTimeout':
+        return this.deliverRequest(request).then(() => ({
+          status: 504,
+          text: 'Gateway Timeout',
+        }));
       case 'repeatRequest':
         void this.deliverRequest(request);
         return this.deliverRequest(request);

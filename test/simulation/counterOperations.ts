@@ -17,7 +17,10 @@ import {
   selectLocalCreditNotes,
   selectOpenShift,
 } from '@counterfoil/client/features/outbox';
-import {selectIsOwner} from '@counterfoil/client/features/session';
+import {
+  claimCounter,
+  selectIsOwner,
+} from '@counterfoil/client/features/session';
 import {
   applyBillDiscount,
   calculateBillTotals,
@@ -56,6 +59,13 @@ async function attemptRecords(world, device, createThunk, getRows) {
   }
 }
 
+async function attemptSave(world, device, thunk) {
+  const {outcome, value} = await device.runThunk(thunk);
+  if (outcome === 'confirmed') {
+    world.savedRowIds.add(value.id);
+  }
+}
+
 function createLineDraft({random}, device, marker) {
   const item = random.pickValue(device.selectState(selectAllItems));
   const pack = random.getBoolean(0.3) ? item.packs?.[0] : undefined;
@@ -63,9 +73,15 @@ function createLineDraft({random}, device, marker) {
   const line = buildLineDraft(item, {
     name: marker,
     qty: isSerialized ? '1' : random.getDecimal(3, item.unit === 'kg' ? 3 : 0),
-    packSize: pack?.size,
+    ...(pack && {unit: pack.unit, packSize: pack.size}),
     taxPercent: device.selectState(selectTaxRateById, item.taxRateId).percent,
-    discountPercent: random.getBoolean(0.2) ? random.getDecimal(30, 1) : null,
+    ...random.pickValue([
+      {},
+      {},
+      {},
+      {discountPercent: random.getDecimal(100, 1)},
+      {discountAmount: random.getDecimal(5, 2), unitPrice: '5000'},
+    ]),
     serialNumbers: isSerialized ? [random.pickValue(SERIAL_NUMBERS)] : null,
   });
   if (item.stockTracking !== 'batch') {
@@ -178,12 +194,13 @@ export const BILLER_OPERATIONS = {
     );
   },
 
-  addOrEditCustomer({random}, device) {
+  addOrEditCustomer(world, device) {
+    const {random} = world;
     const existing = random.getBoolean(0.3)
       ? random.pickValue(device.selectState(selectAllCustomers))
       : {phone: random.pickValue(PHONES)};
     const name = `Customer ${random.getInteger(1, 1e6)}`;
-    return device.runThunk(saveCustomer({...existing, name}));
+    return attemptSave(world, device, saveCustomer({...existing, name}));
   },
 
   changeBalance(world, device) {
@@ -202,6 +219,9 @@ export const BILLER_OPERATIONS = {
       row => ({customerEntries: row}),
     );
   },
+
+  switchCounter: ({counters, random}, device) =>
+    device.runThunk(claimCounter(random.pickValue(counters).id)),
 
   recordShiftEntry(world, device) {
     const {random} = world;
@@ -227,7 +247,8 @@ export const OWNER_OPERATIONS = {
     }
   },
 
-  addOrEditItem({random}, device) {
+  addOrEditItem(world, device) {
+    const {random} = world;
     const item = random.getBoolean()
       ? random.pickValue(device.selectState(selectAllItems))
       : {
@@ -237,7 +258,9 @@ export const OWNER_OPERATIONS = {
           priceIncludesTax: random.getBoolean(),
           taxRateId: random.pickValue(device.selectState(selectTaxRates)).id,
         };
-    return device.runThunk(
+    return attemptSave(
+      world,
+      device,
       saveItem({...item, price: random.getDecimal(500, 2)}),
     );
   },

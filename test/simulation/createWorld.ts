@@ -19,11 +19,7 @@ const OPENING_BATCHES = [
   {batchNo: 'B2', expiryDate: '2091-01-01'},
 ];
 /** The first two devices share a counter. */
-const DEVICE_TEMPLATES = [
-  {name: 'device 1', role: 'owner', counterIndex: 0},
-  {name: 'device 2', role: 'biller', counterIndex: 0},
-  {name: 'device 3', role: 'owner', counterIndex: 1},
-];
+const DEVICE_COUNTER_INDEXES = [0, 0, 1];
 
 /** Returns a function that sends the owner's requests without faults, as the manager's web page would. */
 function createOwnerRequester(network, credentials) {
@@ -73,6 +69,7 @@ async function createCatalog(random, requestAsOwner) {
     );
   const customers = [buildCustomer({id: random.createId()})];
   await requestAsOwner('POST', '/sync/push', {items, customers, stockMoves});
+  return items;
 }
 
 /** Creates a store on server, and devices that have not been started. */
@@ -97,15 +94,20 @@ export async function createWorld(server, seed) {
       await requestAsOwner('POST', '/counters', {id: random.createId(), name}),
     );
   }
-  await createCatalog(random, requestAsOwner);
+  const [purchasedItem] = await createCatalog(random, requestAsOwner);
 
   const world = {
     server,
     random,
     network,
     store,
+    counters,
     ownerEmail,
     requestAsOwner,
+    purchasedItem,
+    purchaseLines: [],
+    /** The ids of the items and customers whose save was confirmed. */
+    savedRowIds: new Set(),
     /** The operations and faults so far, for a failure's report. */
     events: [],
     /** Each attempt to make a record, as {table, marker, outcome, row}. The record's text holds marker. */
@@ -118,11 +120,8 @@ export async function createWorld(server, seed) {
     removedEmails: new Set(),
     devices: [],
   };
-  world.devices = DEVICE_TEMPLATES.map(({name, role, counterIndex}) =>
-    Object.assign(new SimulatedDevice(name, world), {
-      initialRole: role,
-      counterId: counters[counterIndex].id,
-    }),
-  );
+  for (const index of DEVICE_COUNTER_INDEXES) {
+    world.devices.push(new SimulatedDevice(world, counters[index].id));
+  }
   return world;
 }

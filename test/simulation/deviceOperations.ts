@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import {selectUnsyncedCount} from '@counterfoil/client/features/outbox';
 import {
   claimCounter,
   requestCode,
@@ -8,11 +9,14 @@ import {
   verifyCode,
 } from '@counterfoil/client/features/session';
 import {syncNow} from '@counterfoil/client/sync';
+import {MemoryStorage} from '../support/client';
 import {createEmail} from '../support/server';
+import {SimulatedDevice} from './SimulatedDevice';
 
 const MINUTE_MS = 60_000;
 const DAY_MS = 86_400_000;
 const ACCESS_TOKEN_TTL_MS = 15 * MINUTE_MS;
+const MAX_DEVICE_COUNT = 4;
 
 async function inviteBiller({requestAsOwner}) {
   const email = createEmail('biller');
@@ -82,6 +86,54 @@ export const DEVICE_OPERATIONS = {
   },
 
   restartApp: (_world, device) => device.restartApp(),
+
+  runBackgroundTask: (_world, device) => device.runBackgroundTask(),
+
+  /** The keychain survives, as on iOS. Uninstalling deletes the queue, so it must be empty. */
+  async reinstallApp(_world, device) {
+    if (
+      device.getStage() === 'ready' &&
+      device.selectState(selectUnsyncedCount) === 0
+    ) {
+      device.storage = new MemoryStorage();
+      await device.restartApp();
+    }
+  },
+
+  /** A device transfer copies the queue and the sequence, and both phones stay in use. */
+  clonePhone(world, device) {
+    if (world.devices.length < MAX_DEVICE_COUNT) {
+      const clone = new SimulatedDevice(world, device.counterId);
+      clone.storage = new MemoryStorage(device.storage.values);
+      world.devices.push(clone);
+    }
+  },
+
+  broadcastStoreChanged({devices}) {
+    devices.forEach(device => device.receiveStoreChanged());
+  },
+
+  /** The owner's write on the web races with every device's pull. */
+  async recordPurchase(world) {
+    const {random, server, purchasedItem} = world;
+    const id = random.createId();
+    const line = {
+      id: random.createId(),
+      itemId: purchasedItem.id,
+      qty: random.getDecimal(20, 0),
+      cost: '10',
+    };
+    world.purchaseLines.push(line);
+    DEVICE_OPERATIONS.broadcastStoreChanged(world);
+    await world.requestAsOwner('POST', '/purchases', {
+      id,
+      kind: 'purchase',
+      supplier: 'Supplier',
+      invoiceNo: id.slice(0, 8),
+      date: server.clock.now().toISOString().slice(0, 10),
+      lines: [line],
+    });
+  },
 
   fillStorage(_world, device) {
     device.isStorageFull = true;

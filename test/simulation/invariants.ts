@@ -21,6 +21,8 @@ import {
   sumValues,
 } from './recount';
 
+const INJECTED_FAULT_REPORT =
+  /^(Sync failed: name ClientError|Loading state failed: name Error),/;
 const ALLOWED_ROW_COUNTS = {confirmed: [1], refused: [0], interrupted: [0, 1]};
 
 function findAttemptRows(server, {table, marker}) {
@@ -53,14 +55,27 @@ function checkRecords({attempts}, server) {
       assertFields(rows[0], immutableFields, subject);
     }
   }
+}
+
+function checkNumbers(_world, server) {
   const numbers = [...server.bills, ...server.creditNotes].map(
     row => row.billNo ?? row.noteNo,
   );
-  assert.equal(
-    new Set(numbers).size,
-    numbers.length,
-    `a number repeats in ${numbers}`,
+  const repeated = numbers.find(
+    (number, index) => numbers.indexOf(number) !== index,
   );
+  assert(!repeated, `${repeated} was issued twice`);
+}
+
+function checkSavedRows({savedRowIds}, {items, customers}) {
+  const serverIds = new Set([...items, ...customers].map(({id}) => id));
+  for (const id of savedRowIds) {
+    assert(serverIds.has(id), `item or customer ${id} is not on the server`);
+  }
+}
+
+function checkResponses({network}) {
+  assert.deepEqual(network.unexpectedResponses, []);
 }
 
 function checkCancellations(
@@ -77,8 +92,7 @@ function checkCancellations(
   }
 }
 
-function checkQueues({devices, network}) {
-  assert.deepEqual(network.unexpectedResponses, []);
+function checkQueues({devices}) {
   for (const device of devices) {
     // Another device's return can come before a cancellation. No other row may be refused.
     const rejections = device
@@ -86,7 +100,7 @@ function checkQueues({devices, network}) {
       .map(({kind, rejection}) => ({kind, ...rejection}))
       .filter(({code}) => code !== 'BILL_HAS_RETURN');
     const crashes = device.services.crashReporter.errors.filter(
-      error => !/^(Sync|Loading state) failed/.test(error.message),
+      error => !INJECTED_FAULT_REPORT.test(error.message),
     );
     assert.deepEqual(
       {
@@ -99,7 +113,7 @@ function checkQueues({devices, network}) {
   }
 }
 
-function checkStock({devices}, server) {
+function checkStock({devices, purchaseLines}, server) {
   const getBatchQtys = batches =>
     Object.fromEntries(
       batches
@@ -113,13 +127,15 @@ function checkStock({devices}, server) {
         ])
         .filter(([, qty]) => !qty.eq(0)),
     );
-  for (const {batches, ...item} of server.items) {
+  // A biller's device has no cost.
+  for (const {batches, cost, ...item} of server.items) {
     const itemId = item.id;
     const moves = filterRows(server.stockMoves, {itemId});
     const recountedQty = sumValues(
       filterRows(moves, {reason: 'adjust'}),
       'delta',
     )
+      .plus(sumStockUnits(filterRows(purchaseLines, {itemId})))
       .minus(sumStockUnits(getLines(getSales(server), {itemId})))
       .plus(sumStockUnits(getLines(server.creditNotes, {itemId})));
     const stockQty = item.stockTracking === 'none' ? '0' : recountedQty;
@@ -214,6 +230,20 @@ function checkExpectedCash({devices}, server) {
   }
 }
 
+function checkOverReturns(_world, {bills, creditNotes, notices}) {
+  for (const {id, billId, qty} of getLines(bills, {})) {
+    const returnedQty = sumValues(
+      getLines(creditNotes, {billLineId: id}),
+      'qty',
+    );
+    assert(
+      returnedQty.lte(qty) ||
+        filterRows(notices, {kind: 'overReturn', billId}).length > 0,
+      `${returnedQty} of ${qty} was returned from bill ${billId} without a notice`,
+    );
+  }
+}
+
 function checkSerialNumbers(_world, server) {
   const getSerialNumbers = documents =>
     getLines(documents, {}).flatMap(line => line.serialNumbers ?? []);
@@ -224,9 +254,7 @@ function checkSerialNumbers(_world, server) {
       numbers.filter(other => other === serialNumber).length;
     assert(
       countMatches(sold) - countMatches(returned) < 2 ||
-        server.notices.some(
-          ({details}) => details.serialNumber === serialNumber,
-        ),
+        filterRows(server.notices, {serialNumber}).length > 0,
       `${serialNumber} was sold twice without a notice`,
     );
   }
@@ -319,13 +347,30 @@ function checkReports(_world, server) {
 }
 
 /** Each takes (world, server), where server is the result of readServerState, and throws when it does not hold. */
-export const INVARIANTS = [
+const INVARIANTS = [
   checkRecords,
+  checkNumbers,
+  checkSavedRows,
+  checkResponses,
   checkQueues,
   checkCancellations,
   checkStock,
   checkCustomers,
   checkExpectedCash,
+  checkOverReturns,
   checkSerialNumbers,
   checkReports,
 ];
+
+/** Throws one error that names every invariant that does not hold. */
+export function checkInvariants(world, server) {
+  const violations = INVARIANTS.flatMap(checkInvariant => {
+    try {
+      checkInvariant(world, server);
+      return [];
+    } catch (error) {
+      return `\n${checkInvariant.name}: ${error.message}`;
+    }
+  });
+  assert(violations.length === 0, violations.join(''));
+}

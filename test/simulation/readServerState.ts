@@ -40,7 +40,7 @@ export async function readServerState({server, store, requestAsOwner}) {
     stockMoves: await readTable('stockMove'),
     customerEntries: await readTable('customerEntry'),
     shiftEntries: await readTable('shiftEntry'),
-    notices: await readTable('notice'),
+    notices: (await readTable('notice')).map(notice => notice.details),
     reports,
   };
 }

@@ -5,16 +5,18 @@ import {syncNow} from '@counterfoil/client/sync';
 import {BILLER_OPERATIONS, OWNER_OPERATIONS} from './counterOperations';
 import {createWorld} from './createWorld';
 import {DEVICE_OPERATIONS, prepareDevice} from './deviceOperations';
-import {INVARIANTS} from './invariants';
+import {checkInvariants} from './invariants';
 import {readServerState} from './readServerState';
 
 const STEP_COUNT = 70;
+const INITIAL_ROLES = ['owner', 'biller', 'owner'];
 const OPERATION_WEIGHTS = {
   sellItems: 30,
   returnItems: 7,
   addOrEditCustomer: 5,
   changeBalance: 4,
   recordShiftEntry: 6,
+  switchCounter: 1,
   cancelSale: 8,
   addOrEditItem: 6,
   countStock: 3,
@@ -22,7 +24,12 @@ const OPERATION_WEIGHTS = {
   disconnectAllDevices: 5,
   reconnectAllDevices: 5,
   releaseDelayedRequests: 4,
+  broadcastStoreChanged: 2,
+  recordPurchase: 1,
   restartApp: 3,
+  runBackgroundTask: 2,
+  reinstallApp: 1,
+  clonePhone: 1,
   fillStorage: 1,
   freeStorage: 6,
   advanceTime: 4,
@@ -85,16 +92,16 @@ async function settleWorld(world) {
 export async function runSimulation(server, seed) {
   const world = await createWorld(server, seed);
   try {
-    for (const device of world.devices) {
-      await prepareDevice(world, device, device.initialRole);
+    for (const [index, device] of world.devices.entries()) {
+      await prepareDevice(world, device, INITIAL_ROLES[index]);
+      await BILLER_OPERATIONS.recordShiftEntry(world, device);
     }
     world.network.hasFaults = true;
     for (let stepIndex = 0; stepIndex < STEP_COUNT; stepIndex += 1) {
       await runStep(world);
     }
     await settleWorld(world);
-    const serverState = await readServerState(world);
-    INVARIANTS.forEach(checkInvariant => checkInvariant(world, serverState));
+    checkInvariants(world, await readServerState(world));
     return world.events;
   } catch (error) {
     const message = `Seed ${seed} failed; repeat it with "npm run simulate -- --seed ${seed} --count 1". ${error.message}`;
