@@ -1,9 +1,9 @@
 import type {HourlyPoint} from '@counterfoil/client/features/dashboard';
+import {CHART_COLORS} from '@counterfoil/client/features/reports';
 import {useId, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Area, AreaChart, CartesianGrid, Tooltip, XAxis, YAxis} from 'recharts';
 import {
-  CHART_COLORS,
   GRID_PROPS,
   LABEL_AXIS_PROPS,
   useAmountAxisProps,

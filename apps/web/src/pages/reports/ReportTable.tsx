@@ -18,10 +18,12 @@ import {IoBarChartOutline} from 'react-icons/io5';
 import {useUrlSort} from '../../hooks/urlState';
 import {Badge, DataTable, EmptyState, TwoLineCell, type Column} from '../../ui';
 
-const COUNT_COLUMN_WIDTH_PX = 96;
-const FIGURE_COLUMN_WIDTH_PX = 140;
-/** Up to this many figure columns have a fixed width, which leaves the rest to the name. */
-const MAX_FIXED_COLUMN_COUNT = 5;
+const RATE_COLUMN_WIDTH_PX = 116;
+const CELL_PADDING_PX = 24;
+const DIGIT_WIDTH_PX = 8;
+const MAX_SPACIOUS_COLUMN_COUNT = 6;
+const SPACIOUS_MIN_WIDTHS_PX = {count: 140, figure: 156};
+const DENSE_MIN_WIDTHS_PX = {count: 96, figure: 120};
 
 function createNameColumn(
   {key, kind, label, formatCell}: ReportColumn,
@@ -30,6 +32,7 @@ function createNameColumn(
   return {
     id: key,
     header: label,
+    width: kind === 'percent' ? RATE_COLUMN_WIDTH_PX : undefined,
     renderCell: row =>
       captionColumn ? (
         <TwoLineCell
@@ -51,13 +54,13 @@ function createNameColumn(
 
 function createFigureColumn(
   {key, kind, label, role, isNumeric, formatCell, total}: ReportColumn,
-  width: number | undefined,
+  minWidths: typeof DENSE_MIN_WIDTHS_PX,
 ): Column<ReportRecord> {
   if (kind === 'stockStatus') {
     return {
       id: key,
       header: label,
-      width,
+      width: minWidths.figure,
       hideBelow: 'sm',
       renderCell: row => (
         <Badge tone={STOCK_STATUS_TONES[row[key] as StockReportStatus]}>
@@ -72,7 +75,11 @@ function createFigureColumn(
     id: key,
     header: label,
     isNumeric,
-    width: width ?? (kind === 'count' ? COUNT_COLUMN_WIDTH_PX : undefined),
+    // The total is the column's longest figure.
+    width: Math.max(
+      kind === 'count' ? minWidths.count : minWidths.figure,
+      CELL_PADDING_PX + DIGIT_WIDTH_PX * (total?.length ?? 0),
+    ),
     hideBelow: role === 'detail' ? 'sm' : undefined,
     renderCell: row =>
       role === 'detail' ? (
@@ -91,15 +98,15 @@ function createTableColumns(
 ): Column<ReportRecord>[] {
   const captionColumn = columns.find(({role}) => role === 'caption');
   const tableColumns = columns.filter(column => column !== captionColumn);
-  const figureWidth =
-    tableColumns.length - 1 <= MAX_FIXED_COLUMN_COUNT
-      ? FIGURE_COLUMN_WIDTH_PX
-      : undefined;
+  const minWidths =
+    tableColumns.length <= MAX_SPACIOUS_COLUMN_COUNT
+      ? SPACIOUS_MIN_WIDTHS_PX
+      : DENSE_MIN_WIDTHS_PX;
   const total = columns.some(column => column.total) ? totalLabel : undefined;
   return tableColumns.map(column =>
     column.role === 'name'
       ? {...createNameColumn(column, captionColumn), total}
-      : createFigureColumn(column, figureWidth),
+      : createFigureColumn(column, minWidths),
   );
 }
 

@@ -92,7 +92,9 @@ export function useDashboardView({
         : null,
     hourlyPoints: listHourlyAmounts(today, lastWeek, currentHour).map(
       amounts => ({
-        label: `${amounts.hour % 12 || 12} ${amounts.hour < 12 ? 'am' : 'pm'}`,
+        label: t(amounts.hour < 12 ? 'hourly.am' : 'hourly.pm', {
+          hour: amounts.hour % 12 || 12,
+        }),
         today: amounts.today === null ? null : Number(amounts.today),
         lastWeek: Number(amounts.lastWeek),
         todayText: formatMoney(amounts.today ?? '0'),

@@ -14,6 +14,7 @@ import {
   type StockReportStatus,
 } from '@counterfoil/domain/reports';
 import type {PaymentMode} from '@counterfoil/domain/schemas';
+import {darkColors} from '../../theme';
 import {
   formatCell,
   getCellValue,
@@ -25,7 +26,16 @@ import type {ColumnDefinition, ReportDefinition} from './definitions';
 const MAX_BAR_COUNT = 8;
 const MAX_DAILY_POINT_COUNT = 92;
 
-export type ChartTone = 'accent' | 'success' | 'warning' | 'danger' | 'neutral';
+type ChartTone = 'accent' | 'success' | 'warning' | 'danger' | 'neutral';
+
+/** For both themes: the light theme's warning and danger shades are too alike as fills. */
+export const CHART_COLORS: Record<ChartTone, string> = {
+  accent: darkColors.accent,
+  success: darkColors.successText,
+  warning: darkColors.warningText,
+  danger: darkColors.dangerText,
+  neutral: darkColors.secondaryText,
+};
 
 export interface ChartPoint {
   key: string;

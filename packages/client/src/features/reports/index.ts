@@ -1,10 +1,10 @@
 export {getCellValue, useReportFormatters, type ReportRecord} from './cells';
 export {
+  CHART_COLORS,
   createRowChart,
   STOCK_STATUS_TONES,
   type Chart,
   type ChartPoint,
-  type ChartTone,
 } from './charts';
 export * from './chartScale';
 export type {ReportColumn} from './columns';

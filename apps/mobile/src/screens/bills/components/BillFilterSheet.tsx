@@ -22,10 +22,10 @@ export function BillFilterSheet({
       title={t('filters.title')}
       onClose={onClose}
       footer={<Button label={t('common:actions.done')} onPress={onClose} />}>
-      {fields.map(({name, label, emptyLabel, options}) => (
+      {fields.map(({name, label, options}) => (
         <Section key={name} title={label}>
           <ChipGroup<string | undefined>
-            options={[{value: undefined, label: emptyLabel}, ...options]}
+            options={[{value: undefined, label: t('filters.all')}, ...options]}
             value={filter[name]}
             onChange={value => onChange({...filter, [name]: value})}
           />

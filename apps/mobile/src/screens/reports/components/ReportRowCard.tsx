@@ -62,7 +62,7 @@ export function ReportRowCard({
         </Column>
       </Row>
       {detailColumns.length > 0 && (
-        <Row gap="sm" align="flex-end" wrap>
+        <Row align="flex-end" wrap>
           {detailColumns.map(({key, label, formatCell}) => (
             <View key={key} accessible style={styles.detail}>
               <AppText variant="caption">{label}</AppText>
@@ -77,5 +77,5 @@ export function ReportRowCard({
 
 const styles = StyleSheet.create({
   value: {maxWidth: '55%'},
-  detail: {minWidth: '31%', maxWidth: '100%'},
+  detail: {minWidth: '30%', maxWidth: '100%'},
 });

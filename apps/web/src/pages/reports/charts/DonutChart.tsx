@@ -1,6 +1,9 @@
-import {calculateShare, type Chart} from '@counterfoil/client/features/reports';
+import {
+  calculateShare,
+  CHART_COLORS,
+  type Chart,
+} from '@counterfoil/client/features/reports';
 import {lazy, Suspense, type ReactElement} from 'react';
-import {CHART_COLORS} from './chartStyles';
 
 const DonutRing = lazy(() => import('./DonutRing'));
 

@@ -1,7 +1,9 @@
-import type {ChartPoint} from '@counterfoil/client/features/reports';
+import {
+  CHART_COLORS,
+  type ChartPoint,
+} from '@counterfoil/client/features/reports';
 import type {ReactElement} from 'react';
 import {Pie, PieChart} from 'recharts';
-import {CHART_COLORS} from './chartStyles';
 
 export default function DonutRing({
   points,

@@ -1,13 +1,8 @@
-import type {Chart} from '@counterfoil/client/features/reports';
+import {CHART_COLORS, type Chart} from '@counterfoil/client/features/reports';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Bar, BarChart, CartesianGrid, Tooltip, XAxis, YAxis} from 'recharts';
-import {
-  CHART_COLORS,
-  GRID_PROPS,
-  LABEL_AXIS_PROPS,
-  useAmountAxisProps,
-} from './chartStyles';
+import {GRID_PROPS, LABEL_AXIS_PROPS, useAmountAxisProps} from './chartStyles';
 import {ChartTooltip} from './ChartTooltip';
 
 export default function TimelineChart({

@@ -1,23 +1,15 @@
 import {useCurrentStore} from '@counterfoil/client/features/catalog';
 import {
   calculateAxisTicks,
+  CHART_COLORS,
   formatAxisAmount,
-  type ChartTone,
 } from '@counterfoil/client/features/reports';
 import type {YAxisProps} from 'recharts';
-
-export const CHART_COLORS: Record<ChartTone, string> = {
-  accent: 'var(--color-accent)',
-  success: 'var(--color-success)',
-  warning: 'var(--color-warning)',
-  danger: 'var(--color-danger)',
-  neutral: 'var(--color-secondary)',
-};
 
 const AXIS_PROPS = {
   axisLine: false,
   tickLine: false,
-  tick: {fill: CHART_COLORS.neutral, fontSize: 12},
+  tick: {fill: 'var(--color-secondary)', fontSize: 12},
 };
 
 export const LABEL_AXIS_PROPS = {
