@@ -5,6 +5,7 @@ import {
   openPath,
   setUpWebApp,
   signInThroughForm,
+  waitForLockRequest,
   waitUntilLoaded,
 } from '../support/browser';
 import {
@@ -20,6 +21,13 @@ function listSidebarPaths(page: Page) {
   return page
     .locator('aside a')
     .evaluateAll(links => links.map(link => link.pathname.replace('/app', '')));
+}
+
+async function signOut(page: Page) {
+  for (const role of ['main', 'alertdialog'] as const) {
+    await page.getByRole(role).getByRole('button', {name: 'Sign out'}).click();
+  }
+  await page.getByRole('heading', {name: 'Sign in'}).waitFor();
 }
 
 it('takes a new user from sign-in to a store with a picked counter', async () => {
@@ -75,17 +83,47 @@ it('signs out while offline, and ends the server session on reconnect', async ()
   const page = await openPage({user: owner});
   await page.context().setOffline(true);
 
-  await page.getByRole('main').getByRole('button', {name: 'Sign out'}).click();
-  await page
-    .getByRole('alertdialog')
-    .getByRole('button', {name: 'Sign out'})
-    .click();
-  await page.getByRole('heading', {name: 'Sign in'}).waitFor();
+  await signOut(page);
   await page.context().setOffline(false);
 
   await waitUntil(async () => (await page.context().cookies()).length === 0);
   await page.reload();
   expect(await page.locator('h1').textContent()).toBe('Sign in');
+});
+
+it('refreshes the session in one tab at a time when several tabs start together', async () => {
+  const {owner} = await createTestStore(server);
+  const context = (await openPage({user: owner})).context();
+  const tabs = [await context.newPage(), await context.newPage()];
+  const heldRoutes = [];
+  await context.route('**/auth/refresh', route => void heldRoutes.push(route));
+
+  const loading = Promise.all(tabs.map(tab => openPath(tab, '/settings/team')));
+  await waitUntil(() => heldRoutes.length > 0);
+  await waitForLockRequest(context.pages()[0], 'counterfoil:refresh');
+  expect(heldRoutes).toHaveLength(1);
+  await heldRoutes[0].continue();
+  await (await waitUntil(() => heldRoutes[1])).continue();
+  await loading;
+
+  for (const tab of tabs) {
+    expect(await tab.getByRole('table').textContent()).toContain(owner.email);
+  }
+});
+
+it('signs every tab out and in together', async () => {
+  const {owner} = await createTestStore(server);
+  const firstTab = await openPage({user: owner});
+  const secondTab = await firstTab.context().newPage();
+  await openPath(secondTab, '/settings');
+
+  await signOut(secondTab);
+  await firstTab.getByRole('heading', {name: 'Sign in'}).waitFor();
+  await signInThroughForm(secondTab, server, owner.email);
+
+  for (const tab of [firstTab, secondTab]) {
+    expect(await tab.locator('aside').textContent()).toContain('Test Stores');
+  }
 });
 
 it('signs a removed member out and says why', async () => {
@@ -102,26 +140,26 @@ it('signs a removed member out and says why', async () => {
 it.each([
   {
     role: 'biller',
-    allowedPath: '/counter',
+    homePath: '/counter',
     refusedPaths: ['/dashboard', '/reports', '/purchases', '/settings/team'],
   },
   {
     role: 'accountant',
-    allowedPath: '/reports',
+    homePath: '/dashboard',
     refusedPaths: ['/counter', '/offers', '/settings/store'],
   },
 ])(
   'hides and refuses pages outside the $role role',
-  async ({role, allowedPath, refusedPaths}) => {
+  async ({role, homePath, refusedPaths}) => {
     const user = await signInAsMember(
       server,
       await createTestStore(server),
       role,
     );
-    const page = await openPage({user});
+    const page = await openPage({user, path: '/'});
     const sidebarPaths = await listSidebarPaths(page);
 
-    expect(sidebarPaths).toContain(allowedPath);
+    expect(page.url()).toBe(`${server.url}/app${homePath}`);
     for (const path of refusedPaths) {
       expect(sidebarPaths).not.toContain(path);
       await openPath(page, path);

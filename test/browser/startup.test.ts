@@ -1,26 +1,72 @@
 import {gzipSync} from 'node:zlib';
 import {expect, it} from 'vitest';
-import {setUpWebApp} from '../support/browser';
+import {
+  openPath,
+  setUpWebApp,
+  signInThroughForm,
+  waitForServiceWorker,
+  waitUntilLoaded,
+} from '../support/browser';
 import {createTestStore} from '../support/server';
 
 const FIRST_PAGE_BUDGET_BYTES = 300_000;
 
 const {server, openPage} = await setUpWebApp();
 
-it('loads at most 300 kB of gzipped JavaScript for the first page', async () => {
-  const page = await openPage({path: '/'});
-  await page.getByLabel('Email').waitFor();
+it.each(['en', 'hi', 'ta'])(
+  'loads at most 300 kB of gzipped JavaScript for the first page in %s',
+  async language => {
+    const page = await openPage({path: '/', language});
+    await page.locator(`html[lang=${language}] [name=email]`).waitFor();
 
-  const urls = await page.evaluate(() =>
-    performance.getEntriesByType('resource').map(entry => entry.name),
-  );
-  let byteCount = 0;
-  for (const url of new Set(urls.filter(url => url.endsWith('.js')))) {
-    byteCount += gzipSync(await (await fetch(url)).text()).length;
-  }
+    const urls = await page.evaluate(() =>
+      performance.getEntriesByType('resource').map(entry => entry.name),
+    );
+    let byteCount = 0;
+    for (const url of new Set(urls.filter(url => url.endsWith('.js')))) {
+      byteCount += gzipSync(await (await fetch(url)).text()).length;
+    }
 
-  expect(byteCount).toBeGreaterThan(0);
-  expect(byteCount).toBeLessThanOrEqual(FIRST_PAGE_BUDGET_BYTES);
+    expect(byteCount).toBeGreaterThan(0);
+    expect(byteCount).toBeLessThanOrEqual(FIRST_PAGE_BUDGET_BYTES);
+  },
+);
+
+it('translates the pages behind the sign-in into a language chosen before it', async () => {
+  const {owner} = await createTestStore(server);
+  const page = await openPage({path: '/bills'});
+  await page.getByRole('radio', {name: 'தமிழ்'}).click();
+  await page.locator('html[lang=ta]').waitFor();
+
+  await signInThroughForm(page, server, owner.email);
+  await waitUntilLoaded(page);
+
+  expect(await page.locator('h1').textContent()).toMatch(/\p{Script=Tamil}/u);
+});
+
+it('starts offline from the service worker, on a page that it has never shown', async () => {
+  const {owner} = await createTestStore(server);
+  const page = await openPage({user: owner, serviceWorkers: 'allow'});
+  await waitForServiceWorker(page);
+  await page.context().setOffline(true);
+
+  await openPath(page, '/settings/tax-rates');
+
+  expect(await page.getByRole('table').textContent()).toContain('GST 18%');
+});
+
+it('has a manifest for a standalone desktop app', async () => {
+  const page = await openPage();
+  const session = await page.context().newCDPSession(page);
+
+  const {errors, data} = await session.send('Page.getAppManifest');
+
+  expect(errors).toEqual([]);
+  expect(JSON.parse(data)).toMatchObject({
+    name: 'Counterfoil',
+    display: 'standalone',
+    start_url: '/app/',
+  });
 });
 
 it('keeps the sidebar and offers a reload when a page fails to load', async () => {

@@ -15,10 +15,11 @@ import {
   useLayoutEffect,
   type ReactElement,
 } from 'react';
+import {client} from './platform/browserClient';
+import {loadAllNamespaces} from './platform/translations';
 import {ErrorBoundary} from './shell/ErrorBoundary';
 import {Splash} from './shell/Splash';
 import {InsecureContextState, StorageErrorState} from './shell/startupErrors';
-import {ToastProvider} from './ui';
 import {UpdatePrompt} from './update/UpdatePrompt';
 
 /** The sign-in has no path of its own, so the link that the user opened survives it. */
@@ -29,9 +30,13 @@ const SCREENS = {
   signedOut: lazy(async () => ({
     default: (await import('./pages/account/SignInPage')).SignInPage,
   })),
-  signedIn: lazy(async () => ({
-    default: (await import('./routing/AppRouter')).AppRouter,
-  })),
+  signedIn: lazy(async () => {
+    const [{AppRouter}] = await Promise.all([
+      import('./routing/AppRouter'),
+      loadAllNamespaces(client.i18n),
+    ]);
+    return {default: AppRouter};
+  }),
 };
 
 function selectScreenName(state: RootState): keyof typeof SCREENS {
@@ -56,13 +61,13 @@ export function App(): ReactElement {
   }, [theme, language]);
 
   return (
-    <ToastProvider>
+    <>
       <ErrorBoundary>
         <Suspense fallback={<Splash />}>
           <Screen />
         </Suspense>
       </ErrorBoundary>
       <UpdatePrompt />
-    </ToastProvider>
+    </>
   );
 }

@@ -1,6 +1,6 @@
 import axe from 'axe-core';
 import type {Page} from 'playwright-core';
-import type {TestServer} from '../server';
+import {waitUntil, type TestServer} from '../server';
 
 const SCANNER_KEY_INTERVAL_SECONDS = 0.005;
 
@@ -71,18 +71,27 @@ export async function capturePrint(
 }
 
 /** Returns one line for each element with a serious or critical axe violation. */
-export async function findAccessibilityViolations(page: Page) {
-  await page.evaluate(axe.source);
-  const violations: axe.Result[] = await page.evaluate(async () => {
+export async function findAccessibilityViolations(
+  page: Page,
+  options: axe.RunOptions = {},
+) {
+  if (await page.evaluate(() => !globalThis.axe)) {
+    await page.evaluate(axe.source);
+  }
+  const violations: axe.Result[] = await page.evaluate(async runOptions => {
     // A color in mid-transition would fail the contrast rule.
     document
       .getAnimations()
       .filter(animation => animation instanceof CSSTransition)
       .forEach(transition => transition.finish());
     return (
-      await globalThis.axe.run({resultTypes: ['violations'], preload: false})
+      await globalThis.axe.run({
+        resultTypes: ['violations'],
+        preload: false,
+        ...runOptions,
+      })
     ).violations;
-  });
+  }, options);
   return violations
     .filter(({impact}) => impact === 'serious' || impact === 'critical')
     .flatMap(({id, nodes}) =>
@@ -93,4 +102,12 @@ export async function findAccessibilityViolations(page: Page) {
 /** Waits until the service worker has cached the app and controls the page. Needs `serviceWorkers: 'allow'`. */
 export async function waitForServiceWorker(page: Page) {
   await page.waitForFunction(() => navigator.serviceWorker.controller);
+}
+
+/** Waits until a tab of page's profile is queued for the Web Lock lockName. */
+export async function waitForLockRequest(page: Page, lockName: string) {
+  await waitUntil(async () => {
+    const {pending} = await page.evaluate(() => navigator.locks.query());
+    return pending.some(lock => lock.name === lockName);
+  }, `a request for the lock ${lockName}`);
 }

@@ -64,7 +64,7 @@ export async function startWebApp({
       await waitUntilLoaded(page);
     }
     if (theme) {
-      await page.locator(`[role=radio][value=${theme}]`).click();
+      await page.locator(`[role=radiogroup] [value=${theme}]`).click();
     }
     if (counter) {
       await page.locator('[aria-pressed]', {hasText: counter.name}).click();

@@ -1,13 +1,16 @@
-import {createClient, type Client} from '@counterfoil/client/app';
+import {createBaseClient, type Client} from '@counterfoil/client/app';
+import startupTranslations from '@counterfoil/client/locales/en/startup';
 import {BrowserTabCoordinator} from './BrowserTabCoordinator';
+import {connectSocket} from './connectSocket';
 import {createIndexedDbStorage} from './indexedDbStorage';
 import {foregroundStatus, networkStatus} from './statusSources';
+import {loadTranslations} from './translations';
 
 export const tabCoordinator = new BrowserTabCoordinator(() =>
   client.stopWriting(),
 );
 
-export const client: Client = createClient({
+export const client: Client = createBaseClient({
   apiUrl: location.origin,
   storage: createIndexedDbStorage(),
   secretStore: null,
@@ -20,4 +23,7 @@ export const client: Client = createClient({
   },
   tabs: tabCoordinator,
   deviceLanguage: navigator.language,
+  defaultTranslations: startupTranslations,
+  loadTranslations,
+  connectSocket,
 });

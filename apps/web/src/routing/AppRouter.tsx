@@ -12,17 +12,24 @@ import {PAGE_ROUTES} from './pageRoutes';
 const loadCounterGate: PageRoute['loadPage'] = async () =>
   (await import('../pages/account/CounterGate')).CounterGate;
 
+/** The object form of `lazy` ignores a failed import and renders an empty page; the function form reaches errorElement. */
+function createLazyLoader(
+  loadPage: PageRoute['loadPage'],
+): RouteObject['lazy'] {
+  return async () => ({Component: await loadPage()});
+}
+
 function createRouteObject(route: PageRoute): RouteObject {
   const page: RouteObject = {
     path: route.path,
-    lazy: {Component: route.loadPage},
+    lazy: createLazyLoader(route.loadPage),
   };
   return {
     element: <PageGate route={route} />,
     errorElement: <CrashState />,
     children: [
       route.needsCounter
-        ? {lazy: {Component: loadCounterGate}, children: [page]}
+        ? {lazy: createLazyLoader(loadCounterGate), children: [page]}
         : page,
     ],
   };

@@ -1,7 +1,10 @@
+import {selectHasOpenBill} from '@counterfoil/client/features/cart';
 import {useCurrentStore} from '@counterfoil/client/features/catalog';
+import {selectIsWriter, useAppSelector} from '@counterfoil/client/store';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Outlet, useNavigation} from 'react-router';
+import {useUpdateBlocker} from '../update/updateLock';
 import {Sidebar} from './Sidebar';
 import {SidebarDrawer} from './SidebarDrawer';
 import {StatusBanners} from './StatusBanners';
@@ -11,6 +14,10 @@ export function AppLayout(): ReactElement {
   const {t} = useTranslation('web');
   const store = useCurrentStore();
   const isLoadingPage = useNavigation().state === 'loading';
+  // In a tab without the writer lock, the cart is a stale copy.
+  useUpdateBlocker(
+    useAppSelector(state => selectIsWriter(state) && selectHasOpenBill(state)),
+  );
 
   return (
     <div className="flex min-h-dvh flex-col lg:not-print:pl-60 lg:has-data-[layout=fill]:h-dvh">

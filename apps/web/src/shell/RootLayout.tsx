@@ -4,7 +4,7 @@ import {useAppSelector} from '@counterfoil/client/store';
 import {lazy, type ReactElement} from 'react';
 import {ScrollRestoration} from 'react-router';
 import {PrintProvider} from '../printing';
-import {ConfirmProvider} from '../ui';
+import {ConfirmProvider, ToastProvider} from '../ui';
 import {AppLayout} from './AppLayout';
 import {FirstSyncState} from './FirstSyncState';
 import {Splash} from './Splash';
@@ -28,11 +28,13 @@ function StoreGate(): ReactElement {
 
 export function RootLayout(): ReactElement {
   return (
-    <ConfirmProvider>
-      <PrintProvider>
-        <StoreGate />
-        <ScrollRestoration />
-      </PrintProvider>
-    </ConfirmProvider>
+    <ToastProvider>
+      <ConfirmProvider>
+        <PrintProvider>
+          <StoreGate />
+          <ScrollRestoration />
+        </PrintProvider>
+      </ConfirmProvider>
+    </ToastProvider>
   );
 }

@@ -1,17 +1,31 @@
+import {useAppSelector} from '@counterfoil/client/store';
+import clsx from 'clsx';
 import {Dialog} from 'radix-ui';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {IoClose, IoMenu} from 'react-icons/io5';
+import {useSidebarLinks} from '../routing/useSidebarLinks';
 import {IconButton} from '../ui';
 import {Sidebar} from './Sidebar';
 
 export function SidebarDrawer(): ReactElement {
   const {t} = useTranslation(['web', 'common']);
   const [isOpen, setIsOpen] = useState(false);
+  const links = useSidebarLinks();
+  const hasBadge = useAppSelector(state =>
+    links.some(link => link.selectBadgeCount?.(state)),
+  );
   return (
     <Dialog.Root open={isOpen} onOpenChange={setIsOpen}>
       <Dialog.Trigger asChild>
-        <IconButton icon={IoMenu} label={t('navigation.menu')} />
+        <IconButton
+          icon={IoMenu}
+          label={t('navigation.menu')}
+          className={clsx(
+            hasBadge &&
+              'relative after:absolute after:top-1.5 after:right-1.5 after:size-2 after:rounded-full after:bg-warning',
+          )}
+        />
       </Dialog.Trigger>
       <Dialog.Portal>
         <div

@@ -15,11 +15,9 @@ export function StoreHeader(): ReactElement {
   const counter = useAppSelector(selectCurrentCounter);
   return (
     <div className="flex h-16 shrink-0 items-center gap-2.5 rounded-b-control bg-button px-3 text-button-text">
-      <Logo className="size-10 rounded-control ring-2 ring-white/30" />
+      <Logo className="size-9 rounded-control ring-2 ring-white/30" />
       <div className="min-w-0">
-        <p
-          title={store.name}
-          className="line-clamp-2 text-sm/4.5 font-extrabold wrap-anywhere">
+        <p title={store.name} className="truncate font-extrabold">
           {store.name}
         </p>
         <p className="truncate text-xs font-medium text-white/90">

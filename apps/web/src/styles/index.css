@@ -2,7 +2,9 @@
 @plugin '../../tailwindTheme.ts';
 
 @theme {
-  --font-sans: system-ui, 'Segoe UI', Roboto, 'Noto Sans', sans-serif;
+  --font-sans:
+    system-ui, 'Segoe UI', Roboto, 'Noto Sans', 'Noto Sans Devanagari',
+    'Noto Sans Tamil', sans-serif;
   --animate-enter: enter 140ms ease-out;
   --animate-slide-in: slide-in 180ms ease-out;
   --animate-indeterminate: indeterminate 1.2s ease-in-out infinite;
@@ -30,6 +32,8 @@
 @layer base {
   :root {
     --control-height: 2.5rem;
+    /* Keeps a focused field clear of the sticky header and save bar. */
+    scroll-padding-block: 6rem;
 
     @media (pointer: coarse) {
       --control-height: 3rem;

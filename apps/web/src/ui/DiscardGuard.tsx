@@ -1,6 +1,7 @@
 import {useCallback, useEffect, useEffectEvent} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useBeforeUnload, useBlocker} from 'react-router';
+import {useUpdateBlocker} from '../update/updateLock';
 import {useConfirm} from './ConfirmProvider';
 
 export function useConfirmDiscard(): () => Promise<boolean> {
@@ -17,7 +18,7 @@ export function useConfirmDiscard(): () => Promise<boolean> {
 }
 
 /**
- * While mounted, asks before a link, Back or a reload leaves the page.
+ * While mounted, asks before a link, Back or a reload leaves the page, and delays an app update.
  * React Router supports one blocker at a time, so mount it only while a form is dirty.
  */
 export function DiscardGuard(): null {
@@ -27,6 +28,7 @@ export function DiscardGuard(): null {
       currentLocation.pathname !== nextLocation.pathname,
   );
   useBeforeUnload(useCallback(event => event.preventDefault(), []));
+  useUpdateBlocker(true);
 
   const resolveBlockedNavigation = useEffectEvent(async () => {
     if (await confirmDiscard()) {

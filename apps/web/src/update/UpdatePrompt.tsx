@@ -2,7 +2,7 @@ import {useClient} from '@counterfoil/client/app';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useRegisterSW} from 'virtual:pwa-register/react';
-import {Button, useToast} from '../ui';
+import {Button} from '../ui';
 import {isUpdateAllowed, waitUntilUpdateIsAllowed} from './updateLock';
 
 /** A counter stays open for days, and a browser checks for updates only on a page load. */
@@ -18,12 +18,12 @@ function scheduleUpdateChecks(
   );
 }
 
-/** Registers the service worker, and offers a new version once no tab has an open bill. */
+/** Registers the service worker, and offers a new version once no tab has an open bill or an unsaved form. */
 export function UpdatePrompt(): ReactElement | null {
   const {t} = useTranslation('web');
   const client = useClient();
-  const showToast = useToast();
   const [isVisible, setIsVisible] = useState(false);
+  const [isBlocked, setIsBlocked] = useState(false);
 
   async function reloadPage(): Promise<void> {
     await waitUntilUpdateIsAllowed();
@@ -47,7 +47,9 @@ export function UpdatePrompt(): ReactElement | null {
     if (await isUpdateAllowed()) {
       await updateServiceWorker();
     } else {
-      showToast(t('update.blocked'), {tone: 'warning'});
+      setIsBlocked(true);
+      await waitUntilUpdateIsAllowed();
+      setIsBlocked(false);
     }
   }
 
@@ -57,8 +59,11 @@ export function UpdatePrompt(): ReactElement | null {
   return (
     <div
       role="status"
-      className="popup fixed bottom-3 left-3 z-30 w-54 p-3 print:hidden">
+      className="popup fixed bottom-24 left-3 z-30 w-54 p-3 print:hidden">
       <p className="font-bold">{t('update.available')}</p>
+      {isBlocked && (
+        <p className="mt-1 text-xs text-warning">{t('update.blocked')}</p>
+      )}
       <div className="mt-2 flex flex-wrap gap-2 *:grow">
         <Button size="small" variant="primary" onClick={applyUpdate}>
           {t('update.apply')}

@@ -18,7 +18,10 @@ export function useUpdateBlocker(isActive: boolean): void {
 }
 
 export async function waitUntilUpdateIsAllowed(): Promise<void> {
-  await navigator.locks.request(UPDATE_LOCK, {mode: 'shared'}, () => {});
+  // A second blocker may have queued behind this request.
+  while (!(await isUpdateAllowed())) {
+    await navigator.locks.request(UPDATE_LOCK, {mode: 'shared'}, () => {});
+  }
 }
 
 export async function isUpdateAllowed(): Promise<boolean> {

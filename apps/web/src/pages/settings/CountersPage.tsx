@@ -16,6 +16,7 @@ import {
   type Column,
 } from '../../ui';
 import {CounterDialog} from './CounterDialog';
+import {createEditColumn} from './editColumn';
 import {SettingsLayout} from './SettingsLayout';
 
 function CounterBadge({counter}: {counter: Counter}): ReactElement {
@@ -32,7 +33,7 @@ function CounterBadge({counter}: {counter: Counter}): ReactElement {
 }
 
 export function CountersPage(): ReactElement {
-  const {t} = useTranslation(['settings', 'account', 'web']);
+  const {t} = useTranslation(['settings', 'account', 'web', 'common']);
   const counters = useAppSelector(selectCounters);
   const describeCounter = useDescribeCounter();
   const [dialog, setDialog] = useState<{counter: Counter | null} | null>(null);
@@ -50,9 +51,10 @@ export function CountersPage(): ReactElement {
     {
       id: 'status',
       header: t('web:status'),
-      width: 150,
+      width: 130,
       renderCell: counter => <CounterBadge counter={counter} />,
     },
+    createEditColumn(t('common:actions.edit')),
   ];
   return (
     <SettingsLayout>

@@ -16,6 +16,7 @@ import {SignOutButton} from '../../shell/SignOutButton';
 import {Banner, Card, SegmentedControl} from '../../ui';
 import {CounterPicker} from '../account/CounterPicker';
 import {TakeoverPrompt} from '../account/TakeoverPrompt';
+import {PrintSettings} from '../delivery';
 import {LanguageControl} from './LanguageControl';
 import {SettingsLayout} from './SettingsLayout';
 
@@ -58,6 +59,7 @@ function BillingDeviceSettings(): ReactElement {
   return (
     <>
       {isWriter ? <CounterPicker /> : <TakeoverPrompt />}
+      {isWriter && <PrintSettings />}
       {isPersistent !== null && (
         <Banner
           tone={isPersistent ? 'success' : 'warning'}

@@ -4,9 +4,9 @@ import {
 } from '@counterfoil/client/features/preferences';
 import {LANGUAGE_NAMES, LANGUAGES} from '@counterfoil/client/locales';
 import {useAppDispatch, useAppSelector} from '@counterfoil/client/store';
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {SegmentedControl, useToast} from '../../ui';
+import {Banner, SegmentedControl} from '../../ui';
 
 const LANGUAGE_OPTIONS = LANGUAGES.map(value => ({
   value,
@@ -16,17 +16,26 @@ const LANGUAGE_OPTIONS = LANGUAGES.map(value => ({
 export function LanguageControl(): ReactElement {
   const {t} = useTranslation(['settings', 'common']);
   const dispatch = useAppDispatch();
-  const showToast = useToast();
+  const language = useAppSelector(selectLanguage);
+  const [hasFailed, setHasFailed] = useState(false);
   return (
-    <SegmentedControl
-      label={t('language')}
-      options={LANGUAGE_OPTIONS}
-      value={useAppSelector(selectLanguage)}
-      onChange={language =>
-        dispatch(changeLanguage(language)).catch(() =>
-          showToast(t('common:states.loadFailed'), {tone: 'danger'}),
-        )
-      }
-    />
+    <>
+      <SegmentedControl
+        label={t('language')}
+        options={LANGUAGE_OPTIONS}
+        value={language}
+        onChange={nextLanguage => {
+          setHasFailed(false);
+          dispatch(changeLanguage(nextLanguage)).catch(() =>
+            setHasFailed(true),
+          );
+        }}
+      />
+      {hasFailed && (
+        <div className="w-full">
+          <Banner tone="danger">{t('common:states.loadFailed')}</Banner>
+        </div>
+      )}
+    </>
   );
 }

@@ -20,6 +20,7 @@ import {
   TextField,
   type Column,
 } from '../../ui';
+import {createEditColumn} from './editColumn';
 import {SettingsLayout} from './SettingsLayout';
 
 interface TaxRateDialogProps {
@@ -95,6 +96,7 @@ export function TaxRatesPage(): ReactElement {
       renderCell: ({percent}) => `${toDecimal(percent)}%`,
       getSortValue: ({percent}) => percent,
     },
+    createEditColumn(t('common:actions.edit')),
   ];
   return (
     <SettingsLayout>
