@@ -59,6 +59,8 @@ export async function mergeCustomers(
   sourceId: string,
   targetId: string,
 ): Promise<Customer> {
+  const source = await getSurvivingCustomer(transaction, sourceId);
+  const target = await getSurvivingCustomer(transaction, targetId);
   if (sourceId === targetId) {
     throw new HttpError(
       400,
@@ -66,8 +68,6 @@ export async function mergeCustomers(
       'intoCustomerId must differ from id',
     );
   }
-  const source = await getSurvivingCustomer(transaction, sourceId);
-  const target = await getSurvivingCustomer(transaction, targetId);
   if (source.id === target.id) {
     return target;
   }

@@ -3,8 +3,12 @@ import {
   type Notice,
   type NoticeDetails,
 } from '@counterfoil/domain/notices';
-import {sql} from 'kysely';
-import {prepareBulkInsert, type Db, type StoreTransaction} from '../database';
+import {
+  matchAny,
+  prepareBulkInsert,
+  type Db,
+  type StoreTransaction,
+} from '../database';
 
 const insertNotices = prepareBulkInsert('notice', {
   details: 'jsonb',
@@ -50,19 +54,16 @@ export async function countUnresolvedNotices(
   return noticeCount;
 }
 
-/** Returns false when the store has no such notice. Resolving twice keeps the first resolution. */
-export async function resolveNotice(
+/** Ignores the ids of notices that are unknown or already resolved. */
+export async function resolveNotices(
   {db, storeId, actor, now}: StoreTransaction,
-  id: string,
-): Promise<boolean> {
-  const {numUpdatedRows} = await db
+  ids: readonly string[],
+): Promise<void> {
+  await db
     .updateTable('notice')
-    .set({
-      resolvedAt: sql`COALESCE(resolved_at, ${now})`,
-      resolvedBy: sql`COALESCE(resolved_by, ${actor.userId})`,
-    })
+    .set({resolvedAt: now, resolvedBy: actor.userId})
     .where('storeId', '=', storeId)
-    .where('id', '=', id)
-    .executeTakeFirstOrThrow();
-  return numUpdatedRows > 0;
+    .where('id', '=', matchAny(ids))
+    .where('resolvedAt', 'is', null)
+    .execute();
 }

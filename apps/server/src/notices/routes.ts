@@ -1,11 +1,14 @@
-import {noticeListSchema} from '@counterfoil/domain/notices';
+import {
+  noticeListSchema,
+  resolveNoticesSchema,
+} from '@counterfoil/domain/notices';
 import type {RoutePlugin} from '../context';
 import {writeToStore} from '../database';
-import {createNotFoundError, idParamsSchema, NO_CONTENT} from '../http';
+import {NO_CONTENT} from '../http';
 import {
   countUnresolvedNotices,
   listUnresolvedNotices,
-  resolveNotice,
+  resolveNotices,
 } from './repository';
 
 export const noticeRoutes: RoutePlugin = async (app, {context}) => {
@@ -25,22 +28,19 @@ export const noticeRoutes: RoutePlugin = async (app, {context}) => {
   );
 
   app.post(
-    '/notices/:id/resolve',
+    '/notices/resolve',
     {
       config: {access: 'owner'},
       schema: {
-        summary: 'Mark a notice as resolved',
-        params: idParamsSchema,
+        summary: 'Mark notices as resolved',
+        body: resolveNoticesSchema,
         response: NO_CONTENT,
       },
     },
-    async ({actor, params}, reply) => {
-      const isFound = await writeToStore(context, actor, transaction =>
-        resolveNotice(transaction, params.id),
+    async ({actor, body}, reply) => {
+      await writeToStore(context, actor, transaction =>
+        resolveNotices(transaction, body.noticeIds),
       );
-      if (!isFound) {
-        throw createNotFoundError('notice', params.id);
-      }
       return reply.status(204).send();
     },
   );

@@ -90,6 +90,11 @@ export const noticeListSchema = z.object({
 });
 export type NoticeList = z.infer<typeof noticeListSchema>;
 
+export const resolveNoticesSchema = z.object({
+  noticeIds: z.array(idSchema).min(1).max(MAX_LISTED_NOTICES),
+});
+export type ResolveNoticesRequest = z.infer<typeof resolveNoticesSchema>;
+
 /** The customer in the path is merged into intoCustomerId, which keeps its own details. */
 export const mergeCustomerSchema = z.object({intoCustomerId: idSchema});
 export type MergeCustomerRequest = z.infer<typeof mergeCustomerSchema>;

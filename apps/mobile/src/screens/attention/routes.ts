@@ -1,10 +1,10 @@
-import {PendingScreen} from '../../navigation/PendingScreen';
 import type {ScreenComponents} from '../../navigation';
+import {AttentionScreen} from './AttentionScreen';
 
 export type AttentionParams = {
   Attention: undefined;
 };
 
 export const attentionScreens: ScreenComponents<AttentionParams> = {
-  Attention: PendingScreen,
+  Attention: AttentionScreen,
 };

@@ -136,6 +136,6 @@ it('counts a notice for the owner until it is resolved', async () => {
     0,
   );
 
-  await shop.owner.post(`/notices/${rows[0].id}/resolve`);
+  await shop.owner.post('/notices/resolve', {noticeIds: [rows[0].id]});
   expect(await shop.owner.get('/notices')).toEqual({rows: [], totalCount: 0});
 });
