@@ -4,7 +4,7 @@ type Fields = Record<string, unknown>;
 
 /** The names of decimal fields. Other text is compared exactly, because code "012" differs from "12". */
 const DECIMAL_FIELD =
-  /^(mrp|cost|delta|roundOff|reorderLevel|creditLimit|cashTendered|packSize)$|(amount|total|price|percent|qty)$/i;
+  /^(mrp|cost|delta|roundOff|reorderLevel|creditLimit|cashTendered|packSize)$|(amount|balance|total|price|percent|qty)$/i;
 
 function isRecord(value: unknown): value is Fields {
   return typeof value === 'object' && value !== null;
