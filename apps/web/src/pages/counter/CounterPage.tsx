@@ -7,7 +7,6 @@ import {
   useCheckout,
   type CompletedSale,
 } from '@counterfoil/client/features/cart';
-import {selectCurrentCounter} from '@counterfoil/client/features/session';
 import {useAppSelector, useAppStore} from '@counterfoil/client/store';
 import {findLineError} from '@counterfoil/domain/cart';
 import {useRef, useState, type MouseEvent, type ReactElement} from 'react';
@@ -15,7 +14,7 @@ import {useTranslation} from 'react-i18next';
 import {IoGrid, IoGridOutline} from 'react-icons/io5';
 import {useShortcuts} from '../../hooks/useShortcuts';
 import {useKeyboardScanner} from '../../scanner';
-import {Badge, Button, Page} from '../../ui';
+import {Button, Page} from '../../ui';
 import {BillDonePanel} from './checkout/BillDonePanel';
 import {CheckoutPanel} from './checkout/CheckoutPanel';
 import {PaymentDialog} from './checkout/PaymentDialog';
@@ -27,6 +26,8 @@ import {LineDialog} from './lines/LineDialog';
 import {HeldBillsButton} from './orders/HeldBillsButton';
 import {OrderPanel} from './orders/OrderPanel';
 import {SHORTCUTS} from './shortcuts';
+
+const TWO_COLUMN_QUERY = '(width >= 64rem)';
 
 /** A clicked button leaves the focus in the search box, so that Enter does not press it again. */
 function preventButtonFocus(event: MouseEvent): void {
@@ -42,13 +43,14 @@ function preventButtonFocus(event: MouseEvent): void {
 export function CounterPage(): ReactElement {
   const {t} = useTranslation(['counter', 'billing']);
   const {getState} = useAppStore();
-  const counter = useAppSelector(selectCurrentCounter);
   const searchRef = useRef<HTMLInputElement>(null);
   const focusSearch = (): void => searchRef.current?.focus();
   const entry = useItemEntry();
 
   const hasQuickPickItems = useAppSelector(selectHasQuickPickItems);
-  const [showsTiles = hasQuickPickItems, setShowsTiles] = useState<boolean>();
+  const [showsTiles, setShowsTiles] = useState(
+    () => hasQuickPickItems && matchMedia(TWO_COLUMN_QUERY).matches,
+  );
   const toggleTiles = (): void => setShowsTiles(!showsTiles);
 
   const [editedLineId, setEditedLineId] = useState<string | null>(null);
@@ -101,7 +103,6 @@ export function CounterPage(): ReactElement {
     <Page
       layout="fill"
       title={t('title')}
-      badge={<Badge>{counter?.name}</Badge>}
       actions={
         <div className="contents" onMouseDown={preventButtonFocus}>
           <Button
@@ -130,7 +131,7 @@ export function CounterPage(): ReactElement {
             onSubmit={startPayment}
           />
         </div>
-        <div className="flex w-80 shrink-0 flex-col gap-3 max-lg:contents 2xl:w-96">
+        <div className="flex w-80 shrink-0 flex-col gap-3 max-lg:contents min-[83rem]:w-92">
           {completedSale ? (
             <BillDonePanel
               sale={completedSale}

@@ -39,7 +39,7 @@ export function CheckoutPanel({
         </div>
       </Card>
       <CartCommands />
-      <div className="sticky bottom-3 z-10 flex justify-between gap-3 rounded-pill border bg-card p-5 shadow-lg shadow-black/20 max-lg:items-center max-lg:py-2 max-lg:pr-3 lg:flex-col">
+      <div className="sticky bottom-0 z-10 flex justify-between gap-3 border-t bg-card px-4 py-2.5 max-lg:-mx-4 max-lg:-mb-4 max-lg:items-center lg:flex-col lg:rounded-card lg:border lg:p-5">
         <AmountDue />
         <Button
           variant="primary"

@@ -22,8 +22,12 @@ interface LineRowProps {
   onEdit: (lineId: string) => void;
 }
 
+/** On a narrow screen the page scrolls instead of the list, and must not move under a finger. */
 function scrollRowIntoView(row: HTMLElement | null): void {
-  row?.scrollIntoView({block: 'nearest'});
+  const list = row?.parentElement;
+  if (list && list.scrollHeight > list.clientHeight) {
+    row.scrollIntoView({block: 'nearest'});
+  }
 }
 
 export const LineRow = memo(function LineRow({
@@ -43,7 +47,7 @@ export const LineRow = memo(function LineRow({
         LINE_GRID_CLASSES,
         'min-h-13 border-b border-secondary/15 py-1.5 tabular-nums [contain-intrinsic-block-size:auto_2.5rem] [content-visibility:auto]',
         isSelected &&
-          'bg-background/60 shadow-[inset_3px_0_var(--color-accent)] inset-ring inset-ring-accent/60',
+          'inset-ring-accent/60 sm:bg-background/60 sm:shadow-[inset_3px_0_var(--color-accent)] sm:inset-ring',
       )}>
       <button
         type="button"

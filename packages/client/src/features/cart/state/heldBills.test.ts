@@ -1,0 +1,56 @@
+import {expect, it} from 'vitest';
+import {startCart} from '../../../../../../test/support/startCart';
+import {saveItem} from '../../outbox';
+import {cartRestored, orderChanged, selectCart} from './cartSlice';
+import {holdCart, resumeHeldBill, selectHeldBills} from './heldBills';
+
+async function startWithHeldBill(kind) {
+  const cart = await startCart({
+    items: [{code: 'A', price: '100'}, {code: 'B'}],
+  });
+  cart.scanCode('A');
+  cart.dispatch(orderChanged({kind}));
+  cart.dispatch(holdCart());
+  return {...cart, heldBillId: selectHeldBills(cart.getState()).bills[0].id};
+}
+
+it('holds the open cart when another bill is resumed', async () => {
+  const {dispatch, getState, scanCode, getLines, items, heldBillId} =
+    await startWithHeldBill('held');
+  scanCode('B');
+  dispatch(resumeHeldBill(heldBillId));
+  expect(getLines()).toMatchObject([{itemId: items[0].id}]);
+  expect(selectHeldBills(getState()).bills).toMatchObject([
+    {cart: {lines: [{itemId: items[1].id}]}},
+  ]);
+});
+
+it.each([
+  ['held', '120', '120'],
+  ['quotation', '120', '100'],
+  ['quotation', '90', '90'],
+])(
+  'resumes an order of kind %s after a price change from 100 to %s at %s',
+  async (kind, price, expected) => {
+    const {dispatch, getLines, items, heldBillId} =
+      await startWithHeldBill(kind);
+    await dispatch(saveItem({...items[0], price}));
+    dispatch(resumeHeldBill(heldBillId));
+    expect(getLines()[0].unitPrice).toBe(expected);
+  },
+);
+
+it('keeps the cart open when the held bills would exceed the stored size limit', async () => {
+  const {dispatch, getState, scanCode, getLines} =
+    await startWithHeldBill('held');
+  scanCode('B');
+  const largeCart = {
+    ...selectCart(getState()),
+    order: {kind: 'held', name: 'x'.repeat(200_000)},
+  };
+  dispatch(cartRestored(largeCart));
+  expect(dispatch(holdCart())).toBe(true);
+  dispatch(cartRestored(largeCart));
+  expect(dispatch(holdCart())).toBe(false);
+  expect(getLines()).toHaveLength(1);
+});
