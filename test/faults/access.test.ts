@@ -2,6 +2,7 @@ import {randomUUID} from 'node:crypto';
 import fastify from 'fastify';
 import {afterAll, describe, expect, it} from 'vitest';
 import {enforceAccessRules} from '../../apps/server/src/http/access';
+import {FakeSmsGateway} from '../support/FakeSmsGateway';
 import {
   connectSocket,
   createTestStore,
@@ -11,14 +12,20 @@ import {
   signInAsMember,
   startTestServer,
 } from '../support/server';
-import {buildRequest, listRoutes, sendRequest} from './routeTable';
+import {buildRequest, getBodyText, listRoutes, sendRequest} from './routeTable';
+import {
+  createSeededStore,
+  findRowId,
+  readStoreRows,
+  SEEDED_COST,
+} from './seededStore';
 
-const server = await startTestServer();
+const server = await startTestServer({smsGateway: new FakeSmsGateway()});
 afterAll(() => server.close());
 
 const expired = (await createTestStore(server)).owner;
 server.clock.advanceBy(16 * 60_000);
-const shop = await createTestStore(server);
+const shop = await createSeededStore(server);
 const biller = await signInAsBiller(server, shop);
 const accountant = await signInAsMember(server, shop, 'accountant');
 const removedOwner = await signInAsMember(server, shop, 'owner');
@@ -62,7 +69,7 @@ async function callRoute(client, route) {
   const {status, body} = await sendRequest(
     client,
     route,
-    buildRequest(route, randomUUID()),
+    buildRequest(route, () => randomUUID()),
   );
   return {status, code: body?.code};
 }
@@ -98,6 +105,32 @@ describe.each(
   });
 });
 
+/** Calls the routes with the ids of the shop's own rows, and returns the titles of those that answer with a cost. */
+async function listRoutesWithCosts(client, calledRoutes) {
+  const storeRows = await readStoreRows(server, shop.store.id);
+  const titles = [];
+  for (const route of calledRoutes) {
+    const request = buildRequest(route, name => findRowId(storeRows, name));
+    const {body} = await sendRequest(client, route, request);
+    if (getBodyText(body).includes(SEEDED_COST)) {
+      titles.push(route.title);
+    }
+  }
+  return titles;
+}
+
+it('sends a biller no cost from any route', async () => {
+  expect(await listRoutesWithCosts(biller, routes)).toEqual([]);
+});
+
+it('lets an accountant read costs, and change no row through any route', async () => {
+  const rowsBefore = await readStoreRows(server, shop.store.id);
+  expect(await listRoutesWithCosts(accountant, routes)).toEqual(
+    expect.arrayContaining(['GET /sync/pull', 'GET /purchases/{id}']),
+  );
+  expect(await readStoreRows(server, shop.store.id)).toEqual(rowsBefore);
+});
+
 it('opens only sign-in, the health check and the redirect to the public', () => {
   expect(
     routes.filter(route => route.access === 'public').map(route => route.title),
@@ -113,7 +146,7 @@ it('opens only sign-in, the health check and the redirect to the public', () => 
 
 it('keeps settings, purchases, offers and reports from billers', () => {
   const ownerPath =
-    /^\/(stores\/|members|tax-rates|counters(\/\{id\})?$|purchases|suppliers|offers|reports|notices)/;
+    /^\/(stores\/|members|tax-rates|counters(\/\{id\})?$|purchases|suppliers|offers|reports|notices|dashboard|imports|exports|gst|account|audit)/;
   const billerRoutes = routes.filter(
     route => !['owner', 'reporting'].includes(route.access),
   );

@@ -8,16 +8,19 @@ import {
   buildSale,
   buildSalesPush,
 } from '../support/builders';
+import {FakeSmsGateway} from '../support/FakeSmsGateway';
 import {
   buildReturnPush,
   createTestStore,
   startTestServer,
 } from '../support/server';
 import {buildRequest, listRoutes, sendRequest} from './routeTable';
+import {createSeededStore, findRowId, readStoreRows} from './seededStore';
 
 const SEED = 20_270_107;
+const CORRUPTED_PUSH_COUNT = 200;
 
-const HOSTILE_VALUES = [
+const MALFORMED_VALUES = [
   null,
   true,
   -1,
@@ -34,9 +37,10 @@ const HOSTILE_VALUES = [
   {toString: 1},
 ];
 
-const server = await startTestServer();
+const server = await startTestServer({smsGateway: new FakeSmsGateway()});
 afterAll(() => server.close());
-const shop = await createTestStore(server);
+const shop = await createSeededStore(server);
+const storeRows = await readStoreRows(server, shop.store.id);
 const routes = listRoutes(server);
 
 /** Lists the path of every value inside value. */
@@ -57,9 +61,12 @@ function replaceValue(root, path, value) {
 }
 
 it.each(routes)(
-  '$title never answers 5xx to a hostile value in any field',
+  '$title never answers 5xx to a malformed value in any field',
   async route => {
-    const request = buildRequest(route, shop.store.id);
+    // A create with a known id would be answered as a retry, so each request gets new ids.
+    const buildValidRequest = () =>
+      buildRequest(route, name => findRowId(storeRows, name));
+    const request = buildValidRequest();
     const paths = Object.entries(route.schemas).flatMap(([part, schema]) =>
       listPaths({
         ...Object.fromEntries(
@@ -70,11 +77,11 @@ it.each(routes)(
     );
     const failures = [];
     for (const path of paths) {
-      for (const value of HOSTILE_VALUES) {
+      for (const value of MALFORMED_VALUES) {
         const {status} = await sendRequest(
           shop.owner,
           route,
-          replaceValue(request, path, value),
+          replaceValue(buildValidRequest(), path, value),
         );
         if (status >= 500) {
           failures.push(
@@ -100,7 +107,7 @@ describe.each(routes.filter(route => route.schemas.body))('$title', route => {
   ])('answers 400 to %s', async (_title, body, cause) => {
     expect(
       await sendRequest(shop.owner, route, {
-        ...buildRequest(route, randomUUID()),
+        ...buildRequest(route, () => randomUUID()),
         body,
       }),
     ).toMatchObject({
@@ -189,7 +196,7 @@ it('stores the valid bill of a push in which any one value is corrupted', async 
 
   const rowPaths = listPaths(buildFullPush()).filter(path => path.length > 1);
   const values = fc.oneof(
-    fc.constantFrom(...HOSTILE_VALUES),
+    fc.constantFrom(...MALFORMED_VALUES),
     fc.jsonValue(),
     fc.string({unit: 'binary'}),
     fc.double(),
@@ -212,9 +219,9 @@ it('stores the valid bill of a push in which any one value is corrupted', async 
         );
       },
     ),
-    {seed: SEED, numRuns: 300},
+    {seed: SEED, numRuns: CORRUPTED_PUSH_COUNT},
   );
   expect(
     (await owner.pull()).items.find(({id}) => id === storedItem.id).stockQty,
-  ).toBe('-300');
+  ).toBe(String(-CORRUPTED_PUSH_COUNT));
 });

@@ -1,28 +1,56 @@
+import {unzipSync} from 'fflate';
 import type {TestServer} from '../support/server';
 
-const TEXT_BY_FORMAT = {
-  date: new Date().toISOString().slice(0, 10),
-  'date-time': new Date().toISOString(),
-  email: 'sample@example.com',
-};
+const NOW = new Date().toISOString();
+const SAMPLE_TEXTS = [
+  '1',
+  NOW,
+  NOW.slice(0, 10),
+  NOW.slice(0, 7),
+  'INR',
+  'sample@example.com',
+];
 
-/** Builds a value for a JSON schema. Every uuid in it is id. Optional fields are left out, unless they are ids. */
-export function buildSample(schema, id: string) {
+type IdSource = (fieldName: string) => string;
+
+function findSampleText({pattern = '', format}) {
+  return format === 'email'
+    ? SAMPLE_TEXTS.at(-1)
+    : (SAMPLE_TEXTS.find(text => new RegExp(pattern).test(text)) ?? '1');
+}
+
+function holdsIds(schema) {
+  const inner = schema.anyOf?.[0] ?? schema.items;
+  return inner ? holdsIds(inner) : schema.format === 'uuid';
+}
+
+/**
+ * Builds a value for a JSON schema. Optional fields are left out, unless they are ids.
+ * A field that refuses the generic value declares its own with zod's `.meta({examples})`.
+ */
+function buildSample(schema, getId: IdSource, fieldName = '') {
+  if (schema.examples) {
+    return schema.examples[0];
+  }
   const variant = (schema.anyOf ?? schema.oneOf)?.[0];
   if (variant) {
-    return buildSample(variant, id);
+    return buildSample(variant, getId, fieldName);
   }
   switch ([schema.type].flat()[0]) {
     case 'object':
       return Object.fromEntries(
         Object.entries(schema.properties ?? {})
           .filter(
-            ([name]) => schema.required?.includes(name) || /Ids?$/.test(name),
+            ([name, property]) =>
+              schema.required?.includes(name) || holdsIds(property),
           )
-          .map(([name, property]) => [name, buildSample(property, id)]),
+          .map(([name, property]) => [
+            name,
+            buildSample(property, getId, name),
+          ]),
       );
     case 'array':
-      return [buildSample(schema.items ?? {}, id)];
+      return [buildSample(schema.items ?? {}, getId, fieldName)];
     case 'boolean':
       return true;
     case 'integer':
@@ -31,12 +59,9 @@ export function buildSample(schema, id: string) {
         schema.const ?? schema.enum?.[0] ?? Math.max(schema.minimum ?? 1, 1)
       );
     default:
-      return (
-        schema.const ??
-        schema.enum?.[0] ??
-        {...TEXT_BY_FORMAT, uuid: id}[schema.format] ??
-        '1'
-      );
+      return schema.format === 'uuid'
+        ? getId(fieldName)
+        : (schema.const ?? schema.enum?.[0] ?? findSampleText(schema));
   }
 }
 
@@ -45,7 +70,10 @@ function toObjectSchema(parameters, location: string) {
   return {
     type: 'object',
     properties: Object.fromEntries(
-      matching.map(({name, schema}) => [name, schema]),
+      matching.map(({name, schema, example}) => [
+        name,
+        example ? {examples: [example]} : schema,
+      ]),
     ),
     required: matching.filter(({required}) => required).map(({name}) => name),
   };
@@ -71,21 +99,40 @@ export function listRoutes(server: TestServer) {
   );
 }
 
-export function buildRequest({schemas}, id: string) {
+/** getId receives the path parameter of /tax-rates/{id} under the name "tax-rateId". */
+export function buildRequest({path, schemas}, getId: IdSource) {
+  const [, entity] = /([\w-]+?)s?\/\{id\}/.exec(path) ?? [];
   return {
-    params: buildSample(schemas.params, id),
-    query: buildSample(schemas.query, id),
-    body: schemas.body && buildSample(schemas.body, id),
+    params: buildSample(schemas.params, name =>
+      getId(name === 'id' ? `${entity}Id` : name),
+    ),
+    query: buildSample(schemas.query, getId),
+    body: schemas.body && buildSample(schemas.body, getId),
   };
+}
+
+function formatParameter(value) {
+  return encodeURIComponent(
+    (typeof value === 'string' ? value : JSON.stringify(value)).toWellFormed(),
+  );
 }
 
 export function sendRequest(client, route, {params, query, body}) {
   const path = route.path.replace(/\{(.+?)\}/g, (_, name) =>
-    encodeURIComponent(String(params[name]).toWellFormed()),
+    formatParameter(params[name]),
   );
-  return client.request(
-    route.method,
-    `${path}?${new URLSearchParams(query)}`,
-    body,
-  );
+  const queryString = Object.entries(query)
+    .map(([name, value]) => `${name}=${formatParameter(value)}`)
+    .join('&');
+  return client.request(route.method, `${path}?${queryString}`, body);
+}
+
+/** Returns a response body as searchable text, with the contents of a ZIP or XLSX file. */
+export function getBodyText(body) {
+  if (!Buffer.isBuffer(body)) {
+    return JSON.stringify(body ?? '');
+  }
+  return body.toString('latin1', 0, 2) === 'PK'
+    ? Buffer.concat(Object.values(unzipSync(body))).toString()
+    : body.toString();
 }

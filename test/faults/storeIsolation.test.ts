@@ -1,5 +1,3 @@
-import {randomUUID} from 'node:crypto';
-import {sql} from 'kysely';
 import {afterAll, expect, it} from 'vitest';
 import {
   buildAdjustMove,
@@ -15,106 +13,59 @@ import {
   startTestServer,
   waitUntil,
 } from '../support/server';
-import {buildRequest, listRoutes, sendRequest} from './routeTable';
+import {buildRequest, getBodyText, listRoutes, sendRequest} from './routeTable';
+import {
+  createSeededStore,
+  findRowId,
+  readStoreRows,
+  SEEDED_TEXT,
+} from './seededStore';
 
-/** Every name in the other store holds this text. */
-const MARKER = 'Confidential';
+const NON_ZERO_AMOUNT = /[",>]-?[1-9]\d*\.\d\d[",<]/;
 
 const server = await startTestServer({smsGateway: new FakeSmsGateway()});
 afterAll(() => server.close());
 
-const shop = await createTestStore(server, {smsEnabled: true});
-const otherShop = await createTestStore(server, {
-  name: MARKER,
-  smsEnabled: true,
-});
-const item = await otherShop.addItem({
-  name: MARKER,
-  stockQty: '5',
-  active: false,
-});
-const customer = await otherShop.addCustomer({
-  name: MARKER,
-  phone: '+919876543210',
-  optInOffers: true,
-});
-const shiftId = randomUUID();
-const sale = await otherShop.addSale({
-  lines: [{item, qty: '2', serialNumbers: ['1', '2']}],
-  customerId: customer.id,
-  paymentMode: 'credit',
-  shiftId,
-});
-const returnPush = buildReturnPush(sale, {reason: MARKER});
-const {createdAt, counterId} = sale.bill;
-await otherShop.owner.push({
-  ...returnPush,
-  shiftEntries: [
-    {
-      id: shiftId,
-      shiftId,
-      counterId,
-      createdAt,
-      kind: 'open',
-      amount: '1',
-      note: MARKER,
-    },
-  ],
-});
-await otherShop.owner.post('/purchases', {
-  id: randomUUID(),
-  kind: 'purchase',
-  supplier: MARKER,
-  invoiceNo: MARKER,
-  date: createdAt.slice(0, 10),
-  lines: [{id: randomUUID(), itemId: item.id, qty: '1', cost: '1'}],
-});
-
-/** Reads the other store's rows from every table of entities. */
-async function readOtherStoreRows() {
-  const {rows: tables} = await sql`
-    SELECT table_name FROM information_schema.columns
-    WHERE table_schema = 'public' AND column_name IN ('store_id', 'id')
-    GROUP BY 1 HAVING count(*) = 2 ORDER BY 1`.execute(server.db);
-  const rows = await server.db
-    .selectFrom('store')
-    .selectAll()
-    .where('id', '=', otherShop.store.id)
-    .execute();
-  for (const {tableName} of tables) {
-    rows.push(
-      ...(await server.db
-        .selectFrom(tableName)
-        .selectAll()
-        .where('storeId', '=', otherShop.store.id)
-        .orderBy('id')
-        .execute()),
-    );
-  }
-  return rows;
-}
-
+const {store, item, sale, returnPush} = await createSeededStore(server);
+const readOtherStoreRows = () => readStoreRows(server, store.id);
 const otherStoreRows = await readOtherStoreRows();
-const otherStoreIds = otherStoreRows
-  .map(row => row.id)
-  .filter(id => typeof id === 'string');
+
+const createEmptyStore = () =>
+  createTestStore(server, {taxId: store.taxId, smsEnabled: true});
+const emptyShop = await createEmptyStore();
+
+/** Returns a request whose ids match their fields, and one for an id of each table, without repeats. */
+function buildForeignRequests(route) {
+  const ids = Object.values(otherStoreRows)
+    .map(rows => rows[0]?.id)
+    .filter(id => typeof id === 'string');
+  const requests = [
+    buildRequest(route, name => findRowId(otherStoreRows, name)),
+    ...ids.map(id => buildRequest(route, () => id)),
+  ];
+  return new Map(
+    requests.map(request => [JSON.stringify(request), request]),
+  ).values();
+}
 
 it.each(listRoutes(server).filter(route => route.access !== 'public'))(
   "$title neither reads nor changes another store's rows",
   async route => {
-    // PUT creates the row in the caller's own store.
+    const isRead = route.method === 'GET';
+    // A write may create a row under the foreign id in the caller's own store.
+    const {owner} = isRead ? emptyShop : await createEmptyStore();
     const addressesRow =
       /\{(id|\w+Id)\}/.test(route.path) && route.method !== 'PUT';
-    for (const id of otherStoreIds) {
-      const {status, body} = await sendRequest(
-        shop.owner,
-        route,
-        buildRequest(route, id),
-      );
-      expect(status, JSON.stringify(body)).toBeLessThan(500);
-      expect(JSON.stringify(body ?? '')).not.toContain(MARKER);
+    for (const request of buildForeignRequests(route)) {
+      const {status, body} = await sendRequest(owner, route, request);
+      const text = getBodyText(body);
+      expect(status, text).toBeLessThan(500);
+      expect(text).not.toContain(SEEDED_TEXT);
+      if (isRead) {
+        expect(text).not.toMatch(NON_ZERO_AMOUNT);
+      }
       if (addressesRow) {
-        expect(status, JSON.stringify(body)).toBe(404);
+        expect(status, text).toBe(404);
       }
     }
     expect(await readOtherStoreRows()).toEqual(otherStoreRows);

@@ -40,7 +40,7 @@ it('compresses hashed assets and lets browsers keep them', async () => {
     'GET',
     '/app/assets/main-abc.js',
   );
-  expect(body).toBe(SCRIPT);
+  expect(String(body)).toBe(SCRIPT);
   expect(headers.get('content-encoding')).toBe('gzip');
   expect(headers.get('cache-control')).toContain('immutable');
 });
