@@ -12,7 +12,7 @@ import {waitUntil} from './waitUntil';
 const SOURCE_ARGUMENTS = ['--import', 'tsx', 'apps/server/src/main.ts'];
 
 /** Starts an SMTP server that delivers each message to mailer. */
-async function startSmtpServer(mailer: FakeMailer) {
+export async function startSmtpServer(mailer: FakeMailer) {
   const smtpServer = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,

@@ -23,13 +23,17 @@ export interface StoreTransaction<Writer extends StoreScope = Actor> {
   now: string;
 }
 
+/** After this time without a statement, PostgreSQL takes the store's lock from a frozen or unreachable instance. */
+const IDLE_TRANSACTION_TIMEOUT = '60s';
+
 // FOR SHARE makes PostgreSQL read the store again if it changed during the wait for the lock.
 const lockStore = prepareStatement<StoreRow & {changedAt: string}>(`
   WITH clock AS (
     UPDATE store_clock
     SET changed_at = GREATEST(clock_timestamp(), changed_at + interval '1 microsecond')
     WHERE store_id = $1
-    RETURNING store_id, changed_at
+    RETURNING store_id, changed_at,
+      set_config('idle_in_transaction_session_timeout', '${IDLE_TRANSACTION_TIMEOUT}', true)
   )
   SELECT store.*, to_char(clock.changed_at AT TIME ZONE 'UTC', '${CHANGED_AT_FORMAT}') AS changed_at
   FROM clock JOIN store ON store.id = clock.store_id

@@ -2,6 +2,8 @@ import {createTransport, type Transporter} from 'nodemailer';
 import type {Mailer, MailMessage} from './Mailer';
 
 const SMTP_TIMEOUT_MS = 15_000;
+// These errors are logged, and their text may quote the recipient or the sign-in code.
+const MESSAGE_REFUSAL_CODES = ['EENVELOPE', 'EMESSAGE'];
 
 export class SmtpMailer implements Mailer {
   private readonly transport: Transporter;
@@ -19,6 +21,12 @@ export class SmtpMailer implements Mailer {
   }
 
   async sendMail(message: MailMessage): Promise<void> {
-    await this.transport.sendMail(message);
+    await this.transport.sendMail(message).catch(error => {
+      throw MESSAGE_REFUSAL_CODES.includes(error.code)
+        ? new Error(
+            `the SMTP server answered ${error.command} with status ${error.responseCode}`,
+          )
+        : error;
+    });
   }
 }
