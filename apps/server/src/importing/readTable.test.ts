@@ -30,6 +30,7 @@ it.each([
   ['UTF-16 and tabs', iconv.encode(CLEAN_FILE.replaceAll(',', '\t'), 'utf-16')],
   ['a title and empty rows', `Item list, January\n\n${CLEAN_FILE},,\n\n`],
   ['spaces around cells', CLEAN_FILE.replaceAll(',', '\u00A0, ')],
+  ['a line of dashes', `${CLEAN_FILE}-----,-----\n`],
   ['a repeated header', `${CLEAN_FILE}Barcode,Name,Price\n`],
 ])('reads a file with %s as the clean file', async (_change, content) => {
   expect(await readCells(content)).toEqual(CLEAN_TABLE);

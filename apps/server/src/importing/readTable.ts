@@ -35,6 +35,14 @@ function cleanRow(cells: string[]): string[] {
   return cleanCells.slice(0, cleanCells.findLastIndex(Boolean) + 1);
 }
 
+/** False for an empty row, a line of dashes, and the header where a printed report repeats it. */
+function isDataRow(cells: string[], headers: string[]): boolean {
+  return cells.some(
+    (cell, columnIndex) =>
+      cell !== headers[columnIndex] && /[\p{L}\p{N}]/u.test(cell),
+  );
+}
+
 async function readSheets(kind: ImportKind, bytes: Buffer): Promise<Sheet[]> {
   if (bytes.subarray(0, ZIP_SIGNATURE.length).equals(ZIP_SIGNATURE)) {
     return readWorkbook(bytes);
@@ -66,8 +74,7 @@ export async function readTable(
   const rows: SourceRow[] = [];
   for (let rowIndex = headerIndex + 1; rowIndex < table.length; rowIndex += 1) {
     const cells = cleanRow(table[rowIndex] ?? []);
-    // Drops empty rows, and the header where a printed report repeats it.
-    if (cells.some((cell, columnIndex) => cell !== headers[columnIndex])) {
+    if (isDataRow(cells, headers)) {
       rows.push({rowNumber: rowIndex + 1, cells});
     }
     if (rowIndex % ROWS_PER_EVENT_LOOP_TURN === 0) {

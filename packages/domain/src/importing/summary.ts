@@ -17,8 +17,15 @@ export function addToSummary(
   for (const {rowNumber, outcome, issues} of results) {
     summary.counts[outcome] += 1;
     for (const issue of issues) {
-      const key = [issue.code, issue.field].join(':');
+      const isNewTaxRate = issue.code === 'taxRateCreated';
+      const key = [issue.code, isNewTaxRate ? issue.value : issue.field].join(
+        ':',
+      );
       let group = summary.issueGroups.find(candidate => candidate.key === key);
+      // A preview stores nothing, so each of its chunks reports the same rate as new.
+      if (group && isNewTaxRate) {
+        continue;
+      }
       if (!group) {
         group = {key, rowCount: 0, examples: []};
         summary.issueGroups.push(group);

@@ -7,12 +7,13 @@ import {Card, DataTable, EmptyState, type Column} from '../../ui';
 type PreviewRow = PreviewTable['rows'][number];
 
 const NUMERIC_COLUMN_WIDTH_PX = 104;
+const NARROW_COLUMN_COUNT = 2;
 const TEXT_COLUMN_WIDTH_PX = 140;
 
 export function PreviewCard({table}: {table: PreviewTable}): ReactElement {
   const {t} = useTranslation('importing');
   const columns: Column<PreviewRow>[] = [
-    ...table.columns.map(({field, label, isNumeric}) => ({
+    ...table.columns.map(({field, label, isNumeric}, index) => ({
       id: field,
       header: label,
       isNumeric,
@@ -22,12 +23,14 @@ export function PreviewCard({table}: {table: PreviewTable}): ReactElement {
             ? NUMERIC_COLUMN_WIDTH_PX
             : TEXT_COLUMN_WIDTH_PX,
       }),
+      ...(index >= NARROW_COLUMN_COUNT && {hideBelow: 'sm' as const}),
       renderCell: (row: PreviewRow) => row.getText(field),
     })),
     {
       id: 'outcome',
       header: t('review.outcome'),
       width: 120,
+      hideBelow: 'sm',
       renderCell: row => row.outcomeLabel,
     },
   ];

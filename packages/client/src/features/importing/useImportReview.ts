@@ -81,7 +81,7 @@ export function useImportReview(
   const [confirmImport, confirmation] = importsApi.useConfirmImportMutation();
   const isItems = file.kind === 'items';
 
-  const questions = listOpenSettings(preview).map(name => ({
+  const questions: ImportChoice[] = listOpenSettings(preview).map(name => ({
     ...choices[name],
     hint: t(`questions.${name}`),
     ...(!(name in answers) && {
@@ -89,6 +89,9 @@ export function useImportReview(
       emptyLabel: t('common:fields.choose'),
     }),
   }));
+  if (questions.some(({id}) => id === 'defaultTaxPercent')) {
+    questions.push(choices.defaultPriceIncludesTax);
+  }
   const optionChoices = (
     isItems
       ? Object.values(choices)
