@@ -49,3 +49,25 @@ export async function makeBill(
   }
   return completeBill();
 }
+
+/** Opens the scanner from the Bill screen, shows it each code and returns. */
+export async function scanOntoBill(phone, ...codes: string[]) {
+  await press('Scan');
+  for (const code of codes) {
+    await phone.scan(code);
+  }
+  await press('Done');
+}
+
+/** Runs Discount, Hold, Table, Quotation or Clear bill. */
+export async function runBillCommand(label: string) {
+  await press('Bill options');
+  await press(label);
+}
+
+/** Syncs the phone and returns the bill as the server stores it. */
+export async function getSyncedBill(phone, shop, billNo: string) {
+  await phone.client.syncOnce();
+  const {rows} = await shop.owner.get('/bills');
+  return shop.owner.get(`/bills/${rows.find(row => row.billNo === billNo).id}`);
+}

@@ -55,7 +55,8 @@ export function BillScreen({navigation}: ScreenProps<'Bill'>): ReactElement {
 
   const [chosenView, setChosenView] = useState<'tiles' | 'lines' | null>(null);
   const defaultView = useAppSelector(state =>
-    selectHasQuickPickItems(state) && !selectHasCartLines(state)
+    selectHasQuickPickItems(state) &&
+    (!selectHasCartLines(state) || order?.kind === 'table')
       ? 'tiles'
       : 'lines',
   );
@@ -80,7 +81,7 @@ export function BillScreen({navigation}: ScreenProps<'Bill'>): ReactElement {
 
   function finishEntry(
     result: ScanResult | null,
-    nextView: typeof chosenView = null,
+    nextView: typeof chosenView = 'lines',
   ): void {
     if (result?.status === 'accepted') {
       setQuery('');

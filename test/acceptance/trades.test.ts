@@ -1,0 +1,270 @@
+import {screen} from '@testing-library/react-native';
+import {buildAdjustMove} from '../support/builders';
+import {readPrintedLines} from '../support/decodeEscPos';
+import {
+  createTestStore,
+  press,
+  selectOption,
+  setUpServer,
+  startSignedInPhone,
+  typeText,
+} from '../support/phone';
+import {
+  addItemToBill,
+  chooseCustomer,
+  completeBill,
+  getSyncedBill,
+  openLine,
+  runBillCommand,
+  scanOntoBill,
+} from '../support/phoneBilling';
+import {getStockQty} from '../support/server/records';
+
+const server = setUpServer();
+
+/** Opens a biller's phone in a store with the capabilities of shopType. An item may have batches. */
+async function openTrade(shopType, itemOverrides, customer = {}) {
+  const shop = await createTestStore(server, {shopType});
+  await shop.addCustomer(customer);
+  const items = [];
+  for (const {batches = [], ...overrides} of itemOverrides) {
+    const item = await shop.addItem(overrides);
+    await shop.owner.push({
+      stockMoves: batches.map(({qty, ...batch}) =>
+        buildAdjustMove(item, qty, batch),
+      ),
+    });
+    items.push(item);
+  }
+  const phone = await startSignedInPhone(server, shop, {role: 'biller'});
+  return {
+    phone,
+    completeAndSync: async () =>
+      getSyncedBill(phone, shop, await completeBill()),
+    getStockQuantities: () =>
+      Promise.all(
+        items.map(async item => Number(await getStockQty(shop, item))),
+      ),
+  };
+}
+
+it('grocery: sells a scale label by its weight, with a scanned packet', async () => {
+  const {phone, completeAndSync, getStockQuantities} = await openTrade(
+    'grocery',
+    [
+      {name: 'Tomato', code: '00123', unit: 'kg', price: '80', stockQty: '10'},
+      {name: 'Salt 1 kg', code: '8904043901015', price: '28', stockQty: '10'},
+    ],
+  );
+  await scanOntoBill(phone, '2100123007509', '8904043901015');
+
+  expect((await completeAndSync()).lines).toMatchObject([
+    {lineTotal: '60.00'},
+    {lineTotal: '28.00'},
+  ]);
+  expect(await getStockQuantities()).toEqual([9.25, 9]);
+});
+
+it('books: finds one book by its ISBN-10 and another by its author', async () => {
+  const {completeAndSync} = await openTrade('books', [
+    {name: 'Fibre Optics', code: '9781857982183', price: '450'},
+    {
+      name: 'Malgudi Days',
+      author: 'R. K. Narayan',
+      code: '9780143039655',
+      price: '299',
+    },
+  ]);
+  await typeText('Search items', '1-85798-218-5');
+  await press(/^Fibre Optics/);
+  await typeText('Search items', 'narayan');
+  await press(/^Malgudi Days/);
+
+  expect((await completeAndSync()).grandTotal).toBe('749.00');
+});
+
+it('bakery: sells from tiles, earliest expiry first', async () => {
+  const {completeAndSync} = await openTrade('bakery', [
+    {
+      name: 'Milk bread',
+      stockTracking: 'batch',
+      batches: [
+        {batchNo: 'LATER', expiryDate: '2099-01-02', qty: '10'},
+        {batchNo: 'SOONER', expiryDate: '2099-01-01', qty: '1'},
+      ],
+    },
+  ]);
+  await press(/^Milk bread/);
+  await press(/^Milk bread/);
+
+  expect((await completeAndSync()).lines[0].batches).toMatchObject([
+    {batchNo: 'SOONER', qty: '1'},
+    {batchNo: 'LATER', qty: '1'},
+  ]);
+});
+
+it('mobile phones: requires a valid IMEI and puts it on the invoice', async () => {
+  const {phone, completeAndSync} = await openTrade('mobilePhones', [
+    {
+      name: 'Redmi 13C',
+      code: '8901234567890',
+      price: '8999',
+      stockTracking: 'serial',
+      warrantyMonths: 12,
+    },
+  ]);
+  await scanOntoBill(phone, '8901234567890', '490154203237519');
+  await press('Complete');
+  expect(
+    await screen.findByLabelText('IMEI or serial number'),
+  ).toHaveDisplayValue('');
+  await press('Close');
+  await scanOntoBill(phone, '490154203237518');
+
+  expect((await completeAndSync()).lines).toMatchObject([
+    {serialNumbers: ['490154203237518'], warrantyMonths: 12},
+  ]);
+  await press('WhatsApp');
+  expect(phone.platform.sharing.openWhatsApp.mock.lastCall[0].text).toContain(
+    '490154203237518',
+  );
+});
+
+it('garments: sells one size and colour from its own price and stock', async () => {
+  const buildVariant = (size, price) => ({
+    name: `Oxford shirt ${size} Blue`,
+    variant: {productName: 'Oxford shirt', size, colour: 'Blue'},
+    code: `OXFORD-BLUE-${size}`,
+    price,
+    stockQty: '5',
+  });
+  const {completeAndSync, getStockQuantities} = await openTrade('garments', [
+    buildVariant('M', '899'),
+    buildVariant('XL', '949'),
+  ]);
+  await typeText('Search items', 'oxford xl');
+  await press(/^Oxford shirt XL Blue/);
+
+  expect((await completeAndSync()).grandTotal).toBe('949.00');
+  expect(await getStockQuantities()).toEqual([5, 4]);
+});
+
+it('hotels: prints only the new lines of a table for the kitchen, and moves no stock', async () => {
+  const {phone, completeAndSync, getStockQuantities} = await openTrade(
+    'hotel',
+    [
+      {name: 'Masala dosa', price: '90', stockTracking: 'none'},
+      {name: 'Filter coffee', price: '30', stockTracking: 'none'},
+    ],
+  );
+  async function sendTicket() {
+    const {writeBytes} = phone.platform.printer;
+    const printedBytes = new Promise(resolve =>
+      writeBytes.mockImplementationOnce(async (_address, bytes) =>
+        resolve(bytes),
+      ),
+    );
+    await press('Send to kitchen (1)');
+    return readPrintedLines(await printedBytes).join('\n');
+  }
+  await runBillCommand('Table');
+  await typeText('Table number or name', '4');
+  await press('Open table');
+  await press(/^Masala dosa/);
+  await press('Send to kitchen (1)');
+  await press(/^Test printer/);
+  await press('Back');
+  expect(await sendTicket()).toMatch(/Table 4[^]*Masala dosa/);
+  await press('Hold');
+
+  await press('Open orders');
+  await press(/^Table 4/);
+  await press(/^Filter coffee/);
+  const secondTicket = await sendTicket();
+  expect(secondTicket).toContain('Filter coffee');
+  expect(secondTicket).not.toContain('Masala dosa');
+
+  expect((await completeAndSync()).grandTotal).toBe('120.00');
+  expect(await getStockQuantities()).toEqual([0, 0]);
+});
+
+it('stationery: sells a box and pieces from one stock figure', async () => {
+  const {phone, completeAndSync, getStockQuantities} = await openTrade(
+    'stationery',
+    [
+      {
+        name: 'Gel pen',
+        code: 'PEN',
+        price: '10',
+        stockQty: '100',
+        packs: [{unit: 'box', size: '20', price: '180', code: 'PEN-BOX'}],
+      },
+    ],
+  );
+  await scanOntoBill(phone, 'PEN-BOX', 'PEN', 'PEN');
+
+  expect((await completeAndSync()).grandTotal).toBe('200.00');
+  expect(await getStockQuantities()).toEqual([78]);
+});
+
+it('toys: adds an extra code and a GS1 QR code of one item to one line', async () => {
+  const {phone, completeAndSync} = await openTrade('toys', [
+    {
+      name: 'Stacking rings',
+      code: '8901234567890',
+      extraCodes: ['012345678905'],
+      price: '249',
+    },
+  ]);
+  await scanOntoBill(
+    phone,
+    '012345678905',
+    'https://example.com/01/08901234567890',
+  );
+
+  expect((await completeAndSync()).lines).toMatchObject([
+    {lineTotal: '498.00'},
+  ]);
+});
+
+it("wholesalers: quotes cartons at the customer's price list, then bills the quotation on credit", async () => {
+  const {phone, completeAndSync, getStockQuantities} = await openTrade(
+    'wholesale',
+    [
+      {
+        name: 'Sunflower oil 1 L',
+        code: '8901234567890',
+        price: '150',
+        stockQty: '500',
+        packs: [{unit: 'carton', size: '12'}],
+        priceRules: [
+          {priceList: 'Dealer', minQty: '0', price: '140'},
+          {priceList: 'Dealer', minQty: '60', price: '130'},
+        ],
+      },
+    ],
+    {name: 'Kaveri Traders', priceList: 'Dealer'},
+  );
+  await chooseCustomer('Kaveri Traders');
+  await addItemToBill('Sunflower oil 1 L');
+  await openLine('Sunflower oil 1 L');
+  await typeText('Qty', '5');
+  await selectOption('Sold as', '1 carton (12 pcs)');
+  await press('Save');
+  await runBillCommand('Quotation');
+  await press('Make quotation');
+  await press('WhatsApp');
+  expect(phone.platform.sharing.openWhatsApp.mock.lastCall[0].text).toMatch(
+    /Quotation[^]*7,800/i,
+  );
+  await press('Hold');
+
+  await press('Open orders');
+  await press(/^Quotation: Kaveri Traders/);
+  await selectOption('Payment mode', 'Credit');
+  expect(await completeAndSync()).toMatchObject({
+    grandTotal: '7800.00',
+    paymentMode: 'credit',
+  });
+  expect(await getStockQuantities()).toEqual([440]);
+});
