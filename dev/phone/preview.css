@@ -19,10 +19,18 @@ html {
   display: flex;
   overflow: hidden;
 }
-/* Android's typefaces. Icons set their font inline, which overrides this rule. */
-body [class] {
+/* Android's typefaces. */
+body [class]:not([style*='Ionicons']) {
   font-family:
-    Roboto, Arial, 'Noto Sans Devanagari', 'Noto Sans Tamil', sans-serif;
+    Roboto, Arial, 'Noto Sans Devanagari', 'Noto Sans Tamil', sans-serif !important;
+}
+/* On a phone, text can shrink below its longest word. */
+:where([dir='auto']) {
+  min-width: 0;
+}
+/* react-native-web ignores thumbColor while a switch is on. */
+div:has(+ input[role='switch']) {
+  background: white !important;
 }
 /* A phone draws neither focus rings around inputs nor permanent scroll bars. */
 * {
@@ -64,9 +72,10 @@ dialog canvas {
   width: 100%;
 }
 
-@media (min-width: 900px) {
+@media (min-width: 700px) {
   html {
     display: grid;
+    padding-right: 236px;
     place-items: center;
   }
   /* The transform confines the app's fixed-position modals to the phone's frame. */

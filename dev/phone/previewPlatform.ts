@@ -84,6 +84,7 @@ export function createPreviewPlatform(): PlatformServices {
     sharing,
     printer: printerStandIn,
     backgroundTask: {schedule: async () => {}},
+    setColorScheme: () => {},
     vibrate: () => {},
     openAppSettings: async () => {},
   };

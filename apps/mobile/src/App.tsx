@@ -1,5 +1,6 @@
 import {ClientProvider, type Client} from '@counterfoil/client/app';
 import {selectThemePreference} from '@counterfoil/client/features/preferences';
+import {redactError} from '@counterfoil/client/services';
 import {useAppSelector} from '@counterfoil/client/store';
 import {useEffect, type ReactElement} from 'react';
 import {StatusBar, useColorScheme} from 'react-native';
@@ -27,7 +28,11 @@ export function App({client, platform}: AppProps): ReactElement {
     client.start();
     platform.backgroundTask
       .schedule(() => client.syncOnce())
-      .catch(error => platform.crashReporter.recordError(error));
+      .catch(error =>
+        platform.crashReporter.recordError(
+          redactError('Scheduling the background task', error),
+        ),
+      );
     return () => void client.stop();
   }, [client, platform]);
 
@@ -49,6 +54,9 @@ function ThemedApp({platform}: Pick<AppProps, 'platform'>): ReactElement {
   const systemScheme = useColorScheme();
   const isLight =
     (preference === 'system' ? systemScheme : preference) === 'light';
+
+  useEffect(() => platform.setColorScheme(preference), [platform, preference]);
+
   return (
     <ThemeContext value={isLight ? LIGHT_THEME : DARK_THEME}>
       <StatusBar barStyle={isLight ? 'dark-content' : 'light-content'} />

@@ -1,5 +1,6 @@
 import axios, {AxiosError} from 'axios';
 import {Text, TextInput} from 'react-native';
+import {loadTranslations} from '../../../apps/mobile/src/platform/translations';
 import {createTestServices} from '../client';
 import {FakeCamera} from './FakeCamera';
 
@@ -7,7 +8,11 @@ const resolveEmpty = async () => {};
 
 /** Returns PlatformServices that reach a real server, and fail every request while `network` is false. */
 export function createFakePlatform(apiUrl: string, deviceLanguage = 'en-IN') {
-  const services = createTestServices({apiUrl, deviceLanguage});
+  const services = createTestServices({
+    apiUrl,
+    deviceLanguage,
+    loadTranslations,
+  });
   const sendRequest = axios.getAdapter('fetch');
   const contentByUri = new Map<string, string | Uint8Array>();
 
@@ -48,6 +53,7 @@ export function createFakePlatform(apiUrl: string, deviceLanguage = 'en-IN') {
       writeBytes: jest.fn(resolveEmpty),
     },
     backgroundTask: {schedule: jest.fn(resolveEmpty)},
+    setColorScheme: jest.fn(),
     vibrate: jest.fn(),
     openAppSettings: jest.fn(resolveEmpty),
   };

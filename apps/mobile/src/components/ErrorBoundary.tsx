@@ -1,4 +1,5 @@
 import type {CrashReporter} from '@counterfoil/client/platform';
+import {redactError} from '@counterfoil/client/services';
 import {Component, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useTheme} from '../context/ThemeContext';
@@ -53,7 +54,7 @@ export class ErrorBoundary extends Component<
   }
 
   override componentDidCatch(error: Error): void {
-    this.props.crashReporter.recordError(error);
+    this.props.crashReporter.recordError(redactError('Rendering', error));
   }
 
   override render(): ReactNode {

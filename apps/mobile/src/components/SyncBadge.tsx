@@ -1,3 +1,4 @@
+import {selectAttentionCount} from '@counterfoil/client/features/attention';
 import {selectUnsyncedBillCount} from '@counterfoil/client/features/outbox';
 import {useAppDispatch, useAppSelector} from '@counterfoil/client/store';
 import {
@@ -8,26 +9,32 @@ import {
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {TONE_COLORS} from '../context/ThemeContext';
+import {useAppNavigation} from '../navigation';
 import {Banner} from './Banner';
 import {useToast} from './feedback/FeedbackProvider';
 import {IconButton} from './IconButton';
 
-export const SYNC_STATUS_APPEARANCE = {
+const SYNC_STATUS_APPEARANCE = {
   idle: {icon: 'cloud-done-outline', tone: 'success'},
   syncing: {icon: 'cloud-upload-outline', tone: 'accent'},
   offline: {icon: 'cloud-offline-outline', tone: 'warning'},
   failed: {icon: 'alert-circle-outline', tone: 'warning'},
 } as const;
 
-/** Shows the number of unsynced bills. A tap states the sync status and starts a sync. */
+/** Shows the number of unsynced bills. A tap starts a sync and states the sync status, or opens Needs attention when it has entries. */
 export function SyncBadge(): ReactElement {
   const {t} = useTranslation('common');
   const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
   const showToast = useToast();
   const count = useAppSelector(selectUnsyncedBillCount);
+  const attentionCount = useAppSelector(selectAttentionCount);
   const {status, label} = useSyncSummary();
+  const queueStatus = status === 'idle' && count > 0 ? 'syncing' : status;
+  // The offline icon takes precedence, because it explains the unsynced count.
+  const needsAttention = attentionCount > 0 && status !== 'offline';
   const {icon, tone} =
-    SYNC_STATUS_APPEARANCE[status === 'idle' && count > 0 ? 'syncing' : status];
+    SYNC_STATUS_APPEARANCE[needsAttention ? 'failed' : queueStatus];
   return (
     <IconButton
       icon={icon}
@@ -37,8 +44,12 @@ export function SyncBadge(): ReactElement {
         count > 0 ? t('syncBadge.unsynced', {count}) : t('syncBadge.synced')
       }
       onPress={() => {
-        showToast(label, tone);
         dispatch(syncNow());
+        if (needsAttention) {
+          navigation.navigate('Attention');
+        } else {
+          showToast(label, tone);
+        }
       }}
     />
   );

@@ -33,9 +33,10 @@ export function useTheme(): Theme {
   return useContext(ThemeContext);
 }
 
-/** Returns the tone's color at 12% opacity, for backgrounds. */
+/** Returns a translucent background. Both themes use the dark theme's brighter hues, because the light theme's turn gray at low opacity. */
 export function getTint(colors: ThemeColors, tone: Tone): string {
-  return `${colors[TONE_COLORS[tone]]}1F`;
+  const alpha = colors === darkColors ? '1F' : '2E';
+  return `${darkColors[TONE_COLORS[tone]]}${alpha}`;
 }
 
 /** Returns a hook that selects the style sheet of the current theme. Both sheets are built once. */

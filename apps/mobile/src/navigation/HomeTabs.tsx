@@ -1,3 +1,4 @@
+import {selectAttentionCount} from '@counterfoil/client/features/attention';
 import {selectIsOwner} from '@counterfoil/client/features/session';
 import {useAppSelector} from '@counterfoil/client/store';
 import {radii} from '@counterfoil/client/theme';
@@ -49,6 +50,7 @@ export function HomeTabs(): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isOwner = useAppSelector(selectIsOwner);
+  const attentionCount = useAppSelector(selectAttentionCount);
 
   return (
     <Tab.Navigator
@@ -69,6 +71,10 @@ export function HomeTabs(): ReactElement {
             options={({route}) => ({
               title: t(labelKey),
               tabBarAccessibilityLabel: t(labelKey),
+              tabBarBadge:
+                screen === 'Settings' && attentionCount > 0
+                  ? attentionCount
+                  : undefined,
               tabBarStyle:
                 (getFocusedRouteNameFromRoute(route) ?? screen) === screen
                   ? {height: TAB_BAR_HEIGHT + insets.bottom}

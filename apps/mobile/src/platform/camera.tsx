@@ -79,7 +79,8 @@ function ScannerView({
         onReady({hasTorch: device.hasTorch});
       }}
       onStopped={() => setIsRunning(false)}
-      onError={() => isActive && onUnavailable()}
+      // A running session also reports harmless errors here, such as a superseded torch change.
+      onError={() => isActive && !isRunning && onUnavailable()}
     />
   );
 }

@@ -1,5 +1,5 @@
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
-import {Linking, Platform, Vibration} from 'react-native';
+import {Appearance, Linking, Platform, Vibration} from 'react-native';
 import {readApiUrl} from './apiUrl';
 import {backgroundTaskScheduler} from './backgroundTask';
 import {cameraService} from './camera';
@@ -12,6 +12,7 @@ import {PdfView} from './PdfView';
 import {printerTransport} from './printer';
 import {keychainSecretStore} from './secretStore';
 import {sharingService} from './sharing';
+import {loadTranslations} from './translations';
 import type {PlatformServices} from './types';
 
 /** One pulse or two. Android alternates pause and pulse; iOS has a fixed pulse and lists only the pauses. */
@@ -25,6 +26,7 @@ export function createPlatformServices(): PlatformServices {
     crashReporter: createCrashReporter(),
     apiUrl: readApiUrl(),
     deviceLanguage: new Intl.DateTimeFormat().resolvedOptions().locale,
+    loadTranslations,
     // Unlike the default export, a named storage runs setMany as one SQLite transaction.
     storage: createAsyncStorage('counterfoil'),
     secretStore: keychainSecretStore,
@@ -37,6 +39,8 @@ export function createPlatformServices(): PlatformServices {
     sharing: sharingService,
     printer: printerTransport,
     backgroundTask: backgroundTaskScheduler,
+    setColorScheme: theme =>
+      Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
     vibrate: pattern => Vibration.vibrate(VIBRATION_PATTERNS_MS[pattern]),
     openAppSettings: () => Linking.openSettings(),
   };

@@ -1,3 +1,4 @@
+import type {ThemePreference} from '@counterfoil/client/features/preferences';
 import type {ClientServices} from '@counterfoil/client/platform';
 import type {ScannedCode} from '@counterfoil/domain/barcodes';
 import type {IsoDate} from '@counterfoil/domain/dates';
@@ -9,7 +10,7 @@ export interface ScannerViewProps {
   /** Called for every analyzed frame, with an empty array when it contains no code. */
   onCodesDetected: (codes: ScannedCode[]) => void;
   onReady: (camera: {hasTorch: boolean}) => void;
-  /** Called when the device has no camera, or the camera fails. */
+  /** Called when the device has no camera, or the camera fails to start. */
   onUnavailable: () => void;
 }
 
@@ -99,6 +100,8 @@ export interface PlatformServices extends ClientServices {
   /** Null on iOS, which cannot reach Bluetooth Classic printers. */
   printer: PrinterTransport | null;
   backgroundTask: BackgroundTaskScheduler;
+  /** Applies the theme to the system's own views, such as picker dialogs. */
+  setColorScheme(theme: ThemePreference): void;
   vibrate(pattern: 'success' | 'failure'): void;
   openAppSettings(): Promise<void>;
 }

@@ -32,9 +32,9 @@ export function CounterPickScreen(): ReactElement {
     pickCounter,
   } = useCounterPick();
   const [isAdding, setIsAdding] = useState(false);
+  const isChangingCounter = currentCounterId !== null;
 
   async function selectCounter(counterId: string): Promise<void> {
-    const isChangingCounter = currentCounterId !== null;
     if (
       (await pickCounter(counterId)) &&
       isChangingCounter &&
@@ -49,7 +49,7 @@ export function CounterPickScreen(): ReactElement {
       scroll={false}
       title={t('counterPick.title')}
       subtitle={store.name}
-      actions={currentCounterId === null && <SignOutButton isIconOnly />}
+      actions={!isChangingCounter && <SignOutButton isIconOnly />}
       toolbar={errorMessage && <ErrorBanner error={errorMessage} />}
       footer={
         canAddCounter && (
@@ -65,9 +65,11 @@ export function CounterPickScreen(): ReactElement {
         data={counters}
         keyExtractor={counter => counter.id}
         footer={
-          <AppText variant="caption" align="center">
-            {t('counterPick.hint')}
-          </AppText>
+          isChangingCounter ? null : (
+            <AppText variant="caption" align="center">
+              {t('counterPick.hint')}
+            </AppText>
+          )
         }
         empty={{
           icon: 'storefront-outline',
@@ -84,9 +86,7 @@ export function CounterPickScreen(): ReactElement {
             title={counter.name}
             subtitle={describeCounter(counter)}
             isSelected={
-              currentCounterId === null
-                ? undefined
-                : counter.id === currentCounterId
+              isChangingCounter ? counter.id === currentCounterId : undefined
             }
             trailing={
               counter.id === pendingCounterId && (

@@ -109,13 +109,19 @@ function CodeStep({
         style={styles.code}
       />
       <ErrorBanner error={errorMessage} />
-      <Column gap="none">
-        <Button
-          variant="ghost"
-          label={resendLabel}
-          disabled={!canResend}
-          onPress={resendCode}
-        />
+      <Column gap="sm">
+        {canResend ? (
+          <Button
+            variant="secondary"
+            icon="refresh"
+            label={resendLabel}
+            onPress={resendCode}
+          />
+        ) : (
+          <AppText color="secondaryText" align="center">
+            {resendLabel}
+          </AppText>
+        )}
         <Button
           variant="ghost"
           label={t('signIn.changeEmail')}

@@ -99,6 +99,7 @@ export function Scanner({
           )}
         </>
       )}
+      {isManual && <ManualCodeEntry onScan={handleScan} />}
       {lastScan && <ScanBanner {...lastScan} />}
       {lastScan?.result.status === 'unknown' && isOwner && onItemCreated && (
         <Button
@@ -107,7 +108,6 @@ export function Scanner({
           onPress={() => createItem(lastScan.code)}
         />
       )}
-      {isManual && <ManualCodeEntry onScan={handleScan} />}
     </Screen>
   );
 }

@@ -7,7 +7,7 @@ import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   Badge,
-  FloatingButton,
+  Button,
   List,
   ListCard,
   OfflineBanner,
@@ -26,7 +26,14 @@ export function CountersScreen(): ReactElement {
     <Screen
       scroll={false}
       title={t('counters.title')}
-      toolbar={<OfflineBanner />}>
+      toolbar={<OfflineBanner />}
+      footer={
+        <Button
+          icon="add"
+          label={t('counters.add')}
+          onPress={() => setSheet({counter: null})}
+        />
+      }>
       <List
         data={counters}
         keyExtractor={counter => counter.id}
@@ -50,10 +57,6 @@ export function CountersScreen(): ReactElement {
             )}
           </ListCard>
         )}
-      />
-      <FloatingButton
-        label={t('counters.add')}
-        onPress={() => setSheet({counter: null})}
       />
       {sheet && (
         <CounterSheet counter={sheet.counter} onClose={() => setSheet(null)} />

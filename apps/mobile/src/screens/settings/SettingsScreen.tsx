@@ -1,8 +1,5 @@
-import {
-  selectNoticeCount,
-  useCurrentStore,
-} from '@counterfoil/client/features/catalog';
-import {useRejectedRows} from '@counterfoil/client/features/outbox';
+import {selectAttentionCount} from '@counterfoil/client/features/attention';
+import {useCurrentStore} from '@counterfoil/client/features/catalog';
 import {
   selectCurrentCounter,
   selectIsOwner,
@@ -36,8 +33,7 @@ export function SettingsScreen({
   const member = useAppSelector(selectMember);
   const isOwner = useAppSelector(selectIsOwner);
   const counter = useAppSelector(selectCurrentCounter);
-  const noticeCount = useAppSelector(selectNoticeCount);
-  const attentionCount = useRejectedRows().length + (isOwner ? noticeCount : 0);
+  const attentionCount = useAppSelector(selectAttentionCount);
 
   return (
     <Screen title={t('title')} actions={<SyncBadge />}>

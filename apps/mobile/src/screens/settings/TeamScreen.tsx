@@ -64,12 +64,10 @@ export function TeamScreen(): ReactElement {
         renderItem={({item: member}) => (
           <ListCard
             icon={ROLE_ICONS[member.role]}
-            title={member.email}
-            subtitle={t(`common:roles.${member.role}`)}
+            title={t(`common:roles.${member.role}`)}
+            subtitle={member.email}
             trailing={
-              member.id === team.currentMemberId ? (
-                <Badge label={t('team.you')} />
-              ) : (
+              member.id !== team.currentMemberId && (
                 <IconButton
                   variant="plain"
                   icon="person-remove-outline"
@@ -78,8 +76,11 @@ export function TeamScreen(): ReactElement {
                   onPress={() => confirmRemoval(member)}
                 />
               )
-            }
-          />
+            }>
+            {member.id === team.currentMemberId && (
+              <Badge label={t('team.you')} />
+            )}
+          </ListCard>
         )}
       />
       {isInviting && <InviteSheet onClose={() => setIsInviting(false)} />}

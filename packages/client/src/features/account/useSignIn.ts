@@ -25,19 +25,24 @@ export interface SignIn {
   changeEmail(): void;
 }
 
+/** Counts towards a deadline, because timers stop while the user is in their mail app. */
 function useCountdown(): [number, (seconds: number) => void] {
-  const [remainingSeconds, setRemainingSeconds] = useState(0);
+  const [countdown, setCountdown] = useState({deadlineMs: 0, seconds: 0});
   useEffect(() => {
-    if (remainingSeconds === 0) {
+    const {deadlineMs, seconds} = countdown;
+    if (seconds === 0) {
       return undefined;
     }
-    const timer = setTimeout(
-      () => setRemainingSeconds(remainingSeconds - 1),
-      1000,
-    );
+    const timer = setTimeout(() => {
+      const remainingMs = Math.max(0, deadlineMs - Date.now());
+      setCountdown({deadlineMs, seconds: Math.round(remainingMs / 1000)});
+    }, 1000);
     return () => clearTimeout(timer);
-  }, [remainingSeconds]);
-  return [remainingSeconds, setRemainingSeconds];
+  }, [countdown]);
+  return [
+    countdown.seconds,
+    seconds => setCountdown({deadlineMs: Date.now() + seconds * 1000, seconds}),
+  ];
 }
 
 export function useSignIn(): SignIn {

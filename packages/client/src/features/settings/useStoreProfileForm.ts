@@ -5,7 +5,7 @@ import {
   type Registration,
 } from '@counterfoil/domain/schemas';
 import {useTranslation} from 'react-i18next';
-import type {z} from 'zod';
+import {z} from 'zod';
 import {useCurrentStore} from '../catalog';
 import {useSubmitForm, type SubmitForm} from '../forms';
 import {useUpdateStore} from './settingsApi';
@@ -37,12 +37,20 @@ export interface StoreProfileForm
   currencyHint: string | undefined;
 }
 
+/** Outside India the UPI field is hidden, so its validation error could not be shown. */
+function omitHiddenUpiId(profile: StoreProfile): StoreProfile {
+  return isIndianStore(profile) ? profile : {...profile, upiId: null};
+}
+
 export function useStoreProfileForm(onSaved?: () => void): StoreProfileForm {
   const {t} = useTranslation('settings');
   const store = useCurrentStore();
   const updateStore = useUpdateStore();
   const profileForm = useSubmitForm<StoreProfile>({
-    schema: addIndianStoreChecks(profileSchema, t),
+    schema: z.preprocess(
+      omitHiddenUpiId,
+      addIndianStoreChecks(profileSchema, t),
+    ),
     defaultValues: {
       name: store.name,
       currency: store.currency,

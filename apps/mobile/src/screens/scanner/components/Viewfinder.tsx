@@ -3,10 +3,17 @@ import {radii, spacing} from '@counterfoil/client/theme';
 import type {ScannedCode} from '@counterfoil/domain/barcodes';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {View, type ViewStyle} from 'react-native';
 import {IconButton} from '../../../components';
 import {usePlatform} from '../../../context/PlatformContext';
 import {createThemedStyles} from '../../../context/ThemeContext';
+
+const CORNERS: ViewStyle[] = [
+  {top: 0, left: 0},
+  {top: 0, right: 0, transform: [{rotate: '90deg'}]},
+  {bottom: 0, right: 0, transform: [{rotate: '180deg'}]},
+  {bottom: 0, left: 0, transform: [{rotate: '270deg'}]},
+];
 
 interface ViewfinderProps {
   isActive: boolean;
@@ -43,7 +50,11 @@ export function Viewfinder({
         onReady={camera => setHasTorch(camera.hasTorch)}
         onUnavailable={onUnavailable}
       />
-      <View style={styles.target} />
+      <View style={styles.target}>
+        {CORNERS.map((position, index) => (
+          <View key={index} style={[styles.corner, position]} />
+        ))}
+      </View>
       {hasTorch && (
         <View style={styles.torch}>
           <IconButton
@@ -68,13 +79,15 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: radii.card,
     backgroundColor: 'black',
   },
-  target: {
-    width: '74%',
-    height: 140,
-    borderRadius: radii.card,
-    borderWidth: 3,
+  target: {width: '62%', height: 140, pointerEvents: 'none'},
+  corner: {
+    position: 'absolute',
+    width: 36,
+    height: 36,
+    borderTopWidth: 4,
+    borderLeftWidth: 4,
+    borderTopLeftRadius: radii.card,
     borderColor: colors.buttonText,
-    pointerEvents: 'none',
   },
-  torch: {position: 'absolute', right: spacing.md, bottom: spacing.md},
+  torch: {position: 'absolute', right: spacing.sm, bottom: spacing.sm},
 }));
