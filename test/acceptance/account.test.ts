@@ -56,6 +56,22 @@ it('makes a new user the owner of the store they create and offers to add a coun
   expect(await screen.findByLabelText('Reports')).toBeOnTheScreen();
 });
 
+it('enables the capabilities of the shop type chosen for a new store', async () => {
+  await startPhone(server);
+  await signIn(createEmail());
+  await typeText('Store name', 'Chennai Silks');
+  await selectOption('State', 'Tamil Nadu');
+  await selectOption('Shop type', 'Garments');
+  await press('Create store');
+  await press('Add counter');
+  await press('Save');
+  await press('Settings');
+  await press('Shop features');
+
+  expect(await screen.findByLabelText('Sizes and colours')).toBeChecked();
+  expect(screen.getByLabelText('Batches and expiry')).not.toBeChecked();
+});
+
 it('shows a biller no Reports tab and no store settings', async () => {
   await startSignedInPhone(server, await createTestStore(server), {
     role: 'biller',
@@ -91,6 +107,23 @@ it('explains a wrong code and then accepts the right one', async () => {
   ).toBeOnTheScreen();
 
   await submitCode(code);
+  expect(await screen.findByText('Create your store')).toBeOnTheScreen();
+});
+
+it('sends a new code once the resend delay has passed', async () => {
+  const email = createEmail();
+  await startPhone(server);
+  await requestCode(email);
+  await screen.findByText(/^New code in \d+ s$/);
+  expect(screen.queryByText('Send a new code')).toBeNull();
+
+  const nowSpy = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 30_000);
+  await screen
+    .findByText('Send a new code')
+    .finally(() => nowSpy.mockRestore());
+  await press('Send a new code');
+  await submitCode(await server.mailer.waitForCode(email));
+
   expect(await screen.findByText('Create your store')).toBeOnTheScreen();
 });
 
