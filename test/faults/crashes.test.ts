@@ -1,6 +1,8 @@
+import {randomUUID} from 'node:crypto';
 import pg from 'pg';
-import {expect, it, onTestFinished} from 'vitest';
+import {expect, it, onTestFinished, vi} from 'vitest';
 import {buildSale, buildSalesPush} from '../support/builders';
+import {FakeSmsGateway} from '../support/FakeSmsGateway';
 import {
   connectSocket,
   createEmail,
@@ -13,6 +15,7 @@ import {
   waitUntil,
 } from '../support/server';
 import {startServerProcess} from '../support/server/startServerProcess';
+import {startFakeKannel} from '../support/startFakeKannel';
 
 const COUNTER_COUNT = 4;
 
@@ -20,6 +23,31 @@ async function closeAfterTest(starting) {
   const server = await starting;
   onTestFinished(() => server.close());
   return server;
+}
+
+function startAfterLeasesExpire({databaseUrl}, options = {}) {
+  const clock = new FakeClock();
+  clock.advanceBy(3 * 60_000);
+  return closeAfterTest(startTestServer({databaseUrl, clock, ...options}));
+}
+
+/** Runs lockStatement in a transaction that stays open until release is called. */
+async function holdLock({databaseUrl}, lockStatement) {
+  const client = new pg.Client(databaseUrl);
+  await client.connect();
+  await client.query(`BEGIN; ${lockStatement}`);
+  return {
+    waitForBlockedPid: () =>
+      waitUntil(async () => {
+        const [blocked] = await queryDatabase(
+          databaseUrl,
+          'SELECT pid FROM pg_stat_activity WHERE $1 = ANY(pg_blocking_pids(pid))',
+          [client.processID],
+        );
+        return blocked?.pid;
+      }),
+    release: () => client.end(),
+  };
 }
 
 /** Pushes sales from several counters until stop is called. */
@@ -96,15 +124,81 @@ it('runs on another instance the job that a killed instance held', async () => {
   await sendStarted;
   await server.kill('SIGKILL');
 
-  const clock = new FakeClock();
-  clock.advanceBy(3 * 60_000);
-  const replacement = await closeAfterTest(
-    startTestServer({databaseUrl: server.databaseUrl, clock}),
-  );
+  const replacement = await startAfterLeasesExpire(server);
   const code = await replacement.mailer.waitForCode(email);
   expect(
     await replacement.client.post('/auth/verify', {email, code}),
   ).toHaveProperty('accessToken');
+});
+
+it('finishes on another instance, without a repeated message, an offer whose instance was killed', async () => {
+  const kannel = await closeAfterTest(startFakeKannel());
+  const server = await closeAfterTest(
+    startServerProcess({
+      environment: {SMS_GATEWAY_URL: kannel.url, SMS_ALLOWED_COUNTRIES: 'LK'},
+    }),
+  );
+  const shop = await createTestStore(server, {smsEnabled: true});
+  // Offers to Indian numbers depend on the time of day.
+  const phones = [1, 2, 3, 4].map(digit => `+9471234567${digit}`);
+  const customerIds = [];
+  for (const phone of phones) {
+    customerIds.push((await shop.addCustomer({phone, optInOffers: true})).id);
+  }
+  kannel.getStatus = ({to}) => (to === phones[2] ? new Promise(() => {}) : 202);
+  const {id} = await shop.owner.post('/offers', {
+    id: randomUUID(),
+    text: '10% off today',
+    customerIds,
+  });
+  await waitUntil(() => kannel.requests.length === 3);
+  await server.kill('SIGKILL');
+
+  const smsGateway = new FakeSmsGateway();
+  const replacement = await startAfterLeasesExpire(server, {
+    smsGateway,
+    settings: {smsLimits: {dailySegmentLimit: 100, allowedCountries: ['LK']}},
+  });
+  const owner = createUserClient(replacement, shop.owner);
+  const {recipients} = await waitUntil(async () => {
+    const offer = await owner.get(`/offers/${id}`);
+    return offer.recipients[3].state === 'sent' && offer;
+  });
+
+  expect(recipients.map(({state}) => state)).toEqual([
+    'sent',
+    'sent',
+    'unconfirmed',
+    'sent',
+  ]);
+  expect(
+    [...kannel.requests, ...smsGateway.messages].map(({to}) => to),
+  ).toEqual(phones);
+});
+
+it('keeps running jobs after it loses the connection that was completing one', async () => {
+  const server = await closeAfterTest(startServerProcess());
+  const {mailer} = server;
+  const lockHeld = new Promise(resolve => {
+    vi.spyOn(mailer, 'sendMail').mockImplementationOnce(async () =>
+      resolve(
+        await holdLock(
+          server,
+          'SELECT FROM graphile_worker._private_jobs FOR UPDATE',
+        ),
+      ),
+    );
+  });
+  await server.client.post('/auth/code', {email: createEmail()});
+  const lock = await lockHeld;
+  await queryDatabase(
+    server.databaseUrl,
+    'SELECT pg_terminate_backend($1, 60000)',
+    [await lock.waitForBlockedPid()],
+  );
+  await lock.release();
+
+  expect(await signIn(server)).toHaveProperty('accessToken');
 });
 
 it('recovers pushes, jobs and live updates after its database connections are dropped', async () => {
@@ -140,21 +234,13 @@ it('finishes a push in flight and exits with code 0 on SIGTERM', async () => {
     lines: [{item: await shop.addItem()}],
   });
   const {socket} = await connectSocket(server, shop.owner);
-  const lockHolder = new pg.Client(server.databaseUrl);
-  await lockHolder.connect();
-  await lockHolder.query('BEGIN; SELECT FROM store_clock FOR UPDATE');
+  const lock = await holdLock(server, 'SELECT FROM store_clock FOR UPDATE');
 
   const push = shop.owner.push(buildSalesPush(sale));
-  await waitUntil(async () => {
-    const waiting = await queryDatabase(
-      server.databaseUrl,
-      "SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'",
-    );
-    return waiting.length > 0;
-  });
+  await lock.waitForBlockedPid();
   const exitCode = server.kill('SIGTERM');
   await waitUntil(() => socket.disconnected);
-  await lockHolder.end();
+  await lock.release();
 
   expect((await push).acceptedIds).toEqual([sale.bill.id]);
   expect(await exitCode).toBe(0);

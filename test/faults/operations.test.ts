@@ -13,7 +13,10 @@ import {
   startTestServer,
   waitUntil,
 } from '../support/server';
-import {spawnServer} from '../support/server/startServerProcess';
+import {
+  spawnServer,
+  startServerProcess,
+} from '../support/server/startServerProcess';
 
 async function startServer(options) {
   const server = await startTestServer(options);
@@ -34,11 +37,20 @@ it('stops start-up with one line that names each missing or invalid setting', as
   const {exitCode, getOutput} = spawnServer({
     JWT_SECRET: 'too-short',
     MAIL_FROM: 'shop@example.com',
+    TRUST_PROXY: 'true',
   });
   expect(await exitCode).toBe(1);
   expect(getOutput()).toContain(
-    'DATABASE_URL is required; JWT_SECRET: must have at least 32 characters; SMTP_URL is required\n',
+    'DATABASE_URL is required; JWT_SECRET: must have at least 32 characters; SMTP_URL is required; TRUST_PROXY: must be addresses',
   );
+});
+
+it('names DATABASE_URL, but not its password, when the database refuses start-up', async () => {
+  const url = new URL(getDatabaseUrl('counterfoil_missing'));
+  url.password = 'database-secret';
+  const error = await startServerProcess({databaseUrl: url.href}).catch(String);
+  expect(error).toContain('cannot migrate the database at DATABASE_URL');
+  expect(error).not.toContain(url.password);
 });
 
 it('applies each migration once when instances start together', async () => {

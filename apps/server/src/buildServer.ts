@@ -89,6 +89,12 @@ export async function buildServer({
     reply.header(REQUEST_ID_HEADER, request.id);
   });
   app.addHook('onResponse', logResponse);
+  app.addHook('onResponse', async () => {
+    // close ends only the connections that are idle at that moment, and would wait for the others' keep-alive timeout.
+    if (!app.server.listening) {
+      app.server.closeIdleConnections();
+    }
+  });
 
   await app.register(fastifyHelmet, {
     contentSecurityPolicy: {

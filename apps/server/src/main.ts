@@ -1,6 +1,7 @@
 import closeWithGrace from 'close-with-grace';
 import {buildServer} from './buildServer';
 import {createDatabase} from './database';
+import {isConnectionError} from './database/isConnectionError';
 import {migrateDatabase} from './database/migrate';
 import {SmtpMailer} from './mail/SmtpMailer';
 import {WEB_APP_DIRECTORY} from './paths';
@@ -42,8 +43,16 @@ async function startServer(): Promise<void> {
     log: {level: environment.LOG_LEVEL},
   });
 
+  // graphile-worker does not await the statement that records a job's result.
+  // If its connection is lost, the job stays locked until runMaintenance releases it.
+  process.on('unhandledRejection', error => {
+    if (!isConnectionError(error)) {
+      throw error;
+    }
+    app.log.warn({err: error}, 'a background statement lost its connection');
+  });
   closeWithGrace(
-    {delay: SHUTDOWN_TIMEOUT_MS, logger: app.log},
+    {delay: SHUTDOWN_TIMEOUT_MS, logger: app.log, skip: ['unhandledRejection']},
     async ({err, signal}) => {
       app.log[err ? 'error' : 'info'](
         {...(err && {err}), signal},

@@ -9,6 +9,14 @@ function createUrlSchema(protocol: RegExp, example: string): z.ZodURL {
   return z.url({protocol, error: `must be a URL such as ${example}`});
 }
 
+const addressSchema = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
+
+function isAddressList(text: string): boolean {
+  return text
+    .split(',')
+    .every(address => addressSchema.safeParse(address.trim()).success);
+}
+
 const environmentSchema = z.object({
   DATABASE_URL: z
     .string()
@@ -42,7 +50,13 @@ const environmentSchema = z.object({
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   PUBLIC_URL: createUrlSchema(/^https?$/, 'https://shop.example').optional(),
-  TRUST_PROXY: z.string().optional(),
+  TRUST_PROXY: z
+    .string()
+    .refine(
+      isAddressList,
+      'must be addresses or CIDR ranges such as 127.0.0.1,10.0.0.0/8',
+    )
+    .optional(),
   SIGN_IN_LIMIT_PER_ADDRESS: z.coerce.number().int().min(1).default(600),
   LOG_LEVEL: z
     .enum(['silent', 'error', 'warn', 'info', 'debug'])

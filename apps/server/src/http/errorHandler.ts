@@ -1,4 +1,5 @@
 import type {FastifyError, FastifyReply, FastifyRequest} from 'fastify';
+import {isConnectionError} from '../database/isConnectionError';
 import {HttpError} from './errors';
 
 const MAX_MESSAGE_LENGTH = 1000;
@@ -12,11 +13,6 @@ const CODES_BY_STATUS: Record<number, string> = {
 
 // PostgreSQL refuses some values that pass validation, such as year 0000 or offset +23:00.
 const OUT_OF_RANGE_CODE = /^2200[3789]$/;
-// SQLSTATE classes 08 and 57P, too_many_connections, and socket errors.
-const CONNECTION_ERROR_CODE = /^(08|57P|53300|ECONN|EPIPE|ETIMEDOUT)/;
-// pg gives its own connection errors no code.
-const CONNECTION_ERROR_MESSAGE =
-  /^(Connection terminated|Client has encountered a connection error|timeout exceeded when trying to connect)/;
 
 function toHttpError(error: FastifyError, requestId: string): HttpError {
   const {statusCode = 500, code, message} = error;
@@ -30,8 +26,7 @@ function toHttpError(error: FastifyError, requestId: string): HttpError {
   if (OUT_OF_RANGE_CODE.test(code)) {
     return new HttpError(400, 'INVALID_REQUEST', message);
   }
-  return CONNECTION_ERROR_CODE.test(code) ||
-    CONNECTION_ERROR_MESSAGE.test(message)
+  return isConnectionError(error)
     ? new HttpError(
         503,
         'UNAVAILABLE',
