@@ -41,6 +41,8 @@ export class SimulatedDevice {
   isStorageFull = false;
   /** True once a sign-out may have left a stored session without its token. */
   hasSignedOut = false;
+  /** Whether the last sync of the run succeeded. */
+  isSynced = false;
   services = createTestServices();
   storage = new MemoryStorage();
   /** True from a store write that committed but reported a failure until the write that reverses it. */

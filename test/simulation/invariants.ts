@@ -106,9 +106,10 @@ function checkQueues({devices}) {
       {
         rejections,
         crashes,
+        isSynced: device.isSynced,
         unsyncedCount: device.selectState(selectUnsyncedCount),
       },
-      {rejections: [], crashes: [], unsyncedCount: 0},
+      {rejections: [], crashes: [], isSynced: true, unsyncedCount: 0},
     );
   }
 }
@@ -167,13 +168,20 @@ function checkStock({devices, purchaseLines}, server) {
 }
 
 function checkCustomers({devices}, server) {
-  for (const customer of server.customers) {
+  const survivors = server.customers.filter(row => !row.mergedIntoId);
+  for (const customer of survivors) {
     const customerId = customer.id;
-    const sales = getSales(server, {customerId});
-    const notes = filterRows(server.creditNotes, {customerId});
+    const aliases = [
+      customer,
+      ...filterRows(server.customers, {mergedIntoId: customerId}),
+    ];
+    const getOwnRows = rows =>
+      aliases.flatMap(({id}) => filterRows(rows, {customerId: id}));
+    const sales = getOwnRows(getSales(server));
+    const notes = getOwnRows(server.creditNotes);
     const sumEntries = kind =>
       sumValues(
-        filterRows(server.customerEntries, {customerId, kind}),
+        getOwnRows(filterRows(server.customerEntries, {kind})),
         'amount',
       );
     const expected = {
@@ -200,7 +208,7 @@ function checkCustomers({devices}, server) {
   for (const device of devices) {
     assert.equal(
       device.selectState(selectAllCustomers).length,
-      server.customers.length,
+      survivors.length,
     );
   }
 }
@@ -332,15 +340,16 @@ function checkReports(_world, server) {
       };
     },
   );
-  checkReport(
-    server,
-    'top-items',
-    'itemId',
-    getColumn(getLines(sales, {}), 'itemId'),
-    itemId => ({
-      qty: sumStockUnits(getLines(sales, {itemId})),
-    }),
-  );
+  const recountItem = itemId => ({
+    qty: sumStockUnits(getLines(sales, {itemId})),
+    returnedQty: sumStockUnits(getLines(notes, {itemId})),
+  });
+  checkReport(server, 'slow-items', 'itemId', itemIds, recountItem);
+  checkReport(server, 'top-items', 'itemId', itemIds, itemId => {
+    const {qty, returnedQty} = recountItem(itemId);
+    // This report omits an item whose sales were all returned.
+    return {qty: qty.gt(returnedQty) ? qty : '0'};
+  });
   checkReport(server, 'stock', 'itemId', itemIds, itemId => ({
     stockQty: sumValues(filterRows(server.stockMoves, {itemId}), 'delta'),
   }));

@@ -6,13 +6,24 @@ const REPORT_NAMES = [
   'payment-modes',
   'tax-summary',
   'top-items',
+  'slow-items',
   'stock',
 ];
 /** Wider than the clocks of a run can drift. */
 const REPORT_RANGE_DAYS = 120;
 
+export async function readReport({server, requestAsOwner}, name) {
+  const today = server.clock.now().toISOString().slice(0, 10);
+  const range = new URLSearchParams({
+    from: addDaysToDate(today, -REPORT_RANGE_DAYS),
+    to: addDaysToDate(today, REPORT_RANGE_DAYS),
+  });
+  return (await requestAsOwner('GET', `/reports/${name}?${range}`)).rows;
+}
+
 /** Reads the store's rows, through the API where a route returns them all. */
-export async function readServerState({server, store, requestAsOwner}) {
+export async function readServerState(world) {
+  const {server, store, requestAsOwner} = world;
   const readTable = table =>
     server.db
       .selectFrom(table)
@@ -20,16 +31,9 @@ export async function readServerState({server, store, requestAsOwner}) {
       .where('storeId', '=', store.id)
       .execute();
   const pulled = await requestAsOwner('GET', '/sync/pull');
-  const today = server.clock.now().toISOString().slice(0, 10);
-  const range = new URLSearchParams({
-    from: addDaysToDate(today, -REPORT_RANGE_DAYS),
-    to: addDaysToDate(today, REPORT_RANGE_DAYS),
-  });
   const reports = {};
   for (const name of REPORT_NAMES) {
-    reports[name] = (
-      await requestAsOwner('GET', `/reports/${name}?${range}`)
-    ).rows;
+    reports[name] = await readReport(world, name);
   }
   return {
     ...pulled,
