@@ -8,11 +8,13 @@ import {
 
 const PRINTABLE_ASCII = /^[ -~]*$/;
 const NON_SPACING_MARK = /\p{Mn}/u;
+const WIDE_TAMIL_CHARACTER = /ண|ஔ|ஹ|ஷ|ஸ|ன|[\u0BC8-\u0BCC]/;
 const DEVANAGARI = /\p{Script=Devanagari}/u;
 
 // Generous estimates of the width of rasterised characters, in printer columns.
 const RASTER_ASCII_COLUMNS = 1.25;
 const RASTER_DEVANAGARI_COLUMNS = 1.25;
+const RASTER_WIDE_TAMIL_COLUMNS = 3;
 const RASTER_OTHER_COLUMNS = 2;
 
 export function isPrintableAscii(text: string): boolean {
@@ -25,6 +27,9 @@ function estimateRasterColumns(character: string): number {
   }
   if (NON_SPACING_MARK.test(character)) {
     return 0;
+  }
+  if (WIDE_TAMIL_CHARACTER.test(character)) {
+    return RASTER_WIDE_TAMIL_COLUMNS;
   }
   return DEVANAGARI.test(character)
     ? RASTER_DEVANAGARI_COLUMNS

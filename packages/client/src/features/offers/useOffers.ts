@@ -18,7 +18,10 @@ const PROGRESS_POLL_INTERVAL_MS = 3000;
 
 const STATE_TONES = {
   queued: 'warning',
+  sending: 'warning',
   sent: 'success',
+  partlySent: 'warning',
+  notSent: 'neutral',
   failed: 'danger',
   skipped: 'neutral',
   unconfirmed: 'warning',
@@ -67,11 +70,25 @@ export interface OfferDetail {
   actionErrorMessage: string | null;
 }
 
+function getDisplayState({
+  state,
+  pauseReason,
+  recipientCounts,
+}: OfferSummary): keyof typeof STATE_TONES {
+  if (state === 'queued') {
+    return pauseReason ? 'queued' : 'sending';
+  }
+  if (recipientCounts.sent > 0) {
+    return recipientCounts.failed > 0 ? 'partlySent' : 'sent';
+  }
+  return recipientCounts.failed > 0 ? 'failed' : 'notSent';
+}
+
 function useDescribeOffer(): (offer: OfferSummary) => OfferView {
   const {t} = useTranslation('offers');
   const {formatCount, formatDateTime} = useFormatters();
   return offer => {
-    const isSending = offer.state === 'queued' && !offer.pauseReason;
+    const displayState = getDisplayState(offer);
     return {
       ...offer,
       time: formatDateTime(offer.createdAt),
@@ -84,8 +101,8 @@ function useDescribeOffer(): (offer: OfferSummary) => OfferView {
         )
         .join(' · '),
       badge: {
-        label: t(`states.${isSending ? 'sending' : offer.state}`),
-        tone: STATE_TONES[offer.state],
+        label: t(`states.${displayState}`),
+        tone: STATE_TONES[displayState],
       },
     };
   };
