@@ -82,6 +82,18 @@ it("opens a payment mode's bills, counting only that part of a split payment", a
   expect(await readTotals(page, 'Bills')).toBe('2 bills · Cash ₹670');
 });
 
+it('opens an item from the stock report, filtered to negative stock', async () => {
+  const {page} = await openMarchReport('stock');
+  await page.getByRole('radio', {name: 'Negative'}).click();
+  await page
+    .getByRole('link', {name: 'Pen', exact: true})
+    .waitFor({state: 'hidden'});
+  expect(page.url()).toContain('status=negative');
+
+  await page.getByRole('row', {name: '=Soap Negative -2 pcs'}).click();
+  await page.getByRole('heading', {name: '=Soap'}).waitFor();
+});
+
 it('keeps the dates and the sort order through a reload', async () => {
   const {page} = await openMarchReport('top-items');
   const firstRow = page.getByRole('row').nth(1);

@@ -110,7 +110,10 @@ function createTableColumns(
   );
 }
 
-function getBillsPath(row: ReportRecord, range: DateRange): string | undefined {
+function getRowPath(row: ReportRecord, range: DateRange): string | undefined {
+  if (row.itemId) {
+    return `/items/${row.itemId}`;
+  }
   const filter = getRowBillFilter(row, range);
   return filter ? `/bills?${new URLSearchParams(filter)}` : undefined;
 }
@@ -135,7 +138,7 @@ export function ReportTable({
       columns={columns}
       rows={report.rows}
       getRowKey={report.getRowKey}
-      getRowLink={row => getBillsPath(row, range)}
+      getRowLink={row => getRowPath(row, range)}
       sort={sort}
       onSortChange={setSort}
       error={report.error}
