@@ -21,6 +21,13 @@ export function getNextSort<Row>(
   return {columnId: column.id, direction: isDescending ? 'desc' : 'asc'};
 }
 
+/** Conversion to Number preserves order, so only a tie needs the slower exact comparison. */
+function compareNumericText(left: string, right: string): number {
+  return left === right
+    ? 0
+    : Number(left) - Number(right) || compareDecimals(left, right);
+}
+
 /** Rows without a value go last in both directions. */
 export function sortRows<Row>(
   rows: readonly Row[],
@@ -30,7 +37,7 @@ export function sortRows<Row>(
   if (!getSortValue) {
     return rows;
   }
-  const compareValues = isNumeric ? compareDecimals : collator.compare;
+  const compareValues = isNumeric ? compareNumericText : collator.compare;
   const sign = direction === 'asc' ? 1 : -1;
   return rows
     .map(row => ({row, value: String(getSortValue(row) ?? '')}))
