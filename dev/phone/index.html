@@ -15,7 +15,7 @@
       <p>Reload the page to restart the app.</p>
       <p>
         The camera, printer and share sheet are stand-ins. To scan, type a code
-        into the camera view.
+        into the camera view. To see a receipt, pick the printer in Settings.
       </p>
     </aside>
     <script type="module" src="./main.tsx"></script>

@@ -1,3 +1,4 @@
+import './frameViewport';
 import {createClient} from '@counterfoil/client/app';
 import {AppRegistry} from 'react-native';
 import {App} from '../../apps/mobile/src/App';

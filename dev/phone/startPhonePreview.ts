@@ -1,5 +1,5 @@
 import {join} from 'node:path';
-import {build, createServer, preview, type InlineConfig} from 'vite';
+import {createServer, preview, type InlineConfig} from 'vite';
 
 const BASE_CONFIG: InlineConfig = {
   configFile: join(import.meta.dirname, 'vite.config.ts'),
@@ -11,22 +11,13 @@ interface PhonePreviewOptions {
   apiUrl: string;
   /** The next free port is used when this one is taken. */
   port: number;
-  /** Serves the output of buildPhonePreview instead of the sources. */
+  /** Serves the output of `vite build` instead of the sources. */
   buildDirectory?: string;
 }
 
 export interface PhonePreview {
   url: string;
   close(): Promise<void>;
-}
-
-export async function buildPhonePreview(
-  outputDirectory: string,
-): Promise<void> {
-  await build({
-    ...BASE_CONFIG,
-    build: {outDir: outputDirectory, emptyOutDir: true},
-  });
 }
 
 /** Serves the phone app through react-native-web, and proxies /api to apiUrl. */

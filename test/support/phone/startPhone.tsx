@@ -1,5 +1,6 @@
 import {createClient} from '@counterfoil/client/app';
 import {claimCounter} from '@counterfoil/client/features/session';
+import {api} from '@counterfoil/client/services';
 import {act, render, screen} from '@testing-library/react-native';
 import {App} from '../../../apps/mobile/src/App';
 import {signInClient} from '../client';
@@ -10,7 +11,11 @@ import {createFakePlatform} from './createFakePlatform';
 const runningClients = new Set();
 
 afterEach(async () => {
-  await Promise.all([...runningClients].map(client => client.stop()));
+  for (const client of runningClients) {
+    await client.stop();
+    // Clears RTK Query's cache expiry timers, which would keep Jest from exiting.
+    client.store.dispatch(api.util.resetApiState());
+  }
   runningClients.clear();
 });
 

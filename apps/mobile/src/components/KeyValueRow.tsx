@@ -18,18 +18,22 @@ export function KeyValueRow({
   isTotal,
 }: KeyValueRowProps): ReactElement {
   return (
-    <Row accessible aria-label={`${label}: ${value}`}>
+    <Row
+      wrap={isTotal}
+      style={styles.row}
+      accessible
+      aria-label={`${label}: ${value}`}>
       <AppText
         variant={isTotal ? 'heading' : 'body'}
         color={isTotal ? 'text' : 'secondaryText'}
-        style={styles.label}>
+        style={isTotal ? styles.totalPart : styles.label}>
         {label}
       </AppText>
       <AppText
         variant={isTotal ? 'figure' : 'strong'}
         color={valueColor}
         align="right"
-        style={styles.value}>
+        style={isTotal ? styles.totalPart : styles.value}>
         {value}
       </AppText>
     </Row>
@@ -37,6 +41,8 @@ export function KeyValueRow({
 }
 
 const styles = StyleSheet.create({
+  row: {rowGap: 0},
+  totalPart: {flexGrow: 1},
   label: {flex: 1},
   value: {maxWidth: '65%'},
 });

@@ -4,13 +4,12 @@ export {Banner, ErrorBanner} from './Banner';
 export {BottomSheet} from './BottomSheet';
 export {Button, type Action} from './Button';
 export {Card, RowGroup, Section} from './Card';
-export {Chip, ChipGroup, type Option} from './Chips';
+export {Chip, ChipGroup} from './Chips';
 export {DateRangeControl} from './DateRangeControl';
 export {EmptyState, ErrorState, type EmptyStateProps} from './EmptyState';
 export {useConfirm, useToast} from './feedback/FeedbackProvider';
 export {useDiscardGuard} from './feedback/useDiscardGuard';
 export {DateField, DateInput} from './fields/DateField';
-export {FieldFrame} from './fields/FieldFrame';
 export {Select, SelectField} from './fields/SelectField';
 export {SwitchField, SwitchRow} from './fields/SwitchField';
 export {

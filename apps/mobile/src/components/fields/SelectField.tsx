@@ -39,12 +39,13 @@ export function Select<Value extends string | number>({
   const {colors} = useTheme();
   const {label, error} = frameProps;
   const selectedOption = options.find(option => option.value === value);
+  const valueText = selectedOption?.label ?? emptyLabel;
   const placeholder = emptyLabel ?? t('fields.choose');
   const isWheel = Platform.OS === 'ios';
 
   const valueBox = (
     <ValueBox
-      text={selectedOption?.label}
+      text={valueText}
       placeholder={placeholder}
       icon="chevron-down"
       isCompact={isCompact}
@@ -79,10 +80,7 @@ export function Select<Value extends string | number>({
   );
 
   const control = isWheel ? (
-    <WheelSheet
-      label={label}
-      valueText={selectedOption?.label}
-      trigger={valueBox}>
+    <WheelSheet label={label} valueText={valueText} trigger={valueBox}>
       {picker}
     </WheelSheet>
   ) : (
