@@ -76,9 +76,7 @@ export function AttentionCard({group}: {group: AttentionGroup}): ReactElement {
             key={id}
             className="flex flex-wrap items-center gap-x-4 gap-y-2 border-t px-4 py-3 sm:pr-5 sm:pl-18">
             <div className="min-w-0 grow basis-72 wrap-anywhere">
-              <p id={id} className="font-semibold">
-                {message}
-              </p>
+              <p id={id}>{message}</p>
               <p className="text-[0.8125rem] whitespace-pre-line text-secondary">
                 {captions.join('\n')}
               </p>
