@@ -82,6 +82,27 @@ it.each([
   },
 );
 
+it('prints the table and dishes of a kitchen ticket at double height', async () => {
+  const ticket = {
+    title: 'Kitchen ticket',
+    issuer: {name: 'Table 4', details: []},
+    fields: [{label: 'Time', value: '1:05 pm'}],
+    sections: [
+      {rows: [{label: 'Masala dosa', value: '2 pcs', isEmphasized: true}]},
+    ],
+  };
+
+  const bytes = await encodeReceipt(
+    ticket,
+    THERMAL_PAPERS.mm58,
+    failToRasterize,
+  );
+
+  expect(decodeEscPos(bytes).filter(line => line.isDoubleHeight)).toMatchObject(
+    [{text: '            Table 4'}, {text: 'Masala dosa                2 pcs'}],
+  );
+});
+
 it('sends no control character of a name to the printer', async () => {
   const bytes = await encodeBill({lines: [{name: 'Tea\x1dV\x01bags'}]});
 

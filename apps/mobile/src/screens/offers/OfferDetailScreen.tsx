@@ -2,7 +2,6 @@ import {useOfferDetail} from '@counterfoil/client/features/offers';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
-  AppText,
   Badge,
   Banner,
   Button,
@@ -14,6 +13,7 @@ import {
 } from '../../components';
 import type {ScreenProps} from '../../navigation';
 import {MessageBubble} from './MessageBubble';
+import {OfferResults} from './OfferResults';
 
 export function OfferDetailScreen({
   route,
@@ -25,7 +25,6 @@ export function OfferDetailScreen({
     <Screen
       title={t('detail.title')}
       subtitle={offer?.time}
-      actions={offer && <Badge {...offer.badge} />}
       scroll={false}
       footer={
         action && (
@@ -54,7 +53,7 @@ export function OfferDetailScreen({
               {detail.pauseMessage && (
                 <Banner tone="warning" message={detail.pauseMessage} />
               )}
-              <AppText variant="strong">{offer.results}</AppText>
+              <OfferResults offer={offer} />
             </>
           )
         }

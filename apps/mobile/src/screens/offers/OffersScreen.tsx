@@ -1,15 +1,9 @@
 import {useOfferList} from '@counterfoil/client/features/offers';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {
-  AppText,
-  Badge,
-  FloatingButton,
-  List,
-  ListCard,
-  Screen,
-} from '../../components';
+import {FloatingButton, List, ListCard, Screen} from '../../components';
 import type {ScreenProps} from '../../navigation';
+import {OfferResults} from './OfferResults';
 
 export function OffersScreen({
   navigation,
@@ -41,11 +35,10 @@ export function OffersScreen({
           <ListCard
             title={offer.text}
             subtitle={offer.time}
-            trailing={<Badge {...offer.badge} />}
             onPress={() =>
               navigation.navigate('OfferDetail', {offerId: offer.id})
             }>
-            <AppText variant="caption">{offer.results}</AppText>
+            <OfferResults offer={offer} />
           </ListCard>
         )}
       />
