@@ -110,6 +110,37 @@ it('scans IMEIs in, and refuses a repeat and a wrong check digit', async () => {
   expect(await getStockQty(shop, item)).toBe('2');
 });
 
+it('creates an item for an unknown code and continues the purchase with it', async () => {
+  const shop = await createTestStore(server);
+  const phone = await startPurchase(shop);
+  await press('Add item');
+  await press('Scan');
+  await phone.scan('JAGGERY-1');
+  await press('Create item with this code');
+  await typeText('Item name', 'Jaggery');
+  await typeText('Selling price', '70');
+  await press('Save');
+  await typeText('Cost', '50');
+  await press('Done');
+  await savePurchase();
+
+  expect((await shop.owner.pull()).items).toMatchObject([
+    {code: 'JAGGERY-1', cost: '50', stockQty: '1'},
+  ]);
+});
+
+it('warns about an invoice that was already entered', async () => {
+  const shop = await createTestStore(server);
+  await shop.owner.post(
+    '/purchases',
+    buildPurchase([{item: await shop.addItem()}], {invoiceNo: 'KT-7'}),
+  );
+  await startPurchase(shop);
+  await typeText('Invoice number', 'kt-7');
+
+  expect(await screen.findByText(/already entered/)).toBeOnTheScreen();
+});
+
 it("reduces a supplier's balance by a payment", async () => {
   const shop = await createTestStore(server);
   await shop.owner.post(

@@ -27,7 +27,8 @@ function encodeLinearCode(code: string): string {
     ? GTIN_FORMATS_BY_LENGTH[code.length]
     : undefined;
   const target: {encodings: {data: string}[]} = {encodings: []};
-  JsBarcode(target, code, {format: gtinFormat ?? 'CODE128'});
+  // flat omits the blank modules that JsBarcode reserves for a printed digit.
+  JsBarcode(target, code, {format: gtinFormat ?? 'CODE128', flat: true});
   return target.encodings.map(encoding => encoding.data).join('');
 }
 

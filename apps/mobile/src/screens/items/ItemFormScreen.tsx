@@ -79,6 +79,7 @@ export function ItemFormScreen({
           flex
           control={control}
           name="mrp"
+          optional
           label={t('fields.mrp')}
           prefix={currencySymbol}
         />

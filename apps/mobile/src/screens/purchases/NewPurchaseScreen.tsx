@@ -6,6 +6,7 @@ import type {Item} from '@counterfoil/domain/schemas';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
+  Banner,
   DateField,
   IconButton,
   OfflineBanner,
@@ -52,7 +53,7 @@ export function NewPurchaseScreen({
   return (
     <Screen
       title={t('new')}
-      subtitle={hasLines ? `${summary.label} · ${summary.value}` : undefined}
+      subtitle={hasLines ? `${summary.value} · ${summary.label}` : undefined}
       actions={
         hasLines && (
           <IconButton
@@ -87,6 +88,9 @@ export function NewPurchaseScreen({
           label={t('common:fields.date')}
         />
       </Row>
+      {form.duplicateWarning && (
+        <Banner tone="warning" message={form.duplicateWarning} />
+      )}
       <Section title={t('items:title')}>
         {hasLines && (
           <RowGroup>

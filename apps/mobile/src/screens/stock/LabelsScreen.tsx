@@ -102,5 +102,5 @@ export function LabelsScreen({route}: ScreenProps<'Labels'>): ReactElement {
 
 const styles = StyleSheet.create({
   row: {paddingVertical: spacing.md, paddingLeft: spacing.lg},
-  count: {width: 80},
+  count: {width: 80, marginLeft: spacing.sm},
 });

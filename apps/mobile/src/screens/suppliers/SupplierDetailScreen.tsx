@@ -8,9 +8,10 @@ import {useTranslation} from 'react-i18next';
 import {
   AppText,
   Button,
+  Card,
   IconButton,
   List,
-  ListCard,
+  Row,
   Screen,
 } from '../../components';
 import type {ScreenProps} from '../../navigation';
@@ -74,21 +75,23 @@ export function SupplierDetailScreen({
         }
         empty={{icon: 'document-text-outline', title: t('suppliers.noEntries')}}
         renderItem={({item: {purchaseId, ...entry}}) => (
-          <ListCard
-            title={entry.title}
-            subtitle={entry.details}
-            value={formatMoney(entry.amount)}
-            trailing={
-              <AppText
-                variant="caption"
-                align="right">{`${t('suppliers.balance')} ${formatMoney(entry.balance)}`}</AppText>
-            }
+          <Card
             onPress={
               purchaseId
                 ? () => navigation.navigate('PurchaseDetail', {purchaseId})
                 : undefined
-            }
-          />
+            }>
+            <Row wrap gap="xs" justify="space-between">
+              <AppText variant="strong">{entry.title}</AppText>
+              <AppText variant="strong">{formatMoney(entry.amount)}</AppText>
+            </Row>
+            <Row wrap gap="xs" justify="space-between">
+              <AppText variant="caption">{entry.details}</AppText>
+              <AppText variant="caption">
+                {t('suppliers.balance')} {formatMoney(entry.balance)}
+              </AppText>
+            </Row>
+          </Card>
         )}
       />
       {supplier && openSheet && (

@@ -14,7 +14,15 @@ export function useItemColumns(): Column<Item>[] {
       id: 'name',
       header: t('fields.item'),
       renderCell: item => (
-        <TwoLineCell primary={item.name} secondary={item.code} />
+        <TwoLineCell
+          primary={item.name}
+          secondary={
+            <>
+              <span className="mr-2 sm:hidden">{formatMoney(item.price)}</span>
+              {item.code}
+            </>
+          }
+        />
       ),
     },
     {

@@ -97,11 +97,14 @@ export function NewPurchasePage(): ReactElement {
           placeholder={form.storedTaxId}
         />
       </Card>
+      {form.duplicateWarning && (
+        <Banner tone="warning">{form.duplicateWarning}</Banner>
+      )}
       <div className="grid items-start gap-4 lg:grid-cols-[1fr_20rem]">
         <Card
           title={hasLines ? summary.label : t('items:title')}
           description={!hasLines && t('form.noLines')}>
-          <div className="space-y-4">
+          <div className="space-y-4 **:scroll-mb-32">
             {lines.map(line => (
               <DraftLineFields
                 key={line.id}
@@ -110,7 +113,9 @@ export function NewPurchasePage(): ReactElement {
                 autoFocus={line.id === pickedLineId}
               />
             ))}
-            <ItemEntryBar onPick={addLine} onScan={scanCode} />
+            <div className="sticky bottom-0 -mb-3 flex flex-col-reverse gap-2 bg-card py-3">
+              <ItemEntryBar onPick={addLine} onScan={scanCode} />
+            </div>
           </div>
         </Card>
         <Card className="lg:sticky lg:top-5">

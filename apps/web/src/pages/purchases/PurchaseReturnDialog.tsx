@@ -47,7 +47,12 @@ export function PurchaseReturnDialog({
           role="group"
           aria-label={line.name}
           className="grid grid-cols-[1fr_8rem] items-start gap-x-3 gap-y-1">
-          <TwoLineCell primary={line.name} secondary={line.description} />
+          <TwoLineCell
+            primary={line.name}
+            secondary={
+              <span className="whitespace-normal">{line.description}</span>
+            }
+          />
           <DecimalField
             isLabelHidden
             control={control}

@@ -41,7 +41,9 @@ export function ExpiringBatchesPage(): ReactElement {
       renderCell: batch => (
         <TwoLineCell
           primary={batch.item.name}
-          secondary={describeBatch(batch)}
+          secondary={
+            <span className="whitespace-normal">{describeBatch(batch)}</span>
+          }
         />
       ),
     },

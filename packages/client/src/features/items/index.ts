@@ -1,6 +1,7 @@
 export * from './handleItemScan';
 export type {ItemFormListName} from './itemFormValues';
 export * from './selectors';
+export * from './useFormErrorMessage';
 export * from './useItem';
 export * from './useItemFacts';
 export * from './useItemForm';

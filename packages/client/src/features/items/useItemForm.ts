@@ -24,6 +24,7 @@ import {
   type VariantRow,
 } from './itemFormValues';
 import {saveItemForm} from './saveItemForm';
+import {useFormErrorMessage} from './useFormErrorMessage';
 import {useItemFormFields, type ItemFormFields} from './useItemFormFields';
 
 /** The fields behind "More details". */
@@ -126,6 +127,7 @@ export function useItemForm({item, code, onSaved}: ItemFormOptions): ItemForm {
   return {
     ...submitForm,
     ...useItemFormFields(form, {item, hasVariants: variantRows.length > 0}),
+    errorMessage: useFormErrorMessage(submitForm),
     variantRows,
     areDetailsOpen,
     toggleDetails: () => setAreDetailsOpen(!areDetailsOpen),

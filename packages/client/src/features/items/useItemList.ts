@@ -1,5 +1,6 @@
 import type {Item} from '@counterfoil/domain/schemas';
 import {getStockStatus} from '@counterfoil/domain/stock';
+import {weakMapMemoize} from '@reduxjs/toolkit';
 import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useAppSelector, type RootState} from '../../store';
@@ -19,8 +20,11 @@ export type ItemStatusFilter = (typeof ITEM_STATUS_FILTERS)[number];
 
 const STATUS_PREDICATES: Record<ItemStatusFilter, (item: Item) => boolean> = {
   all: item => item.active,
-  lowStock: item =>
-    item.active && ['low', 'out', 'negative'].includes(getStockStatus(item)),
+  // The filter runs over the catalog after every sale, and decimal comparison is slow.
+  lowStock: weakMapMemoize(
+    (item: Item) =>
+      item.active && ['low', 'out', 'negative'].includes(getStockStatus(item)),
+  ),
   inactive: item => !item.active,
 };
 

@@ -1,11 +1,16 @@
-import {purchaseInputSchema} from '@counterfoil/domain/purchases';
+import {
+  purchaseInputSchema,
+  type Purchase,
+} from '@counterfoil/domain/purchases';
+import {skipToken} from '@reduxjs/toolkit/query';
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useAppDispatch, useAppSelector} from '../../store';
 import {syncNow} from '../../sync';
 import type {Confirm} from '../delivery';
+import {useFormatters} from '../formatting';
 import {useSubmitForm, type SubmitForm} from '../forms';
-import type {Fact} from '../items';
+import {useFormErrorMessage, type Fact} from '../items';
 import {useToday} from '../session';
 import type {SelectOption} from '../settings';
 import {
@@ -35,6 +40,8 @@ export interface PurchaseForm extends SubmitForm<PurchaseHeader> {
   taxIdLabel: string;
   /** The chosen supplier's tax ID, which applies while the field is blank. */
   storedTaxId: string | undefined;
+  /** Set when the supplier already has a purchase with this invoice number. */
+  duplicateWarning: string | null;
   paymentModeOptions: SelectOption[];
   totals: Fact[];
   /** True after an attempt to save invalid lines. */
@@ -42,11 +49,29 @@ export interface PurchaseForm extends SubmitForm<PurchaseHeader> {
   discardDraft(confirm: Confirm): Promise<void>;
 }
 
+function useEarlierPurchase(
+  supplierKey: string,
+  invoiceNo: string,
+): Purchase | undefined {
+  const invoiceKey = invoiceNo.trim().toLowerCase();
+  const {currentData} = purchasesApi.useListPurchasesInfiniteQuery(
+    supplierKey && invoiceKey
+      ? {kind: 'purchase', search: `${supplierKey} ${invoiceKey}`}
+      : skipToken,
+  );
+  return currentData?.pages[0]?.rows.find(
+    row =>
+      row.supplier.toLowerCase() === supplierKey &&
+      row.invoiceNo.toLowerCase() === invoiceKey,
+  );
+}
+
 export function usePurchaseForm(
   onSaved: (purchaseId: string) => void,
 ): PurchaseForm {
   const {t} = useTranslation(['purchases', 'common']);
   const dispatch = useAppDispatch();
+  const {formatDate} = useFormatters();
   const listTotals = useListTotals();
   const taxIdField = useSupplierTaxIdField();
   const {rows: suppliers = []} = useSupplierList();
@@ -100,6 +125,11 @@ export function usePurchaseForm(
   }, [dispatch, form]);
 
   const supplierKey = form.watch('supplier').trim().toLowerCase();
+  const earlierPurchase = useEarlierPurchase(
+    supplierKey,
+    form.watch('invoiceNo'),
+  );
+  const headerMessage = useFormErrorMessage(submitForm);
   const linesMessage = t(
     draft.lines.length === 0 ? 'form.noLines' : 'form.invalidLines',
   );
@@ -107,9 +137,11 @@ export function usePurchaseForm(
   return {
     ...submitForm,
     errorMessage:
-      showsLineErrors && !areLinesValid
-        ? linesMessage
-        : submitForm.errorMessage,
+      showsLineErrors && !areLinesValid ? linesMessage : headerMessage,
+    duplicateWarning:
+      earlierPurchase && earlierPurchase.id !== draft.id
+        ? t('form.knownInvoice', {date: formatDate(earlierPurchase.date)})
+        : null,
     supplierNames: suppliers.map(supplier => supplier.name),
     taxIdLabel: taxIdField.label,
     storedTaxId:

@@ -20,7 +20,12 @@ import {z} from 'zod';
 import {useCreateId} from '../../store';
 import {useFormatters} from '../formatting';
 import {useSubmitForm, type SubmitForm} from '../forms';
-import {joinDetails, useDescribeBatch, type Fact} from '../items';
+import {
+  joinDetails,
+  useDescribeBatch,
+  useFormErrorMessage,
+  type Fact,
+} from '../items';
 import {useToday} from '../session';
 import type {SelectOption} from '../settings';
 import {usePastDateSchema, useSettlementOptions} from '../suppliers';
@@ -180,6 +185,7 @@ export function usePurchaseReturnForm(
 
   return {
     ...submitForm,
+    errorMessage: useFormErrorMessage(submitForm),
     lines: lines.map((line, index) => ({
       id: line.id,
       name: line.name,

@@ -1,6 +1,6 @@
 import type {StockChange} from '@counterfoil/domain/billing';
 import type {CountReason} from '@counterfoil/domain/stock';
-import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import {createSlice, current, type PayloadAction} from '@reduxjs/toolkit';
 import {registerSlice} from '../../store';
 
 /** Keeps the stored slice under the 1 MB limit of one value. */
@@ -32,7 +32,8 @@ const countSlice = createSlice({
     ) {
       entriesByReason[reason] = [
         entry,
-        ...entriesByReason[reason].filter(
+        // current avoids creating a draft for every entry on each scan.
+        ...current(entriesByReason)[reason].filter(
           ({itemId}) => itemId !== entry.itemId,
         ),
       ];

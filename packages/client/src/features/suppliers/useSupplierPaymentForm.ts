@@ -1,4 +1,4 @@
-import {isPositive, toDecimal} from '@counterfoil/domain/money';
+import {isPositive} from '@counterfoil/domain/money';
 import {
   SUPPLIER_PAYMENT_MODES,
   supplierPaymentSchema,
@@ -39,7 +39,7 @@ export function useSupplierPaymentForm(
     defaultValues: {
       id,
       kind: 'payment',
-      amount: isPositive(balance) ? toDecimal(balance) : '',
+      amount: isPositive(balance) ? balance : '',
       paymentMode: 'cash',
       date: useToday(),
       note: '',

@@ -1,0 +1,75 @@
+import {expect, it, onTestFinished} from 'vitest';
+import {createReadyClient, sellItem} from '../../../../../test/support/client';
+import {selectItemById} from '../catalog';
+import {countReasonChanged, selectCount} from './countSlice';
+import {addScanToCount, saveCount, selectCountRefusal} from './countThunks';
+
+async function startCount(itemFields = {}) {
+  const device = await createReadyClient({
+    role: 'owner',
+    items: [{stockQty: '10', ...itemFields}],
+  });
+  onTestFinished(() => device.client.stop());
+  device.services.network.set(false);
+  device.server.isUnreachable = true;
+  const getItem = () => selectItemById(device.getState(), device.items[0].id);
+  return {
+    ...device,
+    getItem,
+    scan: (fields = {}) =>
+      device.dispatch(addScanToCount({item: getItem(), pack: null, ...fields})),
+  };
+}
+
+it('keeps a sale of a counted unit between two scans', async () => {
+  const {dispatch, getItem, scan} = await startCount();
+  scan({pack: {unit: 'box', size: '6'}});
+  await dispatch(sellItem(getItem(), '2'));
+  scan();
+  await dispatch(saveCount());
+  expect(getItem().stockQty).toBe('5');
+});
+
+it('keeps the list after a failed write, and applies it once on retry', async () => {
+  const {dispatch, getItem, scan, services} = await startCount();
+  scan();
+  services.storage.failsWrites = true;
+  await expect(dispatch(saveCount())).rejects.toMatchObject({
+    code: 'STORAGE_WRITE',
+  });
+  services.storage.failsWrites = false;
+  await dispatch(saveCount());
+  await dispatch(saveCount());
+  expect(getItem().stockQty).toBe('1');
+});
+
+it('clears a count that matches the records', async () => {
+  const {dispatch, getState, scan} = await startCount({stockQty: '1'});
+  scan();
+  await dispatch(saveCount());
+  expect(selectCount(getState()).entriesByReason.count).toEqual([]);
+});
+
+it('saves damage without ending the count in progress', async () => {
+  const {dispatch, getState, getItem, scan} = await startCount();
+  scan();
+  dispatch(countReasonChanged('damage'));
+  scan();
+  await dispatch(saveCount());
+  expect(getItem().stockQty).toBe('9');
+  expect(selectCount(getState()).entriesByReason.count).toHaveLength(1);
+});
+
+it('adds produced goods to their batch', async () => {
+  const {dispatch, getItem, scan} = await startCount({stockTracking: 'batch'});
+  const batch = {batchNo: 'MON', expiryDate: '2099-01-01'};
+  dispatch(countReasonChanged('production'));
+  scan({batch, qty: '40'});
+  await dispatch(saveCount());
+  expect(getItem().batches).toEqual([{...batch, qty: '40'}]);
+});
+
+it('refuses an item that keeps no stock', async () => {
+  const {getState, getItem} = await startCount({stockTracking: 'none'});
+  expect(selectCountRefusal(getState(), getItem())).toBe('untracked');
+});
