@@ -4,6 +4,7 @@ import {describe, expect, it, onTestFinished} from 'vitest';
 import {createDatabase} from '../../apps/server/src/database';
 import {migrateDatabase} from '../../apps/server/src/database/migrate';
 import {MIGRATIONS_DIRECTORY} from '../../apps/server/src/paths';
+import {KannelSmsGateway} from '../../apps/server/src/sms/KannelSmsGateway';
 import {
   createEmail,
   createTestDatabase,
@@ -17,6 +18,14 @@ import {
   spawnServer,
   startServerProcess,
 } from '../support/server/startServerProcess';
+import {startFakeKannel} from '../support/startFakeKannel';
+import {buildRequest, listRoutes, sendRequest} from './routeTable';
+import {
+  createSeededStore,
+  findRowId,
+  readStoreRows,
+  SEEDED_TEXT,
+} from './seededStore';
 
 async function startServer(options) {
   const server = await startTestServer(options);
@@ -24,11 +33,11 @@ async function startServer(options) {
   return server;
 }
 
-async function startLoggingServer(settings) {
+async function startLoggingServer(options) {
   const entries = [];
   const stream = {write: line => entries.push(JSON.parse(line))};
   return {
-    ...(await startServer({settings, log: {level: 'debug', stream}})),
+    ...(await startServer({...options, log: {level: 'debug', stream}})),
     entries,
   };
 }
@@ -111,6 +120,30 @@ describe('logs', () => {
         clientAddress: '127.0.0.1',
       }),
     );
+  });
+
+  it('hold no names, phones or gateway password after a call to every route with a failing gateway', async () => {
+    const kannel = await startFakeKannel();
+    onTestFinished(kannel.close);
+    const server = await startLoggingServer({
+      smsGateway: new KannelSmsGateway(kannel.url),
+    });
+    const {owner, store} = await createSeededStore(server);
+    const storeRows = await readStoreRows(server, store.id);
+    kannel.getStatus = () => 403;
+    for (const route of listRoutes(server)) {
+      await sendRequest(
+        owner,
+        route,
+        buildRequest(route, name => findRowId(storeRows, name)),
+      );
+    }
+
+    const output = JSON.stringify(server.entries);
+    expect(output).toContain('SMS_GATEWAY_FAILED');
+    for (const secret of [SEEDED_TEXT, '9876543210', 'gateway-secret']) {
+      expect(output).not.toContain(secret);
+    }
   });
 
   it('hold no codes, tokens or customer data, also when a statement fails', async () => {
