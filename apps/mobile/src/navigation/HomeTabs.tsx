@@ -98,7 +98,8 @@ export function HomeTabs(): ReactElement {
 
 const useStyles = createThemedStyles(colors => ({
   hidden: {display: 'none'},
-  label: {marginTop: 4, fontSize: 11, fontWeight: '700'},
+  // minWidth extends the label into the tab's padding, which Tamil labels need.
+  label: {minWidth: 72, marginTop: 4, fontSize: 11, fontWeight: '700'},
   pill: {
     width: 54,
     height: 30,
