@@ -1,4 +1,4 @@
-import {useEffect, useEffectEvent} from 'react';
+import {useEffectEvent, useLayoutEffect} from 'react';
 
 /** Keys are `KeyboardEvent.key` values with optional modifiers: "F2", "Ctrl+Enter", "Alt+H". */
 type Shortcuts = Record<string, (() => unknown) | undefined>;
@@ -45,7 +45,8 @@ export function useShortcuts(
     }
   });
 
-  useEffect(() => {
+  // useEffect runs after the paint, and would miss a key pressed as the page appears.
+  useLayoutEffect(() => {
     const listener = (event: KeyboardEvent): void => runShortcut(event);
     window.addEventListener('keydown', listener);
     return () => window.removeEventListener('keydown', listener);

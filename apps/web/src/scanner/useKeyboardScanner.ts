@@ -1,5 +1,5 @@
 import type {ScannedCode} from '@counterfoil/domain/barcodes';
-import {useEffect, useEffectEvent} from 'react';
+import {useEffectEvent, useLayoutEffect} from 'react';
 import {captureFieldState} from './captureFieldState';
 import {KeystrokeBuffer} from './KeystrokeBuffer';
 
@@ -67,7 +67,8 @@ export function useKeyboardScanner(
   isEnabled = true,
 ): void {
   const reportScan = useEffectEvent(onScan);
-  useEffect(() => {
+  // useEffect runs after the paint, and would miss a scan that starts as the page appears.
+  useLayoutEffect(() => {
     if (!isEnabled) {
       return;
     }
