@@ -6,7 +6,6 @@ import {
 } from '../support/builders';
 import {FakeSmsGateway} from '../support/FakeSmsGateway';
 import {
-  buildReturnPush,
   connectSocket,
   createTestStore,
   pushForRejectionCodes,

@@ -7,8 +7,8 @@ import {changeCustomerFigures} from './figures';
 import {findCustomers} from './repository';
 
 /** Returns the customer with id or, if it was merged, the one that it was merged into. */
-async function getSurvivingCustomer(
-  transaction: StoreTransaction,
+export async function getSurvivingCustomer(
+  transaction: Pick<StoreTransaction, 'db' | 'storeId'>,
   id: string,
 ): Promise<Customer> {
   const [row] = await findCustomers(transaction.db, transaction.storeId, [id]);
