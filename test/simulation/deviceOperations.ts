@@ -101,11 +101,12 @@ export const DEVICE_OPERATIONS = {
   },
 
   /** A device transfer copies the queue and the sequence, and both phones stay in use. */
-  clonePhone(world, device) {
+  async clonePhone(world, device) {
     if (world.devices.length < MAX_DEVICE_COUNT) {
       const clone = new SimulatedDevice(world, device.counterId);
       clone.storage = new MemoryStorage(device.storage.values);
       world.devices.push(clone);
+      await clone.restartApp();
     }
   },
 

@@ -16,7 +16,7 @@ import {
   VirtualClock,
 } from '../../../../test/support/client';
 import {selectItemById, selectItemCount} from '../features/catalog';
-import {saveItem, selectLocalBills} from '../features/outbox';
+import {addShiftEntry, saveItem, selectLocalBills} from '../features/outbox';
 import {syncNow} from '.';
 
 const PULL = 'GET /sync/pull';
@@ -132,18 +132,40 @@ describe('held bills', () => {
     expect(selectLocalBills(getState())).toEqual([rejectedBill]);
   });
 
-  it('show a cancellation that was made while the device was away for two days', async () => {
+  it.each(['owner', 'biller'])(
+    'show a cancellation from two days ago when the next sync has the role %s',
+    async role => {
+      const device = await createOfflineClient();
+      const sale = pushSaleFromOtherDevice(device);
+      await device.dispatch(syncNow());
+      device.shop.pushRows(buildSalesPush(buildCancelledSale(sale)), OWNER);
+      device.member.role = role;
+
+      advanceDays(device, 2);
+      await device.dispatch(syncNow());
+
+      expect(selectLocalBills(device.getState())).toMatchObject([
+        {status: 'cancelled'},
+      ]);
+    },
+  );
+
+  it('show the cancellation of a bill that a slow clock dated before its open shift', async () => {
     const device = await createOfflineClient();
-    const sale = pushSaleFromOtherDevice(device);
-    await device.dispatch(syncNow());
-    device.shop.pushRows(buildSalesPush(buildCancelledSale(sale)), OWNER);
+    const {dispatch, getState, items, services, shop} = device;
+    await dispatch(addShiftEntry({kind: 'open', amount: '500'}));
+    services.clock.advanceBy(-2 * DAY_MS);
+    const {lines, ...bill} = await dispatch(sellItem(items[0]));
+    await dispatch(syncNow());
+    shop.pushRows(
+      buildSalesPush(buildCancelledSale({bill, lines, moves: []})),
+      OWNER,
+    );
 
-    advanceDays(device, 2);
-    await device.dispatch(syncNow());
+    advanceDays(device, 7);
+    await dispatch(syncNow());
 
-    expect(selectLocalBills(device.getState())).toMatchObject([
-      {status: 'cancelled'},
-    ]);
+    expect(selectLocalBills(getState())).toMatchObject([{status: 'cancelled'}]);
   });
 
   it("include today's bills on a new device whose clock is two days fast", async () => {

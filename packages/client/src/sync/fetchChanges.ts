@@ -3,6 +3,7 @@ import type {
   BillWithLines,
   PullQuery,
   PullResponse,
+  Role,
 } from '@counterfoil/domain/schemas';
 import {getCurrentTime} from '../features/session';
 import type {ReplicaData} from '../replica';
@@ -51,7 +52,7 @@ function attachLines({bills, billLines}: PullResponse): BillWithLines[] {
 }
 
 /** Fetches the rows changed after since. If the database's epoch has changed, it fetches all rows instead. */
-export function fetchChanges(
+function fetchPages(
   data: ReplicaData,
   since: string | null,
 ): AppThunk<Promise<PulledChanges>> {
@@ -67,7 +68,7 @@ export function fetchChanges(
       pages.push(lastPage);
     }
     if (lastPage.databaseEpoch !== expectedEpoch) {
-      return dispatch(fetchChanges(data, null));
+      return dispatch(fetchPages(data, null));
     }
     return {
       ...lastPage,
@@ -76,6 +77,27 @@ export function fetchChanges(
       bills: pages.flatMap(attachLines),
       creditNotes: pages.flatMap(page => page.creditNotes),
       isSnapshot: !since,
+    };
+  };
+}
+
+/** Fetches what changed since the last pull, or all rows for a member whose role differs from that pull's. */
+export function fetchChanges(
+  data: ReplicaData,
+  role: Role | null,
+): AppThunk<Promise<PulledChanges>> {
+  return async dispatch => {
+    const changes = await dispatch(fetchPages(data, data.checkpoint.since));
+    if (changes.isSnapshot || role === data.checkpoint.role) {
+      return changes;
+    }
+    const snapshot = await dispatch(fetchPages(data, null));
+    // The snapshot has only the recent bills, so it can miss the cancellation of a held one.
+    return {
+      ...changes,
+      items: snapshot.items,
+      customers: snapshot.customers,
+      isSnapshot: true,
     };
   };
 }

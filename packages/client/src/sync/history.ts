@@ -15,6 +15,8 @@ const DAY_MS = 86_400_000;
 const HISTORY_RETENTION_MS = 3 * DAY_MS;
 /** A device that is new, or has been away, fetches only the bills of this period. */
 const BILL_PULL_WINDOW_MS = DAY_MS;
+/** A bill that is dated earlier than this before its shift must not make a device pull years of bills. */
+const MAX_CLOCK_ERROR_MS = 14 * DAY_MS;
 /** Bounds the storage and start-up time of a device in a store with many counters. */
 const MAX_OTHER_DEVICE_BILLS = 300;
 
@@ -22,13 +24,21 @@ function subtractDuration(time: string, durationMs: number): string {
   return new Date(Date.parse(time) - durationMs).toISOString();
 }
 
-/** Returns the start of the pull window or, if earlier, of the open shift, whose cancellations must arrive. */
-function getBillsFrom({installation}: ReplicaData, now: string): string {
+/** Returns the start of the pull window or, if earlier, the time of the open shift's first bill, whose cancellation must arrive. */
+function getBillsFrom(data: ReplicaData, now: string): string {
   const windowStart = subtractDuration(now, BILL_PULL_WINDOW_MS);
-  const shift = installation.latestShift;
-  return shift?.isOpen && shift.openingEntry.createdAt < windowStart
-    ? shift.openingEntry.createdAt
-    : windowStart;
+  const {latestShift} = data.installation;
+  if (!latestShift?.isOpen) {
+    return windowStart;
+  }
+  const {createdAt: openedAt, shiftId} = latestShift.openingEntry;
+  const earliestTime = subtractDuration(openedAt, MAX_CLOCK_ERROR_MS);
+  return [...getAllRows(data.history), ...getAllRows(data.outbox)]
+    .flatMap(({kind, row}) =>
+      kind === 'bill' && row.shiftId === shiftId ? row.createdAt : [],
+    )
+    .filter(time => time >= earliestTime)
+    .reduce((first, time) => (time < first ? time : first), windowStart);
 }
 
 /**

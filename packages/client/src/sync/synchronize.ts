@@ -35,8 +35,7 @@ function pullChanges(): AppThunk<Promise<boolean>> {
     const {checkpoint} = data;
     const role = selectRole(getState());
     const {clockOffsetMs} = getState().sync;
-    const since = checkpoint.role === role ? checkpoint.since : null;
-    const changes = await dispatch(fetchChanges(data, since));
+    const changes = await dispatch(fetchChanges(data, role));
     const correctionMs = getState().sync.clockOffsetMs - clockOffsetMs;
     if (Math.abs(correctionMs) > MAX_CLOCK_CORRECTION_MS) {
       return false;
