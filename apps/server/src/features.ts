@@ -1,7 +1,11 @@
+import {accountingRoutes} from './accounting/routes';
+import {auditLogRoutes} from './auditLog/routes';
 import {authRoutes} from './auth/routes';
 import {billRoutes} from './bills/routes';
 import type {JobFactory, RoutePlugin} from './context';
 import {counterRoutes} from './counters/routes';
+import {ageingRoutes} from './credit/routes';
+import {statementRoutes} from './credit/routes';
 import {customerMergeRoutes} from './customerRecords/routes';
 import {dashboardRoutes} from './dashboard/routes';
 import {exportRoutes} from './exports/routes';
@@ -44,6 +48,10 @@ export const ROUTE_PLUGINS: RoutePlugin[] = [
   supplierRoutes,
   stockRoutes,
   labelRoutes,
+  auditLogRoutes,
+  statementRoutes,
+  ageingRoutes,
+  accountingRoutes,
   importRoutes,
   exportRoutes,
 ];
