@@ -21,6 +21,8 @@ import {offerRoutes} from './offers/routes';
 import {purchaseRoutes} from './purchases/routes';
 import {receiptRoutes} from './receipt/routes';
 import {reportRoutes} from './reports/routes';
+import {returnRoutes} from './returns/routes';
+import {shiftRoutes} from './shifts/routes';
 import {smsRoutes} from './sms/routes';
 import {stockRoutes} from './stock/routes';
 import {storeRoutes} from './stores/routes';
@@ -52,6 +54,8 @@ export const ROUTE_PLUGINS: RoutePlugin[] = [
   statementRoutes,
   ageingRoutes,
   accountingRoutes,
+  shiftRoutes,
+  returnRoutes,
   importRoutes,
   exportRoutes,
 ];
