@@ -37,7 +37,7 @@ async function openShop({
   });
   await shop.addItem({
     name: 'Soap',
-    code: '8901030865278',
+    code: '8901030865275',
     price: '40',
     stockQty: '10',
   });
@@ -266,7 +266,7 @@ describe('lines', () => {
 
   it('does not render an unchanged line again', async () => {
     const {phone} = await openShop();
-    await scanOntoBill(phone, '8901052000817', '8901030865278');
+    await scanOntoBill(phone, '8901052000817', '8901030865275');
     // AppText creates its style array on every render.
     const {style} = (await screen.findByText('Tea')).props;
     await press('Increase Soap');
