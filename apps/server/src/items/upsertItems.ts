@@ -1,4 +1,5 @@
 import type {ItemInput, Rejection} from '@counterfoil/domain/schemas';
+import {recordAudit} from '../audit/recordAudit';
 import {indexById, type StoreTransaction} from '../database';
 import {addNotices} from '../notices/repository';
 import {selectWinningEdits} from '../sync/lastWriterWins';
@@ -74,6 +75,18 @@ export async function upsertItems(
     items.map(item => ({...item, changedAt})),
   );
   await insertItemCodes(transaction, newHolders);
+  // Logs only the codes that an item lost, since recordAudit drops what did not change.
+  await recordAudit(
+    transaction,
+    items.map(({id, name, code, extraCodes, packs}, index) => ({
+      entity: 'item',
+      entityId: id,
+      entityName: name,
+      action: 'update',
+      oldValues: winners[index],
+      newValues: {code, extraCodes, packs},
+    })),
+  );
   await addNotices(transaction, notices);
   return rejections;
 }

@@ -26,10 +26,7 @@ const MAX_SERIAL_NUMBERS_PER_LINE = 1000;
 export const PURCHASE_KINDS = ['purchase', 'return'] as const;
 export type PurchaseKind = (typeof PURCHASE_KINDS)[number];
 
-export const PURCHASE_PAYMENT_MODES = [
-  'credit',
-  ...SUPPLIER_PAYMENT_MODES,
-] as const;
+const PURCHASE_PAYMENT_MODES = ['credit', ...SUPPLIER_PAYMENT_MODES] as const;
 export type PurchasePaymentMode = (typeof PURCHASE_PAYMENT_MODES)[number];
 
 export const purchaseLineInputSchema = z.object({
@@ -51,7 +48,7 @@ export const purchaseLineInputSchema = z.object({
 export type PurchaseLineInput = z.infer<typeof purchaseLineInputSchema>;
 
 /** qty and cost are in the item's own unit. The tax rate and batch are those of the purchased line. */
-export const returnLineInputSchema = purchaseLineInputSchema
+const returnLineInputSchema = purchaseLineInputSchema
   .pick({id: true, itemId: true, qty: true, serialNumbers: true})
   .extend({
     /** The line is credited at what the purchase cost, or at this cost when it is lower. */
@@ -118,7 +115,7 @@ export const purchaseSchema = purchaseHeaderSchema.extend({
 });
 export type Purchase = z.infer<typeof purchaseSchema>;
 
-export const purchaseLineSchema = z.object({
+const purchaseLineSchema = z.object({
   id: idSchema,
   itemId: idSchema,
   /** On a return, the purchased line that it reduces. */

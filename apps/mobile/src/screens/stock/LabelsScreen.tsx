@@ -8,7 +8,6 @@ import {
   Button,
   Column,
   EmptyState,
-  IconButton,
   IntegerField,
   OfflineBanner,
   Row,
@@ -21,6 +20,7 @@ import {
 import {usePlatform} from '../../context/PlatformContext';
 import type {ScreenProps} from '../../navigation';
 import {ItemEntryButtons} from '../items/components/ItemEntryButtons';
+import {RemoveButton} from '../items/components/RemoveButton';
 
 export function LabelsScreen({route}: ScreenProps<'Labels'>): ReactElement {
   const {t} = useTranslation(['labels', 'items']);
@@ -85,13 +85,7 @@ export function LabelsScreen({route}: ScreenProps<'Labels'>): ReactElement {
                   label={t('count')}
                 />
               </Column>
-              <IconButton
-                variant="plain"
-                icon="close"
-                color="secondaryText"
-                label={t('items:remove', {name})}
-                onPress={() => form.removeRow(index)}
-              />
+              <RemoveButton name={name} onPress={() => form.removeRow(index)} />
             </Row>
           ))}
         </RowGroup>

@@ -20,6 +20,7 @@ import {
 import type {ScreenProps} from '../../navigation';
 import {ItemEntryButtons} from '../items/components/ItemEntryButtons';
 import {AdjustmentSheet} from './components/AdjustmentSheet';
+import {RemoveButton} from '../items/components/RemoveButton';
 
 export function StockCountScreen({
   navigation,
@@ -53,11 +54,8 @@ export function StockCountScreen({
               onPress={() => setEditedItem(row.item)}
             />
           </Column>
-          <IconButton
-            variant="plain"
-            icon="close"
-            color="secondaryText"
-            label={t('items:remove', {name})}
+          <RemoveButton
+            name={name}
             onPress={() => count.removeItem(row.itemId)}
           />
         </Row>

@@ -13,7 +13,7 @@ import type {SelectOption} from '../settings';
 import {suppliersApi} from './suppliersApi';
 import {useSupplierTaxIdField} from './useSupplierTaxIdField';
 
-const STATE_OPTIONS = INDIAN_STATES.map(({code, name}) => ({
+export const STATE_OPTIONS = INDIAN_STATES.map(({code, name}) => ({
   value: code,
   label: name,
 })).sort((left, right) => (left.label < right.label ? -1 : 1));

@@ -13,6 +13,7 @@ import {
   RowGroup,
 } from '../../../components';
 import {useAppNavigation} from '../../../navigation';
+import {RemoveButton} from '../../items/components/RemoveButton';
 
 interface SerialNumberFieldsProps {
   line: DraftLine;
@@ -25,7 +26,7 @@ export function SerialNumberFields({
   editor,
   input,
 }: SerialNumberFieldsProps): ReactElement {
-  const {t} = useTranslation(['purchases', 'items']);
+  const {t} = useTranslation('purchases');
   const navigation = useAppNavigation();
   return (
     <>
@@ -64,11 +65,8 @@ export function SerialNumberFields({
               key={name}
               title={name}
               trailing={
-                <IconButton
-                  variant="plain"
-                  icon="close"
-                  color="secondaryText"
-                  label={t('items:remove', {name})}
+                <RemoveButton
+                  name={name}
                   onPress={() => editor.removeSerialNumber(name)}
                 />
               }
