@@ -1,0 +1,4 @@
+export * from './ageing';
+export * from './describeCredit';
+export * from './ledger';
+export * from './statement';
