@@ -1,0 +1,48 @@
+import {useOpeningBalanceForm} from '@counterfoil/client/features/credit';
+import type {Customer} from '@counterfoil/domain/schemas';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {DecimalField, FormDialog, SelectField, TextField} from '../../ui';
+import {FactList} from '../items/FactList';
+
+interface OpeningBalanceDialogProps {
+  customer: Customer;
+  onClose: () => void;
+}
+
+export function OpeningBalanceDialog({
+  customer,
+  onClose,
+}: OpeningBalanceDialogProps): ReactElement {
+  const {t} = useTranslation(['credit', 'common']);
+  const {control, ...form} = useOpeningBalanceForm(customer, onClose);
+  return (
+    <FormDialog
+      size="small"
+      title={t('kinds.opening')}
+      description={t('opening.hint')}
+      formState={form}
+      errorMessage={form.errorMessage}
+      onSubmit={form.submit}
+      onClose={onClose}>
+      <SelectField
+        control={control}
+        name="direction"
+        label={t('opening.direction')}
+        options={form.directionOptions}
+      />
+      <DecimalField
+        control={control}
+        name="amount"
+        label={t('common:fields.amount')}
+      />
+      <TextField
+        isOptional
+        control={control}
+        name="note"
+        label={t('common:fields.note')}
+      />
+      <FactList facts={form.balances} />
+    </FormDialog>
+  );
+}

@@ -1,0 +1,74 @@
+import {usePaymentReceipt} from '@counterfoil/client/features/credit';
+import {selectRole} from '@counterfoil/client/features/session';
+import {useAppSelector} from '@counterfoil/client/store';
+import type {LedgerEntry} from '@counterfoil/domain/credit';
+import type {Customer} from '@counterfoil/domain/schemas';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  IoDownloadOutline,
+  IoLogoWhatsapp,
+  IoPrintOutline,
+} from 'react-icons/io5';
+import {Badge, Button, Dialog} from '../../ui';
+import {useDocumentOutput} from '../delivery';
+import {FactList} from '../items/FactList';
+
+interface ReceiptDialogProps {
+  customer: Customer;
+  payment: LedgerEntry;
+  onClose: () => void;
+}
+
+export function ReceiptDialog({
+  customer,
+  payment,
+  onClose,
+}: ReceiptDialogProps): ReactElement {
+  const {t} = useTranslation(['credit', 'common', 'delivery']);
+  // The PDF is a POST, which an accountant may not send.
+  const canDownloadPdf = useAppSelector(selectRole) !== 'accountant';
+  const {print, sendWhatsApp, sharePdf, isPreparingPdf} = useDocumentOutput();
+  const {amount, syncBadge, facts, content} = usePaymentReceipt(
+    customer,
+    payment,
+  );
+  return (
+    <Dialog
+      size="small"
+      title={t('receipt.title')}
+      description={customer.name}
+      onClose={onClose}
+      footer={
+        <>
+          <Button
+            variant="primary"
+            icon={IoPrintOutline}
+            onClick={() => print(content)}>
+            {t('common:actions.print')}
+          </Button>
+          <Button
+            icon={IoLogoWhatsapp}
+            onClick={() => sendWhatsApp(content, customer.phone)}>
+            {t('delivery:actions.whatsApp')}
+          </Button>
+          {canDownloadPdf && (
+            <Button
+              icon={IoDownloadOutline}
+              isLoading={isPreparingPdf}
+              onClick={() => sharePdf(content)}>
+              {t('delivery:actions.downloadPdf')}
+            </Button>
+          )}
+        </>
+      }>
+      <div className="flex flex-wrap items-center justify-between gap-2">
+        <p className="text-3xl font-black wrap-anywhere tabular-nums">
+          {amount}
+        </p>
+        <Badge tone={syncBadge.tone}>{syncBadge.label}</Badge>
+      </div>
+      <FactList facts={facts} />
+    </Dialog>
+  );
+}

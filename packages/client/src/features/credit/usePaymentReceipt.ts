@@ -1,0 +1,53 @@
+import {
+  describePaymentReceipt,
+  getEntryNumber,
+  type LedgerEntry,
+} from '@counterfoil/domain/credit';
+import {negateDecimal} from '@counterfoil/domain/money';
+import type {DocumentContent} from '@counterfoil/domain/receipt';
+import type {Customer} from '@counterfoil/domain/schemas';
+import {useTranslation} from 'react-i18next';
+import {useAppSelector} from '../../store';
+import {useCurrentStore} from '../catalog';
+import {useFormatters} from '../formatting';
+import {listFacts, type Fact, type StatusBadge} from '../items';
+import {selectIsRecordUnsynced} from '../outbox';
+import {useFormatBalance} from './useDescribeCustomerBalance';
+
+interface PaymentReceipt {
+  amount: string;
+  syncBadge: StatusBadge;
+  facts: Fact[];
+  content: DocumentContent;
+}
+
+export function usePaymentReceipt(
+  customer: Customer,
+  payment: LedgerEntry,
+): PaymentReceipt {
+  const {t} = useTranslation(['credit', 'common']);
+  const {formatDateTime, formatMoney} = useFormatters();
+  const formatBalance = useFormatBalance();
+  const {id, amount, createdAt, paymentMode, note, balance} = payment;
+  const isUnsynced = useAppSelector(state => selectIsRecordUnsynced(state, id));
+  return {
+    amount: formatMoney(negateDecimal(amount)),
+    syncBadge: isUnsynced
+      ? {label: t('receipt.unsynced'), tone: 'warning'}
+      : {label: t('receipt.synced'), tone: 'success'},
+    facts: listFacts([
+      {label: t('receipt.number'), value: getEntryNumber(payment)},
+      {label: t('common:fields.date'), value: formatDateTime(createdAt)},
+      {
+        label: t('payment.mode'),
+        value: paymentMode && t(`common:paymentModes.${paymentMode}`),
+      },
+      {label: t('common:fields.note'), value: note},
+      {
+        label: t('payment.balanceAfter'),
+        value: balance && formatBalance(balance),
+      },
+    ]),
+    content: describePaymentReceipt(payment, customer, useCurrentStore()),
+  };
+}

@@ -1,0 +1,4 @@
+export {isCustomerSortKey} from './sortCustomers';
+export * from './useCustomer';
+export * from './useCustomerForm';
+export * from './useCustomerList';
