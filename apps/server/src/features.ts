@@ -9,6 +9,7 @@ import {statementRoutes} from './credit/routes';
 import {customerMergeRoutes} from './customerRecords/routes';
 import {dashboardRoutes} from './dashboard/routes';
 import {exportRoutes} from './exports/routes';
+import {gstRoutes} from './gst/routes';
 import {rootRoutes} from './http/rootRoutes';
 import {createImportJobs} from './importing/jobs';
 import {importRoutes} from './importing/routes';
@@ -56,6 +57,7 @@ export const ROUTE_PLUGINS: RoutePlugin[] = [
   accountingRoutes,
   shiftRoutes,
   returnRoutes,
+  gstRoutes,
   importRoutes,
   exportRoutes,
 ];
