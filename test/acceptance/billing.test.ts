@@ -337,21 +337,23 @@ describe('payment', () => {
     await expectLabels('Change: ₹230');
   });
 
-  it('completes a split only when its parts cover the bill', async () => {
-    const {shop, phone} = await openShop();
+  it('completes a split only when its parts cover the bill, after a QR code for the UPI part', async () => {
+    const {shop, phone} = await openShop({store: {upiId: 'shop@okbank'}});
     await openPayment();
     await press('Split');
     await pressKeys('18');
     await press('Complete');
     await expectText('₹100 is still to be paid.');
-    await press('Card: ₹0');
+    await press('UPI: ₹0');
     await press('₹100');
+    await press('Show QR');
+    await expectLabels('Scan to pay ₹100');
 
     expect(
       (await getSyncedBill(phone, shop, await completeBill())).payments,
     ).toEqual([
       {mode: 'cash', amount: '18.00'},
-      {mode: 'card', amount: '100.00'},
+      {mode: 'upi', amount: '100.00'},
     ]);
   });
 

@@ -42,7 +42,7 @@ async function openCounter({
     ...pageOptions,
   });
   await page.getByRole('button', {name: shop.counter.name}).click();
-  await waitUntilCounterIsReady(page);
+  await waitForSearchFocus(page);
   return {shop, page};
 }
 
@@ -64,14 +64,6 @@ function waitForSearchFocus(page) {
     .getByLabel('Scan, or search')
     .and(page.locator(':focus'))
     .waitFor();
-}
-
-/** React attaches the key listeners in a task that follows the first paint. */
-async function waitUntilCounterIsReady(page) {
-  await waitForSearchFocus(page);
-  await page.evaluate(
-    () => new Promise(resolve => requestIdleCallback(() => resolve(null))),
-  );
 }
 
 function waitForFigure(page, name) {
@@ -289,7 +281,7 @@ it('starts offline, keeps two bills across a reload, and syncs them on reconnect
   await waitForServiceWorker(page);
   await page.context().setOffline(true);
   await openPath(page, '/counter');
-  await waitUntilCounterIsReady(page);
+  await waitForSearchFocus(page);
   await sellByScan(page, TEA, 'INV-A-00001');
   await sellByScan(page, SOAP, 'INV-A-00002');
   expect(await printWithShortcut(page)).toContain('INV-A-00002');
@@ -316,7 +308,7 @@ it('moves the queue, the open bill and the sequence to a second tab', async () =
 
   await secondTab.getByRole('button', {name: 'Bill in this tab'}).click();
   await firstTab.getByRole('button', {name: 'Bill in this tab'}).waitFor();
-  await waitUntilCounterIsReady(secondTab);
+  await waitForSearchFocus(secondTab);
   await waitForFigure(secondTab, 'To pay: ₹40');
   await sellByScan(secondTab, SOAP, 'INV-A-00002');
   await firstTab.context().unrouteAll();

@@ -4,6 +4,7 @@ import {
   usePayment,
   type PaymentFigure,
 } from '@counterfoil/client/features/cart';
+import {useFormatters} from '@counterfoil/client/features/formatting';
 import {spacing} from '@counterfoil/client/theme';
 import type {PaymentMode} from '@counterfoil/domain/schemas';
 import {useState, type ReactElement} from 'react';
@@ -12,6 +13,7 @@ import {StyleSheet} from 'react-native';
 import {
   AppText,
   Banner,
+  BottomSheet,
   Button,
   Card,
   Column,
@@ -66,6 +68,7 @@ export function PaymentScreen({
   navigation,
 }: ScreenProps<'Payment'>): ReactElement {
   const {t} = useTranslation('billing');
+  const {formatMoney} = useFormatters();
   const chooseCustomer = useCustomerChooser();
   const amountDue = useAmountDue();
   const {
@@ -90,6 +93,22 @@ export function PaymentScreen({
     },
   });
 
+  // The keypad leaves no room for the QR code of a split, so that opens in a sheet.
+  const [isQrSheetOpen, setIsQrSheetOpen] = useState(false);
+  const splitUpiPayment =
+    mode === 'split' && balance?.isSettled !== false ? upiPayment : null;
+  const completeButton = (
+    <Button
+      icon="checkmark"
+      label={t('complete')}
+      isLoading={isCompleting}
+      onPress={() => {
+        setIsQrSheetOpen(false);
+        void complete();
+      }}
+    />
+  );
+
   return (
     <Screen
       title={t('payment.title')}
@@ -102,12 +121,16 @@ export function PaymentScreen({
               onChangeText={activeField.setText}
             />
           )}
-          <Button
-            icon="checkmark"
-            label={t('complete')}
-            isLoading={isCompleting}
-            onPress={complete}
-          />
+          {splitUpiPayment ? (
+            <Button
+              icon="qr-code-outline"
+              label={t('payment.showQr')}
+              isLoading={isCompleting}
+              onPress={() => setIsQrSheetOpen(true)}
+            />
+          ) : (
+            completeButton
+          )}
         </>
       }>
       <Column gap="sm">
@@ -135,7 +158,7 @@ export function PaymentScreen({
             onActivate={field => setActiveMode(field.mode)}
           />
         )}
-        {upiPayment && <UpiQrCode {...upiPayment} />}
+        {mode === 'upi' && upiPayment && <UpiQrCode {...upiPayment} />}
         {reminder !== null && <Banner message={reminder} />}
         {usesCredit && (
           <>
@@ -146,6 +169,16 @@ export function PaymentScreen({
           </>
         )}
       </Column>
+      {isQrSheetOpen && splitUpiPayment && (
+        <BottomSheet
+          title={t('payment.upiPart', {
+            amount: formatMoney(splitUpiPayment.amount),
+          })}
+          footer={completeButton}
+          onClose={() => setIsQrSheetOpen(false)}>
+          <UpiQrCode {...splitUpiPayment} />
+        </BottomSheet>
+      )}
     </Screen>
   );
 }

@@ -3,7 +3,6 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {IconButton, SyncBadge} from '../../../components';
 import {useAppNavigation} from '../../../navigation';
-import {ORDER_ICONS} from '../orderIcons';
 import {BillMenu} from './BillMenu';
 
 export function BillHeaderActions(): ReactElement {
@@ -14,7 +13,7 @@ export function BillHeaderActions(): ReactElement {
     <>
       {heldBillCount > 0 && (
         <IconButton
-          icon={ORDER_ICONS.held}
+          icon="file-tray-full-outline"
           label={heldBillsTitle}
           badgeCount={heldBillCount}
           onPress={() => navigation.navigate('HeldBills')}

@@ -96,5 +96,5 @@ export function CheckoutBar({
 
 const styles = StyleSheet.create({
   bar: {paddingHorizontal: spacing.lg, paddingVertical: spacing.sm},
-  modeSelect: {width: '34%'},
+  modeSelect: {minWidth: '32%', maxWidth: '48%'},
 });

@@ -73,7 +73,7 @@ export const LineCard = memo(function LineCard({
             {!hasStepper && totalText}
           </Row>
           <AppText variant="caption">
-            {notes ? `${pricing} · ${notes}` : pricing}
+            {notes ? `${pricing}\u00a0· ${notes}` : pricing}
           </AppText>
           {flags.map(flag => (
             <Badge key={flag.label} {...flag} icon="warning" />

@@ -1,4 +1,4 @@
-import {useEffect, useEffectEvent, type RefObject} from 'react';
+import {useEffectEvent, useLayoutEffect, type RefObject} from 'react';
 
 /** Holding one of these would remove every line, or run on into the payment step. */
 const NON_REPEATING_KEYS = ['Enter', 'Delete'];
@@ -24,7 +24,7 @@ export function useLineKeys(
     }
   });
 
-  useEffect(() => {
+  useLayoutEffect(() => {
     const controller = new AbortController();
     window.addEventListener('keydown', event => runAction(event), {
       signal: controller.signal,

@@ -1,10 +1,10 @@
 import {useCartStatus} from '@counterfoil/client/features/cart';
 import {useState, type ReactElement} from 'react';
+import {IoFileTrayFullOutline} from 'react-icons/io5';
 import {useShortcuts} from '../../../hooks/useShortcuts';
 import {Badge, Button} from '../../../ui';
 import {SHORTCUTS} from '../shortcuts';
 import {HeldBillsDialog} from './HeldBillsDialog';
-import {ORDER_ICONS} from './orderIcons';
 
 export function HeldBillsButton(): ReactElement {
   const {heldBillCount, heldBillsTitle} = useCartStatus();
@@ -14,7 +14,7 @@ export function HeldBillsButton(): ReactElement {
   return (
     <>
       <Button
-        icon={ORDER_ICONS.held}
+        icon={IoFileTrayFullOutline}
         shortcut={SHORTCUTS.heldBills}
         onClick={openDialog}>
         <span className="max-sm:sr-only">{heldBillsTitle}</span>

@@ -1,12 +1,7 @@
-import {isIndianStore, isValidGstin} from '@counterfoil/domain/india';
+import {createCustomerFieldSchemas} from '@counterfoil/domain/customers';
+import {isIndianStore} from '@counterfoil/domain/india';
 import {normalizePhone} from '@counterfoil/domain/phone';
-import {
-  customerInputSchema,
-  phoneSchema,
-  taxIdSchema,
-  type Customer,
-} from '@counterfoil/domain/schemas';
-import {describeRule} from '@counterfoil/domain/validation';
+import {customerInputSchema, type Customer} from '@counterfoil/domain/schemas';
 import {useTranslation} from 'react-i18next';
 import type {z} from 'zod';
 import {useAppDispatch, useAppSelector} from '../../../store';
@@ -46,18 +41,7 @@ export function useQuickAddCustomer(
   const text = query.trim();
   const isPhoneQuery = PHONE_QUERY.test(text);
   const submitForm = useSubmitForm<QuickAddValues>({
-    schema: quickAddSchema.extend({
-      phone: phoneSchema
-        .transform(phone => normalizePhone(phone, store))
-        .refine(
-          phone => phone !== null,
-          describeRule('phone', 'must be a valid phone number'),
-        )
-        .optional(),
-      taxId: taxIdSchema
-        .refine(isValidGstin, describeRule('gstin', 'must be a valid GSTIN'))
-        .optional(),
-    }),
+    schema: quickAddSchema.extend(createCustomerFieldSchemas(store)),
     defaultValues: {
       name: isPhoneQuery ? '' : text,
       phone: isPhoneQuery ? text : '',

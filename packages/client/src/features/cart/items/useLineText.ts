@@ -21,6 +21,8 @@ interface LineText {
   flags: LineFlag[];
 }
 
+const SEPARATOR = '\u00a0· ';
+
 /** Keeps a short phrase on one line when its row wraps. */
 function preventWrapping(phrase: string): string {
   return phrase.replaceAll(' ', '\u00a0');
@@ -63,11 +65,11 @@ export function useLineText(line: PricedLine): LineText {
       ...(tax ? [t('line.tax', tax)] : []),
     ]
       .map(preventWrapping)
-      .join(' · '),
+      .join(SEPARATOR),
     unitPrice: formatMoney(unitPrice, {fixed: true}),
     tax,
     total: formatMoney(line.lineTotal, {fixed: true}),
-    notes: notes.filter(Boolean).join(' · '),
+    notes: notes.filter(Boolean).join(SEPARATOR),
     flags,
   };
 }

@@ -22,7 +22,7 @@ export interface HeldBillRow {
 
 export function useHeldBillRows(): HeldBillRow[] {
   const {t} = useTranslation(['orders', 'billing']);
-  const {formatMoney, formatDateTime} = useFormatters();
+  const {formatMoney, formatShortDate, formatTime} = useFormatters();
   const {bills} = useAppSelector(selectHeldBills);
   const state = useAppStore().getState();
 
@@ -37,7 +37,7 @@ export function useHeldBillRows(): HeldBillRow[] {
       id,
       kind,
       title: name ? t(`${kind}.named`, {name}) : t(`${kind}.title`),
-      details: `${t('billing:itemCount', {count: lines.length})} · ${formatDateTime(heldAt)}`,
+      details: `${t('billing:itemCount', {count: lines.length})} · ${formatShortDate(heldAt)}, ${formatTime(heldAt)}`,
       preview: lines
         .slice(0, PREVIEW_LINE_COUNT)
         .map(line => line.name)
