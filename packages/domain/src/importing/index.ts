@@ -9,3 +9,4 @@ export * from './parseItemRow';
 export * from './parsePartyRow';
 export * from './mergeItem';
 export * from './summary';
+export * from './parseUnit';

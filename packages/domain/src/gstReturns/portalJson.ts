@@ -1,0 +1,179 @@
+// The shapes follow GSTN's "Save GSTR1" schema v4.1. It limits a number to 15 significant
+// digits, and JSON.stringify(Number(text)) reproduces every such decimal exactly.
+import type {IsoDate} from '../dates';
+import {groupRows} from './groupRows';
+import {getPeriodRange, type ReturnPeriod} from './period';
+import type {
+  DocumentSection,
+  Gstr1,
+  HsnRow,
+  RateRow,
+  SectionDocument,
+  SeriesRow,
+} from './schemas';
+import {getUnitCode} from './unitCodes';
+
+export type DocumentsBySection = Partial<
+  Record<DocumentSection, SectionDocument[]>
+>;
+
+interface PortalFile {
+  gstin: string;
+  period: ReturnPeriod;
+  documents: DocumentsBySection;
+  /** A return that is split has its summary sections in only one file. */
+  summary?: Gstr1;
+}
+
+const INVOICE_TYPE = {doc_num: 1, doc_typ: 'Invoices for outward supply'};
+const CREDIT_NOTE_TYPE = {doc_num: 5, doc_typ: 'Credit Note'};
+
+export function getDocumentType(row: SeriesRow): typeof INVOICE_TYPE {
+  return row.isCreditNote ? CREDIT_NOTE_TYPE : INVOICE_TYPE;
+}
+
+/** Returns MMYYYY of the period's last month. */
+export function formatPortalPeriod(period: ReturnPeriod): string {
+  const {to} = getPeriodRange(period);
+  return to.slice(5, 7) + to.slice(0, 4);
+}
+
+function formatPortalDate(date: IsoDate): string {
+  return date.split('-').reverse().join('-');
+}
+
+/** The portal refuses an empty section, so this drops empty arrays and returns undefined if none is left. */
+function omitEmptyArrays(arrays: Record<string, object[]>): object | undefined {
+  const entries = Object.entries(arrays).filter(([, rows]) => rows.length > 0);
+  return entries.length > 0 ? Object.fromEntries(entries) : undefined;
+}
+
+function describeRate(row: RateRow, isInterState: boolean): object {
+  return {
+    txval: Number(row.taxableAmount),
+    rt: Number(row.taxPercent),
+    ...(isInterState
+      ? {iamt: Number(row.igstAmount)}
+      : {camt: Number(row.cgstAmount), samt: Number(row.sgstAmount)}),
+    csamt: 0,
+  };
+}
+
+function describeDocument(source: SectionDocument): object {
+  const date = formatPortalDate(source.businessDate);
+  return {
+    ...(source.isCreditNote
+      ? {ntty: 'C', nt_num: source.number, nt_dt: date}
+      : {inum: source.number, idt: date}),
+    val: Number(source.grandTotal),
+    itms: source.rates.map((rate, index) => ({
+      num: index + 1,
+      itm_det: describeRate(rate, source.isInterState),
+    })),
+  };
+}
+
+function groupByBuyer(
+  documents: SectionDocument[],
+  listKey: 'inv' | 'nt',
+): object[] {
+  return groupRows(documents, source => source.buyerGstin ?? '').map(group => ({
+    ctin: group[0].buyerGstin,
+    [listKey]: group.map(source => ({
+      ...describeDocument(source),
+      pos: source.placeOfSupply,
+      rchrg: 'N',
+      inv_typ: 'R',
+    })),
+  }));
+}
+
+function describeDocumentSections({
+  b2b = [],
+  b2cl = [],
+  cdnr = [],
+  cdnur = [],
+}: DocumentsBySection): object | undefined {
+  return omitEmptyArrays({
+    b2b: groupByBuyer(b2b, 'inv'),
+    b2cl: groupRows(b2cl, source => source.placeOfSupply).map(group => ({
+      pos: group[0].placeOfSupply,
+      inv: group.map(describeDocument),
+    })),
+    cdnr: groupByBuyer(cdnr, 'nt'),
+    cdnur: cdnur.map(source => ({
+      ...describeDocument(source),
+      typ: 'B2CL',
+      pos: source.placeOfSupply,
+    })),
+  });
+}
+
+function describeHsnRows(rows: HsnRow[]): object[] {
+  return rows
+    .filter(row => row.hsn)
+    .map((row, index) => ({
+      num: index + 1,
+      hsn_sc: row.hsn,
+      uqc: getUnitCode(row.unitLabel),
+      qty: Number(row.qty),
+      ...describeRate(row, true),
+      ...describeRate(row, false),
+    }));
+}
+
+function describeSeries(series: SeriesRow[]): object[] {
+  return groupRows(series, row => String(row.isCreditNote)).map(group => ({
+    ...getDocumentType(group[0]),
+    docs: group.map((row, index) => ({
+      num: index + 1,
+      from: row.firstNumber,
+      to: row.lastNumber,
+      totnum: row.totalCount,
+      cancel: row.cancelledCount,
+      net_issue: row.totalCount - row.cancelledCount,
+    })),
+  }));
+}
+
+function describeSummarySections(summary: Gstr1): object {
+  return {
+    ...omitEmptyArrays({
+      b2cs: summary.b2cs.map(row => ({
+        sply_ty: row.isInterState ? 'INTER' : 'INTRA',
+        typ: 'OE',
+        pos: row.placeOfSupply,
+        ...describeRate(row, row.isInterState),
+      })),
+    }),
+    nil: omitEmptyArrays({
+      inv: summary.nil.map(row => ({
+        sply_ty: row.supplyType,
+        nil_amt: Number(row.nilRated),
+        expt_amt: Number(row.exempt),
+        ngsup_amt: Number(row.nonGst),
+      })),
+    }),
+    hsn: omitEmptyArrays({
+      hsn_b2b: describeHsnRows(summary.hsnB2b),
+      hsn_b2c: describeHsnRows(summary.hsnB2c),
+    }),
+    doc_issue: omitEmptyArrays({doc_det: describeSeries(summary.series)}),
+  };
+}
+
+export function formatPortalJson({
+  gstin,
+  period,
+  documents,
+  summary,
+}: PortalFile): string {
+  return JSON.stringify({
+    gstin,
+    fp: formatPortalPeriod(period),
+    version: 'GST3.2.4',
+    hash: 'hash',
+    ...describeDocumentSections(documents),
+    ...(summary && describeSummarySections(summary)),
+  });
+}
