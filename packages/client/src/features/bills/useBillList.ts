@@ -31,7 +31,7 @@ export interface BillList {
   loadMore: () => void;
 }
 
-function useDebouncedSearch(search: string): string {
+export function useDebouncedSearch(search: string): string {
   const [debouncedSearch, setDebouncedSearch] = useState(search);
   useEffect(() => {
     const timer = setTimeout(
