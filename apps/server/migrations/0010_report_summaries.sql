@@ -1,5 +1,5 @@
 -- Sums of completed bills (is_return false) and credit notes (is_return true). They hold derived
--- data only: after TRUNCATE of all five tables, the next refresh rebuilds them.
+-- data only: after TRUNCATE of all six tables, the next refresh rebuilds them.
 
 -- The summaries include each write transaction whose store_clock value is at most summarized_through.
 CREATE TABLE summary_watermark (
@@ -17,6 +17,8 @@ CREATE TABLE sales_summary (
   tax_total numeric NOT NULL,
   grand_total numeric NOT NULL,
   discount_total numeric NOT NULL,
+  -- The sum of the positive round-offs.
+  round_up_total numeric NOT NULL,
   PRIMARY KEY (store_id, business_date, counter_id, is_return)
 );
 
@@ -29,6 +31,14 @@ CREATE TABLE payment_summary (
   document_count integer NOT NULL,
   amount numeric NOT NULL,
   PRIMARY KEY (store_id, business_date, counter_id, is_return, mode)
+);
+
+-- Cash from a shift's bills, less its cash refunds.
+CREATE TABLE shift_cash_summary (
+  store_id uuid NOT NULL,
+  shift_id uuid NOT NULL,
+  amount numeric NOT NULL,
+  PRIMARY KEY (store_id, shift_id)
 );
 
 -- The four text columns decide between CGST with SGST or UTGST, and IGST. An absent value is ''.
@@ -54,6 +64,9 @@ CREATE TABLE item_summary (
   item_id uuid NOT NULL,
   is_return boolean NOT NULL,
   qty numeric NOT NULL,
+  -- The part of qty that moved stock.
+  stocked_qty numeric NOT NULL,
   line_total numeric NOT NULL,
+  tax_amount numeric NOT NULL,
   PRIMARY KEY (store_id, grain, period_start, item_id, is_return)
 );

@@ -338,7 +338,7 @@ it('ignores a later change to a bill that keeps its status', async () => {
 it('rebuilds truncated summaries in the background task', async () => {
   const {shop, sale} = await createShopWithSale();
   await expectReportsToEqualRecount(shop, [sale]);
-  await sql`TRUNCATE summary_watermark, sales_summary, payment_summary, tax_summary, item_summary`.execute(
+  await sql`TRUNCATE summary_watermark, sales_summary, payment_summary, shift_cash_summary, tax_summary, item_summary`.execute(
     server.db,
   );
 

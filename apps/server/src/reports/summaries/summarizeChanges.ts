@@ -32,7 +32,7 @@ const BILL_SUPPLY = `
 
 // sign is whether the bill counts now minus whether it counted at the watermark: 1, 0 or -1.
 const CHANGED_DOCUMENTS = `
-  SELECT id, false AS is_return, sign, business_date, counter_id, subtotal, tax_total, grand_total,
+  SELECT id, false AS is_return, sign, business_date, counter_id, shift_id, subtotal, tax_total, grand_total,
     coalesce(
       nullif(nullif(payments, '[]'), 'null'),
       jsonb_build_array(jsonb_build_object('mode', payment_mode, 'amount', grand_total))
@@ -44,7 +44,7 @@ const CHANGED_DOCUMENTS = `
   ) AS change
   WHERE store_id = $1 AND changed_at > $2 AND sign <> 0
   UNION ALL
-  SELECT id, true, 1, business_date, counter_id, subtotal, tax_total, grand_total, refunds, supply.*
+  SELECT id, true, 1, business_date, counter_id, shift_id, subtotal, tax_total, grand_total, refunds, supply.*
   FROM credit_note, LATERAL (
     SELECT ${BILL_SUPPLY} FROM bill WHERE bill.store_id = $1 AND bill.id = credit_note.bill_id
   ) AS supply
@@ -60,19 +60,25 @@ const LINE_DISCOUNT = `
 const CHANGED_LINES = `
   SELECT is_return, business_date, counter_id, item_id, ${SUPPLY_COLUMNS},
     trim_scale(tax_percent) AS tax_percent,
+    stock_tracking IS DISTINCT FROM 'none' AS is_stocked,
     sign * round(qty * coalesce(pack_size, 1), 3) AS qty,
     sign * tax_amount AS tax_amount,
     sign * line_total AS line_total,
     sign * discount AS discount
   FROM document, LATERAL (
-    SELECT item_id, qty, pack_size, tax_percent, tax_amount, line_total, ${LINE_DISCOUNT} AS discount
+    SELECT item_id, qty, pack_size, stock_tracking, tax_percent, tax_amount, line_total, ${LINE_DISCOUNT} AS discount
     FROM bill_line
     WHERE NOT is_return AND store_id = $1 AND bill_id = document.id
     UNION ALL
-    SELECT item_id, qty, pack_size, tax_percent, tax_amount, line_total, 0
+    SELECT item_id, qty, pack_size, stock_tracking, tax_percent, tax_amount, line_total, 0
     FROM credit_note_line
     WHERE is_return AND store_id = $1 AND credit_note_id = document.id
   ) AS document_line`;
+
+const PAYMENTS_BY_MODE = `LATERAL (
+  SELECT mode, sum(amount) AS amount
+  FROM jsonb_to_recordset(payments) AS part (mode text, amount numeric(30, 2))
+  GROUP BY mode) AS payment`;
 
 const ACCUMULATIONS = [
   formatAccumulation(
@@ -84,6 +90,8 @@ const ACCUMULATIONS = [
       tax_total: 'sum(sign * tax_total)',
       grand_total: 'sum(sign * grand_total)',
       discount_total: 'sum(discount)',
+      round_up_total:
+        'sum(sign * greatest(grand_total - subtotal - tax_total, 0))',
     },
     `(SELECT business_date, counter_id, is_return, sign, subtotal, tax_total, grand_total, 0 AS discount
       FROM document
@@ -95,10 +103,13 @@ const ACCUMULATIONS = [
     'payment_summary',
     'business_date, counter_id, is_return, mode',
     {document_count: 'sum(sign)', amount: 'sum(sign * amount)'},
-    `document, LATERAL (
-      SELECT mode, sum(amount) AS amount
-      FROM jsonb_to_recordset(payments) AS part (mode text, amount numeric(30, 2))
-      GROUP BY mode) AS payment`,
+    `document, ${PAYMENTS_BY_MODE}`,
+  ),
+  formatAccumulation(
+    'shift_cash_summary',
+    'shift_id',
+    {amount: 'sum(CASE WHEN is_return THEN -amount ELSE sign * amount END)'},
+    `document, ${PAYMENTS_BY_MODE} WHERE shift_id IS NOT NULL AND mode = 'cash'`,
   ),
   formatAccumulation(
     'tax_summary',
@@ -112,7 +123,12 @@ const ACCUMULATIONS = [
   formatAccumulation(
     'item_summary',
     'grain, period_start, item_id, is_return',
-    {qty: 'sum(qty)', line_total: 'sum(line_total)'},
+    {
+      qty: 'sum(qty)',
+      stocked_qty: 'coalesce(sum(qty) FILTER (WHERE is_stocked), 0)',
+      line_total: 'sum(line_total)',
+      tax_amount: 'sum(tax_amount)',
+    },
     `line, unnest('{${GRAINS.join(',')}}'::text[]) AS grain,
       LATERAL (SELECT date_trunc(grain, business_date::timestamp)::date AS period_start) AS period`,
   ),

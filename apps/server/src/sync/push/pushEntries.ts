@@ -5,7 +5,9 @@ import type {
   Rejection,
   ShiftEntry,
 } from '@counterfoil/domain/schemas';
+import {recordAudit} from '../../audit/recordAudit';
 import {changeCustomerFigures} from '../../customerRecords/figures';
+import {findCustomers} from '../../customerRecords/repository';
 import {
   indexById,
   matchAny,
@@ -21,7 +23,12 @@ import {
   loadReferences,
   type CounterRecord,
 } from './references';
-import {checkRows, requireSameFields, type CheckedRows} from './rejections';
+import {
+  checkRows,
+  requireReference,
+  requireSameFields,
+  type CheckedRows,
+} from './rejections';
 
 interface EntryType {
   pushTable: PushTable;
@@ -109,6 +116,33 @@ export async function pushShiftEntries(
   return rejections;
 }
 
+async function auditOpeningEntries(
+  transaction: StoreTransaction,
+  entries: CustomerEntry[],
+): Promise<void> {
+  const openingEntries = entries.filter(({kind}) => kind === 'opening');
+  if (openingEntries.length === 0) {
+    return;
+  }
+  const customers = indexById(
+    await findCustomers(
+      transaction.db,
+      transaction.storeId,
+      openingEntries.map(entry => entry.customerId),
+    ),
+  );
+  await recordAudit(
+    transaction,
+    openingEntries.map(({customerId, amount, note}) => ({
+      entity: 'customer',
+      entityId: customerId,
+      entityName: requireReference(customers, 'customerId', customerId).name,
+      action: 'adjust',
+      newValues: {openingBalance: amount, note},
+    })),
+  );
+}
+
 export async function pushCustomerEntries(
   transaction: StoreTransaction,
   entries: CustomerEntry[],
@@ -125,5 +159,6 @@ export async function pushCustomerEntries(
       balance: kind === 'payment' ? negateDecimal(amount) : amount,
     })),
   );
+  await auditOpeningEntries(transaction, results);
   return rejections;
 }

@@ -1,0 +1,2 @@
+export * from './formatAuditValue';
+export * from './schemas';

@@ -1,0 +1,4 @@
+export * from './createDocumentRecorder';
+export * from './seedGeneratedMonth';
+export * from './seedWorkedMonth';
+export * from './readBooks';
