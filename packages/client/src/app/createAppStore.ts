@@ -1,5 +1,5 @@
 import {configureStore, type UnknownAction} from '@reduxjs/toolkit';
-import {v4 as createUuid} from 'uuid';
+import {v7 as createUuid} from 'uuid';
 import {languageChanged} from '../features/preferences/preferencesSlice';
 import {endSession, selectEmail, updateMember} from '../features/session';
 import {createI18n, matchLanguage} from '../locales';
@@ -42,6 +42,7 @@ function createThunkContext(
     authenticator,
     clock,
     crashReporter,
+    // Time-ordered ids keep inserts at one end of the server's indexes.
     createId: services.createId ?? (() => createUuid()),
     http: createAuthorizedHttp(
       services,
