@@ -99,7 +99,8 @@ it("refuses a biller's cancellation but stores the sale", async () => {
   expect(await getSaleState()).toEqual({status: 'completed', stockQty: '7'});
 });
 
-it('refuses a cancellation in a locked period but stores the sale', async () => {
+it('refuses a cancellation of a stored sale in a locked period', async () => {
+  await shop.owner.push(buildSalesPush(sale));
   await server.db
     .updateTable('store')
     .set({lockedThrough: '9000-01-01'})

@@ -17,7 +17,11 @@ import {claimReferences, type References} from './references';
 import {checkRows, rejectOnMismatch, RowError} from './rejections';
 
 /** A stored bill with the cancelReason and the cancel moves that were pushed. */
-type Cancellation = StoredBill & {moves: StockMove[]};
+type Cancellation = StoredBill & {
+  moves: StockMove[];
+  /** True when this push also stored the sale. */
+  isNew: boolean;
+};
 
 function checkCancellation(
   {actor, store}: StoreTransaction,
@@ -30,7 +34,12 @@ function checkCancellation(
       `role "${actor.role}" may not cancel a bill`,
     );
   }
-  const blocker = findCancellationBlocker(bill, creditNoteCount, store);
+  // A bill that arrives already cancelled is in no filed return, so a lock does not apply to it.
+  const blocker = findCancellationBlocker(
+    bill,
+    creditNoteCount,
+    bill.isNew ? {lockedThrough: null} : store,
+  );
   if (blocker === 'hasReturn') {
     throw new RowError(
       'BILL_HAS_RETURN',

@@ -87,6 +87,7 @@ export async function pushBills(
         ? {
             ...stored,
             cancelReason: pushed.cancelReason,
+            isNew: !knownIds.includes(pushed.id),
             moves: pushed.moves.filter(move => move.reason === 'cancel'),
           }
         : null;
