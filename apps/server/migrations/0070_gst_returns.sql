@@ -14,13 +14,14 @@ CREATE TABLE gst_filing (
   PRIMARY KEY (store_id, to_date)
 );
 
--- A return takes a missing HSN from the item, and replaces an invalid GSTIN with the customer's.
--- These two tables keep those values as they were at the lock.
+-- A return takes a missing HSN and the unit of a pack's contents from the item, and replaces an
+-- invalid GSTIN with the customer's. These two tables keep those values as they were at the lock.
 CREATE TABLE gst_filing_item (
   store_id uuid NOT NULL,
   to_date date NOT NULL,
   item_id uuid NOT NULL,
-  hsn text NOT NULL,
+  hsn text,
+  unit text NOT NULL,
   PRIMARY KEY (store_id, to_date, item_id)
 );
 

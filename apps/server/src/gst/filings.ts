@@ -15,7 +15,7 @@ import {
   loadPeriodScope,
   matchPeriod,
   selectCustomerTaxIds,
-  selectItemHsns,
+  selectItemDetails,
   type PeriodScope,
 } from './periodScope';
 import {DOCUMENT_SIGN} from './sources';
@@ -105,8 +105,8 @@ export async function lockPeriod(
     })
     .execute();
   await sql`
-    INSERT INTO gst_filing_item (store_id, to_date, item_id, hsn)
-    SELECT ${storeId}, ${to}, * FROM (${selectItemHsns(scope)}) AS source`.execute(
+    INSERT INTO gst_filing_item (store_id, to_date, item_id, hsn, unit)
+    SELECT ${storeId}, ${to}, * FROM (${selectItemDetails(scope)}) AS source`.execute(
     db,
   );
   await sql`

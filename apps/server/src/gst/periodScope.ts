@@ -59,14 +59,14 @@ export function matchPeriod({
     AND (document.business_date >= ${from} OR NOT EXISTS (SELECT FROM ${COVERING_FILINGS} AND to_date < ${from}))`;
 }
 
-/** Selects item_id and hsn: as they are now, or as they were at the lock. */
-export function selectItemHsns({
+/** Selects item_id, hsn and unit: as they are now, or as they were at the lock. */
+export function selectItemDetails({
   storeId,
   filing,
 }: PeriodScope): RawBuilder<unknown> {
   return filing
-    ? sql`SELECT item_id, hsn FROM gst_filing_item WHERE store_id = ${storeId} AND to_date = ${filing.toDate}`
-    : sql`SELECT id AS item_id, hsn FROM item WHERE store_id = ${storeId} AND hsn IS NOT NULL`;
+    ? sql`SELECT item_id, hsn, unit FROM gst_filing_item WHERE store_id = ${storeId} AND to_date = ${filing.toDate}`
+    : sql`SELECT id AS item_id, hsn, unit FROM item WHERE store_id = ${storeId}`;
 }
 
 /** Selects customer_id and tax_id likewise. A merged customer has the tax_id of the one that it was merged into. */

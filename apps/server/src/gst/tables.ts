@@ -20,7 +20,11 @@ export interface FilingRow extends FilingKey {
 declare module '../database/tables' {
   interface Tables {
     gstFiling: FilingRow;
-    gstFilingItem: FilingKey & {itemId: string; hsn: string};
+    gstFilingItem: FilingKey & {
+      itemId: string;
+      hsn: string | null;
+      unit: string;
+    };
     gstFilingCustomer: FilingKey & {customerId: string; taxId: string};
   }
 }

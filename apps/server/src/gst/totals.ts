@@ -9,7 +9,7 @@ import type {
 import {sql, type RawBuilder} from 'kysely';
 import type {Db} from '../database';
 import type {ReturnScope} from './parties';
-import {matchPeriod, selectItemHsns, type PeriodScope} from './periodScope';
+import {matchPeriod, selectItemDetails, type PeriodScope} from './periodScope';
 import {
   DOCUMENT_LINES,
   DOCUMENT_SIGN,
@@ -48,9 +48,11 @@ function readSingleRow<Row>(db: Db, query: RawBuilder<Row>): Promise<Row> {
 /** Sums the lines by every column that a section groups by. OFFSET 0 classifies a document once, not once per line. */
 function selectLineGroups(scope: ReturnScope): RawBuilder<unknown> {
   return sql`
-    SELECT section, is_registered, is_inter_state, place_of_supply, tax_percent, zero_tax_kind, unit,
-      hsn AS line_hsn, CASE WHEN hsn IS NULL THEN item_id END AS item_id,
-      sign * sum(qty) AS qty, sign * sum(taxable_amount) AS taxable_amount, sign * sum(tax_amount) AS tax_amount
+    SELECT section, is_registered, is_inter_state, place_of_supply, tax_percent, zero_tax_kind,
+      hsn AS line_hsn, CASE WHEN pack_size IS NULL THEN unit END AS line_unit,
+      CASE WHEN hsn IS NULL OR pack_size IS NOT NULL THEN item_id END AS item_id,
+      sign * sum(qty * coalesce(pack_size, 1)) AS qty,
+      sign * sum(taxable_amount) AS taxable_amount, sign * sum(tax_amount) AS tax_amount
     FROM (
       SELECT *, buyer_gstin IS NOT NULL AS is_registered, ${DOCUMENT_SIGN} AS sign
       FROM (${selectDocuments(scope)}) AS document OFFSET 0
@@ -76,9 +78,9 @@ export function readLineTotals(scope: ReturnScope): Promise<LineTotals> {
     scope.db,
     sql<LineTotals>`
       WITH total AS (
-        SELECT line_group.*, coalesce(line_hsn, item_hsn.hsn) AS hsn
+        SELECT line_group.*, coalesce(line_hsn, details.hsn) AS hsn, coalesce(line_unit, details.unit) AS unit
         FROM (${selectLineGroups(scope)}) AS line_group
-        LEFT JOIN (${selectItemHsns(scope)}) AS item_hsn USING (item_id)
+        LEFT JOIN (${selectItemDetails(scope)}) AS details USING (item_id)
       )
       SELECT ${toJsonArray(supplies)} AS supplies, ${toJsonArray(hsnTotals)} AS hsn_totals,
         json_build_object(
