@@ -1,4 +1,8 @@
-import {parseBillSearch, type BillFilter} from '@counterfoil/domain/bills';
+import {
+  parseBillSearch,
+  type BillFilter,
+  type BillSearchTerms,
+} from '@counterfoil/domain/bills';
 import {sql, type RawBuilder} from 'kysely';
 import {matchAny, toJsonb, type Db} from '../database';
 
@@ -32,22 +36,32 @@ async function matchCustomers(
     : sql`false`;
 }
 
+export function matchDocumentNumber(
+  column: 'bill_no' | 'note_no',
+  {billNo, sequence, billNoSuffix}: BillSearchTerms,
+): Condition {
+  const documentNo = sql.ref(column);
+  return joinConditions('OR', [
+    sql`${documentNo} = ${billNo}`,
+    // The first expression is that of the index bill_by_sequence.
+    sequence &&
+      sql`(ltrim(split_part(${documentNo}, '-', -1), '0') = ${sequence} AND ${documentNo} LIKE ${`%${billNoSuffix}`})`,
+  ]);
+}
+
 async function matchSearch(
   db: Db,
   storeId: string,
   search: string,
 ): Promise<Condition> {
-  const {billNo, sequence, billNoSuffix, namePart, phoneDigits} =
-    parseBillSearch(search);
+  const terms = parseBillSearch(search);
+  const {namePart, phoneDigits} = terms;
   const isMatchingCustomer = joinConditions('OR', [
     sql`strpos(lower(name), ${namePart}) > 0`,
     phoneDigits && sql`strpos(phone_key, ${phoneDigits}) > 0`,
   ]);
   return joinConditions('OR', [
-    sql`bill_no = ${billNo}`,
-    // The first expression is that of the index bill_by_sequence.
-    sequence &&
-      sql`(ltrim(split_part(bill_no, '-', -1), '0') = ${sequence} AND bill_no LIKE ${`%${billNoSuffix}`})`,
+    matchDocumentNumber('bill_no', terms),
     await matchCustomers(db, storeId, isMatchingCustomer),
   ]);
 }

@@ -43,13 +43,22 @@ export function parseBillSearch(search: string): BillSearchTerms {
   };
 }
 
+export function matchesDocumentNumber(
+  documentNo: string,
+  {billNo, sequence, billNoSuffix}: BillSearchTerms,
+): boolean {
+  return (
+    documentNo === billNo ||
+    (trimLeadingZeros(documentNo.replace(/^.*-/, '')) === sequence &&
+      documentNo.endsWith(billNoSuffix))
+  );
+}
+
 function matchesSearch({billNo, buyer}: Bill, search: string): boolean {
   const terms = parseBillSearch(search);
   const phoneDigits = buyer?.phone?.replace(/\D/g, '') ?? '';
   return (
-    billNo === terms.billNo ||
-    (trimLeadingZeros(billNo.replace(/^.*-/, '')) === terms.sequence &&
-      billNo.endsWith(terms.billNoSuffix)) ||
+    matchesDocumentNumber(billNo, terms) ||
     (buyer?.name ?? '').toLowerCase().includes(terms.namePart) ||
     (terms.phoneDigits !== null && phoneDigits.includes(terms.phoneDigits))
   );

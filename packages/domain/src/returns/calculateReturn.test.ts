@@ -5,16 +5,16 @@ import {calculateReturn, getDefaultRefunds} from '.';
 import {buildSale} from '../../../../test/support/builders';
 import {sumMoney} from '../money';
 
-/** Each step is [lineIndex, qty] and becomes one credit note. */
+/** Each step is [lineIndex, qty, other selection fields] and becomes one credit note. */
 function returnInSteps({lines}, steps) {
   return steps.reduce(
-    (earlierNotes, [lineIndex, qty]) => [
+    (earlierNotes, [lineIndex, qty, fields]) => [
       ...earlierNotes,
       calculateReturn(
         {
           billLines: lines,
           earlierNotes,
-          selections: [{billLineId: lines[lineIndex].id, qty}],
+          selections: [{billLineId: lines[lineIndex].id, qty, ...fields}],
         },
         randomUUID,
       ),
@@ -73,6 +73,41 @@ it('returns stock to the batches that supplied it', () => {
     {batchNo: 'A', qty: '1'},
     {batchNo: 'B', qty: '1'},
   ]);
+});
+
+it('returns stock to the chosen batch first', () => {
+  const batches = [
+    {batchNo: 'A', qty: '2'},
+    {batchNo: 'B', qty: '1'},
+  ];
+  const sale = buildSale({lines: [{qty: '3', batches}]});
+  const [note] = returnInSteps(sale, [[0, '2', {batchNo: 'B'}]]);
+  expect(note.lines[0].batches).toEqual([
+    {batchNo: 'B', qty: '1'},
+    {batchNo: 'A', qty: '1'},
+  ]);
+});
+
+it('refunds loose units at their share of the pack price, up to exactly the line', () => {
+  const sale = buildSale({
+    lines: [{qty: '2', unit: 'carton', packSize: '24', unitPrice: '500'}],
+  });
+  const notes = returnInSteps(sale, [
+    [0, '1'],
+    [0, '5', {looseUnit: 'pcs'}],
+    [0, '19', {looseUnit: 'pcs'}],
+  ]);
+  expect(notes.map(note => note.lines[0])).toMatchObject([
+    {unit: 'carton', packSize: '24', lineTotal: '500.00'},
+    {unit: 'pcs', packSize: undefined, lineTotal: '104.17'},
+    {unit: 'pcs', packSize: undefined, lineTotal: '395.83'},
+  ]);
+});
+
+it('refuses a serial number that has already been returned', () => {
+  const sale = buildSale({lines: [{qty: '2', serialNumbers: ['A', 'B']}]});
+  const step = [0, '1', {serialNumbers: ['A']}];
+  expect(() => returnInSteps(sale, [step, step])).toThrow(RangeError);
 });
 
 it('refunds the unpaid part to credit before any cash', () => {

@@ -5,7 +5,6 @@ import {
   type LineTotals,
 } from '../billing';
 import {
-  compareDecimals,
   divideMoney,
   getMaxDecimal,
   getMinDecimal,
@@ -25,11 +24,20 @@ import type {
   CreditNoteLine,
   DocumentTotals,
 } from '../schemas';
-import {getReturnableLines, type ReturnableLine} from './returnableLines';
+import {
+  getReturnableLines,
+  isOverReturn,
+  sumLooseQty,
+  type ReturnableLine,
+} from './returnableLines';
 
 export interface ReturnSelection {
   billLineId: string;
   qty: Decimal;
+  /** The item's own unit, when qty counts loose units of a line that sold packs. */
+  looseUnit?: string;
+  /** The batch that takes the stock first. It defaults to the line's first batch. */
+  batchNo?: string;
   serialNumbers?: string[];
 }
 
@@ -46,12 +54,10 @@ export interface ReturnRequest {
 /** Each amount is its share for everything returned so far, less earlier returns, so the parts add up exactly. */
 function calculateReturnedTotals(
   {line, returnedLines}: ReturnableLine,
-  qty: Decimal,
+  returned: Pick<CreditNoteLine, 'qty' | 'packSize'>,
 ): LineTotals {
-  const cumulativeQty = sumDecimals([
-    qty,
-    ...returnedLines.map(returned => returned.qty),
-  ]);
+  const soldQty = sumLooseQty([line]);
+  const cumulativeQty = sumLooseQty([...returnedLines, returned]);
   const subtractReturned = (
     amount: Decimal,
     getAmount: (totals: LineTotals) => Decimal,
@@ -63,7 +69,7 @@ function calculateReturnedTotals(
   const calculateShare = (field: keyof LineTotals): Decimal =>
     subtractReturned(
       toMoney(
-        divideMoney(multiplyDecimals(line[field], cumulativeQty), line.qty),
+        divideMoney(multiplyDecimals(line[field], cumulativeQty), soldQty),
       ),
       totals => totals[field],
     );
@@ -84,9 +90,13 @@ function calculateReturnedTotals(
 function takeFromBatches(
   batches: BatchQty[],
   stockUnitQty: Decimal,
+  firstBatchNo: string | undefined,
 ): BatchQty[] {
   let unassignedQty = stockUnitQty;
-  return batches.flatMap(batch => {
+  return [
+    ...batches.filter(({batchNo}) => batchNo === firstBatchNo),
+    ...batches.filter(({batchNo}) => batchNo !== firstBatchNo),
+  ].flatMap(batch => {
     const qty = getMinDecimal(batch.qty, unassignedQty);
     unassignedQty = subtractDecimals(unassignedQty, qty);
     return isPositive(qty) ? [{...batch, qty}] : [];
@@ -95,49 +105,43 @@ function takeFromBatches(
 
 function createCreditNoteLine(
   returnable: ReturnableLine,
-  {qty, serialNumbers}: ReturnSelection,
+  {qty, looseUnit, batchNo, serialNumbers}: ReturnSelection,
   id: string,
 ): CreditNoteLine {
-  const {line, remainingQty, remainingBatches} = returnable;
-  if (!isPositive(qty) || compareDecimals(qty, remainingQty) > 0) {
+  const {line, remainingQty, remainingLooseQty, remainingBatches} = returnable;
+  const returned = {
+    qty,
+    unit: looseUnit ?? line.unit,
+    packSize: looseUnit ? undefined : line.packSize,
+    serialNumbers,
+  };
+  if (!isPositive(qty) || isOverReturn(returnable, returned)) {
     throw new RangeError(
-      `qty for billLineId ${line.id} must be greater than 0 and at most ${remainingQty}; received ${qty}`,
+      `billLineId ${line.id} needs unreturned serialNumbers and a qty greater than 0 and at most ${looseUnit ? remainingLooseQty : remainingQty}; received ${qty}`,
     );
   }
-  const {
-    itemId,
-    name,
-    unit,
-    taxPercent,
-    hsn,
-    zeroTaxKind,
-    stockTracking,
-    packSize,
-  } = line;
+  const {itemId, name, taxPercent, hsn, zeroTaxKind, stockTracking} = line;
   return {
     id,
     billLineId: line.id,
     itemId,
     name,
-    unit,
-    qty,
+    ...returned,
     taxPercent,
-    ...calculateReturnedTotals(returnable, qty),
+    ...calculateReturnedTotals(returnable, returned),
     hsn,
     zeroTaxKind,
     stockTracking,
-    packSize,
-    serialNumbers,
     batches:
       line.batches &&
-      takeFromBatches(remainingBatches, getStockUnitQty({qty, packSize})),
+      takeFromBatches(remainingBatches, getStockUnitQty(returned), batchNo),
   };
 }
 
 /**
  * Calculates a credit note from the bill's stored amounts. grandTotal is the
  * total returned so far, rounded to the unit, minus earlier refunds.
- * Throws RangeError when a selection's qty exceeds its line's remainingQty.
+ * Throws RangeError when a selection exceeds what is left of its line.
  */
 export function calculateReturn(
   {billLines, earlierNotes, selections}: ReturnRequest,

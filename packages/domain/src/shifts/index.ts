@@ -1,1 +1,4 @@
+export * from './describeShift';
+export * from './entries';
+export * from './schemas';
 export * from './summarizeShift';

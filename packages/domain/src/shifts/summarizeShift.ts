@@ -1,18 +1,30 @@
 import {getBillPayments, sumPaymentsByMode} from '../billing';
-import {subtractDecimals, sumMoney, toMoney, type Decimal} from '../money';
+import {
+  compareDecimals,
+  isZero,
+  negateDecimal,
+  subtractDecimals,
+  sumMoney,
+  toMoney,
+  type Decimal,
+} from '../money';
 import {
   PAYMENT_MODES,
   type BillInput,
   type CreditNoteInput,
   type CustomerEntry,
+  type Payment,
   type PaymentMode,
   type ShiftEntry,
   type ShiftEntryKind,
 } from '../schemas';
+import type {ShiftModeTotals, ShiftSummary} from './schemas';
+
+type DrawerEntry = Pick<ShiftEntry, 'kind' | 'amount'>;
 
 /** The records that share one shiftId. */
 export interface ShiftRecords {
-  shiftEntries: readonly Pick<ShiftEntry, 'kind' | 'amount'>[];
+  shiftEntries: readonly DrawerEntry[];
   bills: readonly Pick<
     BillInput,
     'status' | 'paymentMode' | 'payments' | 'grandTotal'
@@ -21,49 +33,21 @@ export interface ShiftRecords {
   customerEntries: readonly CustomerEntry[];
 }
 
-export interface ShiftModeTotals {
-  mode: PaymentMode;
-  sales: Decimal;
-  refunds: Decimal;
-  collections: Decimal;
-  /** sales − refunds + collections */
-  net: Decimal;
-}
+export type PaymentSource = 'sales' | 'refunds' | 'collections';
 
-export interface ShiftSummary {
+/** The payments of a shift, one by one or already summed by mode. */
+export interface ShiftPayments extends Record<PaymentSource, Payment[]> {
   billCount: number;
-  modeTotals: ShiftModeTotals[];
-  openingCash: Decimal;
-  cashIn: Decimal;
-  cashOut: Decimal;
-  expenses: Decimal;
-  expectedCash: Decimal;
-  /** Null while the shift is open. */
-  countedCash: Decimal | null;
-  /** countedCash − expectedCash; negative for a shortage. */
-  cashDifference: Decimal | null;
 }
 
-/** A cancelled bill counts nowhere: its money is taken to have gone back from the same drawer. */
-export function summarizeShift({
-  shiftEntries,
-  bills,
-  creditNotes,
-  customerEntries,
-}: ShiftRecords): ShiftSummary {
-  const completedBills = bills.filter(bill => bill.status === 'completed');
-  const salePayments = completedBills.flatMap(getBillPayments);
-  const refundPayments = creditNotes.flatMap(note => note.refunds);
-  const collectedPayments = customerEntries.flatMap(entry =>
-    entry.kind === 'payment'
-      ? [{mode: entry.paymentMode, amount: entry.amount}]
-      : [],
-  );
-
+export function summarizeShiftPayments(
+  entries: readonly DrawerEntry[],
+  payments: ShiftPayments,
+): ShiftSummary {
   const sumMode = (mode: PaymentMode): ShiftModeTotals => {
-    const sales = sumPaymentsByMode(salePayments, mode);
-    const refunds = sumPaymentsByMode(refundPayments, mode);
-    const collections = sumPaymentsByMode(collectedPayments, mode);
+    const sales = sumPaymentsByMode(payments.sales, mode);
+    const refunds = sumPaymentsByMode(payments.refunds, mode);
+    const collections = sumPaymentsByMode(payments.collections, mode);
     return {
       mode,
       sales,
@@ -74,9 +58,7 @@ export function summarizeShift({
   };
   const sumEntries = (kind: ShiftEntryKind): Decimal =>
     sumMoney(
-      shiftEntries
-        .filter(entry => entry.kind === kind)
-        .map(entry => entry.amount),
+      entries.filter(entry => entry.kind === kind).map(entry => entry.amount),
     );
 
   const openingCash = sumEntries('open');
@@ -89,11 +71,13 @@ export function summarizeShift({
       sumMoney([cashOut, expenses]),
     ),
   );
-  const countedCash = shiftEntries.some(entry => entry.kind === 'close')
+  const countedCash = entries.some(entry => entry.kind === 'close')
     ? sumEntries('close')
     : null;
   return {
-    billCount: completedBills.length,
+    billCount: payments.billCount,
+    salesTotal: sumMoney(payments.sales.map(({amount}) => amount)),
+    refundTotal: sumMoney(payments.refunds.map(({amount}) => amount)),
     modeTotals: PAYMENT_MODES.map(sumMode),
     openingCash,
     cashIn,
@@ -104,4 +88,75 @@ export function summarizeShift({
     cashDifference:
       countedCash && toMoney(subtractDecimals(countedCash, expectedCash)),
   };
+}
+
+/** A cancelled bill counts nowhere: its money is taken to have gone back from the same drawer. */
+export function summarizeShift({
+  shiftEntries,
+  bills,
+  creditNotes,
+  customerEntries,
+}: ShiftRecords): ShiftSummary {
+  const completedBills = bills.filter(bill => bill.status === 'completed');
+  return summarizeShiftPayments(shiftEntries, {
+    billCount: completedBills.length,
+    sales: completedBills.flatMap(getBillPayments),
+    refunds: creditNotes.flatMap(note => note.refunds),
+    collections: customerEntries.flatMap(entry =>
+      entry.kind === 'payment'
+        ? [{mode: entry.paymentMode, amount: entry.amount}]
+        : [],
+    ),
+  });
+}
+
+export type ShiftFigureName =
+  PaymentSource | 'openingCash' | 'cashIn' | 'cashOut' | 'expenses';
+
+/** amount is negative for money that left the shop. */
+export type ShiftFigure = [name: ShiftFigureName, amount: Decimal];
+
+function omitZeroFigures(figures: ShiftFigure[]): ShiftFigure[] {
+  return figures.filter(([, amount]) => !isZero(amount));
+}
+
+/** Lists the figures that sum to the mode's net. */
+export function listModeFigures(totals: ShiftModeTotals): ShiftFigure[] {
+  return omitZeroFigures([
+    ['sales', totals.sales],
+    ['collections', totals.collections],
+    ['refunds', negateDecimal(totals.refunds)],
+  ]);
+}
+
+/** Lists the figures that sum to expectedCash. */
+export function listDrawerFigures(summary: ShiftSummary): ShiftFigure[] {
+  return [
+    ['openingCash', summary.openingCash],
+    ...summary.modeTotals
+      .filter(({mode}) => mode === 'cash')
+      .flatMap(listModeFigures),
+    ...omitZeroFigures([
+      ['cashIn', summary.cashIn],
+      ['cashOut', negateDecimal(summary.cashOut)],
+      ['expenses', negateDecimal(summary.expenses)],
+    ]),
+  ];
+}
+
+export function listUsedModes({modeTotals}: ShiftSummary): ShiftModeTotals[] {
+  return modeTotals.filter(totals => listModeFigures(totals).length > 0);
+}
+
+export interface CountResult {
+  kind: 'shortage' | 'exact' | 'excess';
+  /** Never negative. */
+  amount: Decimal;
+}
+
+export function classifyCashDifference(cashDifference: Decimal): CountResult {
+  const sign = compareDecimals(cashDifference, '0');
+  return sign < 0
+    ? {kind: 'shortage', amount: negateDecimal(cashDifference)}
+    : {kind: sign > 0 ? 'excess' : 'exact', amount: cashDifference};
 }

@@ -11,7 +11,11 @@ import {
   sumMoney,
 } from '@counterfoil/domain/money';
 import type {NoticeDetails} from '@counterfoil/domain/notices';
-import {getReturnableLines} from '@counterfoil/domain/returns';
+import {
+  getReturnableLines,
+  isOverReturn,
+  sumLooseQty,
+} from '@counterfoil/domain/returns';
 import type {
   BillLine,
   BillWithLines,
@@ -23,17 +27,40 @@ import {indexById} from '../../database';
 import type {PushedCreditNote} from './parsePush';
 import {rejectOnMismatch, RowError} from './rejections';
 
-const FIELDS_FROM_BILL_LINE = [
-  'itemId',
-  'taxPercent',
-  'packSize',
-  'stockTracking',
-];
+const FIELDS_FROM_BILL_LINE = ['itemId', 'taxPercent', 'stockTracking'];
 
 // A device rounds against the earlier returns that it knows of, which the server cannot tell.
 // So amounts are checked against bounds, in currency units, and not recalculated.
 const LINE_AMOUNT_TOLERANCE = 1;
 const ROUND_OFF_TOLERANCE = 2;
+
+function checkSoldUnits(
+  line: CreditNoteLine,
+  index: number,
+  billLine: BillLine,
+): void {
+  const soldQty = sumLooseQty([billLine]);
+  const returnedQty = sumLooseQty([line]);
+  if (compareDecimals(returnedQty, soldQty) > 0) {
+    throw new RowError(
+      'INVALID_ROW',
+      `lines.${index}.qty must be at most ${soldQty} in the item's unit; received ${returnedQty}`,
+    );
+  }
+  const soldSerialNumbers = new Set(billLine.serialNumbers);
+  const soldBatchNos = new Set(billLine.batches?.map(({batchNo}) => batchNo));
+  if (
+    line.serialNumbers?.some(
+      serialNumber => !soldSerialNumbers.has(serialNumber),
+    ) ||
+    line.batches?.some(({batchNo}) => !soldBatchNos.has(batchNo))
+  ) {
+    throw new RowError(
+      'INVALID_ROW',
+      `lines.${index}.serialNumbers and batches must be among the bill line's`,
+    );
+  }
+}
 
 function checkLine(
   line: CreditNoteLine,
@@ -46,10 +73,13 @@ function checkLine(
       `lines.${index}.billLineId must name a line of the bill, once`,
     );
   }
+  // A line without packSize returns loose units of the packs that were sold.
   const [changedField] = findChangedFields(
     billLine,
     line,
-    FIELDS_FROM_BILL_LINE,
+    line.packSize
+      ? [...FIELDS_FROM_BILL_LINE, 'packSize']
+      : FIELDS_FROM_BILL_LINE,
   );
   if (changedField) {
     throw new RowError(
@@ -57,16 +87,11 @@ function checkLine(
       `lines.${index}.${changedField} must equal the bill line's`,
     );
   }
-  if (compareDecimals(line.qty, billLine.qty) > 0) {
-    throw new RowError(
-      'INVALID_ROW',
-      `lines.${index}.qty must be at most ${billLine.qty}; received ${line.qty}`,
-    );
-  }
+  checkSoldUnits(line, index, billLine);
   for (const field of ['lineTotal', 'taxAmount'] as const) {
     const share = divideMoney(
-      multiplyDecimals(billLine[field], line.qty),
-      billLine.qty,
+      multiplyDecimals(billLine[field], sumLooseQty([line])),
+      sumLooseQty([billLine]),
     );
     if (share.minus(line[field]).abs().gt(LINE_AMOUNT_TOLERANCE)) {
       throw new RowError(
@@ -131,12 +156,14 @@ export function* flagCreditNote(
   if (bill.status === 'cancelled') {
     yield {kind: 'returnOfCancelledBill', ...subject};
   }
-  const qtyByLineId = new Map(
-    note.lines.map(line => [line.billLineId, line.qty]),
+  const linesByBillLineId = new Map(
+    note.lines.map(line => [line.billLineId, line]),
   );
   const overReturned = getReturnableLines(bill.lines, earlierNotes).find(
-    ({line, remainingQty}) =>
-      compareDecimals(qtyByLineId.get(line.id) ?? '0', remainingQty) > 0,
+    returnable => {
+      const line = linesByBillLineId.get(returnable.line.id);
+      return line && isOverReturn(returnable, line);
+    },
   );
   if (overReturned) {
     yield {kind: 'overReturn', ...subject, itemName: overReturned.line.name};

@@ -70,6 +70,17 @@ it('keeps an over-return from two devices and tells the owner', async () => {
   ]);
 });
 
+it('keeps a serial number that two devices returned and tells the owner', async () => {
+  const serialSale = await shop.addSale({
+    lines: [{item, qty: '2', serialNumbers: ['A1', 'B2']}],
+  });
+  await shop.owner.push(buildReturnPush(serialSale, {serialNumbers: ['A1']}));
+  await shop.owner.push(buildReturnPush(serialSale, {serialNumbers: ['A1']}));
+  expect(await getNoticeDetails(shop)).toMatchObject([
+    {kind: 'overReturn', billId: serialSale.bill.id},
+  ]);
+});
+
 it('keeps a return against a bill that was cancelled meanwhile and tells the owner', async () => {
   await shop.owner.push(buildSalesPush(buildCancelledSale(sale)));
   await shop.owner.push(buildReturnPush(sale));
@@ -96,6 +107,21 @@ it.each([
     'an unknown bill line',
     'INVALID_ROW',
     note => (note.lines[0].billLineId = randomUUID()),
+  ],
+  [
+    'a serial number that was not sold',
+    'INVALID_ROW',
+    note => (note.lines[0].serialNumbers = ['A1']),
+  ],
+  [
+    'a batch that was not sold',
+    'INVALID_ROW',
+    note => (note.lines[0].batches = [{batchNo: 'A', qty: '1'}]),
+  ],
+  [
+    'a pack that was not sold',
+    'INVALID_ROW',
+    note => (note.lines[0].packSize = '2'),
   ],
   ['more than was sold', 'INVALID_ROW', note => (note.lines[0].qty = '3')],
   [
