@@ -17,6 +17,9 @@ export interface AuditQuery {
   filter: AuditFilter;
 }
 
+/** jsonb orders keys by length, which would bury these. */
+const LEADING_FIELDS = ['price', 'amount', 'total', 'stockQty'];
+
 const COUNTER_LABEL = sql<string | null>`(
   SELECT counter.name || ' (' || counter_code || ')'
   FROM counter_series AS series JOIN counter ON counter.store_id = series.store_id AND counter.id = counter_id
@@ -55,7 +58,12 @@ function listChanges(
 ): AuditChange[] {
   const getRateLabel = (id: unknown): unknown =>
     taxRatesById.get(String(id))?.label ?? id;
-  const fields = Object.keys({...oldValues, ...newValues});
+  const fields = [
+    ...new Set([
+      ...LEADING_FIELDS,
+      ...Object.keys({...oldValues, ...newValues}),
+    ]),
+  ];
   return fields
     .filter(field => field !== 'mergedIntoId')
     .map(field => {

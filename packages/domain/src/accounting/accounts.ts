@@ -1,3 +1,5 @@
+import {isIndianStore} from '../india';
+
 /** The chart of accounts, in trial balance order. The names are those of exported files. */
 export const ACCOUNT_NAMES = {
   cash: 'Cash',
@@ -59,5 +61,18 @@ export const TAX_ACCOUNTS = {
 export function isTaxAccount(account: Account): boolean {
   return Object.values(TAX_ACCOUNTS).some(accounts =>
     Object.values<Account>(accounts).includes(account),
+  );
+}
+
+/** Leaves out the tax accounts that a store of this country does not use. */
+export function listStoreAccounts(store: {currency: string}): Account[] {
+  const plainAccounts: Account[] = [
+    TAX_ACCOUNTS.output.plain,
+    TAX_ACCOUNTS.input.plain,
+  ];
+  return ACCOUNTS.filter(
+    account =>
+      !isTaxAccount(account) ||
+      plainAccounts.includes(account) !== isIndianStore(store),
   );
 }

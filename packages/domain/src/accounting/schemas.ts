@@ -24,7 +24,7 @@ export const bookFilterSchema = z.object({
     .default('')
     .describe('Part of the name of an item, customer or supplier'),
   sort: z
-    .enum(['name', 'stockValue', 'salesAmount', 'grossProfit'])
+    .enum(['name', 'unitCost', 'stockValue', 'salesAmount', 'grossProfit'])
     .default('name')
     .describe('Applies to stock-valuation and profit-by-item'),
   direction: z.enum(['asc', 'desc']).default('asc'),
@@ -44,7 +44,6 @@ const voucherHeaderSchema = z.object({
   date: z.string(),
   number: z.string().nullable(),
   note: z.string().nullable(),
-  billId: z.string().nullable(),
   party: z.object({id: z.string(), name: z.string()}).nullable(),
 });
 export type VoucherHeader = z.infer<typeof voucherHeaderSchema>;
@@ -104,6 +103,7 @@ export const itemAmountsSchema = profitFiguresSchema.extend({
   soldValue: decimalSchema,
   stockValue: decimalSchema,
 });
+export type ItemAmounts = z.infer<typeof itemAmountsSchema>;
 
 const itemPageSchema = createPageSchema(
   itemAmountsSchema.extend({

@@ -74,8 +74,10 @@ function selectItemRows(
     WHERE ${ROW_CONDITIONS[name]})`;
 }
 
+/** A missing cost sorts below a cost of 0. */
 function selectOrder({sort, direction}: BookQuery): RawBuilder<unknown> {
-  const value = sort === 'name' ? sql`lower(name)` : sql.ref(sort);
+  const value =
+    sort === 'name' ? sql`lower(name)` : sql`coalesce(${sql.ref(sort)}, -1)`;
   return sql`${value} ${sql.raw(direction)}, id`;
 }
 

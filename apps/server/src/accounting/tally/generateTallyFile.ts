@@ -81,7 +81,7 @@ async function* generateOpeningJournal(
 }
 
 function formatDocumentVoucher({store}: RangeQuery, voucher: Voucher): string {
-  const {id, kind, date, number, note, party, partyTaxId, billId} = voucher;
+  const {id, kind, date, number, note, party, partyTaxId} = voucher;
   const type = VOUCHER_TYPES[kind];
   const entries = roundPostings(voucher.postings).map(({account, amount}) => ({
     ledgerName: getLedgerName(account, party),
@@ -103,7 +103,8 @@ function formatDocumentVoucher({store}: RangeQuery, voucher: Voucher): string {
         PARTYLEDGERNAME: entries[0]?.ledgerName,
         PARTYGSTIN: isIndianStore(store) ? partyTaxId : null,
         STATENAME: stateName,
-        PLACEOFSUPPLY: billId && stateName,
+        PLACEOFSUPPLY:
+          kind === 'sale' || kind === 'creditNote' ? stateName : null,
       }),
     },
   });

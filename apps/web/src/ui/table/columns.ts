@@ -11,6 +11,8 @@ export interface Column<Row> {
   isNumeric?: boolean;
   /** Hides the column when the table is narrower than 480 (sm), 720 (md) or 960 (lg) pixels. */
   hideBelow?: keyof typeof TABLE_BREAKPOINTS_PX;
+  /** Hides the column from that width on, for one that stands in for hidden columns. */
+  hideFrom?: keyof typeof TABLE_BREAKPOINTS_PX;
   /** Makes the column sortable in the browser. */
   getSortValue?: (row: Row) => string | number | null | undefined;
   /** Makes the column sortable by the caller, who receives `onSortChange`. */
@@ -28,8 +30,9 @@ export function getVisibleColumns<Row>(
   tableWidth: number,
 ): Column<Row>[] {
   return columns.filter(
-    ({hideBelow}) =>
-      !hideBelow || tableWidth >= TABLE_BREAKPOINTS_PX[hideBelow],
+    ({hideBelow, hideFrom}) =>
+      (!hideBelow || tableWidth >= TABLE_BREAKPOINTS_PX[hideBelow]) &&
+      (!hideFrom || tableWidth < TABLE_BREAKPOINTS_PX[hideFrom]),
   );
 }
 

@@ -1,0 +1,2 @@
+export * from './useBook';
+export * from './useBookFormatters';

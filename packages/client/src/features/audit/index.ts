@@ -1,0 +1,2 @@
+export * from './useAuditLog';
+export * from './useDescribeAuditEntry';
