@@ -1,9 +1,11 @@
 import {useStatement} from '@counterfoil/client/features/credit';
 import {getPresetRange} from '@counterfoil/client/features/dateRanges';
+import {useFormatters} from '@counterfoil/client/features/formatting';
 import {useToday} from '@counterfoil/client/features/session';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
+  AppText,
   Banner,
   Button,
   DateRangeControl,
@@ -25,6 +27,7 @@ export function CustomerStatementScreen({
   const [range, setRange] = useState(getPresetRange('last30Days', useToday()));
   const {entries, summary, notice, emptyState, isDeviceOnly, retry, outputs} =
     useStatement(customer, range);
+  const {formatDate} = useFormatters();
   const csv = useShareDownload();
   const pdf = useShareDownload();
 
@@ -84,6 +87,11 @@ export function CustomerStatementScreen({
                   retry && {label: t('common:actions.retry'), onPress: retry}
                 }
               />
+            )}
+            {!isDeviceOnly && (
+              <AppText variant="caption">
+                {formatDate(range.from)} – {formatDate(range.to)}
+              </AppText>
             )}
             {summary.length > 0 && <FactCard facts={summary} />}
           </>

@@ -47,7 +47,10 @@ export function CustomersPage(): ReactElement {
   const addButtons = (
     <>
       {role === 'owner' && (
-        <ButtonLink icon={IoCloudUploadOutline} to="/import?kind=customers">
+        <ButtonLink
+          icon={IoCloudUploadOutline}
+          to="/import?kind=customers"
+          className="max-sm:hidden">
           {t('import')}
         </ButtonLink>
       )}

@@ -60,6 +60,7 @@ function useEntryColumns(hasBalances: boolean): Column<LedgerEntry>[] {
       header: t('balance.label'),
       isNumeric: true,
       width: 140,
+      hideBelow: 'sm',
       renderCell: ({balance}) => balance && formatMoney(balance, {fixed: true}),
     },
   ];

@@ -4,10 +4,11 @@ import {
 } from '@counterfoil/client/features/credit';
 import {useFormatters} from '@counterfoil/client/features/formatting';
 import type {LedgerEntry} from '@counterfoil/domain/credit';
-import {isNegative} from '@counterfoil/domain/money';
+import {isNegative, type Decimal} from '@counterfoil/domain/money';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AppText, ListCard} from '../../../components';
+import {StyleSheet} from 'react-native';
+import {AppText, Card, Column, Row} from '../../../components';
 import {useAppNavigation} from '../../../navigation';
 
 interface LedgerEntryCardProps {
@@ -15,11 +16,11 @@ interface LedgerEntryCardProps {
   entry: LedgerEntry;
 }
 
-function RunningBalance({balance}: {balance: string}): ReactElement {
+function RunningBalance({balance}: {balance: Decimal}): ReactElement {
   const {t} = useTranslation('credit');
   const {label, amount} = useDescribeCustomerBalance()(balance);
   return (
-    <AppText variant="caption" align="right">
+    <AppText variant="caption" align="right" style={styles.balance}>
       {isNegative(balance) ? label : t('balance.label')} {amount}
     </AppText>
   );
@@ -43,20 +44,23 @@ export function LedgerEntryCard({
   }
 
   return (
-    <ListCard
-      title={title}
-      subtitle={details}
-      trailing={
-        <>
+    <Card onPress={kind === 'opening' ? undefined : openDocument}>
+      <Column gap="xs">
+        <Row justify="space-between" wrap>
+          <AppText variant="strong">{title}</AppText>
           <AppText
             variant="strong"
             color={isNegative(amount) ? 'successText' : 'text'}>
             {formatMoney(amount)}
           </AppText>
+        </Row>
+        <Row justify="space-between" gap="xs" wrap>
+          <AppText variant="caption">{details}</AppText>
           {balance !== undefined && <RunningBalance balance={balance} />}
-        </>
-      }
-      onPress={kind === 'opening' ? undefined : openDocument}
-    />
+        </Row>
+      </Column>
+    </Card>
   );
 }
+
+const styles = StyleSheet.create({balance: {flexGrow: 1}});
