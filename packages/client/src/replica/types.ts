@@ -51,7 +51,7 @@ export type OutboxEntry = OutboxRecord & {
   sequence: number;
   /** An acknowledged entry stays until the next complete pull, whose figures include it. */
   status: 'pending' | 'acknowledged' | 'rejected';
-  /** The server's last refusal. With UNKNOWN_REFERENCE, the entry is still pending. */
+  /** The server's last refusal. With UNKNOWN_REFERENCE or FORBIDDEN, the entry is still pending. */
   rejection?: Pick<Rejection, 'code' | 'message'>;
 };
 

@@ -126,6 +126,18 @@ it('halves a batch after a 413, and sends items and customers before their bills
   ]);
 });
 
+it('holds a change that was sent under a stale owner role until an owner syncs', async () => {
+  const {dispatch, items, member, shop} = await createOfflineClient();
+  const item = await dispatch(saveItem({...items[0], id: undefined}));
+  const bill = await dispatch(sellItem(item));
+
+  for (const role of ['biller', 'owner']) {
+    member.role = role;
+    await dispatch(syncNow());
+    expect(shop.bills.has(bill.id)).toBe(role === 'owner');
+  }
+});
+
 it('reverts a rejected cancellation', async () => {
   const device = await createClientWithBills(1);
   const [bill] = device.bills;

@@ -1,4 +1,4 @@
-import type {PushResponse} from '@counterfoil/domain/schemas';
+import type {PushResponse, RejectionCode} from '@counterfoil/domain/schemas';
 import {
   canRolePush,
   getAllRows,
@@ -14,9 +14,11 @@ import type {AppThunk, RootState} from '../store';
 import {createPushRequest, PUSH_BATCH_SIZE, takeBatch} from './pushRequests';
 
 const PUSH_TIMEOUT_MS = 120_000;
+/** An entry with one of these stays pending: it waits for another row, or for an owner to sign in. */
+const DEFERRAL_CODES: RejectionCode[] = ['UNKNOWN_REFERENCE', 'FORBIDDEN'];
 
 export interface PushOptions {
-  /** Whether to send the entries that were answered with UNKNOWN_REFERENCE again. */
+  /** Whether to send the entries that have one of the DEFERRAL_CODES again. */
   retriesDeferred: boolean;
 }
 
@@ -74,7 +76,7 @@ function applyPushResponse(
       return acceptedIds.has(entry.row.id) ? [acknowledgeEntry(entry)] : [];
     }
     const {code, message} = rejection;
-    const status = code === 'UNKNOWN_REFERENCE' ? 'pending' : 'rejected';
+    const status = DEFERRAL_CODES.includes(code) ? 'pending' : 'rejected';
     return code === entry.rejection?.code
       ? []
       : [{...entry, status, rejection: {code, message}}];
