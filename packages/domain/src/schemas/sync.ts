@@ -38,7 +38,7 @@ export const pushRequestSchema = z
 export type PushRequest = z.infer<typeof pushRequestSchema>;
 export type PushTable = keyof PushRequest;
 
-/** Only UNKNOWN_REFERENCE is retried automatically. The last two refuse a cancellation, never a sale. */
+/** Only UNKNOWN_REFERENCE and FORBIDDEN are retried automatically. The last two refuse a cancellation, never a sale. */
 export const REJECTION_CODES = [
   'INVALID_ROW',
   'TOTALS_MISMATCH',
