@@ -53,7 +53,7 @@ async function listSectionDocuments(
       ? lastKey.businessDate
       : scope.earliestDate;
   const {rows} = await sql<DocumentRow>`
-    SELECT id, bill_id, is_credit_note, number, business_date, created_at, grand_total,
+    SELECT id, is_credit_note, number, business_date, created_at, grand_total,
       buyer_name, buyer_gstin, place_of_supply, is_inter_state, rates
     FROM (${selectDocuments({...scope, earliestDate})}) AS document, LATERAL (
       SELECT json_agg(amounts ORDER BY tax_percent) AS rates
@@ -124,7 +124,7 @@ export function readLateDocumentPage(
 ): Promise<Page<LateDocument>> {
   return readPage(cursor, documentKeySchema, async (lastKey, limit) => {
     const {rows} = await sql<LateDocument>`
-      SELECT id, bill_id, is_credit_note, number, business_date, created_at, received_at, tax_total, grand_total,
+      SELECT id, is_credit_note, number, business_date, created_at, received_at, tax_total, grand_total,
         buyer->>'name' AS buyer_name,
         (SELECT period FROM ${COVERING_FILINGS} ORDER BY to_date LIMIT 1) AS filed_period
       FROM gst_document AS document

@@ -268,13 +268,15 @@ it.each([
   },
 );
 
-it('lists a rate that the portal does not accept', async () => {
-  await shop.recorder.addSale(DATE, [
+it('lists a bill with a rate that the portal does not accept', async () => {
+  const {bill} = await shop.recorder.addSale(DATE, [
     {item: shop.tea, taxPercent: '9'},
     {item: shop.tea, taxPercent: '18.00'},
   ]);
 
-  expect(await listFindings('unsupportedRate')).toEqual([{taxPercent: '9'}]);
+  expect(await listFindings('unsupportedRate')).toEqual([
+    {billId: bill.id, number: bill.billNo, taxPercent: '9'},
+  ]);
 });
 
 it('lists a supplier who charged tax until they have a GSTIN', async () => {

@@ -11,6 +11,7 @@ import {listCounters} from '../counters/repository';
 import {listNumberGaps, type NumberRun} from './numberSeries';
 import {listSellerVersions, type ReturnScope} from './parties';
 import type {PeriodScope} from './periodScope';
+import {DOCUMENT_LINES, selectDocuments} from './sources';
 import {MAX_FINDING_ROWS, type LineTotals} from './totals';
 
 function createFinding<Row>(rows: Row[]): {count: number; rows: Row[]} {
@@ -48,6 +49,21 @@ function listOtherSellers(scope: ReturnScope): FindingRow<'otherSeller'>[] {
   );
 }
 
+async function findUnsupportedRates(
+  scope: ReturnScope,
+  supplies: LineTotals['supplies'],
+): Promise<Findings['unsupportedRate']> {
+  if (supplies.every(({taxPercent}) => RETURN_PERCENTS.includes(taxPercent))) {
+    return createFinding([]);
+  }
+  const {rows} = await sql<FindingRow<'unsupportedRate'> & {count: number}>`
+    SELECT bill_id, number, trim_scale(tax_percent) AS tax_percent, count(*) OVER () AS count
+    FROM (${selectDocuments(scope)}) AS document, ${DOCUMENT_LINES}
+    WHERE tax_percent <> ALL(${RETURN_PERCENTS})
+    GROUP BY 1, 2, 3 ORDER BY 2, 3 LIMIT ${MAX_FINDING_ROWS}`.execute(scope.db);
+  return {count: rows[0]?.count ?? 0, rows};
+}
+
 async function listSuppliersWithoutGstin({
   db,
   storeId,
@@ -74,7 +90,6 @@ export async function checkRegularReturn(
   scope: ReturnScope,
   {supplies, missingHsn, series}: LineTotals & {series: NumberRun[]},
 ): Promise<Omit<Findings, 'unsyncedCounter'>> {
-  const taxPercents = new Set(supplies.map(supply => supply.taxPercent));
   return {
     storeGstin: createFinding(
       scope.gstin ? [] : [{taxId: scope.store.taxId || null}],
@@ -90,11 +105,7 @@ export async function checkRegularReturn(
       scope.corrections.filter(({taxId}) => !isValidGstin(taxId)),
     ),
     missingHsn,
-    unsupportedRate: createFinding(
-      [...taxPercents]
-        .filter(taxPercent => !RETURN_PERCENTS.includes(taxPercent))
-        .map(taxPercent => ({taxPercent})),
-    ),
+    unsupportedRate: await findUnsupportedRates(scope, supplies),
     otherSeller: createFinding(listOtherSellers(scope)),
     supplierGstin: createFinding(await listSuppliersWithoutGstin(scope)),
   };

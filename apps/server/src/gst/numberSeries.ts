@@ -1,7 +1,8 @@
-import type {
-  NumberGap,
-  SeriesRow,
-  VoidGapRequest,
+import {
+  formatNumberRange,
+  type NumberGap,
+  type SeriesRow,
+  type VoidGapRequest,
 } from '@counterfoil/domain/gstReturns';
 import {sql} from 'kysely';
 import {recordAudit} from '../audit/recordAudit';
@@ -140,7 +141,7 @@ export async function voidNumberGap(
     {
       entity: 'numberGap',
       entityId: firstNumber,
-      entityName: [...new Set([firstNumber, lastNumber])].join(' – '),
+      entityName: formatNumberRange(gap),
       action: 'cancel',
       newValues: {period, reason},
     },

@@ -1,10 +1,4 @@
-import {
-  isZero,
-  subtractDecimals,
-  sumMoney,
-  toMoney,
-  type Decimal,
-} from '../money';
+import {subtractDecimals, sumMoney, toMoney, type Decimal} from '../money';
 import type {ZeroTaxKind} from '../schemas';
 import {groupRows} from './groupRows';
 import {
@@ -14,6 +8,7 @@ import {
   type Gstr1,
   type HsnRow,
   type NilRow,
+  type NumberGap,
   type SectionTotal,
   type SeriesRow,
   type SupplySection,
@@ -64,6 +59,15 @@ export interface Gstr1Source {
 
 export function isCreditNoteSection(section: DocumentSection): boolean {
   return section === 'cdnr' || section === 'cdnur';
+}
+
+export function formatNumberRange({
+  firstNumber,
+  lastNumber,
+}: NumberGap): string {
+  return firstNumber === lastNumber
+    ? firstNumber
+    : `${firstNumber} – ${lastNumber}`;
 }
 
 export function sumZeroTaxKind(

@@ -18,18 +18,18 @@ export const SUPPLY_SECTIONS = [
 ] as const;
 export type SupplySection = (typeof SUPPLY_SECTIONS)[number];
 
-/** The lines of GSTR-3B by the number of their table. */
+/** The lines of GSTR-3B in its tables 3.1, 3.2, 4, 5 and 6.1. */
 export const GSTR3B_LINES = {
-  '3.1': ['taxableSales', 'exemptSales', 'nonGstSales'],
-  '3.2': ['interStateUnregistered'],
-  '4': ['purchases', 'purchaseReturns', 'inputCredit'],
-  '5': [
+  sales: ['taxableSales', 'exemptSales', 'nonGstSales'],
+  interStateSales: ['interStateUnregistered'],
+  inputCredit: ['purchases', 'purchaseReturns', 'inputCredit'],
+  untaxedPurchases: [
     'exemptInterState',
     'exemptIntraState',
     'nonGstInterState',
     'nonGstIntraState',
   ],
-  '6.1': [
+  payment: [
     'liability',
     'paidByIgst',
     'paidByCgst',
@@ -51,6 +51,8 @@ const taxAmountsSchema = z.object({
   sgstAmount: decimalSchema,
 });
 export type TaxAmounts = z.infer<typeof taxAmountsSchema>;
+
+export const TAX_AMOUNT_KEYS = taxAmountsSchema.keyof().options;
 
 const rateRowSchema = taxAmountsSchema.extend({taxPercent: decimalSchema});
 export type RateRow = z.infer<typeof rateRowSchema>;
@@ -129,7 +131,6 @@ export type Turnover = z.infer<typeof turnoverSchema>;
 
 const documentSchema = z.object({
   id: z.string(),
-  billId: z.string(),
   isCreditNote: z.boolean(),
   number: z.string(),
   businessDate: z.string(),
@@ -185,7 +186,13 @@ const findingsSchema = z.object({
   missingHsn: createFindingSchema(
     recordSchema.extend({taxableAmount: decimalSchema}),
   ),
-  unsupportedRate: createFindingSchema(z.object({taxPercent: decimalSchema})),
+  unsupportedRate: createFindingSchema(
+    z.object({
+      billId: z.string(),
+      number: z.string(),
+      taxPercent: decimalSchema,
+    }),
+  ),
   otherSeller: createFindingSchema(
     z.object({
       billId: z.string(),

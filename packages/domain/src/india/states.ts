@@ -72,3 +72,9 @@ export function findIndianState(codeOrName: string): IndianState | undefined {
 export function isUtgstState(stateCode: string): boolean {
   return UTGST_STATE_CODES.has(stateCode);
 }
+
+/** Returns such as "Kerala (32)", or an unknown stateCode as it is. */
+export function formatStateLabel(stateCode: string): string {
+  const state = findIndianState(stateCode);
+  return state ? `${state.name} (${state.code})` : stateCode;
+}

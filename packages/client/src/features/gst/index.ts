@@ -1,0 +1,5 @@
+export * from './useFixForm';
+export * from './useGstr3bTables';
+export * from './useGstReturn';
+export * from './usePeriodLock';
+export * from './usePeriods';
