@@ -1,5 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {CAPABILITIES} from '@counterfoil/domain/schemas';
+import {buildShift} from '../buildShift';
 import {buildPurchase} from '../purchaseBuilders';
 import {buildReturnPush, createTestStore, type TestServer} from '../server';
 
@@ -31,6 +32,12 @@ export async function createMarkupStore(server: TestServer) {
   });
   const returnPush = buildReturnPush(sale);
   await owner.push(returnPush);
+  const shift = buildShift(shop, [
+    ['open', '500'],
+    ['expense', '20', MARKUP],
+    ['close', '470'],
+  ]);
+  await owner.push({shiftEntries: shift.entries});
   const purchase = await owner.post(
     '/purchases',
     buildPurchase([{item}], {supplier: MARKUP}),
@@ -49,6 +56,7 @@ export async function createMarkupStore(server: TestServer) {
       creditNoteId: returnPush.creditNotes[0].id,
       purchaseId: purchase.id,
       supplierId: purchase.supplierId,
+      shiftId: shift.id,
       offerId: offer.id,
     },
   };

@@ -32,7 +32,7 @@ export function createShiftEntryInputSchema(
   });
 }
 
-export function isCashCount(kind: ShiftEntryKind): boolean {
+export function isCashCount(kind: ShiftEntryKind): kind is 'open' | 'close' {
   return kind === 'open' || kind === 'close';
 }
 

@@ -10,6 +10,7 @@ import {
   Divider,
   IconBox,
   KeyValueRow,
+  ListCard,
   Row,
   Screen,
 } from '../../components';
@@ -23,6 +24,7 @@ export function BillDoneScreen({
 }: ScreenProps<'BillDone'>): ReactElement {
   const {t} = useTranslation('billing');
   const sale = useCompletedSale(route.params);
+  const {exchange} = route.params;
   return (
     <Screen
       title={t('done.title')}
@@ -67,6 +69,17 @@ export function BillDoneScreen({
           </Card>
           <BillActions isNewBill bill={sale.bill} />
           <SummaryCard rows={sale.rows} />
+          {exchange && (
+            <ListCard
+              icon="arrow-undo-outline"
+              title={t('done.creditNote', {noteNo: exchange.noteNo})}
+              onPress={() =>
+                navigation.navigate('CreditNote', {
+                  creditNoteId: exchange.creditNoteId,
+                })
+              }
+            />
+          )}
         </>
       )}
     </Screen>

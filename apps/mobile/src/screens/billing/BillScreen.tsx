@@ -24,6 +24,7 @@ import {
   useToast,
 } from '../../components';
 import type {ScreenProps} from '../../navigation';
+import {ShiftBanner, ShiftEntrySheet} from '../shifts';
 import {BillHeaderActions} from './components/BillHeaderActions';
 import {CartLines} from './components/CartLines';
 import {CheckoutBar} from './components/CheckoutBar';
@@ -40,7 +41,7 @@ export function BillScreen({navigation}: ScreenProps<'Bill'>): ReactElement {
   const showToast = useToast();
   const chooseCustomer = useCustomerChooser();
   const {addItem, addCode, pickItem} = useCartEntry();
-  const {order, exchangeText} = useCartStatus();
+  const {order, exchangeText, hasOpenBill} = useCartStatus();
   const counter = useAppSelector(selectCurrentCounter);
   const hasItems = useAppSelector(selectSetupStep) === null;
 
@@ -138,7 +139,12 @@ export function BillScreen({navigation}: ScreenProps<'Bill'>): ReactElement {
       title={t('common:tabs.bill')}
       subtitle={counter?.name}
       actions={<BillHeaderActions />}
-      toolbar={toolbar}>
+      toolbar={
+        <>
+          {toolbar}
+          {!isSearching && !hasOpenBill && <ShiftBanner />}
+        </>
+      }>
       {isSearching ? (
         <SearchResults
           options={options}
@@ -160,6 +166,7 @@ export function BillScreen({navigation}: ScreenProps<'Bill'>): ReactElement {
       {editedLine && (
         <LineSheet line={editedLine} onClose={() => setEditedLineId(null)} />
       )}
+      {checkout.shiftPrompt && <ShiftEntrySheet {...checkout.shiftPrompt} />}
     </Screen>
   );
 }

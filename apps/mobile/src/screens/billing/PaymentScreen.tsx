@@ -24,6 +24,7 @@ import {
 import type {ColorName} from '../../context/ThemeContext';
 import type {ScreenProps} from '../../navigation';
 import {UpiQrCode} from '../delivery';
+import {ShiftEntrySheet} from '../shifts';
 import {CustomerButton} from './components/CustomerButton';
 import {CustomerDues} from './components/CustomerDues';
 import {Keypad} from './components/Keypad';
@@ -84,7 +85,7 @@ export function PaymentScreen({
   const [activeMode, setActiveMode] = useState<PaymentMode>('cash');
   const activeField =
     fields.find(field => field.mode === activeMode) ?? fields[0];
-  const {complete, isCompleting, notice} = useCheckout({
+  const {complete, isCompleting, notice, shiftPrompt} = useCheckout({
     onCompleted: sale => navigation.replace('BillDone', sale),
     onRefused(error) {
       if (error.code === 'creditNeedsCustomer') {
@@ -179,6 +180,7 @@ export function PaymentScreen({
           <UpiQrCode {...splitUpiPayment} />
         </BottomSheet>
       )}
+      {shiftPrompt && <ShiftEntrySheet {...shiftPrompt} />}
     </Screen>
   );
 }

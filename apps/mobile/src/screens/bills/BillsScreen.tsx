@@ -7,7 +7,6 @@ import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   AppText,
-  Banner,
   Card,
   DateRangeControl,
   IconButton,
@@ -20,9 +19,10 @@ import {
 import type {ScreenProps} from '../../navigation';
 import {BillCard} from './components/BillCard';
 import {BillFilterSheet} from './components/BillFilterSheet';
+import {DeviceOnlyBanner} from './components/DeviceOnlyBanner';
 
 export function BillsScreen({route}: ScreenProps<'Bills'>): ReactElement {
-  const {t} = useTranslation(['bills', 'common']);
+  const {t} = useTranslation('bills');
   const today = useToday();
   const {
     from = today,
@@ -90,16 +90,9 @@ export function BillsScreen({route}: ScreenProps<'Bills'>): ReactElement {
         header={
           <>
             {list.isDeviceOnly && (
-              <Banner
-                tone="warning"
-                icon="cloud-offline-outline"
+              <DeviceOnlyBanner
                 message={t('deviceOnly')}
-                action={
-                  list.retry && {
-                    label: t('common:actions.retry'),
-                    onPress: list.retry,
-                  }
-                }
+                onRetry={list.retry}
               />
             )}
             {list.totals && list.rows?.length ? (

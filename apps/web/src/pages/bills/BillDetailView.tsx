@@ -1,36 +1,21 @@
 import {
   useBillView,
   type BillLineView,
-  type LabeledValue,
 } from '@counterfoil/client/features/bills';
 import type {BillDetail} from '@counterfoil/domain/bills';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {IoArrowUndo, IoCloseCircleOutline, IoPricetag} from 'react-icons/io5';
 import {
-  Badge,
-  Banner,
-  Button,
-  Card,
-  DetailList,
-  DetailRow,
-  Page,
-} from '../../ui';
+  IoArrowUndo,
+  IoArrowUndoOutline,
+  IoCloseCircleOutline,
+  IoPricetag,
+} from 'react-icons/io5';
+import {Badge, Banner, Button, ButtonLink, Card, Page} from '../../ui';
 import {BillActions, CreditNoteActions} from '../delivery';
 import {BillBadges} from './BillBadges';
 import {CancelBillDialog} from './CancelBillDialog';
-
-function ValueList({rows}: {rows: LabeledValue[]}): ReactElement {
-  return (
-    <DetailList>
-      {rows.map(({label, value, isTotal}, index) => (
-        <DetailRow key={index} label={label} isTotal={isTotal}>
-          {value}
-        </DetailRow>
-      ))}
-    </DetailList>
-  );
-}
+import {ValueList} from './ValueList';
 
 function LineItem({line}: {line: BillLineView}): ReactElement {
   return (
@@ -60,7 +45,7 @@ function LineItem({line}: {line: BillLineView}): ReactElement {
 }
 
 export function BillDetailView({bill}: {bill: BillDetail}): ReactElement {
-  const {t} = useTranslation('bills');
+  const {t} = useTranslation(['bills', 'returns']);
   const {
     createdAt,
     lines,
@@ -68,6 +53,7 @@ export function BillDetailView({bill}: {bill: BillDetail}): ReactElement {
     sections,
     creditNotes,
     rejectionMessage,
+    canReturn,
     cancellation,
   } = useBillView(bill);
   const [isCancelOpen, setIsCancelOpen] = useState(false);
@@ -79,15 +65,24 @@ export function BillDetailView({bill}: {bill: BillDetail}): ReactElement {
       badge={<BillBadges bill={bill} hasReturn={creditNotes.length > 0} />}
       backTo="/bills"
       actions={
-        cancellation && (
-          <Button
-            variant="danger"
-            icon={IoCloseCircleOutline}
-            disabled={cancellation.blockedReason !== null}
-            onClick={() => setIsCancelOpen(true)}>
-            {t('cancel.action')}
-          </Button>
-        )
+        <>
+          {canReturn && (
+            <ButtonLink
+              to={`/returns/new/${bill.id}`}
+              icon={IoArrowUndoOutline}>
+              {t('returns:action')}
+            </ButtonLink>
+          )}
+          {cancellation && (
+            <Button
+              variant="danger"
+              icon={IoCloseCircleOutline}
+              disabled={cancellation.blockedReason !== null}
+              onClick={() => setIsCancelOpen(true)}>
+              {t('cancel.action')}
+            </Button>
+          )}
+        </>
       }>
       {rejectionMessage && <Banner tone="danger">{rejectionMessage}</Banner>}
       {cancellation?.blockedReason && (

@@ -7,19 +7,13 @@ import {useAppSelector} from '@counterfoil/client/store';
 import {billFilterSchema, type BillFilter} from '@counterfoil/domain/bills';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {
-  IoClose,
-  IoCloudOfflineOutline,
-  IoReceiptOutline,
-  IoSearchOutline,
-} from 'react-icons/io5';
+import {IoClose, IoReceiptOutline, IoSearchOutline} from 'react-icons/io5';
 import {
   useUrlDateRange,
   useUrlFilters,
   useUrlQuery,
 } from '../../hooks/urlState';
 import {
-  Banner,
   Button,
   DateRangeControl,
   EmptyState,
@@ -29,6 +23,7 @@ import {
   Toolbar,
 } from '../../ui';
 import {BillsTable} from './BillsTable';
+import {DeviceOnlyBanner} from './DeviceOnlyBanner';
 
 const EMPTY_FILTERS = {
   q: '',
@@ -50,7 +45,7 @@ function parseFilters(values: typeof EMPTY_FILTERS): BillFilter {
 }
 
 export function BillsPage(): ReactElement {
-  const {t} = useTranslation(['bills', 'common']);
+  const {t} = useTranslation('bills');
   const [range, setRange] = useUrlDateRange('today');
   const [search, setSearch] = useUrlQuery();
   const [urlFilters, setUrlFilters] = useUrlFilters(EMPTY_FILTERS);
@@ -113,18 +108,9 @@ export function BillsPage(): ReactElement {
         )}
       </Toolbar>
       {list.isDeviceOnly && (
-        <Banner
-          tone="warning"
-          icon={IoCloudOfflineOutline}
-          action={
-            list.retry && (
-              <Button size="small" onClick={list.retry}>
-                {t('common:actions.retry')}
-              </Button>
-            )
-          }>
+        <DeviceOnlyBanner onRetry={list.retry}>
           {t('deviceOnly')}
-        </Banner>
+        </DeviceOnlyBanner>
       )}
       <BillsTable label={t('title')} list={list} empty={empty} />
     </Page>

@@ -15,12 +15,15 @@ interface BillsTableProps {
   label: string;
   list: Pick<BillList, 'rows'> & Partial<BillList>;
   empty: ReactNode;
+  /** A row links to this path followed by the bill's id. */
+  basePath?: string;
 }
 
 export function BillsTable({
   label,
   list,
   empty,
+  basePath = '/bills',
 }: BillsTableProps): ReactElement {
   const {t} = useTranslation(['bills', 'common']);
   const {formatDateTime, formatMoney} = useFormatters();
@@ -101,7 +104,7 @@ export function BillsTable({
       columns={columns}
       rows={list.rows}
       getRowKey={bill => bill.id}
-      getRowLink={bill => `/bills/${bill.id}`}
+      getRowLink={bill => `${basePath}/${bill.id}`}
       empty={empty}
       hasMore={list.hasMore}
       isLoadingMore={list.isLoadingMore}

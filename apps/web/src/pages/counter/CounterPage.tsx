@@ -15,9 +15,11 @@ import {IoGrid, IoGridOutline} from 'react-icons/io5';
 import {useShortcuts} from '../../hooks/useShortcuts';
 import {useKeyboardScanner} from '../../scanner';
 import {Button, Page} from '../../ui';
+import {ShiftBanner, ShiftEntryDialog} from '../shifts';
 import {BillDonePanel} from './checkout/BillDonePanel';
 import {CheckoutPanel} from './checkout/CheckoutPanel';
 import {PaymentDialog} from './checkout/PaymentDialog';
+import {CounterLinks} from './CounterLinks';
 import {ItemEntryBar} from './entry/ItemEntryBar';
 import {QuickPickPanel} from './entry/QuickPickPanel';
 import {useItemEntry} from './entry/useItemEntry';
@@ -115,6 +117,7 @@ export function CounterPage(): ReactElement {
             </span>
           </Button>
           <HeldBillsButton />
+          <CounterLinks />
         </div>
       }>
       <div
@@ -122,6 +125,7 @@ export function CounterPage(): ReactElement {
         onMouseDown={preventButtonFocus}>
         <div className="flex min-h-0 min-w-0 flex-1 flex-col gap-3">
           <ItemEntryBar entry={entry} searchRef={searchRef} />
+          <ShiftBanner />
           <OrderPanel />
           {showsTiles && <QuickPickPanel onEditLine={setEditedLineId} />}
           <CartLines
@@ -151,6 +155,7 @@ export function CounterPage(): ReactElement {
       {isPaying && (
         <PaymentDialog checkout={checkout} onClose={() => setIsPaying(false)} />
       )}
+      {checkout.shiftPrompt && <ShiftEntryDialog {...checkout.shiftPrompt} />}
     </Page>
   );
 }

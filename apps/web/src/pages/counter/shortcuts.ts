@@ -12,5 +12,7 @@ export const SHORTCUTS = {
   table: 'Alt+O',
   quotation: 'Alt+Q',
   clear: 'Alt+X',
+  newReturn: 'Alt+R',
+  cashDrawer: 'Alt+S',
   print: 'Ctrl+P',
 } as const;

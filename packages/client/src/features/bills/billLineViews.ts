@@ -1,8 +1,8 @@
 import {calculateLineDiscount} from '@counterfoil/domain/billing';
-import type {BillDetail} from '@counterfoil/domain/bills';
 import {isPositive, sumDecimals, toDecimal} from '@counterfoil/domain/money';
-import {getReturnableLines} from '@counterfoil/domain/returns';
-import type {BillLine} from '@counterfoil/domain/schemas';
+import {removeEmpty} from '@counterfoil/domain/receipt';
+import type {ReturnableLine} from '@counterfoil/domain/returns';
+import type {BillLine, CreditNoteLine} from '@counterfoil/domain/schemas';
 import type {ViewContext} from './viewContext';
 
 export interface BillLineView {
@@ -17,19 +17,24 @@ export interface BillLineView {
   returnedQty: string | null;
 }
 
-function formatLineDetails(
-  line: BillLine,
-  {t, formatAmount, formatQty}: ViewContext,
-): string {
-  const {
-    taxPercent,
-    mrp,
-    hsn,
-    packSize,
-    batches,
-    serialNumbers,
-    warrantyMonths,
-  } = line;
+/** Lists the pack size, batches and serial numbers of a bill line or a credit note line. */
+export function listStockDetails(
+  {packSize, batches, serialNumbers}: BillLine | CreditNoteLine,
+  {t, formatQty}: ViewContext,
+): string[] {
+  const batchList = batches?.map(({batchNo}) => batchNo).join(', ');
+  const serialNumberList = serialNumbers?.join(', ');
+  return removeEmpty([
+    packSize && t('line.packSize', {size: formatQty(packSize)}),
+    batchList && t('line.batches', {batches: batchList}),
+    serialNumberList &&
+      t('line.serialNumbers', {serialNumbers: serialNumberList}),
+  ]);
+}
+
+function formatLineDetails(line: BillLine, context: ViewContext): string {
+  const {t, formatAmount} = context;
+  const {taxPercent, mrp, hsn, warrantyMonths} = line;
   return [
     isPositive(taxPercent) &&
       t(line.priceIncludesTax ? 'line.taxIncluded' : 'line.taxAdded', {
@@ -37,41 +42,44 @@ function formatLineDetails(
       }),
     mrp && t('line.mrp', {amount: formatAmount(mrp)}),
     hsn && t('line.hsn', {hsn}),
-    packSize && t('line.packSize', {size: formatQty(packSize)}),
-    batches?.length &&
-      t('line.batches', {
-        batches: batches.map(({batchNo}) => batchNo).join(', '),
-      }),
-    serialNumbers?.length &&
-      t('line.serialNumbers', {serialNumbers: serialNumbers.join(', ')}),
+    ...listStockDetails(line, context),
     warrantyMonths && t('line.warranty', {count: warrantyMonths}),
   ]
     .filter(Boolean)
     .join(' · ');
 }
 
-export function createLineViews(
-  bill: BillDetail,
+/** Returns a text such as "1 carton + 5 pcs". */
+function formatReturnedQty(
+  returnedLines: CreditNoteLine[],
+  {formatQty}: ViewContext,
+): string {
+  return [...new Set(returnedLines.map(({unit}) => unit))]
+    .map(unit => {
+      const unitLines = returnedLines.filter(line => line.unit === unit);
+      return formatQty(sumDecimals(unitLines.map(({qty}) => qty)), unit);
+    })
+    .join(' + ');
+}
+
+export function createLineView(
+  {line, returnedLines}: ReturnableLine,
   context: ViewContext,
-): BillLineView[] {
+): BillLineView {
   const {t, formatAmount, formatQty} = context;
-  return getReturnableLines(bill.lines, bill.creditNotes).map(
-    ({line, returnedLines}) => {
-      const discount = calculateLineDiscount(line);
-      const returnedQty = sumDecimals(returnedLines.map(({qty}) => qty));
-      return {
-        id: line.id,
-        name: line.name,
-        pricing: `${formatQty(line.qty, line.unit)} × ${formatAmount(line.unitPrice)}`,
-        lineTotal: formatAmount(line.lineTotal),
-        details: formatLineDetails(line, context),
-        discount: isPositive(discount)
-          ? t('line.discount', {amount: formatAmount(discount)})
-          : null,
-        returnedQty: isPositive(returnedQty)
-          ? t('line.returned', {qty: formatQty(returnedQty, line.unit)})
-          : null,
-      };
-    },
-  );
+  const discount = calculateLineDiscount(line);
+  return {
+    id: line.id,
+    name: line.name,
+    pricing: `${formatQty(line.qty, line.unit)} × ${formatAmount(line.unitPrice)}`,
+    lineTotal: formatAmount(line.lineTotal),
+    details: formatLineDetails(line, context),
+    discount: isPositive(discount)
+      ? t('line.discount', {amount: formatAmount(discount)})
+      : null,
+    returnedQty:
+      returnedLines.length > 0
+        ? t('line.returned', {qty: formatReturnedQty(returnedLines, context)})
+        : null,
+  };
 }

@@ -14,8 +14,12 @@ export interface MergedBills {
   totals: BillListTotals | null;
 }
 
-/** Orders bills as GET /bills does. Each part has a fixed length. */
-function getSortKey({businessDate, createdAt, id}: Bill): string {
+/** Orders bills and credit notes as the server's lists do. Each part has a fixed length. */
+export function getSortKey({
+  businessDate,
+  createdAt,
+  id,
+}: Pick<Bill, 'businessDate' | 'createdAt' | 'id'>): string {
   return businessDate + createdAt + id;
 }
 

@@ -1,5 +1,6 @@
 import type {BillDetail} from '@counterfoil/domain/bills';
 import type {BillWithLines} from '@counterfoil/domain/schemas';
+import {skipToken} from '@reduxjs/toolkit/query';
 import {useMemo} from 'react';
 import {toApiError} from '../../services';
 import {useAppSelector} from '../../store';
@@ -15,12 +16,14 @@ export interface BillQuery {
 }
 
 /** Reads a bill and its credit notes from the server and the device. Either source is enough. */
-export function useBill(billId: string): BillQuery {
+export function useBill(billId: string | undefined): BillQuery {
   const {
     currentData: serverBill,
     error,
     refetch,
-  } = billsApi.useGetBillQuery(billId, {refetchOnMountOrArgChange: true});
+  } = billsApi.useGetBillQuery(billId ?? skipToken, {
+    refetchOnMountOrArgChange: true,
+  });
   const localBill = useAppSelector(state => selectLocalBillById(state, billId));
   const localNotes = useAppSelector(selectLocalCreditNotes);
 

@@ -1,9 +1,5 @@
-import {
-  MAX_BILL_SEARCH_LENGTH,
-  type BillFilter,
-  type ListedBill,
-} from '@counterfoil/domain/bills';
-import {useEffect, useMemo, useState} from 'react';
+import {type BillFilter, type ListedBill} from '@counterfoil/domain/bills';
+import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useAppSelector} from '../../store';
 import {selectIsOnline} from '../../sync';
@@ -12,8 +8,8 @@ import {selectLocalBills, selectLocalCreditNotes} from '../outbox';
 import {selectRole} from '../session';
 import {billsApi} from './billsApi';
 import {markReturns, mergeBills} from './mergeBills';
-
-const SEARCH_DEBOUNCE_MS = 250;
+import {useDebouncedSearch} from './useDebouncedSearch';
+import {useDebouncedSearch} from './useDebouncedSearch';
 
 export interface BillList {
   /** Undefined while there is nothing to show and the first page loads. */
@@ -29,18 +25,6 @@ export interface BillList {
   hasMore: boolean;
   isLoadingMore: boolean;
   loadMore: () => void;
-}
-
-export function useDebouncedSearch(search: string): string {
-  const [debouncedSearch, setDebouncedSearch] = useState(search);
-  useEffect(() => {
-    const timer = setTimeout(
-      () => setDebouncedSearch(search),
-      SEARCH_DEBOUNCE_MS,
-    );
-    return () => clearTimeout(timer);
-  }, [search]);
-  return debouncedSearch.trim().slice(0, MAX_BILL_SEARCH_LENGTH);
 }
 
 function useRequestFilter({

@@ -3,19 +3,21 @@ import {
   type BillDetail,
 } from '@counterfoil/domain/bills';
 import {findIndianState, isIndianStore} from '@counterfoil/domain/india';
-import {formatMoney} from '@counterfoil/domain/money';
+import {
+  findReturnBlocker,
+  getReturnableLines,
+} from '@counterfoil/domain/returns';
 import type {CreditNote} from '@counterfoil/domain/schemas';
-import {useTranslation} from 'react-i18next';
 import {useAppSelector} from '../../store';
 import {useCurrentStore} from '../catalog';
-import {useFormatters} from '../formatting';
-import {useRejectedRows} from '../outbox';
-import {selectIsOwner} from '../session';
+import {selectRole} from '../session';
 import {listPayments, listTaxSplit, listTotals} from './billAmountViews';
-import {createLineViews, type BillLineView} from './billLineViews';
+import {createLineView, type BillLineView} from './billLineViews';
 import {useBillSummarizer, type BillSummary} from './useBillSummarizer';
+import {useRejectionMessage} from './useRejectionMessage';
 import {
   listLabeledValues,
+  useViewContext,
   type LabeledValue,
   type ViewContext,
 } from './viewContext';
@@ -37,6 +39,7 @@ export interface BillView {
   creditNotes: CreditNoteView[];
   /** Why the server refused the bill or its cancellation, if it did. */
   rejectionMessage: string | null;
+  canReturn: boolean;
   /** Null unless an owner views a completed bill. */
   cancellation: {blockedReason: string | null} | null;
 }
@@ -85,25 +88,21 @@ function createCreditNoteView(
 
 /** Returns the translated and formatted content of a bill's detail screen. */
 export function useBillView(bill: BillDetail): BillView {
-  const {t} = useTranslation(['bills', 'common']);
+  const context = useViewContext(bill);
+  const {t} = context;
   const summarizeBill = useBillSummarizer();
-  const isOwner = useAppSelector(selectIsOwner);
-  const rejection = useRejectedRows().find(({rowId}) => rowId === bill.id);
+  const role = useAppSelector(selectRole);
   const blocker = findCancellationBlocker(
     bill,
     bill.creditNotes.length,
     useCurrentStore(),
   );
-  const context: ViewContext = {
-    ...useFormatters(),
-    t,
-    formatAmount: amount =>
-      formatMoney(amount, bill.seller.currency, {fixed: true}),
-  };
 
   return {
     createdAt: context.formatDateTime(bill.createdAt),
-    lines: createLineViews(bill, context),
+    lines: getReturnableLines(bill.lines, bill.creditNotes).map(line =>
+      createLineView(line, context),
+    ),
     totals: listTotals(bill, context),
     sections: [
       {title: t('fields.payment'), rows: listPayments(bill, context)},
@@ -116,11 +115,10 @@ export function useBillView(bill: BillDetail): BillView {
     creditNotes: bill.creditNotes.map(note =>
       createCreditNoteView(note, context),
     ),
-    rejectionMessage: rejection
-      ? `${rejection.title}: ${rejection.reason} ${rejection.advice}`
-      : null,
+    rejectionMessage: useRejectionMessage(bill.id),
+    canReturn: role !== 'accountant' && findReturnBlocker(bill) === null,
     cancellation:
-      isOwner && bill.status === 'completed'
+      role === 'owner' && bill.status === 'completed'
         ? {blockedReason: blocker && t(`cancel.${blocker}`)}
         : null,
   };

@@ -48,9 +48,6 @@ export {
   lineRemoved,
   type OrderKind,
 } from './state/cartSlice';
-export {
-  completeSale,
-  startExchange,
-  type CompletedSale,
-} from './state/completeSale';
+export {completeSale, type CompletedSale} from './state/completeSale';
 export {resumeHeldBill} from './state/heldBills';
+export {startExchange} from './state/startExchange';

@@ -15,6 +15,7 @@ import {
 import {ORDER_ICONS} from '../orderIcons';
 import {useBillActions} from '../useBillActions';
 import {BillDiscountSheet} from './BillDiscountSheet';
+import {CounterLinks} from './CounterLinks';
 import {OrderSheet} from './OrderSheet';
 
 const COMMAND_ICONS: Record<CartCommand['name'], IconName> = {
@@ -53,6 +54,7 @@ export function BillMenu(): ReactElement {
             />
           ))}
         </RowGroup>
+        <CounterLinks onNavigate={closeSheet} />
       </BottomSheet>
     );
   }

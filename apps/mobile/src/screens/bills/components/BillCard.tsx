@@ -7,7 +7,15 @@ import {AppText, ListCard} from '../../../components';
 import {useAppNavigation} from '../../../navigation';
 import {BillBadges} from './BillBadges';
 
-export function BillCard({bill}: {bill: ListedBill}): ReactElement {
+interface BillCardProps {
+  bill: ListedBill;
+  targetScreen?: 'BillDetail' | 'NewReturn';
+}
+
+export function BillCard({
+  bill,
+  targetScreen = 'BillDetail',
+}: BillCardProps): ReactElement {
   const navigation = useAppNavigation();
   const {formatDateTime, formatMoney, formatTime} = useFormatters();
   const {customerName, counterName, paymentModes} = useBillSummarizer()(bill);
@@ -23,7 +31,7 @@ export function BillCard({bill}: {bill: ListedBill}): ReactElement {
           {paymentModes}
         </AppText>
       }
-      onPress={() => navigation.navigate('BillDetail', {billId: bill.id})}>
+      onPress={() => navigation.navigate(targetScreen, {billId: bill.id})}>
       {bill.buyer && (
         <AppText variant="caption" color="text" numberOfLines={1}>
           {customerName}

@@ -1,7 +1,6 @@
 import {
   useBillView,
   type BillLineView,
-  type LabeledValue,
 } from '@counterfoil/client/features/bills';
 import type {BillDetail} from '@counterfoil/domain/bills';
 import {formatMoney} from '@counterfoil/domain/money';
@@ -15,19 +14,16 @@ import {
   Button,
   Card,
   Column,
-  KeyValueRow,
   ListRow,
   Row,
   RowGroup,
   Section,
 } from '../../../components';
+import {useAppNavigation} from '../../../navigation';
 import {BillActions, CreditNoteActions} from '../../delivery';
 import {BillBadges} from './BillBadges';
 import {CancelBillSheet} from './CancelBillSheet';
-
-function ValueRows({rows}: {rows: LabeledValue[]}): ReactElement[] {
-  return rows.map((row, index) => <KeyValueRow key={index} {...row} />);
-}
+import {ValueRows} from './ValueRows';
 
 function LineRow({line}: {line: BillLineView}): ReactElement {
   return (
@@ -48,7 +44,8 @@ function LineRow({line}: {line: BillLineView}): ReactElement {
 }
 
 export function BillDetailBody({bill}: {bill: BillDetail}): ReactElement {
-  const {t} = useTranslation('bills');
+  const {t} = useTranslation(['bills', 'returns']);
+  const navigation = useAppNavigation();
   const {
     createdAt,
     lines,
@@ -56,6 +53,7 @@ export function BillDetailBody({bill}: {bill: BillDetail}): ReactElement {
     sections,
     creditNotes,
     rejectionMessage,
+    canReturn,
     cancellation,
   } = useBillView(bill);
   const [isCancelOpen, setIsCancelOpen] = useState(false);
@@ -79,6 +77,14 @@ export function BillDetailBody({bill}: {bill: BillDetail}): ReactElement {
         </Column>
       </Card>
       <BillActions bill={bill} />
+      {canReturn && (
+        <Button
+          variant="secondary"
+          icon="arrow-undo-outline"
+          label={t('returns:action')}
+          onPress={() => navigation.navigate('NewReturn', {billId: bill.id})}
+        />
+      )}
       <Section title={t('sections.items')}>
         <RowGroup>
           {lines.map(line => (

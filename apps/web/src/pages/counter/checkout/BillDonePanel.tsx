@@ -4,9 +4,9 @@ import {
 } from '@counterfoil/client/features/cart';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {IoAdd, IoCheckmarkCircle} from 'react-icons/io5';
+import {IoAdd, IoArrowUndoOutline, IoCheckmarkCircle} from 'react-icons/io5';
 import {useShortcuts} from '../../../hooks/useShortcuts';
-import {Badge, Button, Card, IconBox} from '../../../ui';
+import {Badge, Button, ButtonLink, Card, IconBox} from '../../../ui';
 import {BillActions, usePrintBill} from '../../delivery';
 import {SHORTCUTS} from '../shortcuts';
 import {Figure} from './Figure';
@@ -66,6 +66,14 @@ export function BillDonePanel({
             bill={view.bill}
             printShortcut={SHORTCUTS.print}
           />
+          {sale.exchange && (
+            <ButtonLink
+              to={`/returns/${sale.exchange.creditNoteId}`}
+              icon={IoArrowUndoOutline}
+              className="w-full">
+              {t('done.creditNote', {noteNo: sale.exchange.noteNo})}
+            </ButtonLink>
+          )}
           <div className="max-lg:hidden">
             <SummaryList rows={view.rows} />
           </div>

@@ -3,6 +3,7 @@ import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {toApiError, useErrorMessage} from '../../../services';
 import {useAppSelector, useAppStore} from '../../../store';
+import {useShiftGuard, type ShiftEntryFormProps} from '../../shifts';
 import {selectCart, type Cart} from '../state/cartSlice';
 import {
   selectCartError,
@@ -22,6 +23,8 @@ export interface Checkout {
   complete(): Promise<void>;
   isCompleting: boolean;
   notice: {tone: 'danger' | 'warning'; message: string} | null;
+  /** Set while the sale waits for the opening cash. It completes once the shift is open. */
+  shiftPrompt: ShiftEntryFormProps | null;
 }
 
 export function useCheckout({
@@ -32,6 +35,7 @@ export function useCheckout({
   const {dispatch, getState} = useAppStore();
   const getCartErrorMessage = useCartErrorMessage();
   const getErrorMessage = useErrorMessage();
+  const {ensureShift, shiftPrompt} = useShiftGuard(complete);
   const isPending = useRef(false);
   const [isCompleting, setIsCompleting] = useState(false);
   // A failure is shown until the cart changes.
@@ -57,6 +61,9 @@ export function useCheckout({
       onRefused?.(error);
       return;
     }
+    if (!ensureShift()) {
+      return;
+    }
     isPending.current = true;
     setIsCompleting(true);
     const sale = await dispatch(completeSale()).catch(saveError =>
@@ -80,6 +87,7 @@ export function useCheckout({
   return {
     complete,
     isCompleting,
+    shiftPrompt,
     notice: message
       ? {tone: errorMessage ? 'danger' : 'warning', message}
       : null,

@@ -24,7 +24,8 @@ export interface PendingReturn {
   billNo: string;
   /** refunds are those of a plain return; checkout replaces the part that the new bill offsets. */
   creditNote: Omit<CreditNoteDraft, 'lines'> & CalculatedReturn;
-  startedAt: string;
+  /** The bill's credit notes that creditNote was calculated against. */
+  earlierNoteIds: string[];
 }
 
 export interface Cart {

@@ -108,7 +108,8 @@ function selectIsReturnOutdated(state: RootState): boolean {
     selectLocalBillById(state, billId)?.status === 'cancelled' ||
     selectLocalCreditNotes(state).some(
       note =>
-        note.billId === billId && note.createdAt > pendingReturn.startedAt,
+        note.billId === billId &&
+        !pendingReturn.earlierNoteIds.includes(note.id),
     )
   );
 }

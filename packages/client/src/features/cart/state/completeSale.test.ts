@@ -6,6 +6,7 @@ import {startCart} from '../../../../../../test/support/startCart';
 import {selectCustomerById, selectItemById} from '../../catalog';
 import {
   cancelBill,
+  commitCreditNote,
   selectLocalBills,
   selectLocalCreditNotes,
 } from '../../outbox';
@@ -17,9 +18,12 @@ import {
   paymentAmountChanged,
   paymentModeChanged,
   placeOfSupplyChanged,
+  selectCart,
 } from './cartSlice';
 import {selectCartError, selectNextBillNo} from './checkoutSelectors';
-import {completeSale, startExchange} from './completeSale';
+import {completeSale} from './completeSale';
+import {selectHeldBills} from './heldBills';
+import {startExchange} from './startExchange';
 
 async function startSale({item = {}, line = {}, ...options} = {}) {
   const cart = await startCart({
@@ -218,9 +222,9 @@ describe('exchanges', () => {
       billId: bill.id,
       refunds: [{mode: 'cash', amount: '100.00'}],
     };
-    cart.dispatch(startExchange({billNo: bill.billNo, creditNote}));
+    cart.dispatch(startExchange({...bill, creditNotes: []}, creditNote));
     cart.scanCode('B');
-    return {...cart, bill};
+    return {...cart, bill, creditNote};
   }
 
   it('collects only the difference when the new goods cost more', async () => {
@@ -228,6 +232,7 @@ describe('exchanges', () => {
     scanCode('A');
     dispatch(paymentModeChanged('upi'));
     expect((await dispatch(completeSale())).exchange).toEqual({
+      creditNoteId: expect.any(String),
       noteNo: 'CN-A-00001',
       returnTotal: '100.00',
       payments: [{mode: 'upi', amount: '33.00'}],
@@ -251,6 +256,29 @@ describe('exchanges', () => {
     });
     expect(selectLocalCreditNotes(getState())).toEqual([]);
     expect(selectLocalBills(getState())).toHaveLength(1);
+  });
+
+  it('refuses the exchange once the returned bill gets another return', async () => {
+    const cart = await startExchangeOfSale();
+    await cart.dispatch(commitCreditNote({selectDraft: () => cart.creditNote}));
+    expect(getErrorCode(cart)).toBe('returnOutdated');
+  });
+
+  it.each([
+    ['keeps the new items when the same return is started again', {}, 1, 0],
+    [
+      "holds an exchange when another bill's is started",
+      {id: createUuid()},
+      0,
+      1,
+    ],
+  ])('%s', async (_title, billOverrides, lineCount, heldBillCount) => {
+    const {dispatch, getState, bill, creditNote} = await startExchangeOfSale();
+    dispatch(
+      startExchange({...bill, creditNotes: [], ...billOverrides}, creditNote),
+    );
+    expect(selectCart(getState()).lines).toHaveLength(lineCount);
+    expect(selectHeldBills(getState()).bills).toHaveLength(heldBillCount);
   });
 
   it('refuses the exchange once the returned bill is cancelled', async () => {

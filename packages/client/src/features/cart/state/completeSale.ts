@@ -13,19 +13,14 @@ import {
   type BillDraft,
   type CreditNoteDraft,
 } from '../../outbox';
-import {getCurrentTime} from '../../session';
 import {selectCartCustomer, selectPricedCart} from './cartSelectors';
-import {
-  cartCleared,
-  exchangeStarted,
-  selectCart,
-  type PendingReturn,
-} from './cartSlice';
+import {cartCleared, selectCart, type PendingReturn} from './cartSlice';
 import {selectCartError, selectSettlement} from './checkoutSelectors';
 
 export interface CompletedSale {
   billId: string;
   exchange?: {
+    creditNoteId: string;
     noteNo: string;
     returnTotal: Decimal;
     /** The money that the customer paid or got back, without the offset part. */
@@ -89,6 +84,7 @@ function completeExchange({
     return {
       billId: documents.exchangeBill.id,
       exchange: {
+        creditNoteId: documents.creditNote.id,
         noteNo: documents.creditNote.noteNo,
         returnTotal: creditNote.grandTotal,
         payments,
@@ -113,19 +109,5 @@ export function completeSale(): AppThunk<Promise<CompletedSale | null>> {
       commitBill({selectDraft: selectBillDraft, actions: [cartCleared()]}),
     );
     return bill && {billId: bill.id};
-  };
-}
-
-/** Attaches a return to the open cart. Its credit note is stored only when the sale completes. */
-export function startExchange(
-  pendingReturn: Omit<PendingReturn, 'startedAt'>,
-): AppThunk<void> {
-  return dispatch => {
-    dispatch(
-      exchangeStarted({
-        ...pendingReturn,
-        startedAt: dispatch(getCurrentTime()),
-      }),
-    );
   };
 }

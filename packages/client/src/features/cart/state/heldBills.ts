@@ -61,7 +61,7 @@ export function holdCart(): AppThunk<boolean> {
   };
 }
 
-function moveCartToHeldBills(): AppThunk<void> {
+export function moveCartToHeldBills(): AppThunk<void> {
   return (dispatch, getState, {createId}) => {
     if (selectHasOpenBill(getState())) {
       dispatch(recordQuotedPrices());

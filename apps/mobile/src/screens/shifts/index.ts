@@ -1,0 +1,2 @@
+export {ShiftBanner} from './components/ShiftBanner';
+export {ShiftEntrySheet} from './components/ShiftEntrySheet';

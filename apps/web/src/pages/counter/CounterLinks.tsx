@@ -1,0 +1,50 @@
+import {selectHasCashDrawer} from '@counterfoil/client/features/shifts';
+import {useAppSelector} from '@counterfoil/client/store';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {IconType} from 'react-icons';
+import {IoArrowUndoOutline, IoCashOutline} from 'react-icons/io5';
+import {useNavigate} from 'react-router';
+import {useShortcuts} from '../../hooks/useShortcuts';
+import {Button} from '../../ui';
+import {SHORTCUTS} from './shortcuts';
+
+interface PageButtonProps {
+  path: string;
+  icon: IconType;
+  shortcut: string;
+  label: string;
+}
+
+function PageButton({path, label, ...props}: PageButtonProps): ReactElement {
+  const navigate = useNavigate();
+  useShortcuts({[props.shortcut]: () => navigate(path)});
+  return (
+    <Button {...props} title={label} onClick={() => navigate(path)}>
+      <span className="max-xl:sr-only">{label}</span>
+    </Button>
+  );
+}
+
+export function CounterLinks(): ReactElement {
+  const {t} = useTranslation(['returns', 'shifts']);
+  const hasCashDrawer = useAppSelector(selectHasCashDrawer);
+  return (
+    <>
+      <PageButton
+        path="/returns/new"
+        icon={IoArrowUndoOutline}
+        shortcut={SHORTCUTS.newReturn}
+        label={t('shortAction')}
+      />
+      {hasCashDrawer && (
+        <PageButton
+          path="/shifts/current"
+          icon={IoCashOutline}
+          shortcut={SHORTCUTS.cashDrawer}
+          label={t('shifts:drawer')}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,2 @@
+export {ShiftBanner} from './ShiftBanner';
+export {ShiftEntryDialog} from './ShiftEntryDialog';

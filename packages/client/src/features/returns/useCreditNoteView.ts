@@ -1,0 +1,75 @@
+import {formatMoney} from '@counterfoil/domain/money';
+import type {Payment} from '@counterfoil/domain/schemas';
+import {useTranslation} from 'react-i18next';
+import {useAppSelector} from '../../store';
+import {
+  listLabeledValues,
+  listStockDetails,
+  listTotals,
+  useRejectionMessage,
+  useViewContext,
+  type LabeledValue,
+} from '../bills';
+import {selectCounters} from '../catalog';
+import {selectIsRecordUnsynced} from '../outbox';
+import type {CreditNoteDetail} from './useCreditNote';
+
+interface CreditNoteView {
+  total: string;
+  syncBadge: {label: string; tone: 'accent' | 'success'};
+  rejectionMessage: string | null;
+  refunds: LabeledValue[];
+  lines: {id: string; title: string; subtitle: string; value: string}[];
+  totals: LabeledValue[];
+  details: LabeledValue[];
+}
+
+/** Returns a function that gives a text such as "UPI + Cash". */
+export function useRefundModesFormatter(): (refunds: Payment[]) => string {
+  const {t} = useTranslation('common');
+  return refunds =>
+    refunds.map(({mode}) => t(`paymentModes.${mode}`)).join(' + ');
+}
+
+/** Returns the translated and formatted content of a credit note's screen. */
+export function useCreditNoteView({
+  creditNote,
+  bill,
+}: CreditNoteDetail): CreditNoteView {
+  const {t} = useTranslation(['returns', 'billing', 'bills', 'common']);
+  const context = useViewContext(bill);
+  const {formatAmount, formatDateTime, formatQty} = context;
+  const counter = useAppSelector(selectCounters).find(
+    ({id}) => id === creditNote.counterId,
+  );
+  const isUnsynced = useAppSelector(state =>
+    selectIsRecordUnsynced(state, creditNote.id),
+  );
+  return {
+    total: formatMoney(creditNote.grandTotal, bill.seller.currency),
+    syncBadge: isUnsynced
+      ? {label: t('billing:done.local'), tone: 'accent'}
+      : {label: t('billing:done.synced'), tone: 'success'},
+    rejectionMessage: useRejectionMessage(creditNote.id),
+    refunds: creditNote.refunds.map(({mode, amount}) => ({
+      label: t(`refunds.${mode}`),
+      value: formatAmount(amount),
+    })),
+    lines: creditNote.lines.map(line => ({
+      id: line.id,
+      title: line.name,
+      subtitle: [
+        formatQty(line.qty, line.unit),
+        ...listStockDetails(line, context),
+      ].join(' · '),
+      value: formatAmount(line.lineTotal),
+    })),
+    totals: listTotals(creditNote, context),
+    details: listLabeledValues([
+      [t('common:fields.date'), formatDateTime(creditNote.createdAt)],
+      [t('fields.reason'), creditNote.reason],
+      [t('bills:fields.customer'), bill.buyer?.name],
+      [t('bills:fields.counter'), counter?.name],
+    ]),
+  };
+}
