@@ -1,7 +1,14 @@
 import {parseBillNumber} from '@counterfoil/domain/billing';
 import {MAX_DOCUMENT_SEQUENCE} from '@counterfoil/domain/schemas';
 import type {ServerContext} from '../context';
-import {prepareStatement, type StoreTransaction} from '../database';
+import {
+  NOW,
+  prepareCombinedWrite,
+  prepareStatement,
+  STORE_ID,
+  type StoreTransaction,
+  type WriteStep,
+} from '../database';
 import type {Actor} from '../http';
 
 // Counter.lastSeenAt is written at most once per this interval.
@@ -11,23 +18,27 @@ type NumberedDocument = {counterId: string} & (
   {billNo: string} | {noteNo: string}
 );
 
-const raiseSequences = prepareStatement(`
-  WITH issued AS (
+/** Takes rows from describeIssuedNumber. */
+export const formatIssuedNumberWrite: WriteStep = rowsParameter => `
+  issued AS (
     SELECT "counterId" AS counter_id, "counterCode" AS counter_code,
       max("nextBillSeq") AS next_bill_seq, max("nextCreditNoteSeq") AS next_credit_note_seq
-    FROM jsonb_to_recordset($2) AS document (
+    FROM jsonb_to_recordset(${rowsParameter}) AS document (
       "counterId" uuid, "counterCode" text, "nextBillSeq" integer, "nextCreditNoteSeq" integer)
     GROUP BY 1, 2
-  ), seen AS (
-    UPDATE counter SET last_seen_at = $3
-    WHERE store_id = $1 AND id = ANY(ARRAY(SELECT counter_id FROM issued))
-      AND COALESCE(last_seen_at < $3::timestamptz - ${LAST_SEEN_PRECISION}, true)
-  )
-  UPDATE counter_series AS series SET
-    next_bill_seq = GREATEST(series.next_bill_seq, issued.next_bill_seq),
-    next_credit_note_seq = GREATEST(series.next_credit_note_seq, issued.next_credit_note_seq)
-  FROM issued
-  WHERE series.store_id = $1 AND series.counter_code = issued.counter_code`);
+  ), seen_counter AS (
+    UPDATE counter SET last_seen_at = ${NOW}
+    WHERE store_id = ${STORE_ID} AND id = ANY(ARRAY(SELECT counter_id FROM issued))
+      AND COALESCE(last_seen_at < ${NOW} - ${LAST_SEEN_PRECISION}, true)
+  ), updated_series AS (
+    UPDATE counter_series AS series SET
+      next_bill_seq = GREATEST(series.next_bill_seq, issued.next_bill_seq),
+      next_credit_note_seq = GREATEST(series.next_credit_note_seq, issued.next_credit_note_seq)
+    FROM issued
+    WHERE series.store_id = ${STORE_ID} AND series.counter_code = issued.counter_code
+  )`;
+
+const raiseSequences = prepareCombinedWrite({numbers: formatIssuedNumberWrite});
 
 const markClaimedCounterSeen = prepareStatement(`
   UPDATE counter SET last_seen_at = $3
@@ -35,7 +46,7 @@ const markClaimedCounterSeen = prepareStatement(`
     SELECT counter_id FROM counter_series
     WHERE store_id = $1 AND installation_id = $2 ORDER BY claimed_at DESC LIMIT 1)`);
 
-function describeIssuedNumber(document: NumberedDocument): object {
+export function describeIssuedNumber(document: NumberedDocument): object {
   const isBill = 'billNo' in document;
   const parts = parseBillNumber(isBill ? document.billNo : document.noteNo);
   return {
@@ -48,16 +59,12 @@ function describeIssuedNumber(document: NumberedDocument): object {
 
 /** Moves each series past the documents' numbers, so a repeated claim cannot reissue them, and marks the counters seen. */
 export async function recordIssuedNumbers(
-  {db, storeId, now}: StoreTransaction,
+  transaction: StoreTransaction,
   documents: readonly NumberedDocument[],
 ): Promise<void> {
-  if (documents.length > 0) {
-    await raiseSequences(db, [
-      storeId,
-      JSON.stringify(documents.map(describeIssuedNumber)),
-      now,
-    ]);
-  }
+  await raiseSequences(transaction, {
+    numbers: documents.map(describeIssuedNumber),
+  });
 }
 
 /** Marks the counter that the actor's installation claimed last as seen. */

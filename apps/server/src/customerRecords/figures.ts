@@ -1,5 +1,12 @@
 import type {Customer} from '@counterfoil/domain/schemas';
-import {prepareStatement, type StoreTransaction} from '../database';
+import {
+  CHANGED_AT,
+  prepareCombinedWrite,
+  prepareStatement,
+  STORE_ID,
+  type StoreTransaction,
+  type WriteStep,
+} from '../database';
 
 /** visitCount, totalSpent and balance are added to the customer's; lastVisitAt is kept if it is later. */
 export type FigureChange = Partial<
@@ -8,26 +15,30 @@ export type FigureChange = Partial<
   customerId?: string | null;
 };
 
-const addChanges = prepareStatement(`
-  WITH total AS (
+/** Takes FigureChange rows. */
+export const formatFigureWrite: WriteStep = rowsParameter => `
+  figure_total AS (
     SELECT
-      (SELECT COALESCE(merged_into_id, id) FROM customer WHERE store_id = $1 AND id = "customerId") AS id,
+      (SELECT COALESCE(merged_into_id, id) FROM customer WHERE store_id = ${STORE_ID} AND id = "customerId") AS id,
       COALESCE(sum("visitCount"), 0) AS visit_count,
       COALESCE(sum("totalSpent"), 0) AS total_spent,
       COALESCE(sum(balance), 0) AS balance,
       max("lastVisitAt") AS last_visit_at
-    FROM jsonb_to_recordset($2) AS change (
+    FROM jsonb_to_recordset(${rowsParameter}) AS change (
       "customerId" uuid, "visitCount" integer, "totalSpent" numeric, balance numeric, "lastVisitAt" timestamptz)
     GROUP BY 1
-  )
-  UPDATE customer SET
-    visit_count = customer.visit_count + total.visit_count,
-    total_spent = customer.total_spent + total.total_spent,
-    balance = customer.balance + total.balance,
-    last_visit_at = GREATEST(customer.last_visit_at, total.last_visit_at),
-    changed_at = $3
-  FROM total
-  WHERE customer.store_id = $1 AND customer.id = ANY(ARRAY(SELECT id FROM total)) AND customer.id = total.id`);
+  ), updated_customer AS (
+    UPDATE customer SET
+      visit_count = customer.visit_count + total.visit_count,
+      total_spent = customer.total_spent + total.total_spent,
+      balance = customer.balance + total.balance,
+      last_visit_at = GREATEST(customer.last_visit_at, total.last_visit_at),
+      changed_at = ${CHANGED_AT}
+    FROM figure_total AS total
+    WHERE customer.store_id = ${STORE_ID} AND customer.id = ANY(ARRAY(SELECT id FROM figure_total)) AND customer.id = total.id
+  )`;
+
+const addChanges = prepareCombinedWrite({changes: formatFigureWrite});
 
 const recalculateLastVisits = prepareStatement(`
   UPDATE customer AS target SET last_visit_at = (
@@ -40,13 +51,12 @@ const recalculateLastVisits = prepareStatement(`
 
 /** Applies each change to its customer or, after a merge, to the customer that it was merged into. */
 export async function changeCustomerFigures(
-  {db, storeId, changedAt}: StoreTransaction,
+  transaction: StoreTransaction,
   changes: readonly FigureChange[],
 ): Promise<void> {
-  const rows = changes.filter(change => change.customerId);
-  if (rows.length > 0) {
-    await addChanges(db, [storeId, JSON.stringify(rows), changedAt]);
-  }
+  await addChanges(transaction, {
+    changes: changes.filter(change => change.customerId),
+  });
 }
 
 /** Reads lastVisitAt from the completed bills again, since a cancellation cannot be subtracted from it. */

@@ -14,14 +14,14 @@ const CUSTOMER_COLUMNS = {
   priceList: 'text',
 } satisfies Record<keyof CustomerInput, string>;
 
-export const CUSTOMER_FIELDS = [
-  ...getFieldNames(CUSTOMER_COLUMNS),
-  'visitCount',
-  'totalSpent',
-  'lastVisitAt',
-  'balance',
-  'mergedIntoId',
-] as const;
+export const STORED_CUSTOMER_COLUMNS = {
+  ...CUSTOMER_COLUMNS,
+  visitCount: 'integer',
+  totalSpent: 'numeric',
+  lastVisitAt: 'timestamptz',
+  balance: 'numeric',
+  mergedIntoId: 'uuid',
+} satisfies Record<keyof Customer, string>;
 
 export interface PhoneHolder {
   id: string;
@@ -42,7 +42,7 @@ export function findCustomers(
 ): Promise<Customer[]> {
   return db
     .selectFrom('customer')
-    .select(CUSTOMER_FIELDS)
+    .select(getFieldNames(STORED_CUSTOMER_COLUMNS))
     .where('storeId', '=', storeId)
     .where('id', '=', matchAny(ids))
     .execute();

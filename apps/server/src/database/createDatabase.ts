@@ -66,6 +66,8 @@ export function createDatabase(
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
     types: createTypeParsers(),
+    // JIT compiles a statement on every execution, which takes longer than running it.
+    onConnect: client => client.query('SET jit = off'),
   });
   // A lost connection fails its own query and is replaced. Without listeners it would end the process.
   pool.on('error', () => {});

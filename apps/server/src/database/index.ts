@@ -1,3 +1,4 @@
+export * from './combinedWrite';
 export * from './createDatabase';
 export * from './expressions';
 export * from './rows';

@@ -14,6 +14,12 @@ export type BulkInsert = (
   rows: readonly object[],
 ) => Promise<void>;
 
+/**
+ * Parameter $1, hidden from the planner by a subquery. For a store that is newer than the statistics,
+ * PostgreSQL would expect no rows, and scan all of the store's rows through any index that starts with store_id.
+ */
+export const STORE_ID = '(SELECT $1::uuid)';
+
 const statementNames = new Map<string, string>();
 
 export function getStatementName(text: string): string | undefined {
@@ -39,10 +45,33 @@ function toColumnName(field: string): string {
   return field.replace(/[A-Z]/g, letter => `_${letter.toLowerCase()}`);
 }
 
-/** Returns an INSERT of the JSON array in parameter $2 for the store id in parameter $1. */
+function formatJsonValue(column: string, type: string): string {
+  if (type === 'timestamptz') {
+    return `to_char(${column} AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+  }
+  return type === 'numeric' ? `${column}::text` : column;
+}
+
+/** Returns a select list whose rows, converted to JSON by PostgreSQL, have the API's names and forms. */
+export function formatJsonFields(columnTypes: ColumnTypes): string {
+  return Object.entries(columnTypes)
+    .map(
+      ([field, type]) =>
+        `${formatJsonValue(toColumnName(field), type)} AS "${field}"`,
+    )
+    .join(', ');
+}
+
+/** Returns a subquery that selects the rows of query, in order, as one JSON array. */
+export function formatJsonArray(query: string): string {
+  return `(SELECT coalesce(json_agg(element), '[]') FROM (${query}) AS element)`;
+}
+
+/** Returns an INSERT of the JSON array in rowsParameter for the store id in parameter $1. */
 export function formatBulkInsert(
   table: string,
   columnTypes: ColumnTypes,
+  rowsParameter = '$2',
 ): string {
   const columns = Object.keys(columnTypes).map(toColumnName);
   const definitions = Object.entries(columnTypes).map(
@@ -50,7 +79,7 @@ export function formatBulkInsert(
   );
   return `
     INSERT INTO ${table} (store_id, ${columns.join(', ')})
-    SELECT $1::uuid, * FROM jsonb_to_recordset($2) AS source (${definitions.join(', ')})`;
+    SELECT $1::uuid, * FROM jsonb_to_recordset(${rowsParameter}) AS source (${definitions.join(', ')})`;
 }
 
 function prepareBulkWrite(text: string): BulkInsert {

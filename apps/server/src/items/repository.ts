@@ -35,10 +35,7 @@ const ITEM_COLUMNS = {
   isQuickPick: 'boolean',
 } satisfies Record<keyof ItemInput, string>;
 
-export const ITEM_FIELDS = [
-  ...getFieldNames(ITEM_COLUMNS),
-  'stockQty',
-] as const;
+export const STORED_ITEM_COLUMNS = {...ITEM_COLUMNS, stockQty: 'numeric'};
 
 export interface CodeHolder {
   codeKey: string;
@@ -64,7 +61,7 @@ export function findItems(
 ): Promise<Item[]> {
   return db
     .selectFrom('item')
-    .select(ITEM_FIELDS)
+    .select(getFieldNames(STORED_ITEM_COLUMNS))
     .where('storeId', '=', storeId)
     .where('id', '=', matchAny(ids))
     .execute();

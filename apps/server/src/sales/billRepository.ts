@@ -19,7 +19,7 @@ import {
   DOCUMENT_LINE_COLUMNS,
 } from './columns';
 
-const BILL_COLUMNS = {
+export const BILL_COLUMNS = {
   ...DOCUMENT_COLUMNS,
   billNo: 'text',
   status: 'text',
@@ -32,7 +32,7 @@ const BILL_COLUMNS = {
   placeOfSupply: 'text',
 } satisfies Record<keyof BillInput, string>;
 
-const BILL_LINE_COLUMNS = {
+export const BILL_LINE_COLUMNS = {
   ...DOCUMENT_LINE_COLUMNS,
   billId: 'uuid',
   unitPrice: 'numeric',
@@ -45,11 +45,12 @@ const BILL_LINE_COLUMNS = {
 } satisfies Record<keyof BillLine, string>;
 
 /** The columns to select for toBill. */
-export const BILL_FIELDS = [
-  ...getFieldNames(BILL_COLUMNS),
-  'businessDate',
-  'smsState',
-] as const;
+export const STORED_BILL_COLUMNS = {
+  ...BILL_COLUMNS,
+  businessDate: 'date',
+  smsState: 'text',
+};
+export const BILL_FIELDS = getFieldNames(STORED_BILL_COLUMNS);
 
 export const insertBills = prepareBulkInsert('bill', {
   ...BILL_COLUMNS,

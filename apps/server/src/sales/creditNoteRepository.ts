@@ -30,10 +30,11 @@ const CREDIT_NOTE_LINE_COLUMNS = {
 } satisfies Record<keyof CreditNoteLine, string>;
 
 /** The columns to select for attachCreditNoteLines. */
-export const CREDIT_NOTE_FIELDS = [
-  ...getFieldNames(CREDIT_NOTE_COLUMNS),
-  'businessDate',
-] as const;
+export const STORED_CREDIT_NOTE_COLUMNS = {
+  ...CREDIT_NOTE_COLUMNS,
+  businessDate: 'date',
+};
+export const CREDIT_NOTE_FIELDS = getFieldNames(STORED_CREDIT_NOTE_COLUMNS);
 
 export const insertCreditNotes = prepareBulkInsert('credit_note', {
   ...CREDIT_NOTE_COLUMNS,

@@ -1,9 +1,12 @@
 import type {IsoDate} from '@counterfoil/domain/dates';
 import type {StockMove} from '@counterfoil/domain/schemas';
 import {
+  CHANGED_AT,
   formatBulkInsert,
-  prepareStatement,
+  prepareCombinedWrite,
+  STORE_ID,
   type StoreTransaction,
+  type WriteStep,
 } from '../database';
 import {getBusinessDate} from '../stores/businessDate';
 
@@ -24,9 +27,10 @@ const STOCK_MOVE_COLUMNS = {
   expiryDate: 'date',
 } satisfies Record<keyof DatedStockMove, string>;
 
-const applyMoves = prepareStatement<{itemCount: number}>(`
-  WITH move AS (
-    ${formatBulkInsert('stock_move', STOCK_MOVE_COLUMNS)}
+/** Takes moves that have a businessDate. */
+export const formatStockMoveWrite: WriteStep = rowsParameter => `
+  move AS (
+    ${formatBulkInsert('stock_move', STOCK_MOVE_COLUMNS, rowsParameter)}
     RETURNING item_id, delta, batch_no, expiry_date
   ), batch AS (
     INSERT INTO item_batch (store_id, item_id, batch_no, expiry_date, qty)
@@ -39,12 +43,16 @@ const applyMoves = prepareStatement<{itemCount: number}>(`
         THEN COALESCE(excluded.expiry_date, item_batch.expiry_date)
         ELSE COALESCE(item_batch.expiry_date, excluded.expiry_date) END
   ), updated_item AS (
-    UPDATE item SET stock_qty = trim_scale(stock_qty + total.delta), changed_at = $3
+    UPDATE item SET stock_qty = trim_scale(stock_qty + total.delta), changed_at = ${CHANGED_AT}
     FROM (SELECT item_id, sum(delta) AS delta FROM move GROUP BY item_id) AS total
-    WHERE item.store_id = $1 AND item.id = ANY($4::uuid[]) AND item.id = total.item_id
+    WHERE item.store_id = ${STORE_ID} AND item.id = ANY(ARRAY(SELECT item_id FROM move)) AND item.id = total.item_id
     RETURNING 1
-  )
-  SELECT count(*) AS item_count FROM updated_item`);
+  )`;
+
+const applyMoves = prepareCombinedWrite<'moves', {itemCount: number}>(
+  {moves: formatStockMoveWrite},
+  'SELECT count(*) AS item_count FROM updated_item',
+);
 
 /**
  * Inserts new moves and updates stockQty and batch quantities in one statement.
@@ -57,20 +65,15 @@ export async function insertStockMoves(
   if (moves.length === 0) {
     return;
   }
-  const {db, storeId, changedAt} = transaction;
-  const itemIds = [...new Set(moves.map(move => move.itemId))];
   const rows = moves.map(move =>
     move.businessDate
       ? move
       : {...move, businessDate: getBusinessDate(transaction, move.at)},
   );
-  const [result] = await applyMoves(db, [
-    storeId,
-    JSON.stringify(rows),
-    changedAt,
-    itemIds,
-  ]);
-  if (result?.itemCount !== itemIds.length) {
-    throw new Error(`moves refer to an itemId that is not in store ${storeId}`);
+  const [result] = await applyMoves(transaction, {moves: rows});
+  if (result?.itemCount !== new Set(moves.map(move => move.itemId)).size) {
+    throw new Error(
+      `moves refer to an itemId that is not in store ${transaction.storeId}`,
+    );
   }
 }

@@ -1,27 +1,39 @@
 import type {IsoDate} from '@counterfoil/domain/dates';
 import type {StockMove} from '@counterfoil/domain/schemas';
 import type {StoreTransaction} from '../../database';
-import {insertStockMoves} from '../../stockMoves/insertStockMoves';
+import {
+  insertStockMoves,
+  type DatedStockMove,
+} from '../../stockMoves/insertStockMoves';
 
-/** Inserts each document's moves on its businessDate, without the fields that only an adjustment may set. */
+interface StockDocument {
+  id: string;
+  businessDate: IsoDate;
+  moves: StockMove[];
+}
+
+/** Returns each document's moves on its businessDate, without the fields that only an adjustment may set. */
+export function listDocumentMoves(
+  documents: readonly StockDocument[],
+): DatedStockMove[] {
+  return documents.flatMap(({id: refId, businessDate, moves}) =>
+    moves.map(({id, itemId, delta, reason, at, batchNo, expiryDate}) => ({
+      id,
+      itemId,
+      delta,
+      reason,
+      at,
+      batchNo,
+      expiryDate,
+      refId,
+      businessDate,
+    })),
+  );
+}
+
 export function insertDocumentMoves(
   transaction: StoreTransaction,
-  documents: readonly {id: string; businessDate: IsoDate; moves: StockMove[]}[],
+  documents: readonly StockDocument[],
 ): Promise<void> {
-  return insertStockMoves(
-    transaction,
-    documents.flatMap(({id: refId, businessDate, moves}) =>
-      moves.map(({id, itemId, delta, reason, at, batchNo, expiryDate}) => ({
-        id,
-        itemId,
-        delta,
-        reason,
-        at,
-        batchNo,
-        expiryDate,
-        refId,
-        businessDate,
-      })),
-    ),
-  );
+  return insertStockMoves(transaction, listDocumentMoves(documents));
 }

@@ -6,8 +6,10 @@ import type {
   StockMove,
 } from '@counterfoil/domain/schemas';
 import {
+  formatJsonArray,
   indexById,
   prepareStatement,
+  STORE_ID,
   type Arrival,
   type StoreTransaction,
 } from '../../database';
@@ -42,31 +44,46 @@ export type References = {
   [Table in keyof ReferencedRows]: Map<string, ReferencedRows[Table]>;
 };
 
+/** The subquery hides the number of keys and OFFSET 0 keeps one index lookup per key, so one cached plan fits every push. */
+function formatLookup(
+  table: string,
+  columns: string,
+  keyColumn: string,
+  keysParameter: string,
+): string {
+  return `
+    SELECT found.* FROM unnest((SELECT ${keysParameter})) AS key, LATERAL (
+      SELECT ${columns} FROM ${table} WHERE store_id = ${STORE_ID} AND ${keyColumn} = key OFFSET 0
+    ) AS found`;
+}
+
+const LOOKUPS: Record<keyof ReferencedRows, string> = {
+  counters: formatLookup('counter', 'id, name, active', 'id', '$2::uuid[]'),
+  members: formatLookup(
+    'member',
+    'user_id AS id, role',
+    'user_id',
+    '$3::uuid[]',
+  ),
+  customers: formatLookup(
+    'customer',
+    'id, name, phone, address, tax_id AS "taxId", state_code AS "stateCode"',
+    'id',
+    '$4::uuid[]',
+  ),
+  items: formatLookup('item', 'id, active', 'id', '$5::uuid[]'),
+  moves: formatLookup('stock_move', 'id', 'id', '$6::uuid[]'),
+  bills: `${formatLookup('bill', 'id, bill_no AS "billNo"', 'id', '$7::uuid[]')}
+    UNION ALL ${formatLookup('bill', 'id, bill_no', 'bill_no', '$8::text[]')}`,
+};
+
 const selectReferences = prepareStatement<{
-  [Table in keyof ReferencedRows]: ReferencedRows[Table][] | null;
-}>(`
-  SELECT
-    (SELECT json_agg(found) FROM (
-      SELECT id, name, active FROM counter WHERE store_id = $1 AND id = ANY($2::uuid[])
-    ) AS found) AS counters,
-    (SELECT json_agg(found) FROM (
-      SELECT user_id AS id, role FROM member WHERE store_id = $1 AND user_id = ANY($3::uuid[])
-    ) AS found) AS members,
-    (SELECT json_agg(found) FROM (
-      SELECT id, name, phone, address, tax_id AS "taxId", state_code AS "stateCode"
-      FROM customer WHERE store_id = $1 AND id = ANY($4::uuid[])
-    ) AS found) AS customers,
-    (SELECT json_agg(found) FROM (
-      SELECT id, active FROM item WHERE store_id = $1 AND id = ANY($5::uuid[])
-    ) AS found) AS items,
-    (SELECT json_agg(found) FROM (
-      SELECT id FROM stock_move WHERE store_id = $1 AND id = ANY($6::uuid[])
-    ) AS found) AS moves,
-    (SELECT json_agg(found) FROM (
-      SELECT id, bill_no AS "billNo" FROM bill WHERE store_id = $1 AND id = ANY($7::uuid[])
-      UNION ALL
-      SELECT id, bill_no FROM bill WHERE store_id = $1 AND bill_no = ANY($8::text[])
-    ) AS found) AS bills`);
+  [Table in keyof ReferencedRows]: ReferencedRows[Table][];
+}>(
+  `SELECT ${Object.entries(LOOKUPS)
+    .map(([name, query]) => `${formatJsonArray(query)} AS ${name}`)
+    .join(', ')}`,
+);
 
 /** Reads everything that records refer to, in one statement. */
 export async function loadReferences(
