@@ -9,7 +9,6 @@ import {selectRole} from '../session';
 import {billsApi} from './billsApi';
 import {markReturns, mergeBills} from './mergeBills';
 import {useDebouncedSearch} from './useDebouncedSearch';
-import {useDebouncedSearch} from './useDebouncedSearch';
 
 export interface BillList {
   /** Undefined while there is nothing to show and the first page loads. */

@@ -1,4 +1,5 @@
 export {useCreditText, useCustomerDetails} from './customer/customerText';
+export {useAddressHint} from './customer/useAddressHint';
 export {usePlaceOfSupply} from './customer/usePlaceOfSupply';
 export {useQuickAddCustomer} from './customer/useQuickAddCustomer';
 export {useDiscountField} from './items/discountFields';
