@@ -41,7 +41,7 @@ export function Dialog({
       document.activeElement === document.body &&
       previouslyFocusedElement instanceof HTMLElement
     ) {
-      previouslyFocusedElement.focus();
+      previouslyFocusedElement.focus({preventScroll: true});
     }
   }
 

@@ -13,6 +13,7 @@ import {useTranslation} from 'react-i18next';
 import {IoClose, IoPersonAddOutline, IoPersonOutline} from 'react-icons/io5';
 import {useShortcuts} from '../../../hooks/useShortcuts';
 import {Combobox, IconBox, IconButton, TwoLineCell} from '../../../ui';
+import {isTouchScreen} from '../isTouchScreen';
 import {SHORTCUTS} from '../shortcuts';
 import {QuickAddDialog} from './QuickAddDialog';
 
@@ -51,7 +52,9 @@ function CustomerSearch({
   function selectCustomer({id}: Customer): void {
     // The quick-add dialog must release the focus before onSelected moves it.
     flushSync(() => dispatch(customerChanged(id)));
-    onSelected();
+    if (!isTouchScreen()) {
+      onSelected();
+    }
   }
 
   return (

@@ -3,9 +3,15 @@ import {
   useItemOptionText,
 } from '@counterfoil/client/features/cart';
 import type {ScannedItem} from '@counterfoil/domain/scanning';
-import {useState, type KeyboardEvent, type ReactElement, type Ref} from 'react';
+import {
+  useState,
+  type KeyboardEvent,
+  type ReactElement,
+  type RefObject,
+} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Combobox, TwoLineCell} from '../../../ui';
+import {isTouchScreen} from '../isTouchScreen';
 import {SHORTCUTS} from '../shortcuts';
 import type {ItemEntry} from './useItemEntry';
 
@@ -13,7 +19,7 @@ const RESULT_LIMIT = 12;
 
 export interface ItemSearchProps {
   entry: ItemEntry;
-  searchRef: Ref<HTMLInputElement>;
+  searchRef: RefObject<HTMLInputElement | null>;
 }
 
 function ItemOption({option}: {option: ScannedItem}): ReactElement {
@@ -31,6 +37,14 @@ export function ItemSearch({entry, searchRef}: ItemSearchProps): ReactElement {
   const [query, setQuery] = useState('');
   const options = useItemOptions(query, RESULT_LIMIT);
 
+  function selectOption(option: ScannedItem): void {
+    entry.addItem(option);
+    setQuery('');
+    if (isTouchScreen()) {
+      searchRef.current?.blur();
+    }
+  }
+
   /** Text without a match may still be a serial number, or the code of a new item. */
   function submitUnmatchedQuery(event: KeyboardEvent): void {
     if (event.key === 'Enter' && query.trim() !== '') {
@@ -43,7 +57,7 @@ export function ItemSearch({entry, searchRef}: ItemSearchProps): ReactElement {
   return (
     <Combobox
       ref={searchRef}
-      autoFocus
+      autoFocus={!isTouchScreen()}
       size="large"
       className="min-w-0 flex-1"
       label={t('search')}
@@ -56,10 +70,7 @@ export function ItemSearch({entry, searchRef}: ItemSearchProps): ReactElement {
       onQueryChange={setQuery}
       onKeyDown={submitUnmatchedQuery}
       onKeyUp={({key}) => key === 'Escape' && setQuery('')}
-      onSelect={option => {
-        entry.addItem(option);
-        setQuery('');
-      }}
+      onSelect={selectOption}
     />
   );
 }

@@ -14,7 +14,8 @@ import type {ItemEntry} from '../entry/useItemEntry';
 import {KeyLegend} from '../KeyLegend';
 import {SHORTCUTS} from '../shortcuts';
 import {EmptyCart} from './EmptyCart';
-import {LINE_GRID_CLASSES, LineRow} from './LineRow';
+import {LineList} from './LineList';
+import {LINE_GRID_CLASSES} from './LineRow';
 import {useLineKeys} from './useLineKeys';
 
 const NUMERIC_COLUMNS = ['price', 'tax', 'amount'] as const;
@@ -93,16 +94,11 @@ export function CartLines({
         ))}
         <span className="w-8 pointer-coarse:w-11" />
       </div>
-      <ul aria-label={t('lines')} className="min-h-0 grow overflow-y-auto">
-        {lines.map(line => (
-          <LineRow
-            key={line.id}
-            line={line}
-            isSelected={line.id === lineId}
-            onEdit={onEditLine}
-          />
-        ))}
-      </ul>
+      <LineList
+        lines={lines}
+        selectedIndex={selectedIndex}
+        onEditLine={onEditLine}
+      />
       <div className="flex flex-wrap gap-x-5 gap-y-1 border-t px-4 py-2 max-sm:hidden">
         <KeyLegend keys={['↑', '↓']} label={t('keys.select')} />
         <KeyLegend keys={['←', '→']} label={t('keys.qty')} />

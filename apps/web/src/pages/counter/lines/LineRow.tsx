@@ -22,14 +22,6 @@ interface LineRowProps {
   onEdit: (lineId: string) => void;
 }
 
-/** On a narrow screen the page scrolls instead of the list, and must not move under a finger. */
-function scrollRowIntoView(row: HTMLElement | null): void {
-  const list = row?.parentElement;
-  if (list && list.scrollHeight > list.clientHeight) {
-    row.scrollIntoView({block: 'nearest'});
-  }
-}
-
 export const LineRow = memo(function LineRow({
   line,
   isSelected,
@@ -40,12 +32,10 @@ export const LineRow = memo(function LineRow({
   const {pricing, unitPrice, tax, total, notes, flags} = useLineText(line);
   const {id: lineId, name} = line;
   return (
-    <li
-      ref={isSelected ? scrollRowIntoView : undefined}
-      aria-current={isSelected}
+    <div
       className={clsx(
         LINE_GRID_CLASSES,
-        'min-h-13 border-b border-secondary/15 py-1.5 tabular-nums [contain-intrinsic-block-size:auto_2.5rem] [content-visibility:auto]',
+        'min-h-13 border-b border-secondary/15 py-1.5 tabular-nums',
         isSelected &&
           'inset-ring-accent/60 sm:bg-background/60 sm:shadow-[inset_3px_0_var(--color-accent)] sm:inset-ring',
       )}>
@@ -105,6 +95,6 @@ export const LineRow = memo(function LineRow({
         tabIndex={-1}
         onClick={() => dispatch(lineRemoved(lineId))}
       />
-    </li>
+    </div>
   );
 });
