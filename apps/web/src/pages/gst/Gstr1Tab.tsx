@@ -50,7 +50,7 @@ function SectionList({
           id: 'section',
           header: label,
           renderCell: ({section}) => (
-            <span className="block whitespace-normal">
+            <span className="block wrap-anywhere whitespace-normal max-sm:text-xs">
               <span className="block text-accent-text">
                 {t(`sections.${section}.title`)}
               </span>

@@ -10,6 +10,7 @@ import {
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
+  IoArrowForward,
   IoCartOutline,
   IoDownloadOutline,
   IoReceiptOutline,
@@ -30,6 +31,7 @@ const FIGURES = [
   {line: 'taxableSales', icon: IoReceiptOutline, tone: 'accent'},
   {line: 'inputCredit', icon: IoCartOutline, tone: 'success'},
   {line: 'cash', icon: IoWalletOutline, tone: 'warning'},
+  {line: 'unusedCredit', icon: IoArrowForward, tone: 'neutral'},
 ] as const;
 
 type Gstr3bTable = ReturnType<typeof useGstr3bTables>['tables'][number];
@@ -49,7 +51,7 @@ function TableCard({title, description, rows}: Gstr3bTable): ReactElement {
             id: 'label',
             header: t('columns.details'),
             renderCell: row => (
-              <span className="font-semibold whitespace-normal">
+              <span className="font-semibold wrap-anywhere whitespace-normal max-sm:text-xs">
                 {row.label}
               </span>
             ),

@@ -1,6 +1,6 @@
 import {countFindings} from '@counterfoil/client/features/gst';
 import type {GstReturn} from '@counterfoil/domain/gstReturns';
-import type {ReactElement} from 'react';
+import {useRef, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useUrlFilters} from '../../hooks/urlState';
 import {Badge, Tabs} from '../../ui';
@@ -55,7 +55,13 @@ export function ReturnView({gstReturn}: {gstReturn: GstReturn}): ReactElement {
   const [filters, setFilters] = useUrlFilters({tab: '', section: ''});
   const tabs = listTabs(gstReturn);
   const activeTab = tabs.find(({value}) => value === filters.tab) ?? tabs[0];
-  const openCheck = (): void => setFilters({tab: 'check'});
+  const tabsRef = useRef<HTMLDivElement>(null);
+
+  function openCheck(): void {
+    setFilters({tab: 'check'});
+    tabsRef.current?.scrollIntoView({block: 'nearest'});
+  }
+
   return (
     <>
       <div className="grid gap-3 sm:gap-4 md:auto-cols-fr md:grid-flow-col">
@@ -71,17 +77,19 @@ export function ReturnView({gstReturn}: {gstReturn: GstReturn}): ReactElement {
         <LockStep gstReturn={gstReturn} />
       </div>
       {activeTab && (
-        <Tabs
-          label={t('title')}
-          value={activeTab.value}
-          onChange={tab => setFilters({tab, section: ''})}
-          tabs={tabs.map(({value, count = 0}) => ({
-            value,
-            label: t(`tabs.${value}`),
-            badge: count > 0 && <Badge tone="warning">{count}</Badge>,
-          }))}>
-          {activeTab.content}
-        </Tabs>
+        <div ref={tabsRef} className="scroll-mt-20">
+          <Tabs
+            label={t('title')}
+            value={activeTab.value}
+            onChange={tab => setFilters({tab, section: ''})}
+            tabs={tabs.map(({value, count = 0}) => ({
+              value,
+              label: t(`tabs.${value}`),
+              badge: count > 0 && <Badge tone="warning">{count}</Badge>,
+            }))}>
+            {activeTab.content}
+          </Tabs>
+        </div>
       )}
     </>
   );

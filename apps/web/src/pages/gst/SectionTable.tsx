@@ -124,7 +124,7 @@ function NilTable(tableProps: RowsProps<NilRow>): ReactElement {
           id: 'supplyType',
           header: t('columns.details'),
           renderCell: row => (
-            <span className="whitespace-normal">
+            <span className="wrap-anywhere whitespace-normal">
               {t(`supplyTypes.${row.supplyType}`)}
             </span>
           ),

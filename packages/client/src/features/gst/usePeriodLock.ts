@@ -57,7 +57,7 @@ export function useLockForm(
     versionOptions: versions.map((version, index) => ({
       value: index === 0 ? '' : version.receivedThrough,
       label: t(index === 0 ? 'lock.newestVersion' : 'lock.earlierVersion', {
-        tax: formatMoney(version.taxAmount, {fixed: true}),
+        value: formatMoney(version.taxableAmount, {fixed: true}),
         time: formatDateTime(version.lastReceivedAt),
       }),
     })),

@@ -54,7 +54,7 @@ export function LockDialog({
             <DetailRow label={t('columns.taxableAmount')}>
               {formatMoney(version.taxableAmount, {fixed: true})}
             </DetailRow>
-            <DetailRow isTotal label={t('columns.taxTotal')}>
+            <DetailRow label={t('columns.taxTotal')}>
               {formatMoney(version.taxAmount, {fixed: true})}
             </DetailRow>
           </DetailList>
