@@ -258,7 +258,7 @@ describe('exchanges', () => {
     ['250', 'To pay: ₹50', [{mode: 'cash', amount: '200.00'}]],
     [
       '120',
-      'To refund: ₹80',
+      'Refund (UPI): ₹80',
       [
         {mode: 'cash', amount: '120.00'},
         {mode: 'upi', amount: '80.00'},
@@ -357,8 +357,8 @@ describe('capabilities', () => {
       {qty: '2', batches},
     );
     await press(/^Goods/);
-    await press('B2');
     await press('Decrease Goods');
+    await press('B2');
     await refund('₹100');
 
     const {rows} = await shop.owner.get(

@@ -59,26 +59,32 @@ it('finds a bill, refunds part of it once for a double click, prints the credit 
     .waitFor();
 });
 
-it('collects only the difference of an exchange', async () => {
-  await shop.addItem({name: 'Coffee', price: '350', code: COFFEE_CODE});
-  const page = await openAtCounter(`/bills/${sale.bill.id}`);
-  await page.getByRole('link', {name: 'Return or exchange'}).click();
-  await page.getByRole('button', {name: 'Select all'}).click();
-  await page.getByRole('radio', {name: 'An exchange'}).check();
-  await page.getByLabel('Reason').fill('Wrong brand');
-  await page.keyboard.press('Enter');
-  await page.getByText('Exchange: ₹300 returned').waitFor();
+it.each([
+  ['350', 'To pay: ₹50'],
+  ['250', 'Refund (Cash): ₹50'],
+])(
+  'exchanges goods of ₹300 for ₹%s and shows "%s"',
+  async (price, expectedLabel) => {
+    await shop.addItem({name: 'Coffee', price, code: COFFEE_CODE});
+    const page = await openAtCounter(`/bills/${sale.bill.id}`);
+    await page.getByRole('link', {name: 'Return or exchange'}).click();
+    await page.getByRole('button', {name: 'Select all'}).click();
+    await page.getByRole('radio', {name: 'An exchange'}).check();
+    await page.getByLabel('Reason').fill('Wrong brand');
+    await page.keyboard.press('Enter');
+    await page.getByText('Exchange: ₹300 returned').waitFor();
 
-  await scanWithKeyboard(page, COFFEE_CODE);
-  await page.getByRole('group', {name: 'To pay: ₹50'}).waitFor();
-  await page.keyboard.press('Enter');
-  await page.getByRole('button', {name: 'Complete'}).click();
-  await page.getByRole('link', {name: 'Credit note CN-A-00001'}).click();
+    await scanWithKeyboard(page, COFFEE_CODE);
+    await page.getByRole('group', {name: expectedLabel}).waitFor();
+    await page.keyboard.press('Enter');
+    await page.getByRole('button', {name: 'Complete'}).click();
+    await page.getByRole('link', {name: 'Credit note CN-A-00001'}).click();
 
-  await page.getByText('Wrong brand').waitFor();
-  await page.getByRole('main').getByText('Synced', {exact: true}).waitFor();
-  expect(await getStockQty(shop, tea)).toBe('10');
-});
+    await page.getByText('Wrong brand').waitFor();
+    await page.getByRole('main').getByText('Synced', {exact: true}).waitFor();
+    expect(await getStockQty(shop, tea)).toBe('10');
+  },
+);
 
 it('returns a held bill offline, and says that an older bill needs a connection', async () => {
   const {bill: oldBill} = await shop.addSale({

@@ -40,9 +40,6 @@ export function ReturnLineRow({line}: {line: ReturnLineField}): ReactElement {
             />
           ),
         )}
-        {line.choices.map(choice => (
-          <ChoiceField key={choice.label} {...choice} />
-        ))}
         {qty && (
           <Field
             label={t('fields.qty')}
@@ -67,6 +64,9 @@ export function ReturnLineRow({line}: {line: ReturnLineField}): ReactElement {
             )}
           </Field>
         )}
+        {line.choices.map(choice => (
+          <ChoiceField key={choice.label} {...choice} />
+        ))}
       </div>
     </li>
   );

@@ -106,10 +106,14 @@ function createQtyField(
 }
 
 function listChoices(
-  {returnable, input, setInput, units, unit}: LineState,
+  {returnable, input, setInput, units, unit, qtyText, maxQty}: LineState,
   t: Translate,
 ): Choice[] {
-  const batchNos = returnable.remainingBatches.map(({batchNo}) => batchNo);
+  // A return of all that is left goes back to every batch.
+  const batchNos =
+    qtyText === maxQty
+      ? []
+      : returnable.remainingBatches.map(({batchNo}) => batchNo);
   const createOptions = (values: string[]): Choice['options'] =>
     values.map(value => ({value, label: value}));
   const choices: Choice[] = [

@@ -19,10 +19,13 @@ interface CheckoutBarProps {
   onScan: () => void;
 }
 
-function PaymentControls(): ReactElement {
+function PaymentControls(): ReactElement | null {
   const {t} = useTranslation('billing');
   const navigation = useAppNavigation();
-  const {mode, modeOptions, setMode} = usePayment();
+  const {needsPayment, mode, modeOptions, setMode} = usePayment();
+  if (!needsPayment) {
+    return null;
+  }
   return (
     <>
       <View style={styles.modeSelect}>

@@ -76,12 +76,12 @@ export function ReturnLineCard({line}: ReturnLineCardProps): ReactElement {
       ))}
       {(qty !== null || choices.length > 0) && (
         <Column gap="sm" style={styles.controls}>
+          {qty && <QtyInput line={line} qty={qty} />}
           {choices.map(choice => (
             <Section key={choice.label} title={choice.label}>
               <ChipGroup {...choice} />
             </Section>
           ))}
-          {qty && <QtyInput line={line} qty={qty} />}
         </Column>
       )}
     </RowGroup>

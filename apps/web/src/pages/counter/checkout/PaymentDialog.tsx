@@ -60,6 +60,7 @@ export function PaymentDialog({
   const completeButtonRef = useRef<HTMLButtonElement>(null);
   const hasCustomer = useAppSelector(selectCartCustomer) !== null;
   const {
+    needsPayment,
     mode,
     modeOptions,
     setMode,
@@ -88,7 +89,9 @@ export function PaymentDialog({
           <Banner tone={notice.tone}>{notice.message}</Banner>
         </div>
       )}
-      <KeyLegend keys={['↑', '↓']} label={t('payment.mode')} />
+      {needsPayment && (
+        <KeyLegend keys={['↑', '↓']} label={t('payment.mode')} />
+      )}
       <Button
         key={mode}
         ref={completeButtonRef}
@@ -124,17 +127,19 @@ export function PaymentDialog({
             />
           )}
         </div>
-        <SegmentedControl
-          label={t('payment.mode')}
-          options={modeOptions.map(option => ({
-            ...option,
-            icon: MODE_ICONS[option.value],
-          }))}
-          value={mode}
-          onChange={setMode}
-          className="min-h-12 w-full max-sm:*:flex-col max-sm:*:gap-0 max-sm:*:px-1"
-        />
-        <div className="sm:min-h-44">
+        {needsPayment && (
+          <SegmentedControl
+            label={t('payment.mode')}
+            options={modeOptions.map(option => ({
+              ...option,
+              icon: MODE_ICONS[option.value],
+            }))}
+            value={mode}
+            onChange={setMode}
+            className="min-h-12 w-full max-sm:*:flex-col max-sm:*:gap-0 max-sm:*:px-1"
+          />
+        )}
+        <div className={clsx(needsPayment && 'sm:min-h-44')}>
           <Form key={mode} id={formId} onSubmit={complete}>
             {fields.length > 0 && (
               <FieldGrid>

@@ -1,4 +1,8 @@
-import {suggestCashAmounts, type Tender} from '@counterfoil/domain/cart';
+import {
+  limitRefunds,
+  suggestCashAmounts,
+  type Tender,
+} from '@counterfoil/domain/cart';
 import {sumPaymentsByMode} from '@counterfoil/domain/billing';
 import {isPositive, toDecimal, type Decimal} from '@counterfoil/domain/money';
 import {PAYMENT_MODES, type PaymentMode} from '@counterfoil/domain/schemas';
@@ -39,6 +43,8 @@ interface PaymentBalance extends PaymentFigure {
 }
 
 interface PaymentInput {
+  /** False when an exchange's returned goods pay for the whole bill. */
+  needsPayment: boolean;
   mode: Tender['mode'];
   modeOptions: {value: Tender['mode']; label: string}[];
   setMode(mode: Tender['mode']): void;
@@ -55,11 +61,17 @@ interface PaymentInput {
 
 /** Returns the amount to collect or, when an exchange returns more than it sells, to refund. */
 export function useAmountDue(): PaymentFigure {
-  const {t} = useTranslation('billing');
+  const {t} = useTranslation(['billing', 'common']);
   const {formatMoney} = useFormatters();
   const {amountDue, refundDue} = useAppSelector(selectSettlement);
+  const refunds = useAppSelector(
+    state => selectCart(state).pendingReturn?.creditNote.refunds,
+  );
+  const mode = limitRefunds(refunds ?? [], refundDue)
+    .map(refund => t(`common:paymentModes.${refund.mode}`))
+    .join(' + ');
   return isPositive(refundDue)
-    ? {label: t('payment.toRefund'), value: formatMoney(refundDue)}
+    ? {label: t('done.refund', {mode}), value: formatMoney(refundDue)}
     : {label: t('payment.toPay'), value: formatMoney(amountDue)};
 }
 
@@ -83,10 +95,16 @@ function usePaymentBalance(): PaymentBalance | null {
 export function usePayment(): PaymentInput {
   const {t} = useTranslation(['billing', 'common']);
   const dispatch = useAppDispatch();
-  const {paymentMode, paymentAmounts} = useAppSelector(selectCart);
+  const {paymentMode, paymentAmounts, pendingReturn} =
+    useAppSelector(selectCart);
   const {amountDue, shortfall, payments} = useAppSelector(selectSettlement);
   const store = useCurrentStore();
   const reference = useAppSelector(selectNextBillNo);
+  // A typed amount keeps the controls, so that it can be cleared.
+  const needsPayment =
+    !pendingReturn ||
+    isPositive(amountDue) ||
+    Object.values(paymentAmounts).some(Boolean);
   const isSplit = paymentMode === 'split';
   const upiAmount = sumPaymentsByMode(payments, 'upi');
   const upiPayment =
@@ -115,6 +133,7 @@ export function usePayment(): PaymentInput {
   }
 
   return {
+    needsPayment,
     mode: paymentMode,
     modeOptions: [
       ...PAYMENT_MODES.map(mode => ({
@@ -125,12 +144,15 @@ export function usePayment(): PaymentInput {
     ],
     setMode: mode => dispatch(paymentModeChanged(mode)),
     fields: PAYMENT_MODES.filter(
-      mode => isSplit || (mode === 'cash' && paymentMode === 'cash'),
+      mode =>
+        needsPayment &&
+        (isSplit || (mode === 'cash' && paymentMode === 'cash')),
     ).map(createField),
     balance: usePaymentBalance(),
     upiPayment,
     reminder:
-      paymentMode === 'card' || (paymentMode === 'upi' && !upiPayment)
+      needsPayment &&
+      (paymentMode === 'card' || (paymentMode === 'upi' && !upiPayment))
         ? t('payment.confirmFirst')
         : null,
     usesCredit: payments.some(({mode}) => mode === 'credit'),
