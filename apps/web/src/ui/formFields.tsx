@@ -1,3 +1,4 @@
+import {parseIntegerInput} from '@counterfoil/client/features/forms';
 import clsx from 'clsx';
 import type {InputHTMLAttributes, ReactElement} from 'react';
 import {
@@ -76,12 +77,6 @@ export function DecimalField<Values extends FieldValues, Output>(
   );
 }
 
-function parseInteger(text: string): number | '' {
-  const digits = text.replace(/\D/g, '');
-  return digits === '' ? '' : Number(digits);
-}
-
-/** The value is a number, or the empty string while the field is blank. */
 export function IntegerField<Values extends FieldValues, Output>(
   props: TextFieldProps<Values, Output>,
 ): ReactElement {
@@ -89,7 +84,7 @@ export function IntegerField<Values extends FieldValues, Output>(
     <TextField
       inputMode="numeric"
       maxLength={15}
-      parseText={parseInteger}
+      parseText={parseIntegerInput}
       {...props}
     />
   );

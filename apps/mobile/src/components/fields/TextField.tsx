@@ -1,3 +1,4 @@
+import {parseIntegerInput} from '@counterfoil/client/features/forms';
 import type {ReactElement} from 'react';
 import {useController, type FieldValues} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
@@ -88,11 +89,6 @@ export function DecimalField<Values extends FieldValues, Output>(
   return <TextField inputMode="decimal" selectTextOnFocus {...props} />;
 }
 
-function parseInteger(text: string): number | string {
-  return /^\d+$/.test(text) ? Number(text) : text;
-}
-
-/** Stores a number. Other text is stored as typed, so that the form's schema rejects it. */
 export function IntegerField<Values extends FieldValues, Output>(
   props: TextFieldProps<Values, Output>,
 ): ReactElement {
@@ -101,7 +97,7 @@ export function IntegerField<Values extends FieldValues, Output>(
       inputMode="numeric"
       selectTextOnFocus
       maxLength={MAX_INTEGER_DIGITS}
-      parseText={parseInteger}
+      parseText={parseIntegerInput}
       {...props}
     />
   );

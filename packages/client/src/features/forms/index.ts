@@ -1,2 +1,3 @@
+export * from './parseIntegerInput';
 export * from './useSchemaResolver';
 export * from './useSubmitForm';
