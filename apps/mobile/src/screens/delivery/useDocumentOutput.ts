@@ -11,6 +11,7 @@ import {usePlatform} from '../../context/PlatformContext';
 import {useAppNavigation} from '../../navigation';
 import {PrinterError, type PrinterErrorCode} from '../../platform/types';
 import {useTextRasterizer} from './TextRasterizer';
+import {useShareFile} from './useShareFile';
 
 export function getPrinterErrorCode(error: unknown): PrinterErrorCode {
   return error instanceof PrinterError ? error.code : 'unreachable';
@@ -18,7 +19,8 @@ export function getPrinterErrorCode(error: unknown): PrinterErrorCode {
 
 export function useDocumentOutput(): DocumentOutput & {isPrinting: boolean} {
   const {t} = useTranslation('delivery');
-  const {printer, sharing, files} = usePlatform();
+  const {printer, sharing} = usePlatform();
+  const shareFile = useShareFile();
   const navigation = useAppNavigation();
   const showToast = useToast();
   const rasterize = useTextRasterizer();
@@ -27,11 +29,8 @@ export function useDocumentOutput(): DocumentOutput & {isPrinting: boolean} {
 
   const documentSharing = useDocumentSharing({
     openWhatsApp: message => sharing.openWhatsApp(message),
-    shareFile: async ({fileName, bytes, mimeType}) =>
-      sharing.shareFile({
-        uri: await files.writeCacheFile(fileName, new Uint8Array(bytes)),
-        mimeType,
-      }),
+    shareFile: ({fileName, bytes, mimeType}) =>
+      shareFile(fileName, bytes, mimeType),
     showError: message => showToast(message, 'danger'),
   });
 

@@ -6,7 +6,7 @@ import {
 import {useAppDispatch} from '@counterfoil/client/store';
 import {useState} from 'react';
 import {useToast} from '../../components';
-import {usePlatform} from '../../context/PlatformContext';
+import {useShareFile} from './useShareFile';
 
 interface ShareDownload {
   shareDownload: (request: RequestArgs) => Promise<void>;
@@ -15,7 +15,7 @@ interface ShareDownload {
 
 /** Opens the share sheet with a file from the API, and shows a toast if that fails. */
 export function useShareDownload(): ShareDownload {
-  const {files, sharing} = usePlatform();
+  const shareFile = useShareFile();
   const [isDownloading, setIsDownloading] = useState(false);
   const dispatch = useAppDispatch();
   const showToast = useToast();
@@ -25,8 +25,7 @@ export function useShareDownload(): ShareDownload {
     setIsDownloading(true);
     try {
       const {fileName, bytes, mimeType} = await dispatch(downloadFile(request));
-      const uri = await files.writeCacheFile(fileName, new Uint8Array(bytes));
-      await sharing.shareFile({uri, mimeType});
+      await shareFile(fileName, bytes, mimeType);
     } catch (error) {
       showToast(getErrorMessage(error), 'danger');
     } finally {

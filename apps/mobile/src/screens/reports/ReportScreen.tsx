@@ -20,8 +20,8 @@ import {
   List,
   Screen,
 } from '../../components';
-import {usePlatform} from '../../context/PlatformContext';
 import type {ScreenProps} from '../../navigation';
+import {useShareFile} from '../delivery';
 import {ReportRowCard} from './components/ReportRowCard';
 import {ReportSummary} from './components/ReportSummary';
 
@@ -31,7 +31,7 @@ export function ReportScreen({
 }: ScreenProps<'Report'>): ReactElement {
   const {name} = route.params;
   const {t} = useTranslation('common');
-  const {files, sharing} = usePlatform();
+  const shareFile = useShareFile();
   const today = useToday();
   const [range, setRange] = useState(() => getPresetRange('last7Days', today));
   const [stockFilter, setStockFilter] = useState<StockFilter>('all');
@@ -39,11 +39,7 @@ export function ReportScreen({
   const report = useReport(name, range, stockFilter);
   const {exportCsv, isExporting, exportError} = useReportExport(
     report,
-    async (fileName, text, mimeType) =>
-      sharing.shareFile({
-        uri: await files.writeCacheFile(fileName, text),
-        mimeType,
-      }),
+    shareFile,
   );
 
   function renderRow(row: ReportRecord): ReactElement {

@@ -17,21 +17,17 @@ import {
   SubmitFooter,
   useDiscardGuard,
 } from '../../components';
-import {usePlatform} from '../../context/PlatformContext';
 import type {ScreenProps} from '../../navigation';
+import {useShareFile} from '../delivery';
 import {ItemEntryButtons} from '../items/components/ItemEntryButtons';
 import {RemoveButton} from '../items/components/RemoveButton';
 
 export function LabelsScreen({route}: ScreenProps<'Labels'>): ReactElement {
   const {t} = useTranslation(['labels', 'items']);
-  const {files, sharing} = usePlatform();
+  const shareFile = useShareFile();
   const form = useLabelForm(
     route.params?.entries ?? [],
-    async ({fileName, bytes, mimeType}) =>
-      sharing.shareFile({
-        uri: await files.writeCacheFile(fileName, new Uint8Array(bytes)),
-        mimeType,
-      }),
+    ({fileName, bytes, mimeType}) => shareFile(fileName, bytes, mimeType),
   );
   const {control, rows, addItemsWithoutCode} = form;
   useDiscardGuard(form.isDirty);

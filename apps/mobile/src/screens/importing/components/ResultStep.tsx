@@ -6,18 +6,15 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Banner, Button, ErrorBanner, Screen} from '../../../components';
-import {usePlatform} from '../../../context/PlatformContext';
+import {useShareFile} from '../../delivery';
 import {IssueList, OutcomeCounts} from './summaryParts';
 
 export function ResultStep({file, wizard}: ImportStepProps): ReactElement {
   const {t} = useTranslation(['importing', 'common']);
   const navigation = useNavigation();
-  const {files, sharing} = usePlatform();
-  const result = useImportResult(file, async (fileName, text) =>
-    sharing.shareFile({
-      uri: await files.writeCacheFile(fileName, text),
-      mimeType: 'text/csv',
-    }),
+  const shareFile = useShareFile();
+  const result = useImportResult(file, (fileName, text) =>
+    shareFile(fileName, text, 'text/csv'),
   );
   return (
     <Screen
