@@ -1,3 +1,7 @@
+import type {
+  Confirm,
+  ConfirmPrompt,
+} from '@counterfoil/client/features/prompts';
 import {
   createContext,
   useCallback,
@@ -10,19 +14,9 @@ import {useRequiredContext} from '../hooks/useRequiredContext';
 import {Button} from './Button';
 import {Dialog} from './Dialog';
 
-interface ConfirmOptions {
-  title: string;
-  message: string;
-  confirmLabel: string;
-  cancelLabel?: string;
-  isDestructive?: boolean;
-}
-
-interface ConfirmRequest extends ConfirmOptions {
+interface ConfirmRequest extends ConfirmPrompt {
   resolve: (isConfirmed: boolean) => void;
 }
-
-type Confirm = (options: ConfirmOptions) => Promise<boolean>;
 
 const ConfirmContext = createContext<Confirm | null>(null);
 
@@ -38,7 +32,7 @@ export function ConfirmProvider({
   const {t} = useTranslation();
   const [request, setRequest] = useState<ConfirmRequest | null>(null);
   const confirm = useCallback<Confirm>(
-    options => new Promise(resolve => setRequest({...options, resolve})),
+    prompt => new Promise(resolve => setRequest({...prompt, resolve})),
     [],
   );
 

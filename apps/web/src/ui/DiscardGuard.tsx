@@ -1,20 +1,13 @@
+import {useDiscardPrompt} from '@counterfoil/client/features/prompts';
 import {useCallback, useEffect, useEffectEvent} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useBeforeUnload, useBlocker} from 'react-router';
 import {useUpdateBlocker} from '../update/updateLock';
 import {useConfirm} from './ConfirmProvider';
 
 export function useConfirmDiscard(): () => Promise<boolean> {
-  const {t} = useTranslation();
   const confirm = useConfirm();
-  return () =>
-    confirm({
-      title: t('discard.title'),
-      message: t('discard.message'),
-      confirmLabel: t('discard.confirm'),
-      cancelLabel: t('discard.cancel'),
-      isDestructive: true,
-    });
+  const prompt = useDiscardPrompt();
+  return () => confirm(prompt);
 }
 
 /**

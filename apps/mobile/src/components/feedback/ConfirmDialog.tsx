@@ -1,3 +1,4 @@
+import type {ConfirmPrompt} from '@counterfoil/client/features/prompts';
 import {spacing} from '@counterfoil/client/theme';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -8,15 +9,7 @@ import {Button} from '../Button';
 import {Card} from '../Card';
 import {Column} from '../layout';
 
-export interface ConfirmOptions {
-  title: string;
-  message?: string;
-  confirmLabel: string;
-  cancelLabel?: string;
-  isDestructive?: boolean;
-}
-
-export interface ConfirmDialogProps extends ConfirmOptions {
+export interface ConfirmDialogProps extends ConfirmPrompt {
   onAnswer: (isConfirmed: boolean) => void;
 }
 
@@ -43,7 +36,7 @@ export function ConfirmDialog({
           <AppText role="heading" variant="title">
             {title}
           </AppText>
-          {message ? <AppText color="secondaryText">{message}</AppText> : null}
+          <AppText color="secondaryText">{message}</AppText>
           <Column gap="xs" style={styles.buttons}>
             <Button
               variant={isDestructive ? 'danger' : 'primary'}

@@ -1,3 +1,4 @@
+import type {Confirm} from '@counterfoil/client/features/prompts';
 import {
   createContext,
   useContext,
@@ -10,11 +11,7 @@ import {
 } from 'react';
 import {AccessibilityInfo, Keyboard} from 'react-native';
 import type {Tone} from '../../context/ThemeContext';
-import {
-  ConfirmDialog,
-  type ConfirmDialogProps,
-  type ConfirmOptions,
-} from './ConfirmDialog';
+import {ConfirmDialog, type ConfirmDialogProps} from './ConfirmDialog';
 import {Toast, type ToastProps} from './Toast';
 
 const SUCCESS_TOAST_DURATION_MS = 2500;
@@ -22,7 +19,7 @@ const TOAST_DURATION_MS = 5000;
 
 interface FeedbackActions {
   showToast(message: string, tone?: Tone): void;
-  confirm(options: ConfirmOptions): Promise<boolean>;
+  confirm: Confirm;
   registerOutlet(outletId: string): () => void;
 }
 

@@ -1,19 +1,12 @@
+import {useDiscardPrompt} from '@counterfoil/client/features/prompts';
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {useRef} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useConfirm} from './FeedbackProvider';
 
 export function useConfirmDiscard(): () => Promise<boolean> {
-  const {t} = useTranslation('common');
   const confirm = useConfirm();
-  return () =>
-    confirm({
-      title: t('discard.title'),
-      message: t('discard.message'),
-      confirmLabel: t('discard.confirm'),
-      cancelLabel: t('discard.cancel'),
-      isDestructive: true,
-    });
+  const prompt = useDiscardPrompt();
+  return () => confirm(prompt);
 }
 
 /**

@@ -1,5 +1,4 @@
 import {useInviteForm, useTeam} from '@counterfoil/client/features/settings';
-import type {Member} from '@counterfoil/domain/schemas';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
@@ -26,21 +25,8 @@ const ROLE_ICONS = {
 
 export function TeamScreen(): ReactElement {
   const {t} = useTranslation(['settings', 'common']);
-  const confirm = useConfirm();
-  const team = useTeam();
+  const team = useTeam(useConfirm());
   const [isInviting, setIsInviting] = useState(false);
-
-  async function confirmRemoval({id, email}: Member): Promise<void> {
-    const isConfirmed = await confirm({
-      title: t('team.removeTitle'),
-      message: t('team.removeMessage', {email}),
-      confirmLabel: t('common:actions.remove'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      await team.removeMember(id);
-    }
-  }
 
   return (
     <Screen
@@ -73,7 +59,7 @@ export function TeamScreen(): ReactElement {
                   icon="person-remove-outline"
                   color="dangerText"
                   label={t('team.remove', {email: member.email})}
-                  onPress={() => confirmRemoval(member)}
+                  onPress={() => team.removeMember(member)}
                 />
               )
             }>

@@ -57,21 +57,8 @@ function InviteDialog({onClose}: {onClose: () => void}): ReactElement {
 
 export function TeamPage(): ReactElement {
   const {t} = useTranslation(['settings', 'common']);
-  const team = useTeam();
-  const confirm = useConfirm();
+  const team = useTeam(useConfirm());
   const [isInviting, setIsInviting] = useState(false);
-
-  async function confirmRemoval({id, email}: Member): Promise<void> {
-    const isConfirmed = await confirm({
-      title: t('team.removeTitle'),
-      message: t('team.removeMessage', {email}),
-      confirmLabel: t('common:actions.remove'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      await team.removeMember(id);
-    }
-  }
 
   const columns: Column<Member>[] = [
     {
@@ -94,7 +81,7 @@ export function TeamPage(): ReactElement {
               icon={IoTrashOutline}
               label={t('team.remove', {email: member.email})}
               size="small"
-              onClick={() => confirmRemoval(member)}
+              onClick={() => team.removeMember(member)}
             />
           )}
         </div>

@@ -1,29 +1,23 @@
 import {useState} from 'react';
 import {useErrorMessage} from '../../services';
+import type {Confirm, ConfirmPrompt} from '../prompts';
 import type {AttentionAction, AttentionTarget} from './types';
-
-interface Question {
-  title: string;
-  message: string;
-  confirmLabel: string;
-  isDestructive?: boolean;
-}
 
 export interface CommandResult {
   message: string;
   tone: 'success' | 'warning' | 'danger';
 }
 
-/** What a button does: it opens target, or calls execute once question is confirmed. */
+/** What a button does: it opens target, or calls execute once prompt is confirmed. */
 export type Command = Pick<AttentionAction, 'label' | 'variant'> &
   (
     | {target: AttentionTarget}
-    | {question?: Question; execute: () => Promise<CommandResult | void>}
+    | {prompt?: ConfirmPrompt; execute: () => Promise<CommandResult | void>}
   );
 
 export interface CommandHandlers {
   openTarget: (target: AttentionTarget) => void;
-  confirm: (question: Question) => Promise<boolean>;
+  confirm: Confirm;
   showResult: (result: CommandResult) => void;
 }
 
@@ -49,7 +43,7 @@ export function useBindCommands({
     if ('target' in command) {
       return openTarget(command.target);
     }
-    if (command.question && !(await confirm(command.question))) {
+    if (command.prompt && !(await confirm(command.prompt))) {
       return;
     }
     setRunningIndexes(indexes => ({...indexes, [ownerId]: index}));

@@ -56,7 +56,7 @@ export function useMergeChoices(
     return {
       label: t('merge.action', {name}),
       variant,
-      question: {
+      prompt: {
         title: t('merge.title', {name}),
         message: t('merge.message', {name}),
         confirmLabel: t('merge.confirm'),

@@ -52,7 +52,7 @@ export function useNoticeGroups(
     const label = t('resolveAll.action', {rowCount: resolved.length});
     return {
       ...createResolution(label, resolved),
-      question: {
+      prompt: {
         title: t('resolveAll.title', {rowCount: resolved.length}),
         message: t('resolveAll.message'),
         confirmLabel: t('resolveAll.confirm'),

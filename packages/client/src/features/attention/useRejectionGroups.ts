@@ -53,7 +53,7 @@ export function useRejectionGroups(): AttentionGroup<Command>[] {
       yield {
         label: t('discard.action'),
         variant: 'ghost',
-        question: {
+        prompt: {
           title: t('discard.title'),
           message: t('discard.message', {title}),
           confirmLabel: t('discard.confirm'),

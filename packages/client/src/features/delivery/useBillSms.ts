@@ -3,6 +3,7 @@ import {findSmsRefusal} from '@counterfoil/domain/sms';
 import {useTranslation} from 'react-i18next';
 import {useAppDispatch, useAppSelector} from '../../store';
 import {selectCustomerById, useCurrentStore} from '../catalog';
+import type {Confirm} from '../prompts';
 import {selectRole} from '../session';
 import {requestBillSms, selectSmsProgress} from './smsQueue';
 import {useDeliveryErrorMessage} from './useDeliveryErrorMessage';
@@ -11,12 +12,6 @@ export interface StatusMessage {
   tone: 'neutral' | 'success' | 'warning' | 'danger';
   message: string;
 }
-
-export type Confirm = (question: {
-  title: string;
-  message: string;
-  confirmLabel: string;
-}) => Promise<boolean>;
 
 export interface BillSms {
   label: string;
@@ -86,12 +81,12 @@ export function useBillSms(bill: Bill, confirm: Confirm): BillSms {
 
   async function send(): Promise<void> {
     const isResend = smsState === 'sent';
-    const question = {
+    const prompt = {
       title: t('sms.resendTitle'),
       message: t('sms.resendMessage'),
       confirmLabel: t('sms.send'),
     };
-    if (!isResend || (await confirm(question))) {
+    if (!isResend || (await confirm(prompt))) {
       await dispatch(requestBillSms(bill, {isResend}));
     }
   }

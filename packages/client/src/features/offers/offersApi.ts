@@ -4,6 +4,7 @@ import type {
   OfferPage,
 } from '@counterfoil/domain/offers';
 import {api} from '../../services';
+import {CURSOR_PAGING} from '../paging';
 
 const OFFER_TAGS = ['Offer'] as const;
 
@@ -12,10 +13,7 @@ export const offersApi = api
   .injectEndpoints({
     endpoints: build => ({
       getOffers: build.infiniteQuery<OfferPage, void, string | null>({
-        infiniteQueryOptions: {
-          initialPageParam: null,
-          getNextPageParam: page => page.nextCursor,
-        },
+        infiniteQueryOptions: CURSOR_PAGING,
         query: ({pageParam}) => ({url: '/offers', params: {cursor: pageParam}}),
         providesTags: OFFER_TAGS,
       }),

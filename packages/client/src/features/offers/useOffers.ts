@@ -5,12 +5,9 @@ import {
 } from '@counterfoil/domain/offers';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {
-  useDeliveryErrorMessage,
-  type Confirm,
-  type StatusMessage,
-} from '../delivery';
+import {useDeliveryErrorMessage, type StatusMessage} from '../delivery';
 import {useFormatters} from '../formatting';
+import type {Confirm} from '../prompts';
 import {offersApi} from './offersApi';
 
 /** Sending takes no store lock, so no store:changed event reports its progress. */
@@ -173,12 +170,12 @@ export function useOfferDetail(offerId: string, confirm: Confirm): OfferDetail {
   const {queued = 0, failed = 0} = offer?.recipientCounts ?? {};
 
   async function stopOffer(): Promise<void> {
-    const question = {
+    const prompt = {
       title: t('detail.stopTitle'),
       message: t('detail.stopMessage'),
       confirmLabel: t('detail.stop'),
     };
-    if (await confirm(question)) {
+    if (await confirm(prompt)) {
       await changeOffer({offerId, action: 'stop'});
     }
   }

@@ -7,10 +7,10 @@ import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useAppDispatch, useAppSelector} from '../../store';
 import {syncNow} from '../../sync';
-import type {Confirm} from '../delivery';
 import {useFormatters} from '../formatting';
 import {useSubmitForm, type SubmitForm} from '../forms';
 import {useFormErrorMessage, type Fact} from '../items';
+import type {Confirm} from '../prompts';
 import {useToday} from '../session';
 import type {SelectOption} from '../settings';
 import {

@@ -8,6 +8,7 @@ import {useTranslation} from 'react-i18next';
 import {useErrorMessage} from '../../services';
 import {useAppSelector} from '../../store';
 import {useSubmitForm, type SubmitForm} from '../forms';
+import type {Confirm} from '../prompts';
 import {selectMember} from '../session';
 import {settingsApi} from './settingsApi';
 import type {SelectOption} from './storeFields';
@@ -21,11 +22,12 @@ export interface Team {
   error: unknown;
   refetch(): void;
   removeErrorMessage: string | null;
-  /** Resolves to whether the member was removed. */
-  removeMember(memberId: string): Promise<boolean>;
+  /** Asks for confirmation first. */
+  removeMember(member: Member): Promise<void>;
 }
 
-export function useTeam(): Team {
+export function useTeam(confirm: Confirm): Team {
+  const {t} = useTranslation(['settings', 'common']);
   const getErrorMessage = useErrorMessage();
   const {data, isLoading, error, refetch} = settingsApi.useGetMembersQuery();
   const [removeMember, removal] = settingsApi.useRemoveMemberMutation();
@@ -36,7 +38,17 @@ export function useTeam(): Team {
     error,
     refetch,
     removeErrorMessage: removal.error ? getErrorMessage(removal.error) : null,
-    removeMember: async memberId => !(await removeMember(memberId)).error,
+    async removeMember({id, email}) {
+      const isConfirmed = await confirm({
+        title: t('team.removeTitle'),
+        message: t('team.removeMessage', {email}),
+        confirmLabel: t('common:actions.remove'),
+        isDestructive: true,
+      });
+      if (isConfirmed) {
+        await removeMember(id);
+      }
+    },
   };
 }
 

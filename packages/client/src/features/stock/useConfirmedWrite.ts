@@ -1,22 +1,16 @@
 import {useRef, useState} from 'react';
-
-interface Question {
-  title: string;
-  message: string;
-  confirmLabel: string;
-  isDestructive?: boolean;
-}
+import type {Confirm, ConfirmPrompt} from '../prompts';
 
 /** The app's confirmation dialog and success toast. */
 export interface Feedback {
-  confirm(question: Question): Promise<boolean>;
+  confirm: Confirm;
   showToast(message: string): void;
 }
 
 interface ConfirmedWrite {
   /** Never rejects, and is ignored while an earlier call is pending. */
   runWrite(
-    question: Question,
+    prompt: ConfirmPrompt,
     write: () => unknown,
     successMessage: string,
   ): Promise<void>;
@@ -31,14 +25,14 @@ export function useConfirmedWrite({
   const [error, setError] = useState<unknown>(null);
   return {
     error,
-    async runWrite(question, write, successMessage) {
+    async runWrite(prompt, write, successMessage) {
       if (isPending.current) {
         return;
       }
       isPending.current = true;
       setError(null);
       try {
-        if (await confirm(question)) {
+        if (await confirm(prompt)) {
           await write();
           showToast(successMessage);
         }
