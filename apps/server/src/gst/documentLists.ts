@@ -12,13 +12,15 @@ import {
   idSchema,
   timestampSchema,
 } from '@counterfoil/domain/validation';
-import {sql, type RawBuilder} from 'kysely';
+import {sql, type RawBuilder, type SelectQueryBuilder} from 'kysely';
 import {z} from 'zod';
 import {EXPORT_FETCH_SIZE} from '../exports/download';
 import {readPage} from '../http/readPage';
 import type {ReturnScope} from './parties';
 import {COVERING_FILINGS, matchPeriod, type PeriodScope} from './periodScope';
 import {DOCUMENT_LINES, selectDocuments} from './sources';
+
+const KEY_COLUMNS = sql`business_date, created_at, id`;
 
 const documentKeySchema = z.object({
   businessDate: dateSchema,
@@ -31,48 +33,49 @@ interface DocumentRow extends Omit<SectionDocument, 'rates'> {
   rates: [taxPercent: Decimal, taxableAmount: Decimal, taxAmount: Decimal][];
 }
 
-/** Ends a WHERE clause with the keyset condition, the order and the limit. */
-function limitToPage(
-  lastKey: DocumentKey | undefined,
-  limit: number,
-): RawBuilder<unknown> {
-  const isAfterKey = lastKey
-    ? sql`(business_date, created_at, id) > (${lastKey.businessDate}, ${lastKey.createdAt}, ${lastKey.id})`
+function matchAfterKey(lastKey?: DocumentKey): RawBuilder<boolean> {
+  return lastKey
+    ? sql`(${KEY_COLUMNS}) > (${lastKey.businessDate}, ${lastKey.createdAt}, ${lastKey.id})`
     : sql`true`;
-  return sql`AND ${isAfterKey} ORDER BY business_date, created_at, id LIMIT ${limit}`;
 }
 
-async function listSectionDocuments(
+/** The documents are sorted before the join, so that a page reads only its own lines. */
+function selectSectionRows(
   scope: ReturnScope,
   section: DocumentSection,
-  lastKey: DocumentKey | undefined,
-  limit: number,
-): Promise<SectionDocument[]> {
-  const earliestDate =
-    lastKey && lastKey.businessDate > scope.earliestDate
-      ? lastKey.businessDate
-      : scope.earliestDate;
-  const {rows} = await sql<DocumentRow>`
+  lastKey?: DocumentKey,
+): SelectQueryBuilder<object, never, DocumentRow> {
+  const documentsWithRates = sql`(
     SELECT id, is_credit_note, number, business_date, created_at, grand_total,
       buyer_name, buyer_gstin, place_of_supply, is_inter_state, rates
-    FROM (${selectDocuments({...scope, earliestDate})}) AS document, LATERAL (
+    FROM (
+      SELECT * FROM (${selectDocuments(scope)}) AS document
+      WHERE is_credit_note = ${isCreditNoteSection(section)} AND section = ${section} AND ${matchAfterKey(lastKey)}
+      ORDER BY ${KEY_COLUMNS}
+    ) AS document, LATERAL (
       SELECT json_agg(amounts ORDER BY tax_percent) AS rates
       FROM (
         SELECT tax_percent, ARRAY[trim_scale(tax_percent), sum(taxable_amount), sum(tax_amount)]::text[] AS amounts
         FROM ${DOCUMENT_LINES} WHERE tax_percent > 0 GROUP BY tax_percent
       ) AS rate
     ) AS taxed
-    WHERE is_credit_note = ${isCreditNoteSection(section)} AND section = ${section} AND rates IS NOT NULL
-      ${limitToPage(lastKey, limit)}`.execute(scope.db);
-  return rows.map(({rates, ...fields}) => ({
+    WHERE rates IS NOT NULL)`;
+  return scope.db
+    .selectFrom(documentsWithRates.as('document'))
+    .selectAll()
+    .orderBy(KEY_COLUMNS)
+    .$castTo<DocumentRow>();
+}
+
+function toSectionDocument({rates, ...fields}: DocumentRow): SectionDocument {
+  const {isInterState} = fields;
+  return {
     ...fields,
     rates: rates.map(([taxPercent, taxableAmount, taxAmount]) => ({
       taxPercent,
-      ...createTaxAmounts([
-        {isInterState: fields.isInterState, taxableAmount, taxAmount},
-      ]),
+      ...createTaxAmounts([{isInterState, taxableAmount, taxAmount}]),
     })),
-  }));
+  };
 }
 
 export function readSectionPage(
@@ -80,25 +83,20 @@ export function readSectionPage(
   section: DocumentSection,
   cursor: string | undefined,
 ): Promise<Page<SectionDocument>> {
-  return readPage(cursor, documentKeySchema, (lastKey, limit) =>
-    listSectionDocuments(scope, section, lastKey, limit),
-  );
+  return readPage(cursor, documentKeySchema, async (lastKey, limit) => {
+    const query = selectSectionRows(scope, section, lastKey).limit(limit);
+    return (await query.execute()).map(toSectionDocument);
+  });
 }
 
 export async function* generateSectionDocuments(
   scope: ReturnScope,
   section: DocumentSection,
 ): AsyncGenerator<SectionDocument> {
-  let page: SectionDocument[] = [];
-  do {
-    page = await listSectionDocuments(
-      scope,
-      section,
-      page.at(-1),
-      EXPORT_FETCH_SIZE,
-    );
-    yield* page;
-  } while (page.length === EXPORT_FETCH_SIZE);
+  const rows = selectSectionRows(scope, section).stream(EXPORT_FETCH_SIZE);
+  for await (const row of rows) {
+    yield toSectionDocument(row);
+  }
 }
 
 /** Matches what is dated in the period but missed its return, and what is in its return but dated earlier. */
@@ -128,9 +126,8 @@ export function readLateDocumentPage(
         buyer->>'name' AS buyer_name,
         (SELECT period FROM ${COVERING_FILINGS} ORDER BY to_date LIMIT 1) AS filed_period
       FROM gst_document AS document
-      WHERE ${matchLateDocuments(scope)} ${limitToPage(lastKey, limit)}`.execute(
-      scope.db,
-    );
+      WHERE ${matchLateDocuments(scope)} AND ${matchAfterKey(lastKey)}
+      ORDER BY ${KEY_COLUMNS} LIMIT ${limit}`.execute(scope.db);
     return rows;
   });
 }
