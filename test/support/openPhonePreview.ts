@@ -10,7 +10,7 @@ const FIRST_PORT = 15_273;
 const ACTION_TIMEOUT_MS = 60_000;
 
 /** Builds in a child process, because vitest sets NODE_ENV to "test". */
-async function buildPhonePreview() {
+export async function buildPhonePreview() {
   const outputDirectory = await mkdtemp(join(tmpdir(), 'counterfoil-phone-'));
   await promisify(execFile)(
     'npx',

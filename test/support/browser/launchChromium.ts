@@ -11,7 +11,7 @@ const EXECUTABLE_NAMES = [
 const MACOS_CHROME_PATH =
   '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome';
 
-function findChromium() {
+export function findChromium() {
   const directories = (process.env.PATH ?? '').split(delimiter);
   const candidates = EXECUTABLE_NAMES.flatMap(name =>
     directories.map(directory => join(directory, name)),
