@@ -14,12 +14,13 @@ import {
 } from '@counterfoil/domain/validation';
 import {sql, type RawBuilder, type SelectQueryBuilder} from 'kysely';
 import {z} from 'zod';
-import {EXPORT_FETCH_SIZE} from '../exports/download';
 import {readPage} from '../http/readPage';
 import type {ReturnScope} from './parties';
 import {COVERING_FILINGS, matchPeriod, type PeriodScope} from './periodScope';
 import {DOCUMENT_LINES, selectDocuments} from './sources';
 
+/** A larger batch outlives the young generation of the heap, which raises the peak memory of an export. */
+const FETCH_SIZE = 200;
 const KEY_COLUMNS = sql`business_date, created_at, id`;
 
 const documentKeySchema = z.object({
@@ -93,7 +94,7 @@ export async function* generateSectionDocuments(
   scope: ReturnScope,
   section: DocumentSection,
 ): AsyncGenerator<SectionDocument> {
-  const rows = selectSectionRows(scope, section).stream(EXPORT_FETCH_SIZE);
+  const rows = selectSectionRows(scope, section).stream(FETCH_SIZE);
   for await (const row of rows) {
     yield toSectionDocument(row);
   }

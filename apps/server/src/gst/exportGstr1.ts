@@ -2,9 +2,11 @@ import {
   buildGstr1,
   DOCUMENT_SECTIONS,
   formatDocumentCsv,
+  formatPortalDocument,
   formatPortalJson,
   formatPortalPeriod,
   formatSummaryCsv,
+  formatToolDocument,
   type DocumentsBySection,
   type Gstr1,
   type ToolFile,
@@ -18,10 +20,12 @@ import type {PeriodScope} from './periodScope';
 import {readSalesTotals} from './readReturn';
 
 /**
- * A row is one rate of one document, and takes at most 300 bytes of JSON. The portal accepts
- * files of 5 MB, and the offline tool imports 19,000 rows.
+ * A row is one rate of one document, and takes at most 300 bytes of JSON. That leaves room for the
+ * summary sections in the portal's limit of 5 MB. The offline tool imports 19,000 rows.
  */
 const MAX_ROWS_PER_PART = 10_000;
+
+type DocumentFormatter = typeof formatPortalDocument;
 
 interface Part {
   /** Empty when the return has only one part. */
@@ -37,7 +41,10 @@ interface Export {
   parts: AsyncGenerator<Part, void>;
 }
 
-async function* generateParts(scope: ReturnScope): AsyncGenerator<Part, void> {
+async function* generateParts(
+  scope: ReturnScope,
+  formatDocument: DocumentFormatter,
+): AsyncGenerator<Part, void> {
   let partNumber = 1;
   let documents: DocumentsBySection = {};
   let rowCount = 0;
@@ -49,7 +56,7 @@ async function* generateParts(scope: ReturnScope): AsyncGenerator<Part, void> {
         documents = {};
         rowCount = 0;
       }
-      (documents[section] ??= []).push(document);
+      (documents[section] ??= []).push(formatDocument(section, document));
       rowCount += document.rates.length;
     }
   }
@@ -60,7 +67,10 @@ async function* generateParts(scope: ReturnScope): AsyncGenerator<Part, void> {
   };
 }
 
-async function prepareExport(periodScope: PeriodScope): Promise<Export> {
+async function prepareExport(
+  periodScope: PeriodScope,
+  formatDocument: DocumentFormatter,
+): Promise<Export> {
   const scope = await loadReturnScope(periodScope);
   const {gstin, period, store} = scope;
   if (!hasRegistration(scope, 'regular')) {
@@ -80,7 +90,7 @@ async function prepareExport(periodScope: PeriodScope): Promise<Export> {
   return {
     gstin,
     baseName: `GSTR1_${gstin}_${formatPortalPeriod(period)}`,
-    parts: generateParts(scope),
+    parts: generateParts(scope, formatDocument),
   };
 }
 
@@ -110,7 +120,10 @@ export async function sendPortalJson(
   reply: FastifyReply,
   scope: PeriodScope,
 ): Promise<void> {
-  const {gstin, baseName, parts} = await prepareExport(scope);
+  const {gstin, baseName, parts} = await prepareExport(
+    scope,
+    formatPortalDocument,
+  );
   const formatPart = (part: Part): ToolFile => ({
     name: baseName + part.nameSuffix,
     text: formatPortalJson({gstin, period: scope.period, ...part}),
@@ -137,13 +150,14 @@ export async function sendOfflineToolCsv(
   reply: FastifyReply,
   scope: PeriodScope,
 ): Promise<void> {
-  const {baseName, parts} = await prepareExport(scope);
+  const {baseName, parts} = await prepareExport(scope, formatToolDocument);
 
   async function* generateFiles(): AsyncGenerator<ToolFile> {
     for await (const {nameSuffix, documents, summary} of parts) {
-      yield* DOCUMENT_SECTIONS.flatMap(section =>
-        formatDocumentCsv(section, documents[section] ?? []),
-      ).map(({name, text}) => ({name: name + nameSuffix, text}));
+      yield* formatDocumentCsv(documents).map(({name, text}) => ({
+        name: name + nameSuffix,
+        text,
+      }));
       yield* summary ? formatSummaryCsv(summary) : [];
     }
   }

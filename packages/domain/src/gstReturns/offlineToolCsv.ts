@@ -1,18 +1,24 @@
 // File names, headers and values follow the templates of GSTN's Returns Offline Tool 3.2.4.
-import {formatInTimeZone} from 'date-fns-tz/formatInTimeZone';
+import {format} from 'date-fns/format';
+import {parseISO} from 'date-fns/parseISO';
 import {formatCsvRows, type CsvCell} from '../csv';
 import {findIndianState} from '../india';
 import {sumMoney} from '../money';
-import {getDocumentType} from './portalJson';
-import type {
-  B2csRow,
-  DocumentSection,
-  Gstr1,
-  HsnRow,
-  NilRow,
-  RateRow,
-  SectionDocument,
-  SeriesRow,
+import {
+  getDocumentType,
+  type DocumentsBySection,
+  type FormattedDocument,
+} from './portalJson';
+import {
+  DOCUMENT_SECTIONS,
+  type B2csRow,
+  type DocumentSection,
+  type Gstr1,
+  type HsnRow,
+  type NilRow,
+  type RateRow,
+  type SectionDocument,
+  type SeriesRow,
 } from './schemas';
 import {getTotalTax} from './taxAmounts';
 
@@ -24,7 +30,8 @@ export interface ToolFile {
 
 /** Cell getters by header, in column order. */
 type Columns<Row> = Record<string, (row: Row) => CsvCell>;
-type DocumentRow = SectionDocument & RateRow;
+type DocumentRow = SectionDocument &
+  Pick<RateRow, 'taxPercent' | 'taxableAmount'>;
 
 const NIL_DESCRIPTIONS: Record<NilRow['supplyType'], string> = {
   INTRB2B: 'Inter-State supplies to registered persons',
@@ -38,7 +45,7 @@ function getBlankCell(): CsvCell {
 }
 
 function formatDate({businessDate}: SectionDocument): string {
-  return formatInTimeZone(new Date(businessDate), 'UTC', 'dd-MMM-yy');
+  return format(parseISO(businessDate), 'dd-MMM-yy');
 }
 
 /** Spells the state as the tool's list does. */
@@ -65,7 +72,7 @@ const NOTE_COLUMNS: Columns<DocumentRow> = {
   'Note Type': () => 'C',
   'Place Of Supply': formatPlaceOfSupply,
 };
-const RATE_COLUMNS: Columns<RateRow> = {
+const RATE_COLUMNS: Columns<DocumentRow> = {
   Rate: row => row.taxPercent,
   'Taxable Value': row => row.taxableAmount,
   'Cess Amount': getBlankCell,
@@ -141,29 +148,45 @@ const SERIES_COLUMNS: Columns<SeriesRow> = {
   Cancelled: row => row.cancelledCount,
 };
 
-/** Returns no file for an empty section. Like the templates, a file has no byte order mark. */
+function formatRows<Row>(columns: Columns<Row>, rows: Row[]): string {
+  const getters = Object.values(columns);
+  return formatCsvRows(rows.map(row => getters.map(getCell => getCell(row))));
+}
+
+/** Returns no file for an empty body. Like the templates, a file has no byte order mark. */
+function createFile(name: string, columns: object, body: string): ToolFile[] {
+  return body
+    ? [{name, text: formatCsvRows([Object.keys(columns)]) + body}]
+    : [];
+}
+
 function formatSection<Row>(
   name: string,
   columns: Columns<Row>,
   rows: Row[],
 ): ToolFile[] {
-  const getters = Object.values(columns);
-  const cells = rows.map(row => getters.map(getCell => getCell(row)));
-  return rows.length > 0
-    ? [{name, text: formatCsvRows([Object.keys(columns), ...cells])}]
-    : [];
+  return createFile(name, columns, formatRows(columns, rows));
 }
 
-/** Formats one row for each rate of each document. */
-export function formatDocumentCsv(
+/** Formats one row for each of the document's rates. */
+export function formatToolDocument(
   section: DocumentSection,
-  documents: SectionDocument[],
-): ToolFile[] {
-  return formatSection(
-    section === 'b2b' ? 'b2b,sez,de' : section,
-    DOCUMENT_COLUMNS[section],
-    documents.flatMap(source =>
-      source.rates.map(rate => ({...source, ...rate})),
+  source: SectionDocument,
+): FormattedDocument {
+  const rows = source.rates.map(({taxPercent, taxableAmount}) => ({
+    taxPercent,
+    taxableAmount,
+    ...source,
+  }));
+  return {text: formatRows(DOCUMENT_COLUMNS[section], rows)};
+}
+
+export function formatDocumentCsv(documents: DocumentsBySection): ToolFile[] {
+  return DOCUMENT_SECTIONS.flatMap(section =>
+    createFile(
+      section === 'b2b' ? 'b2b,sez,de' : section,
+      DOCUMENT_COLUMNS[section],
+      (documents[section] ?? []).map(({text}) => text).join(''),
     ),
   );
 }

@@ -3,18 +3,26 @@
 import type {IsoDate} from '../dates';
 import {groupRows} from './groupRows';
 import {getPeriodRange, type ReturnPeriod} from './period';
-import type {
-  DocumentSection,
-  Gstr1,
-  HsnRow,
-  RateRow,
-  SectionDocument,
-  SeriesRow,
+import {
+  DOCUMENT_SECTIONS,
+  type DocumentSection,
+  type Gstr1,
+  type HsnRow,
+  type RateRow,
+  type SectionDocument,
+  type SeriesRow,
 } from './schemas';
 import {getUnitCode} from './unitCodes';
 
+/** A document in a file's format. Thousands wait for their file, and text takes a fraction of the memory of objects. */
+export interface FormattedDocument {
+  text: string;
+  /** The value that the file groups the section's documents by. */
+  groupValue?: string;
+}
+
 export type DocumentsBySection = Partial<
-  Record<DocumentSection, SectionDocument[]>
+  Record<DocumentSection, FormattedDocument[]>
 >;
 
 interface PortalFile {
@@ -24,6 +32,12 @@ interface PortalFile {
   /** A return that is split has its summary sections in only one file. */
   summary?: Gstr1;
 }
+
+const GROUP_KEYS = {
+  b2b: {groupKey: 'ctin', listKey: 'inv'},
+  b2cl: {groupKey: 'pos', listKey: 'inv'},
+  cdnr: {groupKey: 'ctin', listKey: 'nt'},
+};
 
 const INVOICE_TYPE = {doc_num: 1, doc_typ: 'Invoices for outward supply'};
 const CREDIT_NOTE_TYPE = {doc_num: 5, doc_typ: 'Credit Note'};
@@ -59,54 +73,44 @@ function describeRate(row: RateRow, isInterState: boolean): object {
   };
 }
 
-function describeDocument(source: SectionDocument): object {
+export function formatPortalDocument(
+  section: DocumentSection,
+  source: SectionDocument,
+): FormattedDocument {
+  const {number, buyerGstin, placeOfSupply: pos} = source;
   const date = formatPortalDate(source.businessDate);
-  return {
+  const text = JSON.stringify({
     ...(source.isCreditNote
-      ? {ntty: 'C', nt_num: source.number, nt_dt: date}
-      : {inum: source.number, idt: date}),
+      ? {ntty: 'C', nt_num: number, nt_dt: date}
+      : {inum: number, idt: date}),
     val: Number(source.grandTotal),
+    ...(buyerGstin && {pos, rchrg: 'N', inv_typ: 'R'}),
+    ...(section === 'cdnur' && {pos, typ: 'B2CL'}),
     itms: source.rates.map((rate, index) => ({
       num: index + 1,
       itm_det: describeRate(rate, source.isInterState),
     })),
-  };
-}
-
-function groupByBuyer(
-  documents: SectionDocument[],
-  listKey: 'inv' | 'nt',
-): object[] {
-  return groupRows(documents, source => source.buyerGstin ?? '').map(group => ({
-    ctin: group[0].buyerGstin,
-    [listKey]: group.map(source => ({
-      ...describeDocument(source),
-      pos: source.placeOfSupply,
-      rchrg: 'N',
-      inv_typ: 'R',
-    })),
-  }));
-}
-
-function describeDocumentSections({
-  b2b = [],
-  b2cl = [],
-  cdnr = [],
-  cdnur = [],
-}: DocumentsBySection): object | undefined {
-  return omitEmptyArrays({
-    b2b: groupByBuyer(b2b, 'inv'),
-    b2cl: groupRows(b2cl, source => source.placeOfSupply).map(group => ({
-      pos: group[0].placeOfSupply,
-      inv: group.map(describeDocument),
-    })),
-    cdnr: groupByBuyer(cdnr, 'nt'),
-    cdnur: cdnur.map(source => ({
-      ...describeDocument(source),
-      typ: 'B2CL',
-      pos: source.placeOfSupply,
-    })),
   });
+  return {text, groupValue: buyerGstin ?? pos};
+}
+
+function formatArray(elements: FormattedDocument[]): string {
+  return `[${elements.map(({text}) => text).join()}]`;
+}
+
+function formatDocumentSection(
+  section: DocumentSection,
+  documents: FormattedDocument[],
+): string {
+  if (section === 'cdnur') {
+    return formatArray(documents);
+  }
+  const {groupKey, listKey} = GROUP_KEYS[section];
+  return formatArray(
+    groupRows(documents, ({groupValue}) => groupValue ?? '').map(group => ({
+      text: `{"${groupKey}":${JSON.stringify(group[0].groupValue)},"${listKey}":${formatArray(group)}}`,
+    })),
+  );
 }
 
 function describeHsnRows(rows: HsnRow[]): object[] {
@@ -168,12 +172,17 @@ export function formatPortalJson({
   documents,
   summary,
 }: PortalFile): string {
-  return JSON.stringify({
+  const headerAndSummary = JSON.stringify({
     gstin,
     fp: formatPortalPeriod(period),
     version: 'GST3.2.4',
     hash: 'hash',
-    ...describeDocumentSections(documents),
     ...(summary && describeSummarySections(summary)),
   });
+  const sectionMembers = DOCUMENT_SECTIONS.map(section =>
+    documents[section]
+      ? `,"${section}":${formatDocumentSection(section, documents[section])}`
+      : '',
+  );
+  return `${headerAndSummary.slice(0, -1)}${sectionMembers.join('')}}`;
 }
