@@ -111,6 +111,19 @@ describe('tax', () => {
     });
   });
 
+  it('asks for an address on a large bill until the customer has one', async () => {
+    await openShop({item: {price: '59000'}});
+    await addItemToBill('Tea');
+    await expectText(/GST rules need/);
+    await press('Customer');
+    await press('Add new customer');
+    await typeText('Name', 'Vikram Iyer');
+    await typeText('Address', '4 Car Street, Salem');
+    await press('Add');
+    await expectLabels('Place of supply');
+    expect(screen.queryByText(/GST rules need/)).toBeNull();
+  });
+
   it('shows plain tax and no GST field outside India', async () => {
     await openShop({store: {currency: 'USD', state: 'Ohio'}});
     await addItemToBill('Tea');
@@ -203,6 +216,17 @@ describe('durability', () => {
     await press('Held bills');
     await press(/^Blue shirt/);
     await expectLabels('To pay: ₹118');
+  });
+
+  it('clears the bill only after confirmation', async () => {
+    await openShop();
+    await addItemToBill('Tea');
+    await runBillCommand('Clear bill');
+    await press('Cancel');
+    await expectLabels('To pay: ₹118');
+    await runBillCommand('Clear bill');
+    await press('Discard');
+    await expectLabels('To pay: ₹0');
   });
 
   it('keeps the cart and the bill number when the storage write fails', async () => {

@@ -4,8 +4,12 @@ import {
   isIndianStore,
   isValidGstin,
 } from '../india';
-import type {Decimal} from '../money';
-import type {Bill, Buyer, Seller} from '../schemas';
+import {compareDecimals, isPositive, sumMoney, type Decimal} from '../money';
+import type {Bill, BillLine, Buyer, Seller} from '../schemas';
+import {getLineNet} from './calculateBillTotals';
+
+/** CGST Rule 46(e). */
+const MIN_TAXABLE_VALUE_FOR_ADDRESS = '50000';
 
 export type BillParties = Pick<Bill, 'seller' | 'buyer' | 'placeOfSupply'>;
 
@@ -22,7 +26,7 @@ export function getSellerStateCode(seller: Seller): string | undefined {
 }
 
 /** Returns the buyer's state, else the state of their GSTIN, else the shop's. Null outside India. */
-export function getDefaultPlaceOfSupply(
+function getDefaultPlaceOfSupply(
   seller: Seller,
   buyer?: Buyer | null,
 ): string | null {
@@ -82,6 +86,20 @@ export function canChargeTax(
   seller: Pick<Seller, 'currency' | 'registration'>,
 ): boolean {
   return !isIndianStore(seller) || seller.registration === 'regular';
+}
+
+/** True when a tax invoice must show the name and address of a buyer without a GSTIN, and has no address. */
+export function isBuyerAddressMissing(
+  {seller, buyer}: BillParties,
+  lines: readonly Pick<BillLine, 'taxPercent' | 'taxAmount' | 'lineTotal'>[],
+): boolean {
+  if (!isIndianStore(seller) || buyer?.taxId || buyer?.address) {
+    return false;
+  }
+  const taxableValue = sumMoney(
+    lines.filter(line => isPositive(line.taxPercent)).map(getLineNet),
+  );
+  return compareDecimals(taxableValue, MIN_TAXABLE_VALUE_FOR_ADDRESS) >= 0;
 }
 
 export function getChargedTaxPercent(

@@ -1,12 +1,13 @@
 import {
   selectHasCartLines,
+  useAddressHint,
   useCartSummaryRows,
   usePlaceOfSupply,
 } from '@counterfoil/client/features/cart';
 import {useAppSelector} from '@counterfoil/client/store';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button, Card, Field, Select} from '../../../ui';
+import {Banner, Button, Card, Field, Select} from '../../../ui';
 import {AmountDue} from './AmountDue';
 import {CartCommands} from './CartCommands';
 import {CustomerField} from './CustomerField';
@@ -24,11 +25,13 @@ export function CheckoutPanel({
   const {t} = useTranslation(['counter', 'billing']);
   const hasLines = useAppSelector(selectHasCartLines);
   const placeOfSupply = usePlaceOfSupply();
+  const addressHint = useAddressHint();
   const summaryRows = useCartSummaryRows();
   return (
     <>
       <Card className="flex min-h-0 flex-col gap-4 overflow-y-auto lg:grow">
         <CustomerField scope="page" onSelected={onCustomerSelected} />
+        {addressHint && <Banner tone="warning">{addressHint}</Banner>}
         {placeOfSupply && (
           <Field label={t('billing:customer.placeOfSupply')}>
             {attributes => <Select {...attributes} {...placeOfSupply} />}

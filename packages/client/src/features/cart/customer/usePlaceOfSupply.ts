@@ -15,14 +15,18 @@ interface PlaceOfSupplySelect {
   onChange(stateCode: string | null): void;
 }
 
-/** Returns null unless the store charges GST and the buyer has a state or a GSTIN. */
+/** Returns null unless the store charges GST and the buyer has a state, a GSTIN or an address. */
 export function usePlaceOfSupply(): PlaceOfSupplySelect | null {
   const dispatch = useAppDispatch();
   const parties = useAppSelector(selectCartParties);
   if (
     !parties?.placeOfSupply ||
     !canChargeTax(parties.seller) ||
-    !(parties.buyer?.stateCode || parties.buyer?.taxId)
+    !(
+      parties.buyer?.stateCode ||
+      parties.buyer?.taxId ||
+      parties.buyer?.address
+    )
   ) {
     return null;
   }

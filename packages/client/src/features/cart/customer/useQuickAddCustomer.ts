@@ -8,6 +8,7 @@ import {useAppDispatch, useAppSelector} from '../../../store';
 import {selectCustomerByPhone, useCurrentStore} from '../../catalog';
 import {useSubmitForm, type SubmitForm} from '../../forms';
 import {saveCustomer} from '../../outbox';
+import {selectIsBuyerAddressMissing} from '../state/cartSelectors';
 
 const PHONE_QUERY = /^[+\d][\d\s-]*$/;
 
@@ -26,7 +27,7 @@ interface QuickAddForm extends SubmitForm<QuickAddValues> {
   submitLabel: string;
   /** False outside India. */
   hasGstinField: boolean;
-  /** A registered buyer's invoice must carry an address. */
+  /** A large invoice, or one for a registered buyer, must carry an address. */
   hasAddressField: boolean;
 }
 
@@ -38,6 +39,7 @@ export function useQuickAddCustomer(
   const {t} = useTranslation(['billing', 'common']);
   const dispatch = useAppDispatch();
   const store = useCurrentStore();
+  const isAddressMissing = useAppSelector(selectIsBuyerAddressMissing);
   const text = query.trim();
   const isPhoneQuery = PHONE_QUERY.test(text);
   const submitForm = useSubmitForm<QuickAddValues>({
@@ -54,7 +56,8 @@ export function useQuickAddCustomer(
   const quickAddForm = {
     ...submitForm,
     hasGstinField: isIndianStore(store),
-    hasAddressField: Boolean(submitForm.form.watch('taxId')),
+    hasAddressField:
+      isAddressMissing || Boolean(submitForm.form.watch('taxId')),
   };
   const phone = normalizePhone(submitForm.form.watch('phone') ?? '', store);
   const existingCustomer = useAppSelector(

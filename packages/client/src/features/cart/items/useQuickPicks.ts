@@ -24,7 +24,7 @@ interface QuickPicks {
   loadMore(): void;
 }
 
-/** Starts with the items that cannot be scanned or, when there are none, with all items. */
+/** Starts with the quick-pick items or, when there are none, with all items. */
 export function useQuickPicks(): QuickPicks {
   const {t} = useTranslation(['billing', 'common']);
   const categories = useAppSelector(selectCategories);

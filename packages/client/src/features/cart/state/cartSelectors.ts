@@ -1,4 +1,8 @@
-import {createBillParties, type BillParties} from '@counterfoil/domain/billing';
+import {
+  createBillParties,
+  isBuyerAddressMissing,
+  type BillParties,
+} from '@counterfoil/domain/billing';
 import {
   priceItemLines,
   type CartLine,
@@ -18,7 +22,7 @@ import {
 } from '../../catalog';
 import {selectIsOwner} from '../../session';
 import {selectCart, type Cart} from './cartSlice';
-import {priceCart, type PricedCart} from './priceCart';
+import {priceCart, summarizeLines, type PricedCart} from './priceCart';
 
 const groupLinesByItemId = weakMapMemoize((lines: CartLine[]) => {
   const groups = new Map<string, CartLine[]>();
@@ -130,6 +134,14 @@ export const selectCartParties: (state: RootState) => BillParties | null =
         ...createBillParties(store, customer),
         ...(placeOfSupply && {placeOfSupply}),
       },
+  );
+
+export const selectIsBuyerAddressMissing: (state: RootState) => boolean =
+  createSelector(
+    [selectCartParties, selectPricedCart],
+    (parties, {lines}) =>
+      parties !== null &&
+      isBuyerAddressMissing(parties, summarizeLines(lines).rateTotals),
   );
 
 /** Null for an owner, who has no limit. */
