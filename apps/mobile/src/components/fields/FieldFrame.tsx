@@ -85,7 +85,7 @@ export function ValueBox({
       <AppText
         numberOfLines={1}
         color={text ? 'text' : 'secondaryText'}
-        style={styles.value}>
+        style={[styles.value, isCompact && styles.compactValue]}>
         {text || placeholder}
       </AppText>
       <Icon name={icon} size={18} color="secondaryText" />
@@ -113,6 +113,8 @@ export const useFieldStyles = createThemedStyles(colors => ({
     boxShadow: `0 0 0 3px ${colors.accent}40`,
   },
   compact: {minHeight: sizes.touchTarget},
+  // Lets the box take the width of its text.
+  compactValue: {flex: 0, flexGrow: 1, flexShrink: 1, flexBasis: 'auto'},
   invalid: {borderColor: colors.dangerText},
   value: {flex: 1, fontSize: 16, fontWeight: '500'},
   input: {minWidth: 0, alignSelf: 'stretch', padding: 0, color: colors.text},
