@@ -132,9 +132,9 @@ export async function sumPayments(
     WHERE ${isInShifts}
     GROUP BY 1, 2
     UNION ALL
-    SELECT shift_id, payment_mode, 'collections', sum(amount), 0
-    FROM customer_entry WHERE ${isInShifts} AND kind = 'payment'
-    GROUP BY 1, 2`.execute(db);
+    SELECT shift_id, payment_mode, CASE kind WHEN 'payment' THEN 'collections' ELSE 'balanceRefunds' END, sum(amount), 0
+    FROM customer_entry WHERE ${isInShifts} AND kind <> 'opening'
+    GROUP BY 1, 2, 3`.execute(db);
   return rows;
 }
 

@@ -89,11 +89,15 @@ it("equals the device's summary of the same records", async () => {
     shiftId: shift.id,
     refunds: payments,
   });
-  const customerEntries = ['cash', 'card'].map(paymentMode => ({
+  const customerEntries = [
+    ['payment', 'cash', '40'],
+    ['payment', 'card', '40'],
+    ['refund', 'cash', '15'],
+  ].map(([kind, paymentMode, amount]) => ({
     ...shift.entries[0],
     id: randomUUID(),
-    kind: 'payment',
-    amount: '40',
+    kind,
+    amount,
     customerId,
     paymentMode,
   }));
@@ -104,7 +108,7 @@ it("equals the device's summary of the same records", async () => {
   expect(detail).toMatchObject({
     billCount: 5,
     salesTotal: '1350.00',
-    expectedCash: '1226.50',
+    expectedCash: '1211.50',
   });
   expect(detail).toMatchObject(
     summarizeShift({

@@ -34,6 +34,7 @@ function buildShift(
       sales: totalsBySource.get('sales') ?? [],
       refunds: totalsBySource.get('refunds') ?? [],
       collections: totalsBySource.get('collections') ?? [],
+      balanceRefunds: totalsBySource.get('balanceRefunds') ?? [],
     }),
   };
 }

@@ -1,4 +1,9 @@
-import {negateDecimal, subtractDecimals, type Decimal} from '../money';
+import {
+  addDecimals,
+  negateDecimal,
+  subtractDecimals,
+  type Decimal,
+} from '../money';
 import {
   describeSeller,
   formatDocumentTime,
@@ -34,6 +39,7 @@ const FIGURE_LABELS: Record<ShiftFigureName, string> = {
   sales: 'Sales',
   collections: 'Dues collected',
   refunds: 'Refunds',
+  balanceRefunds: 'Paid back',
   cashIn: 'Cash in',
   cashOut: 'Cash out',
   expenses: 'Expenses',
@@ -84,7 +90,7 @@ function describeModes(
       cells: [
         totals.sales,
         totals.collections,
-        negateDecimal(totals.refunds),
+        negateDecimal(addDecimals(totals.refunds, totals.balanceRefunds)),
       ].map(formatAmount),
       details: listModeFigures(totals).map(
         ([name, amount]) => `${FIGURE_LABELS[name]} ${formatAmount(amount)}`,

@@ -8,7 +8,9 @@ const shiftModeTotalsSchema = z.object({
   sales: z.string(),
   refunds: z.string(),
   collections: z.string(),
-  /** sales − refunds + collections */
+  /** Customer entries of kind "refund". refunds are those of credit notes. */
+  balanceRefunds: z.string(),
+  /** sales − refunds + collections − balanceRefunds */
   net: z.string(),
 });
 export type ShiftModeTotals = z.infer<typeof shiftModeTotalsSchema>;

@@ -15,6 +15,7 @@ import {
   type CustomerEntry,
   type Payment,
   type PaymentMode,
+  type SettlementKind,
   type ShiftEntry,
   type ShiftEntryKind,
 } from '../schemas';
@@ -33,7 +34,8 @@ export interface ShiftRecords {
   customerEntries: readonly CustomerEntry[];
 }
 
-export type PaymentSource = 'sales' | 'refunds' | 'collections';
+export type PaymentSource =
+  'sales' | 'refunds' | 'collections' | 'balanceRefunds';
 
 /** The payments of a shift, one by one or already summed by mode. */
 export interface ShiftPayments extends Record<PaymentSource, Payment[]> {
@@ -48,12 +50,19 @@ export function summarizeShiftPayments(
     const sales = sumPaymentsByMode(payments.sales, mode);
     const refunds = sumPaymentsByMode(payments.refunds, mode);
     const collections = sumPaymentsByMode(payments.collections, mode);
+    const balanceRefunds = sumPaymentsByMode(payments.balanceRefunds, mode);
     return {
       mode,
       sales,
       refunds,
       collections,
-      net: toMoney(subtractDecimals(sumMoney([sales, collections]), refunds)),
+      balanceRefunds,
+      net: toMoney(
+        subtractDecimals(
+          sumMoney([sales, collections]),
+          sumMoney([refunds, balanceRefunds]),
+        ),
+      ),
     };
   };
   const sumEntries = (kind: ShiftEntryKind): Decimal =>
@@ -98,15 +107,18 @@ export function summarizeShift({
   customerEntries,
 }: ShiftRecords): ShiftSummary {
   const completedBills = bills.filter(bill => bill.status === 'completed');
+  const listSettlements = (kind: SettlementKind): Payment[] =>
+    customerEntries.flatMap(entry =>
+      entry.kind === kind
+        ? [{mode: entry.paymentMode, amount: entry.amount}]
+        : [],
+    );
   return summarizeShiftPayments(shiftEntries, {
     billCount: completedBills.length,
     sales: completedBills.flatMap(getBillPayments),
     refunds: creditNotes.flatMap(note => note.refunds),
-    collections: customerEntries.flatMap(entry =>
-      entry.kind === 'payment'
-        ? [{mode: entry.paymentMode, amount: entry.amount}]
-        : [],
-    ),
+    collections: listSettlements('payment'),
+    balanceRefunds: listSettlements('refund'),
   });
 }
 
@@ -126,6 +138,7 @@ export function listModeFigures(totals: ShiftModeTotals): ShiftFigure[] {
     ['sales', totals.sales],
     ['collections', totals.collections],
     ['refunds', negateDecimal(totals.refunds)],
+    ['balanceRefunds', negateDecimal(totals.balanceRefunds)],
   ]);
 }
 

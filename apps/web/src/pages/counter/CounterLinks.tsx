@@ -14,6 +14,7 @@ interface PageButtonProps {
   icon: IconType;
   shortcut: string;
   label: string;
+  className?: string;
 }
 
 function PageButton({path, label, ...props}: PageButtonProps): ReactElement {
@@ -36,6 +37,7 @@ export function CounterLinks(): ReactElement {
         icon={IoArrowUndoOutline}
         shortcut={SHORTCUTS.newReturn}
         label={t('shortAction')}
+        className="max-sm:hidden"
       />
       {hasCashDrawer && (
         <PageButton

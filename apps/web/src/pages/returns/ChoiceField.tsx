@@ -10,7 +10,7 @@ export function ChoiceField<Value extends string>(
       <p aria-hidden className="caption text-accent-text">
         {choice.label}
       </p>
-      <SegmentedControl {...choice} />
+      <SegmentedControl {...choice} className="max-sm:*:px-2" />
     </div>
   );
 }

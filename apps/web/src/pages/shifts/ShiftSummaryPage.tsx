@@ -32,7 +32,7 @@ function OutputButtons({
   const {t} = useTranslation(['shifts', 'delivery']);
   const output = useDocumentOutput();
   return (
-    <div className="flex flex-wrap gap-2 pt-4">
+    <div className="flex flex-wrap gap-2 pt-4 *:grow">
       <Button icon={IoPrintOutline} onClick={() => output.print(getContent())}>
         {t('printSummary')}
       </Button>

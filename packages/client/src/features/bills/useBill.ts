@@ -5,6 +5,7 @@ import {useMemo} from 'react';
 import {toApiError} from '../../services';
 import {useAppSelector} from '../../store';
 import {selectLocalBillById, selectLocalCreditNotes} from '../outbox';
+import {selectMember} from '../session';
 import {billsApi} from './billsApi';
 import {pickCurrentBill} from './mergeBills';
 
@@ -26,6 +27,7 @@ export function useBill(billId: string | undefined): BillQuery {
   });
   const localBill = useAppSelector(state => selectLocalBillById(state, billId));
   const localNotes = useAppSelector(selectLocalCreditNotes);
+  const member = useAppSelector(selectMember);
 
   const bill = useMemo(() => {
     const currentBill = serverBill
@@ -36,10 +38,18 @@ export function useBill(billId: string | undefined): BillQuery {
       note =>
         note.billId === billId && !serverNotes.some(({id}) => id === note.id),
     );
+    const createdByEmail =
+      member && member.userId === currentBill?.createdBy
+        ? member.email
+        : serverBill?.createdByEmail;
     return currentBill
-      ? {...currentBill, creditNotes: [...serverNotes, ...deviceNotes]}
+      ? {
+          ...currentBill,
+          createdByEmail,
+          creditNotes: [...serverNotes, ...deviceNotes],
+        }
       : undefined;
-  }, [billId, serverBill, localBill, localNotes]);
+  }, [billId, serverBill, localBill, localNotes, member]);
 
   const status = error ? toApiError(error).status : null;
   return {

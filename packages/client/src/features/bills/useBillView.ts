@@ -45,12 +45,13 @@ export interface BillView {
 }
 
 function listDetails(
-  {seller, buyer, placeOfSupply, cancelReason}: BillDetail,
+  {seller, buyer, placeOfSupply, cancelReason, createdByEmail}: BillDetail,
   summary: BillSummary,
   {t}: ViewContext,
 ): LabeledValue[] {
   return listLabeledValues([
     [t('fields.counter'), summary.counterName],
+    [t('fields.billedBy'), createdByEmail],
     [t('fields.customer'), summary.customerName],
     [t('common:fields.phone'), buyer?.phone],
     [t('common:fields.address'), buyer?.address],
