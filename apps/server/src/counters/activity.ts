@@ -2,6 +2,7 @@ import {parseBillNumber} from '@counterfoil/domain/billing';
 import {MAX_DOCUMENT_SEQUENCE} from '@counterfoil/domain/schemas';
 import type {ServerContext} from '../context';
 import {
+  formatKeyCondition,
   NOW,
   prepareCombinedWrite,
   prepareStatement,
@@ -25,6 +26,7 @@ export const formatIssuedNumberWrite: WriteStep = rowsParameter => `
       max("nextBillSeq") AS next_bill_seq, max("nextCreditNoteSeq") AS next_credit_note_seq
     FROM jsonb_to_recordset(${rowsParameter}) AS document (
       "counterId" uuid, "counterCode" text, "nextBillSeq" integer, "nextCreditNoteSeq" integer)
+    WHERE ${formatKeyCondition('"counterId"')}
     GROUP BY 1, 2
   ), seen_counter AS (
     UPDATE counter SET last_seen_at = ${NOW}

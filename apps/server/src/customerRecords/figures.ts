@@ -1,6 +1,7 @@
 import type {Customer} from '@counterfoil/domain/schemas';
 import {
   CHANGED_AT,
+  formatKeyCondition,
   prepareCombinedWrite,
   prepareStatement,
   STORE_ID,
@@ -15,7 +16,7 @@ export type FigureChange = Partial<
   customerId?: string | null;
 };
 
-/** Takes FigureChange rows. */
+/** Takes FigureChange rows, and ignores those without a customerId. */
 export const formatFigureWrite: WriteStep = rowsParameter => `
   figure_total AS (
     SELECT
@@ -26,6 +27,7 @@ export const formatFigureWrite: WriteStep = rowsParameter => `
       max("lastVisitAt") AS last_visit_at
     FROM jsonb_to_recordset(${rowsParameter}) AS change (
       "customerId" uuid, "visitCount" integer, "totalSpent" numeric, balance numeric, "lastVisitAt" timestamptz)
+    WHERE ${formatKeyCondition('"customerId"')}
     GROUP BY 1
   ), updated_customer AS (
     UPDATE customer SET
@@ -35,7 +37,7 @@ export const formatFigureWrite: WriteStep = rowsParameter => `
       last_visit_at = GREATEST(customer.last_visit_at, total.last_visit_at),
       changed_at = ${CHANGED_AT}
     FROM figure_total AS total
-    WHERE customer.store_id = ${STORE_ID} AND customer.id = ANY(ARRAY(SELECT id FROM figure_total)) AND customer.id = total.id
+    WHERE customer.store_id = ${STORE_ID} AND customer.id = total.id
   )`;
 
 const addChanges = prepareCombinedWrite({changes: formatFigureWrite});
@@ -54,9 +56,7 @@ export async function changeCustomerFigures(
   transaction: StoreTransaction,
   changes: readonly FigureChange[],
 ): Promise<void> {
-  await addChanges(transaction, {
-    changes: changes.filter(change => change.customerId),
-  });
+  await addChanges(transaction, {changes});
 }
 
 /** Reads lastVisitAt from the completed bills again, since a cancellation cannot be subtracted from it. */

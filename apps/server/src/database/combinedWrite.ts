@@ -11,6 +11,14 @@ export const NOW = '$3::timestamptz';
 export type WriteStep = (rowsParameter: string) => string;
 
 /**
+ * Means "column IS NOT NULL", but the planner expects only one row of a JSON array to satisfy it.
+ * It then joins those rows to a table by key lookups, instead of scanning all of the store's rows.
+ */
+export function formatKeyCondition(column: string): string {
+  return `num_nulls(${column}) = 0`;
+}
+
+/**
  * Declares one statement that runs every step, since a round trip costs more than a small write.
  * The steps do not see each other's changes, and no two may update the same row.
  */

@@ -17,9 +17,9 @@ const server = await startTestServer();
 afterAll(() => server.close());
 const {owner, counter, taxRate} = await createTestStore(server);
 
-function writeAsOwner(write) {
+function writeAsOwner(write, {member} = owner) {
   const context = {...server, changePublisher: {publishStoreChange() {}}};
-  return writeToStore(context, owner.member, write);
+  return writeToStore(context, member, write);
 }
 
 async function countPushStatements(billCount) {
@@ -63,4 +63,37 @@ it('lets PostgreSQL end a transaction that idles with the lock', async () => {
     sql`SHOW idle_in_transaction_session_timeout`.execute(db),
   );
   expect(rows).toEqual([{idleInTransactionSessionTimeout: '1min'}]);
+});
+
+async function createStoreWithItems(length) {
+  const shop = await createTestStore(server);
+  const items = Array.from({length}, () =>
+    buildItem({taxRateId: shop.taxRate.id}),
+  );
+  await shop.owner.push({items});
+  return {...shop, items};
+}
+
+async function countItemReads(db) {
+  const {rows} = await sql`
+    SELECT seq_tup_read + idx_tup_fetch AS count
+    FROM pg_stat_xact_user_tables WHERE relname = 'item'`.execute(db);
+  return rows[0].count;
+}
+
+it('reads only the sold item in a store that is newer than the statistics', async () => {
+  await createStoreWithItems(1000);
+  await sql`ANALYZE item`.execute(server.db);
+  const shop = await createStoreWithItems(500);
+  const sale = buildSale({
+    counterId: shop.counter.id,
+    lines: [{item: shop.items[0]}],
+  });
+
+  const readCount = await writeAsOwner(async transaction => {
+    const earlierCount = await countItemReads(transaction.db);
+    await applyPush(transaction, buildSalesPush(sale));
+    return (await countItemReads(transaction.db)) - earlierCount;
+  }, shop.owner);
+  expect(readCount).toBe(2);
 });

@@ -8,16 +8,11 @@ import {
   getFieldNames,
   groupBy,
   matchAny,
-  prepareBulkInsert,
   prepareStatement,
   type Db,
   type StoreTransaction,
 } from '../database';
-import {
-  DERIVED_DOCUMENT_COLUMNS,
-  DOCUMENT_COLUMNS,
-  DOCUMENT_LINE_COLUMNS,
-} from './columns';
+import {DOCUMENT_COLUMNS, DOCUMENT_LINE_COLUMNS} from './columns';
 
 export const BILL_COLUMNS = {
   ...DOCUMENT_COLUMNS,
@@ -51,16 +46,6 @@ export const STORED_BILL_COLUMNS = {
   smsState: 'text',
 };
 export const BILL_FIELDS = getFieldNames(STORED_BILL_COLUMNS);
-
-export const insertBills = prepareBulkInsert('bill', {
-  ...BILL_COLUMNS,
-  ...DERIVED_DOCUMENT_COLUMNS,
-});
-
-export const insertBillLines = prepareBulkInsert('bill_line', {
-  ...BILL_LINE_COLUMNS,
-  lineIndex: 'integer',
-});
 
 const updateCancelledBills = prepareStatement(`
   UPDATE bill SET status = 'cancelled', cancel_reason = $3::jsonb ->> id::text, cancelled_at = $4, changed_at = $4

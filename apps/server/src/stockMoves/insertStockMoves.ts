@@ -1,14 +1,18 @@
 import type {IsoDate} from '@counterfoil/domain/dates';
 import type {StockMove} from '@counterfoil/domain/schemas';
+import {recordAudit} from '../audit/recordAudit';
 import {
   CHANGED_AT,
   formatBulkInsert,
+  formatKeyCondition,
   prepareCombinedWrite,
   STORE_ID,
   type StoreTransaction,
   type WriteStep,
 } from '../database';
 import {getBusinessDate} from '../stores/businessDate';
+import {clampMoveTimes} from './clampMoveTimes';
+import {createCountCorrections, type CountedItem} from './countCorrections';
 
 /** businessDate defaults to the day of `at`. A document's moves take the document's date. */
 export type DatedStockMove = StockMove & {businessDate?: IsoDate};
@@ -25,13 +29,14 @@ const STOCK_MOVE_COLUMNS = {
   cost: 'numeric',
   batchNo: 'text',
   expiryDate: 'date',
+  countedQty: 'numeric',
 } satisfies Record<keyof DatedStockMove, string>;
 
-/** Takes moves that have a businessDate. */
+/** Takes the result of clampMoveTimes, with businessDate set. Pass the rows of COUNTED_ITEMS_QUERY to correctCounts. */
 export const formatStockMoveWrite: WriteStep = rowsParameter => `
   move AS (
     ${formatBulkInsert('stock_move', STOCK_MOVE_COLUMNS, rowsParameter)}
-    RETURNING item_id, delta, batch_no, expiry_date
+    RETURNING item_id, delta, batch_no, expiry_date, at, counted_qty
   ), batch AS (
     INSERT INTO item_batch (store_id, item_id, batch_no, expiry_date, qty)
     SELECT $1, item_id, batch_no, min(expiry_date), trim_scale(sum(delta))
@@ -43,16 +48,24 @@ export const formatStockMoveWrite: WriteStep = rowsParameter => `
         THEN COALESCE(excluded.expiry_date, item_batch.expiry_date)
         ELSE COALESCE(item_batch.expiry_date, excluded.expiry_date) END
   ), updated_item AS (
-    UPDATE item SET stock_qty = trim_scale(stock_qty + total.delta), changed_at = ${CHANGED_AT}
-    FROM (SELECT item_id, sum(delta) AS delta FROM move GROUP BY item_id) AS total
-    WHERE item.store_id = ${STORE_ID} AND item.id = ANY(ARRAY(SELECT item_id FROM move)) AND item.id = total.item_id
-    RETURNING 1
+    UPDATE item SET stock_qty = trim_scale(stock_qty + total.delta), changed_at = ${CHANGED_AT},
+      counted_at = GREATEST(item.counted_at, total.counted_at)
+    FROM (
+      SELECT item_id, sum(delta) AS delta, min(at) AS first_move_at,
+        max(at) FILTER (WHERE counted_qty IS NOT NULL) AS counted_at
+      FROM move WHERE ${formatKeyCondition('item_id')} GROUP BY item_id
+    ) AS total
+    WHERE item.store_id = ${STORE_ID} AND item.id = total.item_id
+    RETURNING item_id, first_move_at, first_move_at <= item.counted_at AS precedes_count
   )`;
 
-const applyMoves = prepareCombinedWrite<'moves', {itemCount: number}>(
-  {moves: formatStockMoveWrite},
-  'SELECT count(*) AS item_count FROM updated_item',
-);
+export const COUNTED_ITEMS_QUERY =
+  'SELECT item_id, first_move_at FROM updated_item WHERE precedes_count';
+
+const applyMoves = prepareCombinedWrite<
+  'moves',
+  CountedItem & {precedesCount: boolean | null}
+>({moves: formatStockMoveWrite}, 'SELECT * FROM updated_item');
 
 /**
  * Inserts new moves and updates stockQty and batch quantities in one statement.
@@ -65,15 +78,31 @@ export async function insertStockMoves(
   if (moves.length === 0) {
     return;
   }
-  const rows = moves.map(move =>
+  const rows = clampMoveTimes(moves, transaction.now).map(move =>
     move.businessDate
       ? move
       : {...move, businessDate: getBusinessDate(transaction, move.at)},
   );
-  const [result] = await applyMoves(transaction, {moves: rows});
-  if (result?.itemCount !== new Set(moves.map(move => move.itemId)).size) {
+  const items = await applyMoves(transaction, {moves: rows});
+  if (items.length !== new Set(moves.map(move => move.itemId)).size) {
     throw new Error(
       `moves refer to an itemId that is not in store ${transaction.storeId}`,
     );
+  }
+  await correctCounts(
+    transaction,
+    items.filter(item => item.precedesCount),
+  );
+}
+
+/** Keeps each count true after moves that are not later than it have been inserted. */
+export async function correctCounts(
+  transaction: StoreTransaction,
+  items: readonly CountedItem[],
+): Promise<void> {
+  if (items.length > 0) {
+    const {moves, events} = await createCountCorrections(transaction, items);
+    await insertStockMoves(transaction, moves);
+    await recordAudit(transaction, events);
   }
 }

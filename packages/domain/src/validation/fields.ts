@@ -44,7 +44,7 @@ const DECIMAL_PATTERN = /^-?(?:\d{1,24}\.?|\d{0,24}\.\d{1,24})$/;
 const MAX_QUOTED_LENGTH = 40;
 
 function countDecimalPlaces(text: string): number {
-  return text.split('.')[1]?.replace(/0+$/, '').length ?? 0;
+  return /\.(\d*[1-9])/.exec(text)?.[1]?.length ?? 0;
 }
 
 function findDecimalViolation(

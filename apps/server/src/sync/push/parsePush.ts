@@ -21,6 +21,7 @@ import {
   type ShiftEntry,
   type StockMove,
 } from '@counterfoil/domain/schemas';
+import {z} from 'zod';
 import {groupBy} from '../../database';
 import {parseChildRows, parseRow, readTextField} from './parseRows';
 import {checkRows, rejectOnMismatch, RowError} from './rejections';
@@ -47,6 +48,11 @@ export interface ParsedPush {
   rejections: Rejection[];
 }
 
+// A full push holds thousands of these rows.
+const compiledBillSchema = z.compile(billInputSchema);
+const compiledLineSchema = z.compile(billLineSchema);
+const compiledMoveSchema = z.compile(stockMoveSchema);
+
 function readId(row: unknown, field = 'id'): string {
   return readTextField(row, field).toLowerCase();
 }
@@ -68,7 +74,7 @@ function parseMoves(
   rows: unknown[],
   reasons: StockMove['reason'][],
 ): StockMove[] {
-  const moves = parseChildRows(stockMoveSchema, rows, 'moves');
+  const moves = parseChildRows(compiledMoveSchema, rows, 'moves');
   if (moves.some(move => !reasons.includes(move.reason))) {
     throw new RowError(
       'MOVES_MISMATCH',
@@ -83,14 +89,14 @@ function parseBill(
   lineRows: unknown[] = [],
   moveRows: unknown[] = [],
 ): PushedBill {
-  const bill = parseRow(billInputSchema, row);
+  const bill = parseRow(compiledBillSchema, row);
   if (lineRows.length > MAX_LINES_PER_BILL) {
     throw new RowError(
       'INVALID_ROW',
       `a bill must have at most ${MAX_LINES_PER_BILL} lines; received ${lineRows.length}`,
     );
   }
-  const lines = parseChildRows(billLineSchema, lineRows, 'lines');
+  const lines = parseChildRows(compiledLineSchema, lineRows, 'lines');
   // A bill that the server already has may be sent without its lines.
   if (lines.length > 0) {
     rejectOnMismatch('TOTALS_MISMATCH', findBillTotalsMismatch(bill, lines));

@@ -1,14 +1,7 @@
 import type {Rejection} from '@counterfoil/domain/schemas';
-import {recordIssuedNumbers} from '../../counters/activity';
-import {changeCustomerFigures} from '../../customerRecords/figures';
 import {indexById, type StoreTransaction} from '../../database';
 import {addNotices} from '../../notices/repository';
-import {
-  findBillsWithLines,
-  insertBillLines,
-  insertBills,
-} from '../../sales/billRepository';
-import {getCreditAmount} from '../../sales/creditAmount';
+import {findBillsWithLines} from '../../sales/billRepository';
 import {cancelBills} from './cancelBills';
 import {
   checkNewBill,
@@ -16,42 +9,11 @@ import {
   type NewBill,
   type StoredBill,
 } from './checkBills';
-import {insertDocumentMoves} from './documentMoves';
 import {flagBills} from './flagBills';
 import type {PushedBill} from './parsePush';
 import {loadReferences} from './references';
 import {checkRows} from './rejections';
-
-async function saveBills(
-  transaction: StoreTransaction,
-  bills: NewBill[],
-): Promise<void> {
-  const {changedAt} = transaction;
-  const rows = bills.map(({lines, moves, ...bill}) => ({
-    ...bill,
-    changedAt,
-    creditAmount: getCreditAmount(bill),
-  }));
-  await insertBills(transaction, rows);
-  await insertBillLines(
-    transaction,
-    bills.flatMap(bill =>
-      bill.lines.map((line, lineIndex) => ({...line, lineIndex})),
-    ),
-  );
-  await insertDocumentMoves(transaction, bills);
-  await changeCustomerFigures(
-    transaction,
-    rows.map(row => ({
-      customerId: row.customerId,
-      visitCount: 1,
-      totalSpent: row.grandTotal,
-      balance: row.creditAmount,
-      lastVisitAt: row.createdAt,
-    })),
-  );
-  await recordIssuedNumbers(transaction, bills);
-}
+import {saveBills} from './saveBills';
 
 /** Stores the new sales, then applies the cancellations, so a refused cancellation keeps its sale. */
 export async function pushBills(

@@ -10,15 +10,22 @@ import {
   formatBulkInsert,
   prepareCombinedWrite,
   type StoreTransaction,
+  type WriteStep,
 } from '../../database';
 import {BILL_COLUMNS, BILL_LINE_COLUMNS} from '../../sales/billRepository';
 import {DERIVED_DOCUMENT_COLUMNS} from '../../sales/columns';
 import {getCreditAmount} from '../../sales/creditAmount';
-import {formatStockMoveWrite} from '../../stockMoves/insertStockMoves';
+import {clampMoveTimes} from '../../stockMoves/clampMoveTimes';
+import type {CountedItem} from '../../stockMoves/countCorrections';
+import {
+  correctCounts,
+  COUNTED_ITEMS_QUERY,
+  formatStockMoveWrite,
+} from '../../stockMoves/insertStockMoves';
 import type {NewBill} from './checkBills';
 import {listDocumentMoves} from './documentMoves';
 
-const writeSales = prepareCombinedWrite({
+const SALE_STEPS = {
   bills: rowsParameter =>
     `new_bill AS (${formatBulkInsert('bill', {...BILL_COLUMNS, ...DERIVED_DOCUMENT_COLUMNS}, rowsParameter)})`,
   lines: rowsParameter =>
@@ -26,7 +33,12 @@ const writeSales = prepareCombinedWrite({
   moves: formatStockMoveWrite,
   figureChanges: formatFigureWrite,
   numbers: formatIssuedNumberWrite,
-});
+} satisfies Record<string, WriteStep>;
+
+const writeSales = prepareCombinedWrite<keyof typeof SALE_STEPS, CountedItem>(
+  SALE_STEPS,
+  COUNTED_ITEMS_QUERY,
+);
 
 /** Stores the bills with their lines, and their effects on stock, customers and number series. */
 export async function saveBills(
@@ -39,21 +51,20 @@ export async function saveBills(
     creditAmount: getCreditAmount(bill),
     ...bill,
   }));
-  await writeSales(transaction, {
+  const countedItems = await writeSales(transaction, {
     bills: rows,
     lines: bills.flatMap(bill =>
       bill.lines.map((line, lineIndex) => ({lineIndex, ...line})),
     ),
-    moves: listDocumentMoves(bills),
-    figureChanges: rows
-      .filter(row => row.customerId)
-      .map<FigureChange>(row => ({
-        customerId: row.customerId,
-        visitCount: 1,
-        totalSpent: row.grandTotal,
-        balance: row.creditAmount,
-        lastVisitAt: row.createdAt,
-      })),
+    moves: clampMoveTimes(listDocumentMoves(bills), transaction.now),
+    figureChanges: rows.map<FigureChange>(row => ({
+      customerId: row.customerId,
+      visitCount: 1,
+      totalSpent: row.grandTotal,
+      balance: row.creditAmount,
+      lastVisitAt: row.createdAt,
+    })),
     numbers: bills.map(describeIssuedNumber),
   });
+  await correctCounts(transaction, countedItems);
 }
