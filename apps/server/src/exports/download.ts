@@ -8,9 +8,26 @@ const IDLE_TIMEOUT_MS = 120_000;
 
 export const EXPORT_FETCH_SIZE = 1000;
 export const CSV_TYPE = 'text/csv; charset=utf-8';
+export const JSON_TYPE = 'application/json; charset=utf-8';
 export const ZIP_TYPE = 'application/zip';
 
 export type TextChunks = AsyncIterable<string> | Iterable<string>;
+
+async function* generateBatches<Row>(
+  rows: AsyncIterable<Row> | Iterable<Row>,
+): AsyncGenerator<Row[]> {
+  let batch: Row[] = [];
+  for await (const row of rows) {
+    batch.push(row);
+    if (batch.length === EXPORT_FETCH_SIZE) {
+      yield batch;
+      batch = [];
+    }
+  }
+  if (batch.length > 0) {
+    yield batch;
+  }
+}
 
 /** Formats rows as they arrive, so memory does not grow with their number. */
 export async function* generateCsv<Row>(
@@ -19,15 +36,24 @@ export async function* generateCsv<Row>(
   getCells: (row: Row) => CsvCell[],
 ): AsyncGenerator<string> {
   yield formatCsv(header, []);
-  let batch: CsvCell[][] = [];
-  for await (const row of rows) {
-    batch.push(getCells(row));
-    if (batch.length === EXPORT_FETCH_SIZE) {
-      yield formatCsvRows(batch);
-      batch = [];
-    }
+  for await (const batch of generateBatches(rows)) {
+    yield formatCsvRows(batch.map(row => getCells(row)));
   }
-  yield formatCsvRows(batch);
+}
+
+/** Formats `{"rows": […]}` as the rows arrive. It yields nothing before the first, so a failed query still gets an error status. */
+export async function* generateJsonRows(
+  rows: AsyncIterable<object> | Iterable<object>,
+): AsyncGenerator<string> {
+  let hasRows = false;
+  for await (const batch of generateBatches(rows)) {
+    yield (
+      (hasRows ? ',' : '{"rows":[') +
+      batch.map(row => JSON.stringify(row)).join()
+    );
+    hasRows = true;
+  }
+  yield hasRows ? ']}' : '{"rows":[]}';
 }
 
 export type AddZipEntry = (
@@ -62,10 +88,8 @@ export function createZipStream(
   return output;
 }
 
-/** fileName must not contain text from users. */
-export function sendDownload(
+export function sendStream(
   reply: FastifyReply,
-  fileName: string,
   contentType: string,
   content: Readable | TextChunks,
 ): FastifyReply {
@@ -73,10 +97,20 @@ export function sendDownload(
   reply.raw.setTimeout(IDLE_TIMEOUT_MS, () => reply.raw.destroy());
   return reply
     .type(contentType)
-    .header('content-disposition', `attachment; filename="${fileName}"`)
     .send(
       content instanceof Readable
         ? content
         : Readable.from(content, {objectMode: false}),
     );
+}
+
+/** fileName must not contain text from users. */
+export function sendDownload(
+  reply: FastifyReply,
+  fileName: string,
+  contentType: string,
+  content: Readable | TextChunks,
+): FastifyReply {
+  reply.header('content-disposition', `attachment; filename="${fileName}"`);
+  return sendStream(reply, contentType, content);
 }

@@ -1,10 +1,13 @@
 import type {ReportRow} from '@counterfoil/domain/reports';
-import {sql, type RawBuilder} from 'kysely';
+import {sql, type RawBuilder, type Streamable} from 'kysely';
 import {toJsonb} from '../database';
 import type {ReportQuery} from './reportQuery';
 import {splitIntoPeriods} from './summaries/periods';
 
 type ItemSalesRow = ReportRow<'top-items'>;
+type RankingQuery = Streamable<ItemSalesRow> & {
+  execute(): Promise<ItemSalesRow[]>;
+};
 
 /** Selects the signed periods that make up the range, without those that have no sales. */
 function selectPeriods({
@@ -40,13 +43,13 @@ function selectEntries(
 }
 
 /** Adds each item's details and figures to ranking, which selects item_id, net_qty and tie_breaker. */
-async function listRankedItems(
+function selectRankedItems(
   query: ReportQuery,
   ranking: RawBuilder<unknown>,
   direction: 'ASC' | 'DESC',
-): Promise<ItemSalesRow[]> {
+): RankingQuery {
   const order = sql`net_qty ${sql.raw(direction)}, tie_breaker DESC, item_id`;
-  const {rows} = await sql<ItemSalesRow>`
+  const rows = sql<ItemSalesRow>`
     WITH period AS MATERIALIZED (${selectPeriods(query)})
     SELECT item_id, trim_scale(net_qty) AS net_qty, details.*, figures.*
     FROM (${ranking} ORDER BY ${order} LIMIT ${query.limit}) AS ranked,
@@ -62,22 +65,28 @@ async function listRankedItems(
         coalesce(sum(sign * line_total), 0.00) AS net_total
       FROM (${selectEntries(query, sql`item_id = ranked.item_id`)}) AS entry
     ) AS figures
-    ORDER BY ${order}`.execute(query.db);
-  return rows;
+    ORDER BY ${order}`;
+  return query.db
+    .selectFrom(sql<ItemSalesRow>`(${rows})`.as('ranking'))
+    .selectAll();
 }
 
 /** Ranks the items that sold more than was returned. */
-export function listTopItems(query: ReportQuery): Promise<ItemSalesRow[]> {
+export function selectTopItems(query: ReportQuery): RankingQuery {
   const ranking = sql`
     SELECT item_id, sum(sign * qty) AS net_qty, sum(sign * line_total) AS tie_breaker
     FROM (${selectEntries(query)}) AS entry
     GROUP BY item_id
     HAVING sum(sign * qty) > 0`;
-  return listRankedItems(query, ranking, 'DESC');
+  return selectRankedItems(query, ranking, 'DESC');
+}
+
+export function listTopItems(query: ReportQuery): Promise<ItemSalesRow[]> {
+  return selectTopItems(query).execute();
 }
 
 /** Ranks all active items. Among equal quantities, the largest stock comes first. */
-export function listSlowItems(query: ReportQuery): Promise<ItemSalesRow[]> {
+export function selectSlowItems(query: ReportQuery): RankingQuery {
   const ranking = sql`
     SELECT item_id, sum(qty) AS net_qty, max(stock_qty) AS tie_breaker
     FROM (
@@ -87,5 +96,5 @@ export function listSlowItems(query: ReportQuery): Promise<ItemSalesRow[]> {
     ) AS candidate
     GROUP BY item_id
     HAVING max(stock_qty) IS NOT NULL`;
-  return listRankedItems(query, ranking, 'ASC');
+  return selectRankedItems(query, ranking, 'ASC');
 }

@@ -9,8 +9,14 @@ import {
 import {dateSchema} from '@counterfoil/domain/validation';
 import {z} from 'zod';
 import type {RoutePlugin} from '../context';
+import {
+  EXPORT_FETCH_SIZE,
+  generateJsonRows,
+  JSON_TYPE,
+  sendStream,
+} from '../exports/download';
 import {runPeriodically} from '../jobs/runPeriodically';
-import {listSlowItems, listTopItems} from './itemRankings';
+import {selectSlowItems, selectTopItems} from './itemRankings';
 import {listRegularCustomers} from './regularCustomers';
 import {prepareReportQuery, type ReportQuery} from './reportQuery';
 import {
@@ -18,22 +24,25 @@ import {
   listSalesByCounter,
   listSalesByDay,
 } from './salesReports';
-import {listStock} from './stockReport';
+import {generateStockRows} from './stockReport';
 import {refreshAllSummaries} from './summaries/refreshSummaries';
 import {listTaxSummary} from './taxSummary';
 
 const SUMMARY_REFRESH_INTERVAL_MS = 60_000;
 
+/** The reports that can list every item yield their rows, so that memory does not grow with the catalog. */
 const ROW_LOADERS: {
-  [Name in ReportName]: (query: ReportQuery) => Promise<ReportRow<Name>[]>;
+  [Name in ReportName]: (
+    query: ReportQuery,
+  ) => Promise<ReportRow<Name>[]> | AsyncIterable<ReportRow<Name>>;
 } = {
   'sales-by-day': listSalesByDay,
   'sales-by-counter': listSalesByCounter,
   'payment-modes': listPaymentModes,
   'tax-summary': listTaxSummary,
-  stock: listStock,
-  'top-items': listTopItems,
-  'slow-items': listSlowItems,
+  stock: generateStockRows,
+  'top-items': query => selectTopItems(query).stream(EXPORT_FETCH_SIZE),
+  'slow-items': query => selectSlowItems(query).stream(EXPORT_FETCH_SIZE),
   'regular-customers': listRegularCustomers,
 };
 
@@ -70,11 +79,12 @@ export const reportRoutes: RoutePlugin = async (app, {context}) => {
           response: {200: z.object({rows: z.array(REPORT_ROW_SCHEMAS[name])})},
         },
       },
-      async ({actor, query}) => ({
-        rows: await ROW_LOADERS[name](
+      async ({actor, query}, reply) => {
+        const rows = await ROW_LOADERS[name](
           await prepareReportQuery(context, actor.storeId, query),
-        ),
-      }),
+        );
+        return sendStream(reply, JSON_TYPE, generateJsonRows(rows));
+      },
     );
   }
 };

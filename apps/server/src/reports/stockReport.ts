@@ -4,6 +4,8 @@ import {
   sortStockRows,
   type ReportRow,
 } from '@counterfoil/domain/reports';
+import {sql} from 'kysely';
+import {EXPORT_FETCH_SIZE} from '../exports/download';
 import type {ReportQuery} from './reportQuery';
 
 const STOCK_FIELDS = [
@@ -18,17 +20,23 @@ const STOCK_FIELDS = [
   'cost',
 ] as const;
 
-export async function listStock({
+/** Yields the rows in the order of sortStockRows, and by name within a status. */
+export async function* generateStockRows({
   db,
   storeId,
-}: ReportQuery): Promise<ReportRow<'stock'>[]> {
-  const items = await db
+}: ReportQuery): AsyncGenerator<ReportRow<'stock'>> {
+  const items = db
     .selectFrom('item')
     .select(STOCK_FIELDS)
     .where('storeId', '=', storeId)
-    .orderBy('name')
-    .execute();
-  return sortStockRows(items.map(createStockRow));
+    .orderBy(sql`sign(stock_qty), stock_qty > reorder_level, name`)
+    .stream(EXPORT_FETCH_SIZE);
+  for await (const item of items) {
+    const row = createStockRow(item);
+    if (row) {
+      yield row;
+    }
+  }
 }
 
 /** Counts the stock report's rows at or below their reorder level, and lists those with the least stock. */
