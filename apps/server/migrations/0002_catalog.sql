@@ -32,6 +32,8 @@ CREATE TABLE item (
   price_rules jsonb,
   is_quick_pick boolean,
   stock_qty numeric NOT NULL DEFAULT 0,
+  -- The time of the latest move that has a counted_qty.
+  counted_at timestamptz,
   updated_at timestamptz NOT NULL,
   changed_at timestamptz NOT NULL,
   PRIMARY KEY (store_id, id),
@@ -73,6 +75,7 @@ CREATE TABLE stock_move (
   cost numeric,
   batch_no text,
   expiry_date date,
+  counted_qty numeric,
   PRIMARY KEY (store_id, id)
 );
 CREATE INDEX stock_move_by_item ON stock_move (store_id, item_id, at);

@@ -11,7 +11,7 @@ interface StockHistoryQuery {
 // Only an adjustment can have a ref_id that is not a uuid.
 const selectStockHistory = prepareStatement<StockHistoryRow>(`
   WITH move AS (
-    SELECT id, at, delta, reason, adjustment_reason, batch_no,
+    SELECT id, at, delta, reason, adjustment_reason, batch_no, counted_qty,
       CASE WHEN reason <> 'adjust' THEN ref_id::uuid END AS document_id
     FROM stock_move
     WHERE store_id = $1 AND item_id = $2 AND (at, id) < ($3, $4)

@@ -68,6 +68,10 @@ export function multiplyDecimals(
   return new Big(left).times(right).toFixed();
 }
 
+export function getAbsoluteDecimal(value: DecimalSource): Decimal {
+  return toDecimal(new Big(value).abs());
+}
+
 export function negateDecimal(value: DecimalSource): Decimal {
   return subtractDecimals('0', value);
 }

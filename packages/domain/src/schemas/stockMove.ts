@@ -5,6 +5,7 @@ import {
   idSchema,
   priceSchema,
   stockDeltaSchema,
+  stockLevelSchema,
   timestampSchema,
 } from '../validation';
 import {labelSchema} from './item';
@@ -20,9 +21,11 @@ export const STOCK_MOVE_REASONS = [
 ] as const;
 export type StockMoveReason = (typeof STOCK_MOVE_REASONS)[number];
 
+/** The server writes "countCorrection"; see countedQty. */
 export const ADJUSTMENT_REASONS = [
   'opening',
   'count',
+  'countCorrection',
   'damage',
   'expiry',
   'production',
@@ -42,5 +45,7 @@ export const stockMoveSchema = z.object({
   cost: priceSchema.nullish(),
   batchNo: labelSchema.nullish(),
   expiryDate: dateSchema.nullish(),
+  /** The qty on the shelf at `at`. The server adds corrections so that the item's moves up to `at` always sum to it. */
+  countedQty: stockLevelSchema.nullish(),
 });
 export type StockMove = z.infer<typeof stockMoveSchema>;

@@ -2,14 +2,16 @@ import {calculateStockChanges, type StockChange} from '../billing';
 import {allocateBatches} from '../cart/allocateBatches';
 import type {IsoDate} from '../dates';
 import {
-  addDecimals,
+  getAbsoluteDecimal,
+  getMinDecimal,
   isNegative,
+  isPositive,
   isZero,
   negateDecimal,
   subtractDecimals,
   type Decimal,
 } from '../money';
-import type {Item} from '../schemas';
+import type {Item, StockMove} from '../schemas';
 
 /** The adjustment reasons that an owner chooses; "opening" belongs to the item form. */
 export const COUNT_REASONS = [
@@ -20,13 +22,14 @@ export const COUNT_REASONS = [
 ] as const;
 export type CountReason = (typeof COUNT_REASONS)[number];
 
+/** A count also has the qty that was on the shelf, and the time of that. */
+export type Adjustment = StockChange &
+  Partial<Pick<StockMove, 'countedQty' | 'at'>>;
+
 /** No batch has expired by this date, so allocateBatches orders them by expiry date alone. */
 const EARLIEST_DATE = '0001-01-01';
 
-/**
- * Converts an entered qty to a change of stock. A count is kept as its difference
- * from the stock at that moment, so that sales after it still reduce the stock.
- */
+/** Converts an entered qty to a change of stock. For a count, stockQty is the stock at the time of the count. */
 export function convertQtyToDelta(
   reason: CountReason,
   qty: Decimal,
@@ -38,19 +41,21 @@ export function convertQtyToDelta(
   return reason === 'production' ? qty : negateDecimal(qty);
 }
 
-/** Reverses convertQtyToDelta. For a count, the result is what should be on the shelf now. */
-export function convertDeltaToQty(
-  reason: CountReason,
-  delta: Decimal,
-  stockQty: Decimal,
-): Decimal {
-  return reason === 'count'
-    ? addDecimals(stockQty, delta)
-    : convertQtyToDelta(reason, delta, stockQty);
+/** Returns the qty that was entered for the adjustment. */
+export function getEnteredQty({countedQty, delta}: Adjustment): Decimal {
+  return countedQty ?? getAbsoluteDecimal(delta);
+}
+
+/** Returns the stock in the records when the count was entered, or undefined for another adjustment. */
+export function getRecordedQty({
+  countedQty,
+  delta,
+}: Adjustment): Decimal | undefined {
+  return countedQty ? subtractDecimals(countedQty, delta) : undefined;
 }
 
 /** Takes a loss from the item's batches as a sale would. An expiry takes the expired batches first. A gain goes to the given batch. */
-export function splitAdjustmentByBatch(
+function splitAdjustmentByBatch(
   item: Item,
   {
     reason,
@@ -73,4 +78,47 @@ export function splitAdjustmentByBatch(
     reason === 'expiry' ? EARLIEST_DATE : today,
   );
   return calculateStockChanges([{itemId, qty, batches}], 'sale');
+}
+
+/** Splits adjustment by batch. A count always has a move, and its last move carries countedQty. */
+export function createAdjustmentMoves(
+  item: Item,
+  {countedQty, at, ...change}: Adjustment & {reason: CountReason},
+  today: IsoDate,
+): Adjustment[] {
+  const changes = splitAdjustmentByBatch(item, change, today);
+  if (!countedQty) {
+    return changes;
+  }
+  const lastChange = changes.at(-1) ?? {itemId: item.id, delta: '0'};
+  return [...changes.slice(0, -1), {...lastChange, countedQty}].map(move => ({
+    ...move,
+    at,
+  }));
+}
+
+/** Splits the correction of a count by batch. A gain first restores what countChanges, the count's net change of each batch, took. */
+export function splitCountCorrection(
+  item: Item,
+  delta: Decimal,
+  countChanges: readonly Omit<StockChange, 'itemId'>[],
+  today: IsoDate,
+): StockChange[] {
+  const restorations: StockChange[] = [];
+  let remainingDelta = delta;
+  for (const change of countChanges) {
+    const qty = getMinDecimal(remainingDelta, negateDecimal(change.delta));
+    if (isPositive(qty)) {
+      restorations.push({...change, itemId: item.id, delta: qty});
+      remainingDelta = subtractDecimals(remainingDelta, qty);
+    }
+  }
+  return [
+    ...restorations,
+    ...splitAdjustmentByBatch(
+      item,
+      {reason: 'count', delta: remainingDelta},
+      today,
+    ),
+  ];
 }

@@ -10,6 +10,7 @@ export const stockHistoryRowSchema = stockMoveSchema
     reason: true,
     adjustmentReason: true,
     batchNo: true,
+    countedQty: true,
     at: true,
   })
   .extend({

@@ -1,6 +1,6 @@
 import type {PushResponse, Rejection} from '@counterfoil/domain/schemas';
 import {upsertCustomers} from '../../customerRecords/upsertCustomers';
-import {getFieldNames, type StoreTransaction} from '../../database';
+import {getFieldNames, groupBy, type StoreTransaction} from '../../database';
 import {upsertItems} from '../../items/upsertItems';
 import {flagSerialNumbers} from './flagSerialNumbers';
 import {
@@ -21,14 +21,26 @@ async function saveRows(
 ): Promise<Rejection[]> {
   const itemRejections = await upsertItems(transaction, rows.items);
   await upsertCustomers(transaction, rows.customers);
-  const moveRejections = await pushAdjustments(transaction, rows.stockMoves);
+  const moves = groupBy(rows.stockMoves, move =>
+    move.adjustmentReason === 'count' ? 'counts' : 'others',
+  );
+  const moveRejections = await pushAdjustments(
+    transaction,
+    moves.get('others'),
+  );
   const bills = await pushBills(transaction, rows.bills);
   const noteRejections = await pushCreditNotes(transaction, rows.creditNotes);
+  // After the moves that a count already includes, so that it needs no correction for them.
+  const countRejections = await pushAdjustments(
+    transaction,
+    moves.get('counts'),
+  );
   // After the credit notes, so that a unit that was returned and sold again is not flagged.
   await flagSerialNumbers(transaction, bills.newBills);
   return [
     ...itemRejections,
     ...moveRejections,
+    ...countRejections,
     ...bills.rejections,
     ...noteRejections,
     ...(await pushCustomerEntries(transaction, rows.customerEntries)),

@@ -29,7 +29,7 @@ function findMoves(
 
 export async function pushAdjustments(
   transaction: StoreTransaction,
-  moves: StockMove[],
+  moves: StockMove[] = [],
 ): Promise<Rejection[]> {
   if (moves.length === 0) {
     return [];
@@ -52,7 +52,14 @@ export async function pushAdjustments(
   const {results, rejections} = checkRows('stockMoves', moves, pushed => {
     const stored = storedMoves.get(pushed.id);
     if (stored) {
-      requireSameFields(stored, {...pushed, cost: pushed.cost ?? stored.cost});
+      // clampMoveTimes may have replaced at and countedQty.
+      const {at, countedQty} = stored.at < pushed.at ? stored : pushed;
+      requireSameFields(stored, {
+        ...pushed,
+        at,
+        countedQty,
+        cost: pushed.cost ?? stored.cost,
+      });
       return null;
     }
     const item = requireReference(items, 'itemId', pushed.itemId);

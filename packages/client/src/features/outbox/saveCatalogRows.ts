@@ -30,7 +30,9 @@ type RowDraft<Row, Defaulted extends keyof Row> = Omit<
 
 export type ItemDraft = RowDraft<ItemInput, 'id' | 'reorderLevel' | 'active'>;
 export type CustomerDraft = RowDraft<CustomerInput, 'id' | 'optInOffers'>;
-export type StockAdjustment = Omit<StockMove, 'id' | 'reason' | 'at'>;
+/** at defaults to the current time. */
+export type StockAdjustment = Omit<StockMove, 'id' | 'reason' | 'at'> &
+  Partial<Pick<StockMove, 'at'>>;
 export type ItemAdjustment = Omit<StockAdjustment, 'itemId'>;
 
 export interface ItemChange {
@@ -65,6 +67,11 @@ function assertCodesUnused(state: RootState, items: ItemInput[]): void {
   }
 }
 
+/** A count that matches the device's stock still fixes the stock at its time. */
+function hasEffect({delta, countedQty}: StockAdjustment): boolean {
+  return countedQty != null || !isZero(delta);
+}
+
 function addAdjustment(
   {now, createId, records}: OutboxTransaction,
   adjustment: StockAdjustment,
@@ -73,9 +80,9 @@ function addAdjustment(
     ...adjustment,
     id: createId(),
     reason: 'adjust',
-    at: now,
+    at: adjustment.at ?? now,
   });
-  if (!isZero(row.delta)) {
+  if (hasEffect(row)) {
     records.push({kind: 'adjustment', row});
   }
 }
@@ -122,12 +129,12 @@ export function saveItem(
     (await dispatch(saveItems([{item, adjustments}])))[0] as Item;
 }
 
-/** Stores the adjustments and the result of actions in one write. A delta of zero writes no move. */
+/** Stores the adjustments and the result of actions in one write. Only a count writes a move with a delta of zero. */
 export function adjustStock(
   adjustments: readonly StockAdjustment[],
   actions: readonly UnknownAction[] = [],
 ): AppThunk<Promise<void>> {
-  if (adjustments.every(({delta}) => isZero(delta))) {
+  if (!adjustments.some(hasEffect)) {
     return commitActions(actions);
   }
   return queueRecords(

@@ -1,5 +1,4 @@
-import type {StockChange} from '@counterfoil/domain/billing';
-import type {CountReason} from '@counterfoil/domain/stock';
+import type {Adjustment, CountReason} from '@counterfoil/domain/stock';
 import {createSlice, current, type PayloadAction} from '@reduxjs/toolkit';
 import {registerSlice} from '../../store';
 
@@ -8,8 +7,8 @@ export const MAX_COUNT_ENTRY_COUNT = 4000;
 
 interface CountState {
   reason: CountReason;
-  /** Newest first. An entry is a delta, so a sale after it still reduces the stock. */
-  entriesByReason: Record<CountReason, StockChange[]>;
+  /** Newest first. */
+  entriesByReason: Record<CountReason, Adjustment[]>;
 }
 
 const initialState: CountState = {
@@ -28,7 +27,7 @@ const countSlice = createSlice({
       {entriesByReason},
       {
         payload: {reason, entry},
-      }: PayloadAction<{reason: CountReason; entry: StockChange}>,
+      }: PayloadAction<{reason: CountReason; entry: Adjustment}>,
     ) {
       entriesByReason[reason] = [
         entry,

@@ -1,5 +1,7 @@
 import {expect, it, onTestFinished} from 'vitest';
 import {createReadyClient, sellItem} from '../../../../../test/support/client';
+import {getAllRows} from '../../replica';
+import {clockCorrected} from '../../sync/syncSlice';
 import {selectItemById} from '../catalog';
 import {countReasonChanged, selectCount} from './countSlice';
 import {addScanToCount, saveCount, selectCountRefusal} from './countThunks';
@@ -48,6 +50,18 @@ it('clears a count that matches the records', async () => {
   scan();
   await dispatch(saveCount());
   expect(selectCount(getState()).entriesByReason.count).toEqual([]);
+});
+
+it('pushes the counted qty with the time of the first scan, also when it matches', async () => {
+  const {dispatch, getState, scan} = await startCount({stockQty: '2'});
+  scan();
+  const [{at}] = selectCount(getState()).entriesByReason.count;
+  dispatch(clockCorrected(60_000));
+  scan();
+  await dispatch(saveCount());
+  expect(getAllRows(getState().replica.data.outbox)).toMatchObject([
+    {row: {delta: '0', countedQty: '2', at}},
+  ]);
 });
 
 it('saves damage without ending the count in progress', async () => {

@@ -1,12 +1,13 @@
-import type {StockChange} from '@counterfoil/domain/billing';
 import {getLocalDate} from '@counterfoil/domain/dates';
 import {addDecimals, type Decimal} from '@counterfoil/domain/money';
 import type {ScannedItem} from '@counterfoil/domain/scanning';
 import type {Item} from '@counterfoil/domain/schemas';
 import {
-  convertDeltaToQty,
   convertQtyToDelta,
-  splitAdjustmentByBatch,
+  createAdjustmentMoves,
+  getEnteredQty,
+  getRecordedQty,
+  type Adjustment,
   type CountReason,
 } from '@counterfoil/domain/stock';
 import type {AppThunk, RootState} from '../../store';
@@ -24,7 +25,7 @@ export function selectCountEntry(
   state: RootState,
   reason: CountReason,
   itemId: string,
-): StockChange | undefined {
+): Adjustment | undefined {
   return selectCount(state).entriesByReason[reason].find(
     entry => entry.itemId === itemId,
   );
@@ -44,6 +45,27 @@ export function selectCountRefusal(
   return isFull && !selectCountEntry(state, reason, item.id) ? 'full' : null;
 }
 
+/** A count that continues an earlier entry keeps that entry's time, so a sale between two scans still applies. */
+export function createAdjustment(
+  reason: CountReason,
+  {id: itemId, stockQty}: Pick<Item, 'id' | 'stockQty'>,
+  qty: Decimal,
+  earlier?: Adjustment,
+): AppThunk<Adjustment> {
+  return dispatch => {
+    const recordedQty = (earlier && getRecordedQty(earlier)) ?? stockQty;
+    return {
+      ...earlier,
+      itemId,
+      delta: convertQtyToDelta(reason, qty, recordedQty),
+      ...(reason === 'count' && {
+        countedQty: qty,
+        at: earlier?.at ?? dispatch(getCurrentTime()),
+      }),
+    };
+  };
+}
+
 /** Adds a scanned unit, pack or weight to the open list, and returns the item's new qty there. */
 export function addScanToCount({
   item,
@@ -55,16 +77,11 @@ export function addScanToCount({
     const {reason} = selectCount(getState());
     const previous = selectCountEntry(getState(), reason, item.id);
     const totalQty = addDecimals(
-      previous ? convertDeltaToQty(reason, previous.delta, item.stockQty) : '0',
+      previous ? getEnteredQty(previous) : '0',
       qty ?? pack?.size ?? '1',
     );
-    const delta = convertQtyToDelta(reason, totalQty, item.stockQty);
-    dispatch(
-      countEntrySet({
-        reason,
-        entry: {...previous, ...batch, itemId: item.id, delta},
-      }),
-    );
+    const entry = dispatch(createAdjustment(reason, item, totalQty, previous));
+    dispatch(countEntrySet({reason, entry: {...entry, ...batch}}));
     return totalQty;
   };
 }
@@ -72,7 +89,7 @@ export function addScanToCount({
 /** Queues the moves of changes. The same write removes the count entries of clearedItemIds, so none applies twice. */
 export function saveAdjustments(
   reason: CountReason,
-  changes: readonly StockChange[],
+  changes: readonly Adjustment[],
   clearedItemIds: string[],
 ): AppThunk<Promise<void>> {
   return (dispatch, getState) => {
@@ -84,7 +101,7 @@ export function saveAdjustments(
     const moves = changes.flatMap(change => {
       const item = selectItemById(state, change.itemId);
       return item
-        ? splitAdjustmentByBatch(item, {...change, reason}, today)
+        ? createAdjustmentMoves(item, {...change, reason}, today)
         : [];
     });
     return dispatch(

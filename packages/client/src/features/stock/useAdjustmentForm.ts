@@ -1,8 +1,8 @@
+import {isEqualDecimal} from '@counterfoil/domain/money';
 import {stockMoveSchema, type Item} from '@counterfoil/domain/schemas';
 import {
-  convertDeltaToQty,
-  convertQtyToDelta,
   COUNT_REASONS,
+  getEnteredQty,
   type CountReason,
 } from '@counterfoil/domain/stock';
 import {stockLevelSchema} from '@counterfoil/domain/validation';
@@ -14,7 +14,11 @@ import {useSubmitForm, type SubmitForm} from '../forms';
 import {useItem} from '../items';
 import type {SelectOption} from '../settings';
 import {countEntrySet} from './countSlice';
-import {saveAdjustments, selectCountEntry} from './countThunks';
+import {
+  createAdjustment,
+  saveAdjustments,
+  selectCountEntry,
+} from './countThunks';
 
 const adjustmentFormSchema = stockMoveSchema
   .pick({batchNo: true, expiryDate: true})
@@ -53,17 +57,20 @@ export function useAdjustmentForm({
     schema: adjustmentFormSchema,
     defaultValues: {
       reason: listReason ?? 'count',
-      qty:
-        listReason && listed
-          ? convertDeltaToQty(listReason, listed.delta, stockQty)
-          : '',
+      qty: listed ? getEnteredQty(listed) : '',
       batchNo: listed?.batchNo ?? '',
       expiryDate: listed?.expiryDate ?? '',
     },
     async onSubmit({reason, qty, ...batch}) {
+      // Saving the listed qty again is not a new count.
+      const earlier =
+        listed && isEqualDecimal(qty, getEnteredQty(listed))
+          ? listed
+          : undefined;
       const entry = {
-        itemId,
-        delta: convertQtyToDelta(reason, qty, stockQty),
+        ...dispatch(
+          createAdjustment(reason, {id: itemId, stockQty}, qty, earlier),
+        ),
         ...batch,
       };
       if (listReason) {

@@ -1,10 +1,11 @@
 import type {ScannedCode} from '@counterfoil/domain/barcodes';
-import type {StockChange} from '@counterfoil/domain/billing';
 import {isZero} from '@counterfoil/domain/money';
 import type {Item} from '@counterfoil/domain/schemas';
 import {
-  convertDeltaToQty,
   COUNT_REASONS,
+  getEnteredQty,
+  getRecordedQty,
+  type Adjustment,
   type CountReason,
 } from '@counterfoil/domain/stock';
 import {createSelector} from '@reduxjs/toolkit';
@@ -29,7 +30,7 @@ import {addScanToCount, saveCount, selectCountRefusal} from './countThunks';
 import {createDeltaBadge} from './createDeltaBadge';
 import {useConfirmedWrite, type Feedback} from './useConfirmedWrite';
 
-export interface CountRow extends StockChange {
+export interface CountRow extends Adjustment {
   item: Item;
 }
 
@@ -92,12 +93,12 @@ export function useStockCount(feedback: Feedback): StockCount {
     }),
     setReason: nextReason => dispatch(countReasonChanged(nextReason)),
     rows,
-    describeRow: ({item: {stockQty, unit}, delta}) => ({
-      stockQty: formatQty(stockQty, unit),
-      qty: formatQty(convertDeltaToQty(reason, delta, stockQty), unit),
-      badge: isZero(delta)
+    describeRow: ({item: {stockQty, unit}, ...entry}) => ({
+      stockQty: formatQty(getRecordedQty(entry) ?? stockQty, unit),
+      qty: formatQty(getEnteredQty(entry), unit),
+      badge: isZero(entry.delta)
         ? {label: t('count.matches'), tone: 'neutral'}
-        : createDeltaBadge(delta, unit),
+        : createDeltaBadge(entry.delta, unit),
     }),
     findRefusal,
     scanCode: code =>

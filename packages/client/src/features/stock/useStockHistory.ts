@@ -16,7 +16,7 @@ export interface StockMoveView extends StockHistoryRow {
 
 export function useStockHistory(item: Item): PagedRows<StockMoveView> {
   const {t} = useTranslation('stock');
-  const {formatDateTime} = useFormatters();
+  const {formatDateTime, formatQty} = useFormatters();
   const describeBatch = useDescribeBatch();
   const history = usePagedRows(
     stockApi.useListStockMovesInfiniteQuery(item.id),
@@ -27,7 +27,12 @@ export function useStockHistory(item: Item): PagedRows<StockMoveView> {
       ...move,
       title: t(`reasons.${move.adjustmentReason ?? move.reason}`),
       time: formatDateTime(move.at),
-      details: joinDetails([move.reference, describeBatch(move)]),
+      details: joinDetails([
+        move.reference,
+        move.countedQty &&
+          t('history.counted', {qty: formatQty(move.countedQty, item.unit)}),
+        describeBatch(move),
+      ]),
       badge: createDeltaBadge(move.delta, item.unit),
     })),
   };
