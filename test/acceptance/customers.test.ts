@@ -354,3 +354,25 @@ describe('statement', () => {
     await expectRows('Closing balance: ₹450');
   });
 });
+
+it("undoes a mistyped payment from the statement's row", async () => {
+  const {shop, asha, accounts} = await createShop();
+  await accounts.addPayment(1, asha, '5000', {paymentMode: 'upi'});
+  const phone = await openAsha(shop);
+  await press('Statement');
+  await press(/Payment/);
+  await press('Undo this payment');
+  await press('Pay back ₹5,000');
+  expect(
+    await screen.findByLabelText('After this payment: ₹500'),
+  ).toBeOnTheScreen();
+  await phone.client.syncOnce();
+
+  const {entries} = await shop.owner.get(`/customers/${asha.id}/statement`, {
+    from: accounts.getDate(0),
+    to: accounts.getDate(-1),
+  });
+  expect(entries).toMatchObject([
+    {kind: 'refund', paymentMode: 'upi', amount: '5000.00', balance: '500.00'},
+  ]);
+});

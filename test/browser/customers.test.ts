@@ -120,6 +120,25 @@ it("opens a payment's receipt from the statement, and lists the bills", async ()
   await page.getByRole('row', {name: /INV-A-00001/}).waitFor();
 });
 
+it('pays an advance back', async () => {
+  await accounts.addPayment(2, customer, '650');
+  const page = await openCustomer();
+  await clickButton(page, 'Pay back');
+  await clickButton(page, 'Full advance ₹150');
+  await clickButton(page, 'Pay back ₹150');
+  await page.getByRole('dialog', {name: 'Paid back'}).waitFor();
+  await expectStoredCustomer({balance: '0.00'});
+});
+
+it("undoes a payment from the statement's row", async () => {
+  await accounts.addPayment(2, customer, '150');
+  const page = await openCustomer();
+  await page.getByRole('row', {name: /Payment/}).click();
+  await clickButton(page, 'Undo this payment');
+  await clickButton(page, 'Pay back ₹150');
+  await expectStoredCustomer({balance: '500.00'});
+});
+
 it('sends a reminder by SMS', async () => {
   const page = await openCustomer();
   await clickButton(page, 'Send reminder');

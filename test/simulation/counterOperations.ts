@@ -19,6 +19,7 @@ import {
 } from '@counterfoil/client/features/outbox';
 import {
   claimCounter,
+  getCurrentTime,
   selectIsOwner,
 } from '@counterfoil/client/features/session';
 import {
@@ -40,7 +41,7 @@ import {
 import {PAYMENT_MODES, SETTLEMENT_MODES} from '@counterfoil/domain/schemas';
 import {
   convertQtyToDelta,
-  splitAdjustmentByBatch,
+  createAdjustmentMoves,
 } from '@counterfoil/domain/stock';
 import {buildLineDraft} from '../support/client';
 
@@ -208,9 +209,10 @@ export const BILLER_OPERATIONS = {
     const entry = {
       customerId: random.pickValue(device.selectState(selectAllCustomers)).id,
       amount: random.getDecimal(300, 2),
-      ...(device.selectState(selectIsOwner) && random.getBoolean(0.3)
-        ? {kind: 'opening'}
-        : {kind: 'payment', paymentMode: random.pickValue(SETTLEMENT_MODES)}),
+      kind: device.selectState(selectIsOwner)
+        ? random.pickValue(['opening', 'payment', 'refund'])
+        : 'payment',
+      paymentMode: random.pickValue(SETTLEMENT_MODES),
     };
     return attemptRecords(
       world,
@@ -271,30 +273,29 @@ export const OWNER_OPERATIONS = {
         .selectState(selectAllItems)
         .filter(row => row.stockTracking !== 'none'),
     );
-    const delta = convertQtyToDelta(
-      'count',
-      world.random.getDecimal(20, 0),
-      item.stockQty,
-    );
-    const changes = splitAdjustmentByBatch(
-      item,
-      {reason: 'count', delta},
-      DATE_BEFORE_EXPIRY,
-    );
-    if (changes.length > 0) {
-      await attemptRecords(
-        world,
-        device,
-        refId =>
+    const countedQty = world.random.getDecimal(20, 0);
+    const change = {
+      itemId: item.id,
+      delta: convertQtyToDelta('count', countedQty, item.stockQty),
+    };
+    await attemptRecords(
+      world,
+      device,
+      refId => dispatch => {
+        const at = dispatch(getCurrentTime());
+        const moves = createAdjustmentMoves(
+          item,
+          {...change, reason: 'count', countedQty, at},
+          DATE_BEFORE_EXPIRY,
+        );
+        world.counts.push({refId, at, countedQty});
+        return dispatch(
           adjustStock(
-            changes.map(change => ({
-              ...change,
-              adjustmentReason: 'count',
-              refId,
-            })),
+            moves.map(move => ({...move, adjustmentReason: 'count', refId})),
           ),
-        () => ({stockCounts: {itemId: item.id, delta}}),
-      );
-    }
+        );
+      },
+      () => ({stockCounts: change}),
+    );
   },
 };

@@ -106,6 +106,7 @@ export async function createWorld(server, seed) {
     requestAsOwner,
     purchasedItem,
     purchaseLines: [],
+    counts: [],
     /** The ids of the items and customers whose save was confirmed. */
     savedRowIds: new Set(),
     /** The operations and faults so far, for a failure's report. */

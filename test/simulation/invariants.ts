@@ -167,6 +167,32 @@ function checkStock({devices, purchaseLines}, server) {
   }
 }
 
+/** An item's moves up to the time of a count sum to the counted qty, in any arrival order. */
+function checkCounts({counts}, {stockMoves}) {
+  // A count from a fast clock is stored at another time, as a plain adjustment.
+  const storedCounts = counts.flatMap(({refId, at, countedQty}) => {
+    const moves = filterRows(stockMoves, {refId, at});
+    const move = moves.find(candidate => candidate.countedQty);
+    if (moves.length > 0) {
+      assertFields(move, {countedQty}, `count ${refId}`);
+    }
+    return move ?? [];
+  });
+  for (const {id, refId, itemId, at, countedQty} of storedCounts) {
+    // Of two counts in one millisecond, the greater id applies.
+    if (filterRows(storedCounts, {itemId, at}).every(other => other.id <= id)) {
+      const earlierMoves = filterRows(stockMoves, {itemId}).filter(
+        move => move.at <= at,
+      );
+      assertFields(
+        {countedQty: sumValues(earlierMoves, 'delta')},
+        {countedQty},
+        `moves up to count ${refId}`,
+      );
+    }
+  }
+}
+
 function checkCustomers({devices}, server) {
   const survivors = server.customers.filter(row => !row.mergedIntoId);
   for (const customer of survivors) {
@@ -197,7 +223,8 @@ function checkCustomers({devices}, server) {
       balance: sumEntries('opening')
         .plus(sumPayments(sales, 'credit'))
         .minus(sumPayments(notes, 'credit'))
-        .minus(sumEntries('payment')),
+        .minus(sumEntries('payment'))
+        .plus(sumEntries('refund')),
     };
     assertFields(customer, expected, `${customer.name} on the server`);
     for (const device of devices) {
@@ -220,17 +247,23 @@ function checkExpectedCash({devices}, server) {
     const {shiftId} = device.selectState(selectOpenShift);
     const sumEntries = kind =>
       sumValues(filterRows(server.shiftEntries, {shiftId, kind}), 'amount');
-    const collections = filterRows(server.customerEntries, {
-      shiftId,
-      paymentMode: 'cash',
-    });
+    const sumCustomerCash = kind =>
+      sumValues(
+        filterRows(server.customerEntries, {
+          shiftId,
+          kind,
+          paymentMode: 'cash',
+        }),
+        'amount',
+      );
     const expectedCash = sumEntries('open')
       .plus(sumEntries('cashIn'))
       .minus(sumEntries('cashOut'))
       .minus(sumEntries('expense'))
       .plus(sumPayments(getSales(server, {shiftId}), 'cash'))
       .minus(sumPayments(filterRows(server.creditNotes, {shiftId}), 'cash'))
-      .plus(sumValues(collections, 'amount'));
+      .plus(sumCustomerCash('payment'))
+      .minus(sumCustomerCash('refund'));
     const summary = summarizeShift(
       device.selectState(selectShiftRecords, shiftId),
     );
@@ -364,6 +397,7 @@ const INVARIANTS = [
   checkQueues,
   checkCancellations,
   checkStock,
+  checkCounts,
   checkCustomers,
   checkExpectedCash,
   checkOverReturns,

@@ -280,7 +280,7 @@ export class StandInStore {
           negateDecimal(sumPaymentsByMode(note.refunds, 'credit')),
         ),
         ...getRows('customerEntries').map(({kind, amount}) =>
-          kind === 'opening' ? amount : negateDecimal(amount),
+          kind === 'payment' ? negateDecimal(amount) : amount,
         ),
       ]),
     });

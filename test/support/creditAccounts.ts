@@ -32,6 +32,12 @@ export async function createCreditAccounts(shop, now = new Date()) {
         amount,
         ...overrides,
       }),
+    addRefund: (ageInDays, customer, amount) =>
+      recorder.addCustomerEntry(getDate(ageInDays), customer, {
+        kind: 'refund',
+        paymentMode: 'cash',
+        amount,
+      }),
     mergeCustomer: (source, target) =>
       shop.owner.post(`/customers/${source.id}/merge`, {
         intoCustomerId: target.id,

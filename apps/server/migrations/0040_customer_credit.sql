@@ -5,6 +5,7 @@ CREATE INDEX credit_sale_by_date ON bill (store_id, business_date) INCLUDE (id, 
   WHERE status = 'completed' AND credit_amount > 0;
 CREATE INDEX credit_refund_by_bill ON credit_note (store_id, bill_id) INCLUDE (credit_amount) WHERE credit_amount > 0;
 CREATE INDEX opening_entry_by_customer ON customer_entry (store_id, customer_id) WHERE kind = 'opening';
+CREATE INDEX refund_entry_by_date ON customer_entry (store_id, business_date) WHERE kind = 'refund';
 
 -- Everything that changes a customer's balance. A positive amount increases what the customer owes.
 -- The rows of a merged customer keep their customer_id.

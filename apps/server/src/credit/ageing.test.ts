@@ -63,6 +63,23 @@ it('treats a cash sale that is refunded to the account as a payment', async () =
   expect(await getBucketAmounts()).toEqual([0, 0, 0, 600]);
 });
 
+it('gives debts their old age again when a payment is paid back', async () => {
+  await accounts.addSale(100, customer, '1000');
+  await accounts.addSale(45, customer, '500');
+  await accounts.addPayment(2, customer, '5000');
+  await accounts.addRefund(1, customer, '5000');
+  expect(await getBucketAmounts()).toEqual([0, 500, 0, 1000]);
+});
+
+it('dates only the part of a refund that exceeds all payments on its own day', async () => {
+  const duplicate = await shop.addCustomer({phone: null});
+  await accounts.addSale(100, customer, '1000');
+  await accounts.addPayment(50, duplicate, '100');
+  await accounts.mergeCustomer(duplicate, customer);
+  await accounts.addRefund(1, customer, '130');
+  expect(await getBucketAmounts()).toEqual([30, 0, 0, 1000]);
+});
+
 it('ignores a cancelled bill', async () => {
   await accounts.addSale(70, customer, '300');
   await accounts.cancelSale(await accounts.addSale(1, customer, '500'));

@@ -39,7 +39,8 @@ const CSV_FIELDS_BY_HEADER: Record<string, keyof AgeingRow> = {
 /**
  * Payments settle the oldest debt first, so a balance consists of the newest debts, and no
  * sale older than 90 days needs to be read. A return reduces the debt of its own bill. A
- * customer's opening entries are one debt, as old as the first of them.
+ * customer's opening entries are one debt, as old as the first of them. A refund entry undoes
+ * payments; only what exceeds them is a debt, as old as the latest refund entry.
  */
 function selectAgeing({
   db,
@@ -68,6 +69,19 @@ function selectAgeing({
       SELECT COALESCE(merged_into_id, customer_id), min(business_date), GREATEST(sum(amount), 0)
       FROM customer_entry LEFT JOIN merged USING (customer_id)
       WHERE store_id = ${storeId} AND kind = 'opening' GROUP BY 1
+      UNION ALL
+      SELECT payee.id, payee.date, GREATEST(sum(CASE WHEN is_settlement THEN amount ELSE LEAST(amount, 0) END), 0)
+      FROM (
+        SELECT COALESCE(merged_into_id, customer_id) AS id, max(business_date) AS date
+        FROM customer_entry LEFT JOIN merged USING (customer_id)
+        WHERE store_id = ${storeId} AND kind = 'refund' AND business_date >= ${getDateOfAge(90)} GROUP BY 1
+      ) AS payee, LATERAL (
+        SELECT payment_mode IS NOT NULL AS is_settlement, sum(amount) AS amount FROM customer_ledger
+        WHERE store_id = ${storeId}
+          AND customer_id = ANY(ARRAY(SELECT customer_id FROM merged WHERE merged_into_id = payee.id) || payee.id)
+        GROUP BY 1, bill_id
+      ) AS ledger
+      GROUP BY 1, 2
     ), recent_debt AS (
       SELECT id,
         sum(amount) FILTER (WHERE date >= ${getDateOfAge(30)}) AS within30,

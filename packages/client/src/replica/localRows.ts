@@ -1,6 +1,10 @@
 import {getBillPayments, sumPaymentsByMode} from '@counterfoil/domain/billing';
 import {addDecimals, negateDecimal, sumMoney} from '@counterfoil/domain/money';
-import type {Customer, Item} from '@counterfoil/domain/schemas';
+import {
+  getBalanceChange,
+  type Customer,
+  type Item,
+} from '@counterfoil/domain/schemas';
 import {addBatchQty, getOutboxIndex} from './outboxIndex';
 import {getRow} from './table';
 import type {OutboxEntry, ReplicaData} from './types';
@@ -66,10 +70,7 @@ function getCustomerChange({kind, row}: OutboxEntry): CustomerChange {
         balance: negateDecimal(sumPaymentsByMode(row.refunds, 'credit')),
       };
     case 'customerEntry':
-      return {
-        balance:
-          row.kind === 'opening' ? row.amount : negateDecimal(row.amount),
-      };
+      return {balance: getBalanceChange(row)};
     default:
       return {};
   }

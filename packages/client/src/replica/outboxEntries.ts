@@ -1,9 +1,10 @@
 import {createStockMoves} from '@counterfoil/domain/billing';
-import type {
-  BillWithLines,
-  CreditNote,
-  Role,
-  StockMove,
+import {
+  isOwnerOnlyEntry,
+  type BillWithLines,
+  type CreditNote,
+  type Role,
+  type StockMove,
 } from '@counterfoil/domain/schemas';
 import {updateTable} from './table';
 import type {OutboxEntry, OutboxRecord, ReplicaData} from './types';
@@ -26,7 +27,7 @@ export function canRolePush(role: Role | null, record: OutboxRecord): boolean {
     record.kind === 'item' ||
     record.kind === 'adjustment' ||
     record.kind === 'cancellation' ||
-    (record.kind === 'customerEntry' && record.row.kind === 'opening');
+    (record.kind === 'customerEntry' && isOwnerOnlyEntry(record.row));
   return role === 'owner' || (role === 'biller' && !isOwnerOnly);
 }
 

@@ -1,4 +1,10 @@
-import {formatMoney, isNegative, negateDecimal, type Decimal} from '../money';
+import {
+  formatMoney,
+  getAbsoluteDecimal,
+  isNegative,
+  negateDecimal,
+  type Decimal,
+} from '../money';
 import {
   describeBuyer,
   describeSeller,
@@ -22,6 +28,7 @@ export const ENTRY_KIND_LABELS: Record<LedgerEntry['kind'], string> = {
   sale: 'Bill',
   return: 'Return',
   payment: 'Payment',
+  refund: 'Paid back',
 };
 
 export const SETTLEMENT_MODE_LABELS: Record<SettlementMode, string> = {
@@ -46,10 +53,7 @@ function describeEntry(entry: StatementEntry, currency: string): DocumentRow {
   const {kind, amount, paymentMode, note} = entry;
   const date = formatDocumentDate(entry.date);
   const isCredit = isNegative(amount);
-  const figure = formatFigure(
-    isCredit ? negateDecimal(amount) : amount,
-    currency,
-  );
+  const figure = formatFigure(getAbsoluteDecimal(amount), currency);
   return {
     label: `${ENTRY_KIND_LABELS[kind]} ${getEntryNumber(entry)}`.trim(),
     cells: isCredit ? [date, '', figure] : [date, figure, ''],
@@ -113,8 +117,9 @@ export function describePaymentReceipt(
 ): DocumentContent {
   const {currency, timeZone} = store;
   const {createdAt, paymentMode, amount, balance, note} = payment;
+  const isRefund = payment.kind === 'refund';
   return {
-    title: 'Payment Receipt',
+    title: isRefund ? 'Refund Receipt' : 'Payment Receipt',
     issuer: describeSeller(store),
     recipient: describeBuyer(customer, store),
     fields: removeEmpty([
@@ -129,8 +134,10 @@ export function describePaymentReceipt(
       {
         rows: removeEmpty([
           {
-            label: 'Received',
-            value: formatMoney(negateDecimal(amount), currency, {fixed: true}),
+            label: isRefund ? ENTRY_KIND_LABELS.refund : 'Received',
+            value: formatMoney(getAbsoluteDecimal(amount), currency, {
+              fixed: true,
+            }),
             isEmphasized: true,
           },
           balance && describeBalance(balance, currency),

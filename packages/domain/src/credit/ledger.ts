@@ -3,6 +3,7 @@ import {getBillPayments, sumPaymentsByMode} from '../billing';
 import {getLocalDate} from '../dates';
 import {isZero, negateDecimal} from '../money';
 import {
+  getBalanceChange,
   SETTLEMENT_MODES,
   type Bill,
   type CreditNote,
@@ -20,12 +21,13 @@ const RECEIPT_NUMBER_LENGTH = 8;
 /** One change of a customer's balance. id is that of its bill, credit note or customer entry. */
 export const ledgerEntrySchema = z.object({
   id: idSchema,
-  kind: z.enum(['opening', 'sale', 'return', 'payment']),
+  kind: z.enum(['opening', 'sale', 'return', 'payment', 'refund']),
   date: dateSchema,
   createdAt: timestampSchema,
   /** Set for a sale and a return, as is documentNo. */
   billId: idSchema.nullish(),
   documentNo: z.string().nullish(),
+  /** Set for a payment and a refund, which have a receipt. */
   paymentMode: z.enum(SETTLEMENT_MODES).nullish(),
   note: z.string().nullish(),
   /** Positive when the customer owes more. */
@@ -35,9 +37,13 @@ export const ledgerEntrySchema = z.object({
 });
 export type LedgerEntry = z.infer<typeof ledgerEntrySchema>;
 
-/** Returns the bill, credit note or receipt number. A receipt number is the random end of the payment's id. */
-export function getEntryNumber({id, kind, documentNo}: LedgerEntry): string {
-  return kind === 'payment'
+/** Returns the bill, credit note or receipt number. A receipt number is the random end of the entry's id. */
+export function getEntryNumber({
+  id,
+  paymentMode,
+  documentNo,
+}: LedgerEntry): string {
+  return paymentMode
     ? `R-${id.slice(-RECEIPT_NUMBER_LENGTH).toUpperCase()}`
     : (documentNo ?? '');
 }
@@ -46,17 +52,16 @@ export function toLedgerEntry(
   entry: CustomerEntry,
   timeZone: string,
 ): LedgerEntry {
-  const {id, kind, createdAt, note, amount} = entry;
-  const fields = {
+  const {id, kind, createdAt, note} = entry;
+  return {
     id,
     kind,
     createdAt,
     note,
     date: getLocalDate(createdAt, timeZone),
+    amount: getBalanceChange(entry),
+    ...(kind !== 'opening' && {paymentMode: entry.paymentMode}),
   };
-  return entry.kind === 'payment'
-    ? {...fields, paymentMode: entry.paymentMode, amount: negateDecimal(amount)}
-    : {...fields, amount};
 }
 
 interface CustomerRecords {

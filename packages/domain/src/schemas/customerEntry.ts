@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {negateDecimal, type Decimal} from '../money';
 import {
   createTextSchema,
   idSchema,
@@ -17,16 +18,31 @@ const entryFieldsSchema = counterRecordSchema.extend({
   note: createTextSchema(200).nullish(),
 });
 
-/** A change of balance without a sale. "opening" (owner only) adds its amount; "payment" subtracts it. */
+const settlementFieldsSchema = entryFieldsSchema.extend({
+  amount: positiveAmountSchema,
+  paymentMode: z.enum(SETTLEMENT_MODES),
+});
+
+/**
+ * A change of balance without a sale. "payment" subtracts its amount. "opening", and
+ * "refund" for money that is paid back, add theirs, and only an owner may make them.
+ */
 export const customerEntrySchema = z.discriminatedUnion('kind', [
   entryFieldsSchema.extend({
     kind: z.literal('opening'),
     amount: signedAmountSchema,
   }),
-  entryFieldsSchema.extend({
-    kind: z.literal('payment'),
-    amount: positiveAmountSchema,
-    paymentMode: z.enum(SETTLEMENT_MODES),
-  }),
+  settlementFieldsSchema.extend({kind: z.literal('payment')}),
+  settlementFieldsSchema.extend({kind: z.literal('refund')}),
 ]);
 export type CustomerEntry = z.infer<typeof customerEntrySchema>;
+export type SettlementKind = Exclude<CustomerEntry['kind'], 'opening'>;
+
+/** Positive when the customer owes more. */
+export function getBalanceChange({kind, amount}: CustomerEntry): Decimal {
+  return kind === 'payment' ? negateDecimal(amount) : amount;
+}
+
+export function isOwnerOnlyEntry({kind}: CustomerEntry): boolean {
+  return kind !== 'payment';
+}

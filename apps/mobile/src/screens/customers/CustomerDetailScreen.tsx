@@ -12,7 +12,6 @@ import {
   Button,
   FigureCard,
   IconButton,
-  ListCard,
   ListRow,
   Row,
   RowGroup,
@@ -55,7 +54,9 @@ export function CustomerDetailScreen({
           variant={hasDues ? 'primary' : 'secondary'}
           icon="cash-outline"
           label={t('credit:payment.title')}
-          onPress={() => navigation.navigate('CollectPayment', params)}
+          onPress={() =>
+            navigation.navigate('CustomerPayment', {...params, kind: 'payment'})
+          }
         />
       }>
       <Row>
@@ -92,12 +93,25 @@ export function CustomerDetailScreen({
       {hasDues && <ReminderRows customer={customer} />}
       <FactCard facts={details} />
       {isOwner && (
-        <ListCard
-          icon="flag-outline"
-          title={t('credit:kinds.opening')}
-          subtitle={t('credit:opening.hint')}
-          onPress={() => setIsEditingBalance(true)}
-        />
+        <RowGroup>
+          <ListRow
+            icon="arrow-undo-outline"
+            title={t('credit:refund.title')}
+            subtitle={t('credit:refund.hint')}
+            onPress={() =>
+              navigation.navigate('CustomerPayment', {
+                ...params,
+                kind: 'refund',
+              })
+            }
+          />
+          <ListRow
+            icon="flag-outline"
+            title={t('credit:kinds.opening')}
+            subtitle={t('credit:opening.hint')}
+            onPress={() => setIsEditingBalance(true)}
+          />
+        </RowGroup>
       )}
       {isEditingBalance && (
         <OpeningBalanceSheet

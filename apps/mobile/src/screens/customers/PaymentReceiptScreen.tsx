@@ -22,13 +22,12 @@ export function PaymentReceiptScreen({
 }: CustomerScreenProps<'PaymentReceipt'>): ReactElement {
   const {t} = useTranslation(['credit', 'common', 'delivery']);
   const {sharePdf, isPreparingPdf} = useDocumentOutput();
-  const {amount, syncBadge, facts, content} = usePaymentReceipt(
-    customer,
-    route.params.payment,
-  );
+  const {payment} = route.params;
+  const {title, canRefund, amount, syncBadge, facts, content} =
+    usePaymentReceipt(customer, payment);
   return (
     <Screen
-      title={t('receipt.title')}
+      title={title}
       subtitle={customer.name}
       actions={<PrintIconButton getContent={() => content} />}
       footer={
@@ -51,6 +50,20 @@ export function PaymentReceiptScreen({
         />
       </Row>
       <FactCard facts={facts} />
+      {canRefund && (
+        <Button
+          variant="ghost"
+          icon="arrow-undo-outline"
+          label={t('refund.undo')}
+          onPress={() =>
+            navigation.replace('CustomerPayment', {
+              customerId: customer.id,
+              kind: 'refund',
+              refundedPayment: payment,
+            })
+          }
+        />
+      )}
     </Screen>
   );
 }

@@ -1,9 +1,10 @@
+import type {PaymentFormOptions} from '@counterfoil/client/features/credit';
 import type {LedgerEntry} from '@counterfoil/domain/credit';
 import type {ScreenComponents} from '../../navigation';
 import {AgeingScreen} from './AgeingScreen';
-import {CollectPaymentScreen} from './CollectPaymentScreen';
 import {CustomerDetailScreen} from './CustomerDetailScreen';
 import {CustomerFormScreen} from './CustomerFormScreen';
+import {CustomerPaymentScreen} from './CustomerPaymentScreen';
 import {CustomersScreen} from './CustomersScreen';
 import {CustomerStatementScreen} from './CustomerStatementScreen';
 import {PaymentReceiptScreen} from './PaymentReceiptScreen';
@@ -15,7 +16,7 @@ export type CustomersParams = {
   CustomerForm: {customerId?: string};
   CustomerDetail: {customerId: string};
   CustomerStatement: {customerId: string};
-  CollectPayment: {customerId: string};
+  CustomerPayment: {customerId: string} & PaymentFormOptions;
   PaymentReceipt: {customerId: string; payment: LedgerEntry};
   Ageing: undefined;
 };
@@ -25,7 +26,7 @@ export const customersScreens: ScreenComponents<CustomersParams> = {
   CustomerForm: CustomerFormScreen,
   CustomerDetail: withCustomer(CustomerDetailScreen),
   CustomerStatement: withCustomer(CustomerStatementScreen),
-  CollectPayment: withCustomer(CollectPaymentScreen),
+  CustomerPayment: withCustomer(CustomerPaymentScreen),
   PaymentReceipt: withCustomer(PaymentReceiptScreen),
   Ageing: AgeingScreen,
 };

@@ -6,7 +6,7 @@ import {EmptyState, Screen} from '../../components';
 import type {ScreenProps} from '../../navigation';
 
 type CustomerScreenName =
-  'CustomerDetail' | 'CustomerStatement' | 'CollectPayment' | 'PaymentReceipt';
+  'CustomerDetail' | 'CustomerStatement' | 'CustomerPayment' | 'PaymentReceipt';
 
 export type CustomerScreenProps<Name extends CustomerScreenName> =
   ScreenProps<Name> & {customer: Customer};

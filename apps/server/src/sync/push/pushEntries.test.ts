@@ -50,12 +50,31 @@ it('derives a balance from the opening entry, credit sales and payments, each co
   expect((await pullRow(shop, 'customers', customer)).balance).toBe('318.00');
 });
 
-it("refuses a biller's opening balance", async () => {
+it.each(['opening', 'refund'])("refuses a biller's %s entry", async kind => {
   const customerEntries = [
-    buildEntry({customerId: customer.id, kind: 'opening'}),
+    buildEntry({customerId: customer.id, kind, paymentMode: 'cash'}),
   ];
   expect(await pushForRejectionCodes(biller, {customerEntries})).toEqual([
     'FORBIDDEN',
+  ]);
+});
+
+it('adds a refund to the balance once, and records it in the audit log', async () => {
+  const refund = buildEntry({
+    customerId: customer.id,
+    kind: 'refund',
+    paymentMode: 'cash',
+  });
+  await shop.owner.push({customerEntries: [refund, refund]});
+
+  expect((await pullRow(shop, 'customers', customer)).balance).toBe('500.00');
+  const {rows} = await shop.owner.get('/audit', {action: 'adjust'});
+  expect(rows).toMatchObject([
+    {
+      changes: expect.arrayContaining([
+        {field: 'refundAmount', oldValue: null, newValue: '500'},
+      ]),
+    },
   ]);
 });
 

@@ -1,4 +1,3 @@
-import type {LedgerEntry} from '@counterfoil/domain/credit';
 import {isPositive} from '@counterfoil/domain/money';
 import type {Customer} from '@counterfoil/domain/schemas';
 import {useState, type ReactElement} from 'react';
@@ -10,22 +9,21 @@ import {
 } from 'react-icons/io5';
 import {Button} from '../../ui';
 import {CustomerDialog} from './CustomerDialog';
-import {PaymentDialog} from './PaymentDialog';
 import {ReminderDialog} from './ReminderDialog';
 
 interface CustomerActionsProps {
   customer: Customer;
-  onCollected: (payment: LedgerEntry) => void;
+  onCollect: () => void;
 }
 
 export function CustomerActions({
   customer,
-  onCollected,
+  onCollect,
 }: CustomerActionsProps): ReactElement {
   const {t} = useTranslation(['credit', 'customers']);
-  const [openDialog, setOpenDialog] = useState<
-    'profile' | 'reminder' | 'payment' | null
-  >(null);
+  const [openDialog, setOpenDialog] = useState<'profile' | 'reminder' | null>(
+    null,
+  );
   const dialogProps = {customer, onClose: () => setOpenDialog(null)};
   return (
     <>
@@ -39,23 +37,11 @@ export function CustomerActions({
           {t('reminder.title')}
         </Button>
       )}
-      <Button
-        variant="primary"
-        icon={IoCashOutline}
-        onClick={() => setOpenDialog('payment')}>
+      <Button variant="primary" icon={IoCashOutline} onClick={onCollect}>
         {t('payment.title')}
       </Button>
       {openDialog === 'profile' && <CustomerDialog {...dialogProps} />}
       {openDialog === 'reminder' && <ReminderDialog {...dialogProps} />}
-      {openDialog === 'payment' && (
-        <PaymentDialog
-          {...dialogProps}
-          onSaved={payment => {
-            setOpenDialog(null);
-            onCollected(payment);
-          }}
-        />
-      )}
     </>
   );
 }

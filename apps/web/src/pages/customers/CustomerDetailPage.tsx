@@ -1,3 +1,4 @@
+import type {PaymentFormOptions} from '@counterfoil/client/features/credit';
 import {
   useCustomer,
   useFormatPhone,
@@ -14,6 +15,7 @@ import {EmptyState, Page, Tabs} from '../../ui';
 import {BillsPanel} from './BillsPanel';
 import {CustomerActions} from './CustomerActions';
 import {CustomerSummary} from './CustomerSummary';
+import {PaymentDialog} from './PaymentDialog';
 import {ReceiptDialog} from './ReceiptDialog';
 import {StatementPanel} from './StatementPanel';
 
@@ -23,6 +25,8 @@ export function CustomerDetailPage(): ReactElement {
   const canEdit = useAppSelector(selectRole) !== 'accountant';
   const customer = useCustomer(useParams().customerId);
   const [tab, setTab] = useUrlChoice('tab', ['statement', 'bills']);
+  const [paymentOptions, setPaymentOptions] =
+    useState<PaymentFormOptions | null>(null);
   const [receiptPayment, setReceiptPayment] = useState<LedgerEntry | null>(
     null,
   );
@@ -48,12 +52,15 @@ export function CustomerDetailPage(): ReactElement {
         canEdit && (
           <CustomerActions
             customer={customer}
-            onCollected={setReceiptPayment}
+            onCollect={() => setPaymentOptions({kind: 'payment'})}
           />
         )
       }>
       <div className="grid grid-cols-1 items-start gap-4 xl:grid-cols-[21rem_minmax(0,1fr)]">
-        <CustomerSummary customer={customer} />
+        <CustomerSummary
+          customer={customer}
+          onRefund={() => setPaymentOptions({kind: 'refund'})}
+        />
         <Tabs
           label={t('filters.label')}
           tabs={[
@@ -72,10 +79,28 @@ export function CustomerDetailPage(): ReactElement {
           )}
         </Tabs>
       </div>
+      {paymentOptions && (
+        <PaymentDialog
+          customer={customer}
+          options={paymentOptions}
+          onClose={() => setPaymentOptions(null)}
+          onSaved={payment => {
+            setPaymentOptions(null);
+            setReceiptPayment(payment);
+          }}
+        />
+      )}
       {receiptPayment && (
         <ReceiptDialog
           customer={customer}
           payment={receiptPayment}
+          onRefund={() => {
+            setReceiptPayment(null);
+            setPaymentOptions({
+              kind: 'refund',
+              refundedPayment: receiptPayment,
+            });
+          }}
           onClose={() => setReceiptPayment(null)}
         />
       )}

@@ -6,6 +6,7 @@ import type {Customer} from '@counterfoil/domain/schemas';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
+  IoArrowUndoOutline,
   IoFlagOutline,
   IoMegaphoneOutline,
   IoWalletOutline,
@@ -16,8 +17,10 @@ import {OpeningBalanceDialog} from './OpeningBalanceDialog';
 
 export function CustomerSummary({
   customer,
+  onRefund,
 }: {
   customer: Customer;
+  onRefund: () => void;
 }): ReactElement {
   const {t} = useTranslation(['customers', 'credit']);
   const [isEditingBalance, setIsEditingBalance] = useState(false);
@@ -49,6 +52,9 @@ export function CustomerSummary({
             icon={IoFlagOutline}
             onClick={() => setIsEditingBalance(true)}>
             {t('credit:kinds.opening')}
+          </Button>
+          <Button icon={IoArrowUndoOutline} onClick={onRefund}>
+            {t('credit:refund.title')}
           </Button>
         </div>
       )}

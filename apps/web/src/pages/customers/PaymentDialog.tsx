@@ -1,4 +1,7 @@
-import {usePaymentForm} from '@counterfoil/client/features/credit';
+import {
+  usePaymentForm,
+  type PaymentFormOptions,
+} from '@counterfoil/client/features/credit';
 import type {LedgerEntry} from '@counterfoil/domain/credit';
 import type {Customer} from '@counterfoil/domain/schemas';
 import type {ReactElement} from 'react';
@@ -15,24 +18,27 @@ import {FactList} from '../items/FactList';
 
 interface PaymentDialogProps {
   customer: Customer;
+  options: PaymentFormOptions;
   onSaved: (payment: LedgerEntry) => void;
   onClose: () => void;
 }
 
 export function PaymentDialog({
   customer,
+  options,
   onSaved,
   onClose,
 }: PaymentDialogProps): ReactElement {
   const {t} = useTranslation(['credit', 'common']);
   const {control, fullAmountAction, upiAmount, ...form} = usePaymentForm(
     customer,
+    options,
     onSaved,
   );
   return (
     <FormDialog
       size="small"
-      title={t('payment.title')}
+      title={form.title}
       description={customer.name}
       formState={form}
       submitLabel={form.submitLabel}

@@ -6,6 +6,7 @@ import type {Customer} from '@counterfoil/domain/schemas';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
+  IoArrowUndoOutline,
   IoDownloadOutline,
   IoLogoWhatsapp,
   IoPrintOutline,
@@ -17,26 +18,26 @@ import {FactList} from '../items/FactList';
 interface ReceiptDialogProps {
   customer: Customer;
   payment: LedgerEntry;
+  onRefund: () => void;
   onClose: () => void;
 }
 
 export function ReceiptDialog({
   customer,
   payment,
+  onRefund,
   onClose,
 }: ReceiptDialogProps): ReactElement {
   const {t} = useTranslation(['credit', 'common', 'delivery']);
   // The PDF is a POST, which an accountant may not send.
   const canDownloadPdf = useAppSelector(selectRole) !== 'accountant';
   const {print, sendWhatsApp, sharePdf, isPreparingPdf} = useDocumentOutput();
-  const {amount, syncBadge, facts, content} = usePaymentReceipt(
-    customer,
-    payment,
-  );
+  const {title, canRefund, amount, syncBadge, facts, content} =
+    usePaymentReceipt(customer, payment);
   return (
     <Dialog
       size="small"
-      title={t('receipt.title')}
+      title={title}
       description={customer.name}
       onClose={onClose}
       footer={
@@ -69,6 +70,11 @@ export function ReceiptDialog({
         <Badge tone={syncBadge.tone}>{syncBadge.label}</Badge>
       </div>
       <FactList facts={facts} />
+      {canRefund && (
+        <Button variant="ghost" icon={IoArrowUndoOutline} onClick={onRefund}>
+          {t('refund.undo')}
+        </Button>
+      )}
     </Dialog>
   );
 }

@@ -81,7 +81,7 @@ export function StatementPanel({
   function openDocument(entry: LedgerEntry): void {
     if (entry.billId) {
       void navigate(`/bills/${entry.billId}`);
-    } else if (entry.kind === 'payment') {
+    } else if (entry.paymentMode) {
       onOpenReceipt(entry);
     }
   }

@@ -1,6 +1,13 @@
-import {toLedgerEntry, type LedgerEntry} from '@counterfoil/domain/credit';
 import {
+  getEntryNumber,
+  toLedgerEntry,
+  type LedgerEntry,
+} from '@counterfoil/domain/credit';
+import {
+  addDecimals,
+  getAbsoluteDecimal,
   isPositive,
+  negateDecimal,
   subtractDecimals,
   toDecimal,
   type Decimal,
@@ -9,6 +16,7 @@ import {
   customerEntrySchema,
   SETTLEMENT_MODES,
   type Customer,
+  type SettlementKind,
   type SettlementMode,
 } from '@counterfoil/domain/schemas';
 import {useState} from 'react';
@@ -31,23 +39,31 @@ export const paymentFormSchema = paymentEntrySchema.pick({
 });
 type PaymentFormValues = z.infer<typeof paymentFormSchema>;
 
+export interface PaymentFormOptions {
+  kind: SettlementKind;
+  /** The payment that a refund undoes. It fills in the form. */
+  refundedPayment?: LedgerEntry;
+}
+
 interface PaymentForm extends SubmitForm<PaymentFormValues> {
+  title: string;
   modeGroup: {
     options: SelectOption<SettlementMode>[];
     value: SettlementMode;
     onChange(mode: SettlementMode): void;
   };
-  /** Fills in the whole balance. Null when the customer owes nothing. */
+  /** Fills in the whole balance. Null when there are no dues to collect, or no advance to pay back. */
   fullAmountAction: {label: string; onPress(): void} | null;
   /** The balance before and, once amount is valid, after the payment. */
   balances: Fact[];
-  /** Null unless a valid amount is paid by UPI. */
+  /** Null unless a valid amount is collected by UPI. */
   upiAmount: Decimal | null;
   submitLabel: string;
 }
 
 export function usePaymentForm(
   {id: customerId, balance}: Customer,
+  {kind, refundedPayment}: PaymentFormOptions,
   onSaved: (payment: LedgerEntry) => void,
 ): PaymentForm {
   const {t} = useTranslation(['credit', 'common']);
@@ -59,11 +75,16 @@ export function usePaymentForm(
   const [id] = useState(useCreateId());
   const submitForm = useSubmitForm<PaymentFormValues>({
     schema: paymentFormSchema,
-    // A payment cannot be undone, so amount is never filled in unasked.
-    defaultValues: {amount: '', paymentMode: 'cash', note: ''},
+    defaultValues: {
+      amount: refundedPayment ? getAbsoluteDecimal(refundedPayment.amount) : '',
+      paymentMode: refundedPayment?.paymentMode ?? 'cash',
+      note: refundedPayment
+        ? t('refund.note', {number: getEntryNumber(refundedPayment)})
+        : '',
+    },
     async onSubmit(values) {
       const entry = await dispatch(
-        addCustomerEntry({...values, id, customerId, kind: 'payment'}),
+        addCustomerEntry({...values, id, customerId, kind}),
       );
       onSaved({
         ...toLedgerEntry(entry, timeZone),
@@ -74,9 +95,13 @@ export function usePaymentForm(
   const {watch, setValue} = submitForm.form;
   const paymentMode = watch('paymentMode');
   const amount = paymentFormSchema.shape.amount.safeParse(watch('amount')).data;
+  const isRefund = kind === 'refund';
+  const fullAmount = isRefund ? negateDecimal(balance) : balance;
+  const applyAmount = isRefund ? addDecimals : subtractDecimals;
 
   return {
     ...submitForm,
+    title: t(`${kind}.title`),
     modeGroup: {
       options: SETTLEMENT_MODES.map(value => ({
         value,
@@ -85,23 +110,23 @@ export function usePaymentForm(
       value: paymentMode,
       onChange: mode => setValue('paymentMode', mode),
     },
-    fullAmountAction: isPositive(balance)
+    fullAmountAction: isPositive(fullAmount)
       ? {
-          label: t('payment.fullAmount', {amount: formatMoney(balance)}),
+          label: t(`${kind}.fullAmount`, {amount: formatMoney(fullAmount)}),
           onPress: () =>
-            setValue('amount', toDecimal(balance), {shouldValidate: true}),
+            setValue('amount', toDecimal(fullAmount), {shouldValidate: true}),
         }
       : null,
     balances: listFacts([
       {label: t('balance.current'), value: formatBalance(balance)},
       {
         label: t('payment.balanceAfter'),
-        value: amount && formatBalance(subtractDecimals(balance, amount)),
+        value: amount && formatBalance(applyAmount(balance, amount)),
       },
     ]),
-    upiAmount: amount && paymentMode === 'upi' ? amount : null,
+    upiAmount: amount && !isRefund && paymentMode === 'upi' ? amount : null,
     submitLabel: amount
-      ? t('payment.submit', {amount: formatMoney(amount)})
-      : t('payment.title'),
+      ? t(`${kind}.submit`, {amount: formatMoney(amount)})
+      : t(`${kind}.title`),
   };
 }

@@ -3,7 +3,7 @@ import {
   getEntryNumber,
   type LedgerEntry,
 } from '@counterfoil/domain/credit';
-import {negateDecimal} from '@counterfoil/domain/money';
+import {getAbsoluteDecimal} from '@counterfoil/domain/money';
 import type {DocumentContent} from '@counterfoil/domain/receipt';
 import type {Customer} from '@counterfoil/domain/schemas';
 import {useTranslation} from 'react-i18next';
@@ -12,9 +12,12 @@ import {useCurrentStore} from '../catalog';
 import {useFormatters} from '../formatting';
 import {listFacts, type Fact, type StatusBadge} from '../items';
 import {selectIsRecordUnsynced} from '../outbox';
+import {selectIsOwner} from '../session';
 import {useFormatBalance} from './useDescribeCustomerBalance';
 
 interface PaymentReceipt {
+  title: string;
+  canRefund: boolean;
   amount: string;
   syncBadge: StatusBadge;
   facts: Fact[];
@@ -30,8 +33,12 @@ export function usePaymentReceipt(
   const formatBalance = useFormatBalance();
   const {id, amount, createdAt, paymentMode, note, balance} = payment;
   const isUnsynced = useAppSelector(state => selectIsRecordUnsynced(state, id));
+  const isOwner = useAppSelector(selectIsOwner);
+  const isRefund = payment.kind === 'refund';
   return {
-    amount: formatMoney(negateDecimal(amount)),
+    title: t(isRefund ? 'kinds.refund' : 'receipt.title'),
+    canRefund: isOwner && !isRefund,
+    amount: formatMoney(getAbsoluteDecimal(amount)),
     syncBadge: isUnsynced
       ? {label: t('receipt.unsynced'), tone: 'warning'}
       : {label: t('receipt.synced'), tone: 'success'},

@@ -2,6 +2,7 @@ import {
   customerEntrySchema,
   shiftEntrySchema,
   type CustomerEntry,
+  type SettlementKind,
   type SettlementMode,
   type ShiftEntry,
 } from '@counterfoil/domain/schemas';
@@ -15,7 +16,7 @@ type EntryDraft = {id?: string} & Pick<ShiftEntry, 'amount' | 'note'>;
 
 export type CustomerEntryDraft = EntryDraft &
   Pick<CustomerEntry, 'customerId'> &
-  ({kind: 'opening'} | {kind: 'payment'; paymentMode: SettlementMode});
+  ({kind: 'opening'} | {kind: SettlementKind; paymentMode: SettlementMode});
 
 export type ShiftEntryDraft = EntryDraft & Pick<ShiftEntry, 'kind'>;
 

@@ -16,13 +16,14 @@ import {UpiQrCode} from '../delivery';
 import {FactCard} from '../items/components/FactCard';
 import type {CustomerScreenProps} from './withCustomer';
 
-export function CollectPaymentScreen({
+export function CustomerPaymentScreen({
   customer,
+  route,
   navigation,
-}: CustomerScreenProps<'CollectPayment'>): ReactElement {
+}: CustomerScreenProps<'CustomerPayment'>): ReactElement {
   const {t} = useTranslation(['credit', 'common']);
   const {currencySymbol} = useFormatters();
-  const form = usePaymentForm(customer, payment => {
+  const form = usePaymentForm(customer, route.params, payment => {
     disableGuard();
     navigation.replace('PaymentReceipt', {customerId: customer.id, payment});
   });
@@ -31,7 +32,7 @@ export function CollectPaymentScreen({
 
   return (
     <Screen
-      title={t('payment.title')}
+      title={form.title}
       subtitle={customer.name}
       footer={<SubmitFooter form={form} submitLabel={form.submitLabel} />}>
       <Column gap="xs">
