@@ -11,6 +11,7 @@ import {
   startSignedInPhone,
   typeText,
 } from '../support/phone';
+import {makeBill} from '../support/phoneBilling';
 
 const server = setUpServer();
 
@@ -159,8 +160,31 @@ it('signs a removed biller out at the next sync and says why', async () => {
   await phone.client.syncOnce();
 
   expect(
-    await screen.findByText('The owner has removed you from the store.'),
+    await screen.findByText(/no longer on the store’s team/),
   ).toBeOnTheScreen();
+});
+
+it('lets a biller leave the store, but only once their bills have synced', async () => {
+  const shop = await createTestStore(server);
+  await shop.addItem();
+  const phone = await startSignedInPhone(server, shop, {role: 'biller'});
+  await phone.setOnline(false);
+  const billNo = await makeBill('Tea 250 g');
+  await press('New bill');
+  await press('Settings');
+  await press('Leave store');
+  await press('Leave');
+  expect(await screen.findByText(/have not synced/)).toBeOnTheScreen();
+
+  await phone.setOnline(true);
+  await press('Leave store');
+  await press('Leave');
+
+  expect(
+    await screen.findByText(/no longer on the store’s team/),
+  ).toBeOnTheScreen();
+  expect((await shop.owner.pull()).bills).toMatchObject([{billNo}]);
+  expect((await shop.owner.get('/members')).rows).toEqual([shop.owner.member]);
 });
 
 it('directs an accountant to the web app', async () => {

@@ -133,7 +133,7 @@ it('signs a removed member out and says why', async () => {
 
   await shop.owner.delete(`/members/${biller.member.id}`);
 
-  await page.getByText('The owner has removed you from the store.').waitFor();
+  await page.getByText('no longer on the store’s team').waitFor();
   expect(await page.locator('h1').textContent()).toBe('Sign in');
 });
 
@@ -165,5 +165,25 @@ it.each([
       await openPath(page, path);
       expect(await page.locator('h1').textContent()).toBe('Page not found');
     }
+  },
+);
+
+it.each([
+  ['an accountant', 'no longer on the store’s team', 1],
+  ['the last owner', 'A store needs an owner', 2],
+])(
+  'answers %s who leaves the store with "%s"',
+  async (user, text, memberCount) => {
+    const shop = await createTestStore(server);
+    const accountant = await signInAsMember(server, shop, 'accountant');
+    const page = await openPage({
+      user: user === 'an accountant' ? accountant : shop.owner,
+      path: '/settings',
+    });
+    await page.getByRole('button', {name: 'Leave store'}).click();
+    await page.getByRole('button', {name: 'Leave', exact: true}).click();
+    await page.getByText(text).first().waitFor();
+
+    expect((await shop.owner.get('/members')).rows).toHaveLength(memberCount);
   },
 );

@@ -55,7 +55,7 @@ function keepChangedValues(event: AuditEvent): AuditEvent[] {
  * oldValues and newValues keeps only the fields of newValues that changed, and is dropped if none did.
  */
 export function recordAudit(
-  transaction: StoreTransaction,
+  transaction: Pick<StoreTransaction, 'db' | 'storeId' | 'actor' | 'now'>,
   events: readonly AuditEvent[],
 ): Promise<void> {
   const {userId, email: userEmail, installationId} = transaction.actor;

@@ -44,11 +44,24 @@ declare module 'fastify' {
   }
 }
 
+export function getInstallationId({headers}: FastifyRequest): string | null {
+  const header = headers[INSTALLATION_ID_HEADER];
+  return header ? String(header).slice(0, MAX_INSTALLATION_ID_LENGTH) : null;
+}
+
+/** Throws a 403 for a user without a store. */
+export function requireActor(request: FastifyRequest): Actor {
+  return {
+    ...requireMember(request.identity),
+    installationId: getInstallationId(request),
+  };
+}
+
 function authorizeMember(
   request: FastifyRequest,
   rule: StoreAccessRule,
 ): Actor {
-  const member = requireMember(request.identity);
+  const member = requireActor(request);
   const isWriteByAccountant =
     member.role === 'accountant' && !READ_METHODS.includes(request.method);
   if (isWriteByAccountant || !ROLES_BY_RULE[rule].includes(member.role)) {
@@ -58,11 +71,7 @@ function authorizeMember(
       `role "${member.role}" may not call ${request.method} ${request.routeOptions.url}`,
     );
   }
-  const header = request.headers[INSTALLATION_ID_HEADER];
-  const installationId = header
-    ? String(header).slice(0, MAX_INSTALLATION_ID_LENGTH)
-    : null;
-  return {...member, installationId};
+  return member;
 }
 
 /** Enforces each route's `config.access` before its body is read. A route without one stops start-up. */

@@ -28,6 +28,7 @@ export function enqueueInvitation(
     text: [
       `${actor.email} has added you to ${store.name} as ${ROLE_NAMES[role]}.`,
       `Open the Counterfoil app${appAddress} and sign in with this email address.`,
+      'Not your store? Sign in and choose Leave store.',
     ].join('\n\n'),
   };
   return enqueueMail(context, db, message, addDays(now, INVITATION_RETRY_DAYS));

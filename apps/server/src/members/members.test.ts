@@ -95,3 +95,25 @@ it('keeps one owner when two remove each other at once', async () => {
   ]);
   expect(responses.filter(({status}) => status === 204)).toHaveLength(1);
 });
+
+it.each(['biller', 'accountant', 'owner'])(
+  'lets an invited %s leave and sign in without a store',
+  async role => {
+    const member = await signInAsMember(server, shop, role);
+    await member.delete('/membership');
+
+    expect((await signIn(server, member.email)).member).toBeNull();
+    expect((await shop.owner.get('/audit')).rows[0]).toMatchObject({
+      action: 'remove',
+      entityName: member.email,
+      userEmail: member.email,
+    });
+  },
+);
+
+it('refuses to leave the store to an owner who has not signed in', async () => {
+  await shop.owner.post('/members', {email: createEmail(), role: 'owner'});
+  await expect(shop.owner.delete('/membership')).rejects.toMatchObject({
+    code: 'LAST_OWNER',
+  });
+});

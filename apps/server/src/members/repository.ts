@@ -26,6 +26,20 @@ export function findMember(
     .executeTakeFirst();
 }
 
+export async function findMemberEmail(
+  db: Db,
+  storeId: string,
+  userId: string,
+): Promise<string | undefined> {
+  const member = await db
+    .selectFrom('member')
+    .select('email')
+    .where('storeId', '=', storeId)
+    .where('userId', '=', userId)
+    .executeTakeFirst();
+  return member?.email;
+}
+
 export function listActiveMembers(db: Db, storeId: string): Promise<Member[]> {
   return db
     .selectFrom('member')
@@ -34,6 +48,23 @@ export function listActiveMembers(db: Db, storeId: string): Promise<Member[]> {
     .where('active', '=', true)
     .orderBy('email')
     .execute();
+}
+
+export async function hasSignedInOwner(
+  db: Db,
+  storeId: string,
+): Promise<boolean> {
+  const owner = await db
+    .selectFrom('member')
+    .innerJoin('session', 'session.userId', 'member.userId')
+    .select('member.id')
+    .where('member.storeId', '=', storeId)
+    .where('session.storeId', '=', storeId)
+    .where('role', '=', 'owner')
+    .where('active', '=', true)
+    .limit(1)
+    .executeTakeFirst();
+  return owner !== undefined;
 }
 
 export function saveMember(

@@ -3,6 +3,7 @@ import {z} from 'zod';
 import type {RoutePlugin} from '../context';
 import {writeToStore} from '../database';
 import {createRateLimit, HttpError, idParamsSchema, NO_CONTENT} from '../http';
+import {requireActor} from '../http/access';
 import {listActiveMembers} from './repository';
 import {inviteMember, removeMember} from './service';
 
@@ -66,6 +67,22 @@ export const memberRoutes: RoutePlugin = async (app, {context}) => {
     async ({actor, params}, reply) => {
       await writeToStore(context, actor, transaction =>
         removeMember(transaction, params.id),
+      );
+      return reply.status(204).send();
+    },
+  );
+
+  app.delete(
+    '/membership',
+    {
+      // "member" would refuse an accountant, who may call only GET routes.
+      config: {access: 'user'},
+      schema: {summary: 'Leave the store', response: NO_CONTENT},
+    },
+    async (request, reply) => {
+      const actor = requireActor(request);
+      await writeToStore(context, actor, transaction =>
+        removeMember(transaction, actor.id),
       );
       return reply.status(204).send();
     },

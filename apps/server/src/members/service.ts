@@ -13,20 +13,23 @@ import {enqueueInvitation} from './invitation';
 import {
   findActiveMember,
   findMember,
-  listActiveMembers,
+  hasSignedInOwner,
   saveMember,
 } from './repository';
 
-async function assertStoreHasOwner({
-  db,
-  storeId,
-}: StoreTransaction): Promise<void> {
-  const members = await listActiveMembers(db, storeId);
-  if (!members.some(member => member.role === 'owner')) {
+/** An owner who was only invited does not count, so nobody can make a stranger the last owner of a store. */
+async function assertStoreHasOwner(
+  {db, storeId}: StoreTransaction,
+  changedMember: Member | undefined,
+): Promise<void> {
+  if (
+    changedMember?.role === 'owner' &&
+    !(await hasSignedInOwner(db, storeId))
+  ) {
     throw new HttpError(
       409,
       'LAST_OWNER',
-      'a store must keep at least one owner',
+      'a store must keep at least one owner who is signed in',
     );
   }
 }
@@ -59,7 +62,7 @@ export async function inviteMember(
     role,
     active: true,
   });
-  await assertStoreHasOwner(transaction);
+  await assertStoreHasOwner(transaction, existing);
   await recordAudit(transaction, [
     {
       entity: 'member',
@@ -84,7 +87,7 @@ export async function removeMember(
     return;
   }
   await saveMember(db, {...member, active: false});
-  await assertStoreHasOwner(transaction);
+  await assertStoreHasOwner(transaction, member);
   await recordAudit(transaction, [
     {
       entity: 'member',

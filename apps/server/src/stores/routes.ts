@@ -9,6 +9,7 @@ import {deliverRefreshToken} from '../auth/tokenTransport';
 import type {RoutePlugin} from '../context';
 import {writeToStore} from '../database';
 import {createNotFoundError, idParamsSchema} from '../http';
+import {getInstallationId} from '../http/access';
 import {toStore} from './repository';
 import {createStore, updateStore} from './service';
 
@@ -23,8 +24,13 @@ export const storeRoutes: RoutePlugin = async (app, {context}) => {
         response: {200: createStoreResponseSchema},
       },
     },
-    async ({identity: {session}, body}, reply) => {
-      const {store, member} = await createStore(context, session.userId, body);
+    async (request, reply) => {
+      const {session} = request.identity;
+      const {store, member} = await createStore(
+        context,
+        {userId: session.userId, installationId: getInstallationId(request)},
+        request.body,
+      );
       const credentials = await issueCredentials(context, session, member);
       return deliverRefreshToken(context, reply, {
         ...credentials,

@@ -14,6 +14,7 @@ import {bindSessionsToStore, lockUser} from '../auth/repository';
 import type {ServerContext} from '../context';
 import type {Db, StoreRow, StoreTransaction} from '../database';
 import {HttpError} from '../http';
+import type {Actor} from '../http/access';
 import {findActiveMember, saveMember} from '../members/repository';
 import {getStoreRow, insertStore, saveStore} from './repository';
 
@@ -52,7 +53,7 @@ async function findCreatedStore(
 
 export function createStore(
   context: ServerContext,
-  userId: string,
+  {userId, installationId}: Pick<Actor, 'userId' | 'installationId'>,
   request: CreateStoreRequest,
 ): Promise<Membership> {
   return context.db.transaction().execute(async db => {
@@ -78,6 +79,23 @@ export function createStore(
       active: true,
     });
     await bindSessionsToStore(db, userId, store.id);
+    await recordAudit(
+      {
+        db,
+        storeId: store.id,
+        actor: {...member, installationId},
+        now: store.createdAt,
+      },
+      [
+        {
+          entity: 'store',
+          entityId: store.id,
+          entityName: store.name,
+          action: 'create',
+          newValues: request,
+        },
+      ],
+    );
     return {store, member};
   });
 }

@@ -40,6 +40,20 @@ it('creates one store when the request is repeated in parallel', async () => {
   expect(second.store.id).toBe(first.store.id);
 });
 
+it('records the creation in the audit log, once', async () => {
+  const user = await signIn(server);
+  await user.post('/stores', PROFILE);
+  await user.post('/stores', PROFILE);
+  expect((await user.get('/audit')).rows).toMatchObject([
+    {
+      entity: 'store',
+      action: 'create',
+      entityName: PROFILE.name,
+      userEmail: user.email,
+    },
+  ]);
+});
+
 it('refuses a second store', async () => {
   const biller = await signInAsBiller(server, await createTestStore(server));
   await expect(biller.post('/stores', PROFILE)).rejects.toMatchObject({

@@ -1,7 +1,8 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {EmptyState, Screen} from '../../components';
+import {Column, EmptyState, Screen} from '../../components';
 import {usePlatform} from '../../context/PlatformContext';
+import {LeaveStoreButton} from './LeaveStoreButton';
 import {SignOutButton} from './SignOutButton';
 
 /** An accountant cannot bill, and the reports that they read are pages of the web app. */
@@ -9,7 +10,13 @@ export function AccountantScreen(): ReactElement {
   const {t} = useTranslation('account');
   const {apiUrl} = usePlatform();
   return (
-    <Screen footer={<SignOutButton />}>
+    <Screen
+      footer={
+        <Column>
+          <SignOutButton />
+          <LeaveStoreButton />
+        </Column>
+      }>
       <EmptyState
         icon="laptop-outline"
         title={t('accountant.title')}

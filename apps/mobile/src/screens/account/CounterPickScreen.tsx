@@ -15,6 +15,7 @@ import {
 import {useTheme} from '../../context/ThemeContext';
 import {useAppNavigation} from '../../navigation';
 import {CounterSheet} from '../settings/components/CounterSheet';
+import {LeaveStoreButton} from './LeaveStoreButton';
 import {SignOutButton} from './SignOutButton';
 
 export function CounterPickScreen(): ReactElement {
@@ -52,13 +53,16 @@ export function CounterPickScreen(): ReactElement {
       actions={!isChangingCounter && <SignOutButton isIconOnly />}
       toolbar={errorMessage && <ErrorBanner error={errorMessage} />}
       footer={
-        canAddCounter && (
+        canAddCounter ? (
           <Button
             icon="add"
             variant={counters.length === 0 ? 'primary' : 'secondary'}
             label={t('counterPick.add')}
             onPress={() => setIsAdding(true)}
           />
+        ) : (
+          // Without a counter, a biller cannot reach Settings.
+          counters.length === 0 && <LeaveStoreButton />
         )
       }>
       <List

@@ -20,6 +20,7 @@ import {
 } from '../../components';
 import {usePlatform} from '../../context/PlatformContext';
 import type {ScreenProps} from '../../navigation';
+import {LeaveStoreButton} from '../account/LeaveStoreButton';
 import {SignOutButton} from '../account/SignOutButton';
 import {LanguageControl, ThemeControl} from './components/PreferenceControls';
 import {StoreSettingsRows} from './components/StoreSettingsRows';
@@ -90,6 +91,7 @@ export function SettingsScreen({
         <ThemeControl />
       </Section>
       <SignOutButton />
+      <LeaveStoreButton />
     </Screen>
   );
 }

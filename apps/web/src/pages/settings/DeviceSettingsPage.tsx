@@ -1,3 +1,5 @@
+import {useLeaveStore} from '@counterfoil/client/features/account';
+import {useCurrentStore} from '@counterfoil/client/features/catalog';
 import {
   selectThemePreference,
   themeChanged,
@@ -11,9 +13,17 @@ import {
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {IoDesktopOutline, IoMoonOutline, IoSunnyOutline} from 'react-icons/io5';
+import {useNavigate} from 'react-router';
 import {usePersistentStorage} from '../../platform/usePersistentStorage';
 import {SignOutButton} from '../../shell/SignOutButton';
-import {Banner, Card, SegmentedControl} from '../../ui';
+import {
+  Banner,
+  Button,
+  Card,
+  SegmentedControl,
+  useConfirm,
+  useToast,
+} from '../../ui';
 import {CounterPicker} from '../account/CounterPicker';
 import {TakeoverPrompt} from '../account/TakeoverPrompt';
 import {PrintSettings} from '../delivery';
@@ -52,6 +62,25 @@ function ThemeControl(): ReactElement {
   );
 }
 
+function LeaveStoreRow(): ReactElement {
+  const navigate = useNavigate();
+  const showToast = useToast();
+  const {label, isLeaving, confirmLeave} = useLeaveStore({
+    confirm: useConfirm(),
+    showToast: (message, tone) => showToast(message, {tone}),
+  });
+  return (
+    <SettingRow label={useCurrentStore().name}>
+      <Button
+        variant="danger"
+        isLoading={isLeaving}
+        onClick={async () => (await confirmLeave()) && navigate('/')}>
+        {label}
+      </Button>
+    </SettingRow>
+  );
+}
+
 function BillingDeviceSettings(): ReactElement {
   const {t} = useTranslation('web');
   const isWriter = useAppSelector(selectIsWriter);
@@ -87,6 +116,7 @@ export function DeviceSettingsPage(): ReactElement {
         <SettingRow label={email}>
           <SignOutButton />
         </SettingRow>
+        <LeaveStoreRow />
       </Card>
       {role !== 'accountant' && <BillingDeviceSettings />}
     </SettingsLayout>

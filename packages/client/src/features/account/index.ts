@@ -1,4 +1,5 @@
 export * from './useCounterPick';
 export * from './useCreateStoreForm';
+export * from './useLeaveStore';
 export * from './useSignIn';
 export * from './useSignOutPrompt';
