@@ -7,7 +7,7 @@ export function buildPurchase(lines, overrides = {}) {
     kind: 'purchase',
     supplier: 'Kaveri Traders',
     invoiceNo: 'KT-101',
-    date: '2027-01-05',
+    date: '2026-01-05',
     lines: lines.map(({item, ...line}) => ({
       id: randomUUID(),
       itemId: item.id,

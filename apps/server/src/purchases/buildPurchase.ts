@@ -9,11 +9,10 @@ import {
   type PurchaseInput,
   type ReturnInput,
 } from '@counterfoil/domain/purchases';
-import {getSerialNumberStatus} from '@counterfoil/domain/stock';
 import {v7 as createId} from 'uuid';
 import type {StoreTransaction} from '../database';
 import {HttpError, requireFound} from '../http';
-import {listSerialNumberEvents} from '../stock/serialNumberRepository';
+import {loadSerialNumberStatuses} from '../stock/serialNumberRepository';
 import {findOrCreateSupplier} from '../suppliers/service';
 import {findPurchaseDetail, type NewPurchase} from './repository';
 
@@ -22,26 +21,12 @@ async function requireSerialNumbersNotInStock(
   {db, storeId}: StoreTransaction,
   {lines}: PurchaseInput,
 ): Promise<void> {
-  const itemIdsBySerialNumber = new Map(
-    lines.flatMap(({itemId, serialNumbers}) =>
-      (serialNumbers ?? []).map(serialNumber => [serialNumber, itemId]),
-    ),
-  );
-  if (itemIdsBySerialNumber.size === 0) {
-    return;
-  }
-  const events = await listSerialNumberEvents(db, storeId, [
-    ...itemIdsBySerialNumber.keys(),
-  ]);
-  const lastEvents = new Map(
-    events
-      .filter(
-        event => event.itemId === itemIdsBySerialNumber.get(event.serialNumber),
-      )
-      .map(event => [event.serialNumber, event]),
-  );
-  for (const [serialNumber, lastEvent] of lastEvents) {
-    if (getSerialNumberStatus(lastEvent) === 'inStock') {
+  const getStatus = await loadSerialNumberStatuses(db, storeId, lines);
+  for (const {itemId, serialNumbers} of lines) {
+    const serialNumber = serialNumbers?.find(
+      candidate => getStatus(itemId, candidate) === 'inStock',
+    );
+    if (serialNumber) {
       throw new HttpError(
         409,
         'SERIAL_NUMBER_IN_STOCK',
@@ -95,6 +80,13 @@ export async function buildPurchaseReturn(
     'purchase',
     linkedPurchaseId,
   );
+  if (input.date < purchase.date) {
+    throw new HttpError(
+      400,
+      'INVALID_REQUEST',
+      `date must not be before the purchase's date ${purchase.date}; received ${input.date}`,
+    );
+  }
   const {returns, ...inheritedFields} = purchase;
   try {
     return {

@@ -1,10 +1,12 @@
 import {randomUUID} from 'node:crypto';
+import {getLocalDate} from '@counterfoil/domain/dates';
 import {afterAll, beforeAll, describe, expect, it} from 'vitest';
 import {
   buildPurchase,
   buildPurchaseReturn,
 } from '../../../../test/support/purchaseBuilders';
 import {
+  buildReturnPush,
   createTestStore,
   signInAsBiller,
   startTestServer,
@@ -262,5 +264,92 @@ describe('GET /purchases', () => {
       [...firstPage.rows, ...lastPage.rows].map(row => row.invoiceNo),
     ).toEqual(invoiceNumbers.toReversed());
     expect(lastPage.nextCursor).toBeNull();
+  });
+});
+
+describe('dates', () => {
+  it('refuses a purchase, a return and a payment that are dated in the future', async () => {
+    const lines = [{item: await shop.addItem()}];
+    const purchase = await postPurchase(buildPurchase(lines));
+    const date = '2099-01-01';
+    const responses = [
+      await requestPurchase(buildPurchase(lines, {date})),
+      await requestPurchase(buildPurchaseReturn(purchase, lines, {date})),
+      await shop.owner.request(
+        'POST',
+        `/suppliers/${purchase.supplierId}/payments`,
+        {
+          id: randomUUID(),
+          amount: '1',
+          paymentMode: 'cash',
+          date,
+        },
+      ),
+    ];
+    expect(responses).toMatchObject(
+      Array(3).fill({status: 400, body: {code: 'FUTURE_DATE'}}),
+    );
+  });
+
+  it('refuses a return that is dated before its purchase', async () => {
+    const lines = [{item: await shop.addItem()}];
+    const purchase = await postPurchase(
+      buildPurchase(lines, {date: '2025-11-02'}),
+    );
+    expect(
+      await requestPurchase(
+        buildPurchaseReturn(purchase, lines, {date: '2025-11-01'}),
+      ),
+    ).toMatchObject({
+      status: 400,
+      body: {message: expect.stringContaining('2025-11-02')},
+    });
+  });
+});
+
+describe('a return of serial numbers', () => {
+  async function sellOneOfTwoUnits() {
+    const item = await shop.addItem({stockTracking: 'serial'});
+    const date = getLocalDate(
+      server.clock.now().toISOString(),
+      shop.store.timeZone,
+    );
+    const purchase = await postPurchase(
+      buildPurchase([{item, qty: '2', serialNumbers: ['SOLD', 'KEPT']}], {
+        date,
+      }),
+    );
+    const sale = await shop.addSale({lines: [{item, serialNumbers: ['SOLD']}]});
+    const returnUnits = (qty, serialNumbers) =>
+      requestPurchase(
+        buildPurchaseReturn(purchase, [{item, qty, serialNumbers}], {date}),
+      );
+    return {purchase, sale, returnUnits};
+  }
+
+  it.each([
+    ['a sold unit', '1', ['SOLD']],
+    ['a qty that includes a sold unit', '2', ['KEPT']],
+    ['a unit without its number', '1', []],
+  ])('refuses %s', async (_subject, qty, serialNumbers) => {
+    const {returnUnits} = await sellOneOfTwoUnits();
+    expect((await returnUnits(qty, serialNumbers)).body.code).toBe(
+      'RETURN_EXCEEDS_PURCHASE',
+    );
+  });
+
+  it('credits an unsold unit at its own cost', async () => {
+    const {returnUnits} = await sellOneOfTwoUnits();
+    expect((await returnUnits('1', ['KEPT'])).body.total).toBe('50.00');
+  });
+
+  it('accepts a unit that its customer returned on the same day', async () => {
+    const {sale, returnUnits} = await sellOneOfTwoUnits();
+    await shop.owner.push(buildReturnPush(sale, {serialNumbers: ['SOLD']}));
+    const {body} = await returnUnits('1', ['SOLD']);
+    const {rows} = await shop.owner.get('/serial-numbers', {
+      serialNumber: 'SOLD',
+    });
+    expect(rows.at(-1)).toMatchObject({kind: 'return', documentId: body.id});
   });
 });

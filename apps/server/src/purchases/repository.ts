@@ -14,6 +14,7 @@ import {
   type StoreScoped,
   type StoreTransaction,
 } from '../database';
+import {loadSerialNumberStatuses} from '../stock/serialNumberRepository';
 
 type PurchaseRow = StoreScoped<Purchase> & {
   requestHash: string;
@@ -54,7 +55,9 @@ const insertPurchaseLines = prepareBulkInsert('purchase_line', {
   serialNumbers: 'jsonb',
 });
 
-const listDetailLines = prepareStatement<PurchaseDetailLine>(`
+const selectDetailLines = prepareStatement<
+  Omit<PurchaseDetailLine, 'soldSerialNumbers'>
+>(`
   WITH returned AS (
     SELECT purchase_line_id, sum(qty) AS qty,
       jsonb_path_query_array(jsonb_agg(serial_numbers), 'strict $[*][*]') AS serial_numbers
@@ -90,6 +93,23 @@ export function findPurchase(
     .executeTakeFirst();
 }
 
+async function listDetailLines(
+  db: Db,
+  storeId: string,
+  purchaseId: string,
+): Promise<PurchaseDetailLine[]> {
+  const lines = await selectDetailLines(db, [storeId, purchaseId]);
+  const getStatus = await loadSerialNumberStatuses(db, storeId, lines);
+  return lines.map(line => ({
+    ...line,
+    soldSerialNumbers: line.serialNumbers.filter(
+      serialNumber =>
+        getStatus(line.itemId, serialNumber) === 'sold' &&
+        !line.returnedSerialNumbers.includes(serialNumber),
+    ),
+  }));
+}
+
 export async function findPurchaseDetail(
   db: Db,
   storeId: string,
@@ -99,7 +119,7 @@ export async function findPurchaseDetail(
   return (
     purchase && {
       ...purchase,
-      lines: await listDetailLines(db, [storeId, id]),
+      lines: await listDetailLines(db, storeId, id),
       returns: await db
         .selectFrom('purchase')
         .selectAll()

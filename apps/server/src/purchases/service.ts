@@ -18,6 +18,7 @@ import {
   insertStockMoves,
   type DatedStockMove,
 } from '../stockMoves/insertStockMoves';
+import {requirePastDate} from '../stores/requirePastDate';
 import {recordSupplierPayment} from '../suppliers/service';
 import {buildPurchase, buildPurchaseReturn} from './buildPurchase';
 import {
@@ -41,9 +42,11 @@ export async function getPurchaseDetail(
 }
 
 function validateRequest(
-  {store}: StoreTransaction,
+  transaction: StoreTransaction,
   {date, lines}: CreatePurchaseRequest,
 ): void {
+  const {store} = transaction;
+  requirePastDate(transaction, date);
   const violation = findPurchaseViolation(lines);
   if (violation) {
     throw new HttpError(400, 'INVALID_REQUEST', violation);

@@ -1,11 +1,15 @@
-import type {SerialNumberEvent} from '@counterfoil/domain/stock';
+import {
+  getSerialNumberStatus,
+  type SerialNumberEvent,
+  type SerialNumberStatus,
+} from '@counterfoil/domain/stock';
 import {sql} from 'kysely';
 import type {Db} from '../database';
 
 type EventRow = SerialNumberEvent & {serialNumber: string};
 
 /**
- * Returns the oldest events first. Within a day, purchases precede sales,
+ * Returns the oldest events first. Within a day, a number's first purchase precedes its sales,
  * because a purchase is often recorded after its goods have started to sell.
  */
 export async function listSerialNumberEvents(
@@ -40,6 +44,31 @@ export async function listSerialNumberEvents(
     SELECT serial_number, kind, date, document_id, document_no, party_name, warranty_months, item_id, item_name
     FROM event, jsonb_array_elements_text(serial_numbers) AS serial_number
     WHERE serial_number = ANY(${serialNumbers})
-    ORDER BY date, kind IN ('sale', 'saleReturn'), at`.execute(db);
+    ORDER BY date,
+      at IS DISTINCT FROM min(at) FILTER (WHERE kind = 'purchase') OVER (PARTITION BY item_id, serial_number), at`.execute(
+    db,
+  );
   return rows;
+}
+
+/** Returns a lookup for the serial numbers of lines. A number that no document names has no status. */
+export async function loadSerialNumberStatuses(
+  db: Db,
+  storeId: string,
+  lines: readonly {serialNumbers?: string[] | null}[],
+): Promise<
+  (itemId: string, serialNumber: string) => SerialNumberStatus | undefined
+> {
+  const serialNumbers = lines.flatMap(line => line.serialNumbers ?? []);
+  const events =
+    serialNumbers.length > 0
+      ? await listSerialNumberEvents(db, storeId, serialNumbers)
+      : [];
+  const statuses = new Map(
+    events.map(event => [
+      event.itemId + event.serialNumber,
+      getSerialNumberStatus(event),
+    ]),
+  );
+  return (itemId, serialNumber) => statuses.get(itemId + serialNumber);
 }

@@ -8,6 +8,7 @@ import {findChangedFields} from '../audit/compareValues';
 import {recordAudit} from '../audit/recordAudit';
 import type {Db, StoreTransaction} from '../database';
 import {HttpError, requireFound} from '../http';
+import {requirePastDate} from '../stores/requirePastDate';
 import {
   findSupplier,
   findSupplierByName,
@@ -143,6 +144,7 @@ export async function createSupplierPayment(
   const {name} = await getSupplier(db, storeId, payment.supplierId);
   const stored = await findSupplierPayment(db, storeId, payment.id);
   if (!stored) {
+    requirePastDate(transaction, payment.date);
     await recordSupplierPayment(transaction, name, payment);
   } else if (findChangedFields(stored, payment).length > 0) {
     throw new HttpError(

@@ -30,7 +30,7 @@ function buildPayment(overrides = {}) {
     id: randomUUID(),
     amount: '300',
     paymentMode: 'upi',
-    date: '2027-01-06',
+    date: '2026-01-06',
     ...overrides,
   };
 }

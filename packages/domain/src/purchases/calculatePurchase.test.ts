@@ -36,6 +36,7 @@ function buildPurchase(
     stockUnit: ITEM.unit,
     returnedQty: '0',
     returnedSerialNumbers: [],
+    soldSerialNumbers: [],
   }));
   return {
     costIncludesTax,

@@ -29,14 +29,39 @@ export interface CalculatedPurchaseReturn extends PurchaseTotals {
   lines: PurchaseLine[];
 }
 
-/** Returns what is left to return, in the item's own unit. */
-export function getReturnableQty(line: PurchaseDetailLine): Decimal {
+function getUnreturnedQty(line: PurchaseDetailLine): Decimal {
   return subtractDecimals(getStockUnitQty(line), line.returnedQty);
 }
 
+/** Returns what is left to return, in the item's own unit. */
+export function getReturnableQty(line: PurchaseDetailLine): Decimal {
+  return subtractDecimals(
+    getUnreturnedQty(line),
+    String(line.soldSerialNumbers.length),
+  );
+}
+
 export function getReturnableSerialNumbers(line: PurchaseDetailLine): string[] {
-  const returned = new Set(line.returnedSerialNumbers);
-  return line.serialNumbers.filter(serialNumber => !returned.has(serialNumber));
+  const excluded = new Set([
+    ...line.returnedSerialNumbers,
+    ...line.soldSerialNumbers,
+  ]);
+  return line.serialNumbers.filter(serialNumber => !excluded.has(serialNumber));
+}
+
+/** True when the return would leave line with more serial numbers than units. */
+export function leavesExcessSerialNumbers(
+  line: PurchaseDetailLine,
+  {qty, serialNumbers}: Pick<PurchaseLine, 'qty' | 'serialNumbers'>,
+): boolean {
+  const keptCount =
+    getReturnableSerialNumbers(line).length - serialNumbers.length;
+  return (
+    compareDecimals(
+      String(keptCount),
+      subtractDecimals(getReturnableQty(line), qty),
+    ) > 0
+  );
 }
 
 function isSourceLine(
@@ -74,7 +99,7 @@ function calculateCredit(
   const weights = [
     returnedQty,
     qty,
-    subtractDecimals(getReturnableQty(source), qty),
+    subtractDecimals(getUnreturnedQty(source), qty),
   ];
   const [, taxAmount = '0'] = allocateMoney(source.taxAmount, weights);
   const [, lineTotal = '0'] = allocateMoney(source.lineTotal, weights);
@@ -122,7 +147,18 @@ export function calculatePurchaseReturn(
       if (!isPositive(qty)) {
         continue;
       }
-      const {stockUnit, returnedQty, returnedSerialNumbers, ...line} = source;
+      if (leavesExcessSerialNumbers(source, {qty, serialNumbers})) {
+        throw new ReturnExceedsPurchaseError(
+          `serialNumbers for itemId ${request.itemId} must name the returned units`,
+        );
+      }
+      const {
+        stockUnit,
+        returnedQty,
+        returnedSerialNumbers,
+        soldSerialNumbers,
+        ...line
+      } = source;
       lines.push({
         ...line,
         ...calculateCredit(source, {...request, qty}, purchase.costIncludesTax),
@@ -142,7 +178,7 @@ export function calculatePurchaseReturn(
     }
     if (isPositive(unassignedQty)) {
       throw new ReturnExceedsPurchaseError(
-        `qty for itemId ${request.itemId} must be at most ${subtractDecimals(request.qty, unassignedQty)}; received ${request.qty}`,
+        `qty for itemId ${request.itemId} must be at most ${subtractDecimals(request.qty, unassignedQty)}; received ${request.qty}. A sold serial number cannot be returned`,
       );
     }
   }

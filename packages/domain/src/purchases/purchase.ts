@@ -144,6 +144,8 @@ export const purchaseDetailSchema = purchaseSchema.extend({
       stockUnit: unitSchema,
       returnedQty: stockDeltaSchema,
       returnedSerialNumbers: z.array(labelSchema),
+      /** The units that customers hold now, which cannot be returned to the supplier. */
+      soldSerialNumbers: z.array(labelSchema),
     }),
   ),
   returns: z.array(purchaseSchema),

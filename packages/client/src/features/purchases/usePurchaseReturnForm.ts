@@ -1,13 +1,10 @@
-import {
-  compareDecimals,
-  isPositive,
-  subtractDecimals,
-} from '@counterfoil/domain/money';
+import {compareDecimals, isPositive} from '@counterfoil/domain/money';
 import {
   calculatePurchaseReturn,
   getReturnableQty,
   getReturnableSerialNumbers,
   hasExcessSerialNumbers,
+  leavesExcessSerialNumbers,
   returnInputSchema,
   type PurchaseDetail,
   type PurchaseDetailLine,
@@ -64,18 +61,13 @@ function findRowViolation(
   line: PurchaseDetailLine,
   row: ReturnRow,
 ): 'return.exceeds' | 'serial.tooMany' | 'return.chooseSerials' | null {
-  const keptQty = subtractDecimals(getReturnableQty(line), row.qty);
-  if (compareDecimals(keptQty, '0') < 0) {
+  if (compareDecimals(row.qty, getReturnableQty(line)) > 0) {
     return 'return.exceeds';
   }
   if (hasExcessSerialNumbers(row)) {
     return 'serial.tooMany';
   }
-  const keptSerialCount =
-    getReturnableSerialNumbers(line).length - row.serialNumbers.length;
-  return compareDecimals(String(keptSerialCount), keptQty) > 0
-    ? 'return.chooseSerials'
-    : null;
+  return leavesExcessSerialNumbers(line, row) ? 'return.chooseSerials' : null;
 }
 
 /** Omits the rows that are blank or invalid. */
