@@ -13,10 +13,10 @@ async function openNewOffer(time = PROMOTIONAL_TIME) {
   server.clock.setTime(time);
   const shop = await createTestStore(server, {smsEnabled: true});
   const item = await shop.addItem();
-  const recentVisits = Array(3).fill('2027-01-06T06:30:00.000Z');
+  const recentVisits = Array(3).fill('2026-01-06T06:30:00.000Z');
   const visitsByName = {
     Asha: recentVisits,
-    Bala: ['2026-11-01T06:30:00.000Z'],
+    Bala: ['2025-11-01T06:30:00.000Z'],
     Chitra: [],
     Dev: recentVisits,
   };
@@ -88,7 +88,7 @@ it('sends an offer, retries the recipient that failed and lists the result', asy
 });
 
 it('holds an evening offer until the morning and lets the owner stop it', async () => {
-  const page = await openNewOffer('2027-01-07T22:00+05:30');
+  const page = await openNewOffer('2026-01-07T22:00+05:30');
   await sendToEveryone(page);
   await page.getByText('Waiting 3').waitFor();
   await page.getByText('This one will go out by itself at 10 am.').waitFor();

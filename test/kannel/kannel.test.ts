@@ -65,7 +65,7 @@ it('delivers a bill', async () => {
     from: 'Counterfoil',
     segmentCount: 2,
     text: `Test Stores
-Tax Invoice INV-A-00042, 7 Jan 2027
+Tax Invoice INV-A-00042, 7 Jan 2026
 Tea & rusk [1+1] (1 pcs): 118.00
 Total before tax: 100.00
 CGST 9%: 9.00

@@ -1,7 +1,7 @@
 import {waitUntil} from './server/waitUntil';
 
 /** 12:00 in India, within its promotional hours. */
-export const PROMOTIONAL_TIME = '2027-01-07T06:30:00.000Z';
+export const PROMOTIONAL_TIME = '2026-01-07T06:30:00.000Z';
 
 export const DLT_SETTINGS = {
   senderId: 'TSTSTR',

@@ -8,6 +8,7 @@ import {
 } from '../builders';
 import type {FakeMailer} from './FakeMailer';
 import {createHttpClient} from './httpClient';
+import {waitForStableDate} from './waitForStableDate';
 
 const PAGED_TABLES = [
   'items',
@@ -26,7 +27,7 @@ export function createEmail(prefix = 'user') {
   return `${prefix}-${randomUUID().slice(0, 13)}@example.com`;
 }
 
-/** Returns an HTTP client that sends credentials.accessToken, with the credentials and sync helpers. */
+/** Returns an HTTP client that sends credentials.accessToken, with the credentials, push and pull. */
 export function createUserClient(
   server: {url: string},
   credentials,
@@ -98,6 +99,7 @@ export async function createTestStore(server: ReachableServer, profile = {}) {
     email: user.email,
   };
   const store = await owner.patch(`/stores/${created.store.id}`, profile);
+  await waitForStableDate(store.timeZone);
   const counter = await owner.post('/counters', {
     id: randomUUID(),
     name: 'Front counter',

@@ -13,7 +13,7 @@ import {
 
 const server = await startTestServer();
 afterAll(() => server.close());
-server.clock.setTime('2027-01-31T12:00:00Z');
+server.clock.setTime('2026-01-31T12:00:00Z');
 
 let shop, customer, accounts;
 beforeEach(async () => {
@@ -24,8 +24,8 @@ beforeEach(async () => {
 
 function getStatement({id = customer.id, suffix = '', ...range} = {}) {
   return shop.owner.get(`/customers/${id}/statement${suffix}`, {
-    from: '2027-01-21',
-    to: '2027-01-31',
+    from: '2026-01-21',
+    to: '2026-01-31',
     ...range,
   });
 }
@@ -44,7 +44,7 @@ function buildOpeningEntry() {
     kind: 'opening',
     customerId: customer.id,
     amount: '1',
-    createdAt: '2027-01-30T10:00:00.000Z',
+    createdAt: '2026-01-30T10:00:00.000Z',
   };
 }
 
@@ -70,9 +70,9 @@ it('includes the first and the last date of the range', async () => {
   for (const ageInDays of [11, 10, 1, 0]) {
     await accounts.addSale(ageInDays, customer, '10');
   }
-  expect(await getStatement({to: '2027-01-30'})).toMatchObject({
+  expect(await getStatement({to: '2026-01-30'})).toMatchObject({
     openingBalance: '10.00',
-    entries: [{date: '2027-01-21'}, {date: '2027-01-30'}],
+    entries: [{date: '2026-01-21'}, {date: '2026-01-30'}],
     closingBalance: '30.00',
   });
 });
@@ -85,7 +85,7 @@ it('carries the balance through a range without entries', async () => {
     closingBalance: '70.00',
   });
   expect((await getCsvLines()).slice(1)).toEqual([
-    '2027-01-21,Brought forward,,,,,,70.00',
+    '2026-01-21,Brought forward,,,,,,70.00',
   ]);
 });
 
@@ -166,9 +166,9 @@ it('writes a CSV file in which a note stays text', async () => {
   });
   expect(await getCsvLines()).toEqual([
     'Date,Entry,Number,Payment mode,Note,Debit,Credit,Balance',
-    '2027-01-21,Brought forward,,,,,,0.00',
-    '2027-01-29,Bill,INV-A-00001,,,105450.00,,105450.00',
-    `2027-01-30,Payment,R-A1B2C3D4,Cash,"'=1+1",,450.00,105000.00`,
+    '2026-01-21,Brought forward,,,,,,0.00',
+    '2026-01-29,Bill,INV-A-00001,,,105450.00,,105450.00',
+    `2026-01-30,Payment,R-A1B2C3D4,Cash,"'=1+1",,450.00,105000.00`,
   ]);
 });
 
@@ -179,7 +179,7 @@ it('renders a PDF with the entries and the balance due', async () => {
 });
 
 it('returns 400 when from is after to', async () => {
-  await expect(getStatement({from: '2027-02-01'})).rejects.toMatchObject({
+  await expect(getStatement({from: '2026-02-01'})).rejects.toMatchObject({
     status: 400,
   });
 });

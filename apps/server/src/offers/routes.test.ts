@@ -15,8 +15,8 @@ import {
 } from '../../../../test/support/smsFixtures';
 
 const PHONES = ['+919876543210', '+919876543211', '+919876543212'];
-const LATE_EVENING = '2027-01-07T21:30+05:30';
-const NEXT_MORNING = '2027-01-08T10:00+05:30';
+const LATE_EVENING = '2026-01-07T21:30+05:30';
+const NEXT_MORNING = '2026-01-08T10:00+05:30';
 
 const gateway = new FakeSmsGateway();
 const server = await startTestServer({
@@ -37,7 +37,7 @@ async function prepareOffer(
   const customers = customerOverrides.map(overrides =>
     buildCustomer({
       optInOffers: true,
-      updatedAt: '2027-01-01T00:00:00.000Z',
+      updatedAt: '2026-01-01T00:00:00.000Z',
       ...overrides,
     }),
   );
@@ -75,7 +75,7 @@ it('sends the message to each customer and records the results', async () => {
     ...offer,
     message: text,
     state: 'sent',
-    sentAt: expect.stringContaining('2027-01-07'),
+    sentAt: expect.stringContaining('2026-01-07'),
     recipientCounts: {sent: 3},
   });
   expect(gateway.messages).toEqual(PHONES.map(to => ({to, text})));
@@ -212,9 +212,9 @@ describe('promotional hours', () => {
   });
 
   it('pause an offer that is being sent at 21:00', async () => {
-    server.clock.setTime('2027-01-07T20:57+05:30');
+    server.clock.setTime('2026-01-07T20:57+05:30');
     const {owner, offer} = await prepareOffer();
-    gateway.onMessage = () => server.clock.setTime('2027-01-07T21:00+05:30');
+    gateway.onMessage = () => server.clock.setTime('2026-01-07T21:00+05:30');
 
     await owner.post('/offers', offer);
     await waitUntil(

@@ -1,4 +1,5 @@
 import {randomUUID} from 'node:crypto';
+import {DAY_MS} from '@counterfoil/domain/dates';
 import {
   afterAll,
   beforeEach,
@@ -24,7 +25,6 @@ import {
   PROMOTIONAL_TIME,
 } from '../../../../test/support/smsFixtures';
 
-const DAY_MS = 86_400_000;
 const gateway = new FakeSmsGateway();
 const server = await startTestServer({
   smsGateway: gateway,
@@ -203,7 +203,7 @@ describe('a store with DLT settings', () => {
 
     expect(gateway.messages).toMatchObject([
       {
-        text: 'Dear Asha Raman, bill INV-A-00001 of 7 Jan 2027 is Rs 118. Test Stores',
+        text: 'Dear Asha Raman, bill INV-A-00001 of 7 Jan 2026 is Rs 118. Test Stores',
         dlt: {...ids, templateId: templates.bill.id},
       },
       {
