@@ -89,17 +89,7 @@ function createLine(
   item: DemoItem,
 ): Omit<BillLine, 'taxAmount' | 'lineTotal'> {
   const {random, store} = shop;
-  const {
-    name,
-    unit,
-    priceIncludesTax,
-    taxPercent,
-    mrp,
-    hsn,
-    zeroTaxKind,
-    stockTracking,
-    warrantyMonths,
-  } = item;
+  const {unit, stockTracking} = item;
   const quantities =
     store.shopType === 'wholesale'
       ? ['24', '48', '96']
@@ -108,22 +98,20 @@ function createLine(
         : ['1', '1', '1', '2'];
   const qty = stockTracking === 'serial' ? '1' : random.pickValue(quantities);
   return {
-    ...{
-      name,
-      unit,
-      priceIncludesTax,
-      taxPercent,
-      mrp,
-      hsn,
-      zeroTaxKind,
-      stockTracking,
-      warrantyMonths,
-    },
     id: randomUUID(),
     billId,
     itemId: item.id,
+    name: item.name,
+    unit,
     qty,
     unitPrice: item.price,
+    priceIncludesTax: item.priceIncludesTax,
+    taxPercent: item.taxPercent,
+    mrp: item.mrp,
+    hsn: item.hsn,
+    zeroTaxKind: item.zeroTaxKind,
+    warrantyMonths: item.warrantyMonths,
+    stockTracking,
     discountPercent: random.getBoolean(0.03) ? '5' : null,
     batches:
       stockTracking === 'batch' ? [{...getCurrentBatch(shop), qty}] : null,

@@ -1,5 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {createStockMoves, formatBillNumber} from '@counterfoil/domain/billing';
+import {DAY_MS} from '@counterfoil/domain/dates';
 import {calculateReturn, getDefaultRefunds} from '@counterfoil/domain/returns';
 import {
   CREDIT_NOTE_PREFIX,
@@ -12,16 +13,14 @@ import {pushRows, type DemoShop} from './DemoShop';
 import type {DemoSale} from './generateSales';
 
 const BILLS_PER_RETURN = 90;
-const CREDIT_PERIOD_MS = 12 * 86_400_000;
+const CREDIT_PERIOD_MS = 12 * DAY_MS;
 
 function createCreditNote({bill, lines, counter}: DemoSale): CreditNoteInput {
-  const selections = lines
-    .slice(0, 1)
-    .map(({id, qty, serialNumbers}) => ({
-      billLineId: id,
-      qty,
-      serialNumbers: serialNumbers ?? undefined,
-    }));
+  const selections = lines.slice(0, 1).map(({id, qty, serialNumbers}) => ({
+    billLineId: id,
+    qty,
+    serialNumbers: serialNumbers ?? undefined,
+  }));
   const totals = calculateReturn(
     {billLines: lines, earlierNotes: [], selections},
     randomUUID,

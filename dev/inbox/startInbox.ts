@@ -1,13 +1,11 @@
-import {EventEmitter, on, once} from 'node:events';
+import {EventEmitter, on} from 'node:events';
 import {createReadStream} from 'node:fs';
-import type {AddressInfo} from 'node:net';
 import {join} from 'node:path';
 import fastify from 'fastify';
-import {simpleParser} from 'mailparser';
-import {SMTPServer} from 'smtp-server';
+import {startSmtpServer} from '../../test/support/server/startSmtpServer';
 import {LOOPBACK} from '../findFreePort';
 
-const MAX_SHOWN_MESSAGES = 200;
+const MAX_MESSAGE_COUNT = 200;
 const CODE_TIMEOUT_MS = 60_000;
 
 interface InboxMessage {
@@ -35,26 +33,14 @@ export async function startInbox(port: number): Promise<Inbox> {
   function addMessage(message: InboxMessage): void {
     messages = [{...message, receivedAt: new Date()}, ...messages].slice(
       0,
-      MAX_SHOWN_MESSAGES,
+      MAX_MESSAGE_COUNT,
     );
     events.emit(`to:${message.to}`, message);
   }
 
-  const smtpServer = new SMTPServer({
-    disabledCommands: ['AUTH', 'STARTTLS'],
-    disableReverseLookup: true,
-    closeTimeout: 1,
-    onData(stream, {envelope}, callback) {
-      simpleParser(stream).then(({subject = '', text = ''}) => {
-        for (const {address} of envelope.rcptTo) {
-          addMessage({channel: 'Mail', to: address, subject, text});
-        }
-        callback();
-      }, callback);
-    },
+  const smtpServer = await startSmtpServer({
+    sendMail: async message => addMessage({channel: 'Mail', ...message}),
   });
-  smtpServer.on('error', error => console.error(`inbox: ${error.message}`));
-  await once(smtpServer.listen(0, LOOPBACK), 'listening');
 
   const app = fastify({forceCloseConnections: true});
   app.get('/', (_request, reply) =>
@@ -74,7 +60,7 @@ export async function startInbox(port: number): Promise<Inbox> {
 
   return {
     url,
-    smtpUrl: `smtp://${LOOPBACK}:${(smtpServer.server.address() as AddressInfo).port}`,
+    smtpUrl: smtpServer.url,
     smsGatewayUrl: `${url}/cgi-bin/sendsms?username=dev&password=dev`,
     async waitForCode(email) {
       const signal = AbortSignal.timeout(CODE_TIMEOUT_MS);
@@ -91,7 +77,7 @@ export async function startInbox(port: number): Promise<Inbox> {
     },
     async close() {
       await app.close();
-      await new Promise<void>(resolve => smtpServer.close(resolve));
+      await smtpServer.close();
     },
   };
 }

@@ -11,7 +11,7 @@ import {
 import {
   addCustomersWithOnePhone,
   addItemsWithOneCode,
-} from '../support/server/causeNotices';
+} from '../support/server/seedNotices';
 import {buildReturnPush, getNoticeDetails} from '../support/server/records';
 
 const server = setUpServer();

@@ -3,6 +3,7 @@ import {PrinterError} from '../../apps/mobile/src/platform/types';
 import {readPrintedLines} from '../support/decodeEscPos';
 import {
   createTestStore,
+  expectText,
   press,
   selectOption,
   setUpServer,
@@ -35,12 +36,8 @@ async function openShop(profile = {}) {
   return {shop, phone: await startSignedInPhone(server, shop)};
 }
 
-function billCustomer() {
+function createCustomerBill() {
   return makeBill(ITEM_NAME, {customerName: 'Asha Raman'});
-}
-
-async function expectText(text) {
-  expect(await screen.findByText(text)).toBeOnTheScreen();
 }
 
 async function pullBills({owner}) {
@@ -50,7 +47,7 @@ async function pullBills({owner}) {
 describe('SMS', () => {
   it('acceptance check 9: a gateway failure sets smsState to failed and offers a retry', async () => {
     const {shop} = await openShop();
-    await billCustomer();
+    await createCustomerBill();
     kannel.getStatus = () => 503;
 
     await press('Send SMS');
@@ -65,7 +62,7 @@ describe('SMS', () => {
 
   it('sends once for a double tap', async () => {
     await openShop();
-    const billNo = await billCustomer();
+    const billNo = await createCustomerBill();
     const button = screen.getByRole('button', {name: 'Send SMS'});
 
     await act(async () => {
@@ -83,7 +80,7 @@ describe('SMS', () => {
   it('is queued offline, survives a restart and goes out after the bill syncs', async () => {
     const {shop, phone} = await openShop();
     await phone.setOnline(false);
-    await billCustomer();
+    await createCustomerBill();
 
     await press('Send SMS');
     await expectText(/^The SMS is waiting/);
@@ -142,7 +139,7 @@ describe('SMS', () => {
 it('opens WhatsApp offline with the bill text and the international number', async () => {
   const {phone} = await openShop();
   await phone.setOnline(false);
-  await billCustomer();
+  await createCustomerBill();
 
   await press('WhatsApp');
 

@@ -1,3 +1,4 @@
+import {DAY_MS} from '@counterfoil/domain/dates';
 import {screen, waitFor} from '@testing-library/react-native';
 import {
   createTestStore,
@@ -7,8 +8,6 @@ import {
   startSignedInPhone,
 } from '../support/phone';
 import {makeBill} from '../support/phoneBilling';
-
-const DAY_MS = 86_400_000;
 
 const server = setUpServer();
 

@@ -1,5 +1,9 @@
 import {expect, it} from 'vitest';
-import {findAccessibilityViolations, setUpWebApp} from '../support/browser';
+import {
+  clickButton,
+  findAccessibilityViolations,
+  setUpWebApp,
+} from '../support/browser';
 import {
   createTestStore,
   getNoticeDetails,
@@ -8,14 +12,10 @@ import {
 import {
   addCustomersWithOnePhone,
   addItemsWithOneCode,
-  causeNotices,
-} from '../support/server/causeNotices';
+  seedNotices,
+} from '../support/server/seedNotices';
 
 const {server, openPage} = await setUpWebApp();
-
-function clickButton(page, name) {
-  return page.getByRole('button', {name, exact: true}).click();
-}
 
 function getSidebarLink(page, name) {
   return page.getByRole('link', {name, exact: true});
@@ -23,7 +23,7 @@ function getSidebarLink(page, name) {
 
 it('describes every notice, with no value missing', async () => {
   const shop = await createTestStore(server);
-  await causeNotices(shop);
+  await seedNotices(shop);
   const page = await openPage({user: shop.owner, path: '/attention'});
 
   await getSidebarLink(page, 'Needs attention 11').waitFor();

@@ -3,7 +3,9 @@ import {createRequire} from 'node:module';
 import {beforeEach, describe, expect, it} from 'vitest';
 import {prepareZXingModule, readBarcodes} from 'zxing-wasm/reader';
 import {
+  captureDownload,
   capturePrint,
+  clickButton,
   openPath,
   scanWithKeyboard,
   setUpWebApp,
@@ -22,10 +24,6 @@ const {server, openPage} = await setUpWebApp({
   log: {level: 'silent'},
 });
 beforeEach(() => gateway.reset());
-
-function clickButton(page, name) {
-  return page.getByRole('button', {name, exact: true}).click();
-}
 
 async function openBill({
   lineCount = 1,
@@ -145,13 +143,12 @@ it('opens the WhatsApp click-to-chat link with the bill text', async () => {
 it('downloads the PDF under the bill number', async () => {
   const {page, bill} = await openBill();
 
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
+  const {fileName, bytes} = await captureDownload(page, () =>
     clickButton(page, 'Download PDF'),
-  ]);
+  );
 
-  expect(download.suggestedFilename()).toBe(`${bill.billNo}.pdf`);
-  const [{text}] = await readPdfPages(await readFile(await download.path()));
+  expect(fileName).toBe(`${bill.billNo}.pdf`);
+  const [{text}] = await readPdfPages(bytes);
   expect(text).toContain('Total ₹118.00');
 });
 

@@ -1,6 +1,9 @@
-import {readFile} from 'node:fs/promises';
 import {beforeEach, expect, it} from 'vitest';
-import {findAccessibilityViolations, setUpWebApp} from '../support/browser';
+import {
+  captureDownload,
+  findAccessibilityViolations,
+  setUpWebApp,
+} from '../support/browser';
 import {createTestStore} from '../support/server';
 
 const {server, openPage} = await setUpWebApp();
@@ -13,13 +16,11 @@ beforeEach(async () => {
 });
 
 function chooseFile(content) {
-  return page
-    .locator('input[type=file]')
-    .setInputFiles({
-      name: 'list.csv',
-      mimeType: 'text/csv',
-      buffer: Buffer.from(content),
-    });
+  return page.locator('input[type=file]').setInputFiles({
+    name: 'list.csv',
+    mimeType: 'text/csv',
+    buffer: Buffer.from(content),
+  });
 }
 
 async function confirmImport(name) {
@@ -28,9 +29,10 @@ async function confirmImport(name) {
 }
 
 async function downloadText(name) {
-  const download = page.waitForEvent('download');
-  await page.getByRole('button', {name}).click();
-  return readFile(await (await download).path(), 'utf8');
+  const {bytes} = await captureDownload(page, () =>
+    page.getByRole('button', {name}).click(),
+  );
+  return bytes.toString();
 }
 
 it('waits for the unit of the prices and the tax rate when the file leaves them open', async () => {

@@ -1,3 +1,4 @@
+import {DAY_MS} from '@counterfoil/domain/dates';
 import {afterAll, expect, it} from 'vitest';
 import {
   buildCancelledSale,
@@ -24,7 +25,6 @@ const REPORT_NAMES = [
   'slow-items',
   'regular-customers',
 ];
-const DAY_MS = 86_400_000;
 
 const getDate = dayOffset =>
   new Date(Date.now() + dayOffset * DAY_MS).toISOString().slice(0, 10);

@@ -19,9 +19,9 @@ function findSampleText({pattern = '', format}) {
     : (SAMPLE_TEXTS.find(text => new RegExp(pattern).test(text)) ?? '1');
 }
 
-function holdsIds(schema) {
+function hasUuidFormat(schema) {
   const inner = schema.anyOf?.[0] ?? schema.items;
-  return inner ? holdsIds(inner) : schema.format === 'uuid';
+  return inner ? hasUuidFormat(inner) : schema.format === 'uuid';
 }
 
 /**
@@ -42,7 +42,7 @@ function buildSample(schema, getId: IdSource, fieldName = '') {
         Object.entries(schema.properties ?? {})
           .filter(
             ([name, property]) =>
-              schema.required?.includes(name) || holdsIds(property),
+              schema.required?.includes(name) || hasUuidFormat(property),
           )
           .map(([name, property]) => [
             name,

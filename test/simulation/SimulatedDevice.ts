@@ -158,8 +158,8 @@ export class SimulatedDevice {
     ) {
       throw result.error;
     }
-    const isCertain = this.appProcess.isAlive && !this.hasUnreversedWrite;
-    return isCertain || result?.outcome === 'confirmed'
+    const isDurable = this.appProcess.isAlive && !this.hasUnreversedWrite;
+    return isDurable || result?.outcome === 'confirmed'
       ? result
       : {outcome: 'interrupted'};
   }

@@ -9,12 +9,12 @@ import {
   verifyCode,
 } from '@counterfoil/client/features/session';
 import {syncNow} from '@counterfoil/client/sync';
+import {DAY_MS} from '@counterfoil/domain/dates';
 import {MemoryStorage} from '../support/client';
 import {createEmail} from '../support/server';
 import {SimulatedDevice} from './SimulatedDevice';
 
 const MINUTE_MS = 60_000;
-const DAY_MS = 86_400_000;
 const ACCESS_TOKEN_TTL_MS = 15 * MINUTE_MS;
 const MAX_DEVICE_COUNT = 4;
 

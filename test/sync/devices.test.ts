@@ -17,6 +17,7 @@ import {
   selectSignOutReason,
 } from '@counterfoil/client/features/session';
 import {syncNow} from '@counterfoil/client/sync';
+import {DAY_MS} from '@counterfoil/domain/dates';
 import {afterAll, beforeEach, describe, expect, it, vi} from 'vitest';
 import {
   getLocalStockQty,
@@ -40,8 +41,6 @@ import {
   startReadyDevice,
   syncDevices,
 } from './devices';
-
-const DAY_MS = 86_400_000;
 
 const server = await startTestServer();
 let shop;

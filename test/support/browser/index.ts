@@ -2,3 +2,4 @@ export * from './launchChromium';
 export * from './pageActions';
 export * from './setUpWebApp';
 export * from './startWebApp';
+export * from './tableActions';

@@ -1,8 +1,12 @@
 import axe from 'axe-core';
-import type {Page} from 'playwright-core';
+import type {Locator, Page} from 'playwright-core';
 import {waitUntil, type TestServer} from '../server';
 
 const SCANNER_KEY_INTERVAL_SECONDS = 0.005;
+
+export function clickButton(parent: Page | Locator, name: string) {
+  return parent.getByRole('button', {name, exact: true}).click();
+}
 
 /** Completes the sign-in form, in any language. */
 export async function signInThroughForm(

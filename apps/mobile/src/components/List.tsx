@@ -59,7 +59,7 @@ export function List<Row>({
   ) : null;
 
   if (!data?.length) {
-    const settledState = error ? (
+    const errorOrEmptyState = error ? (
       <ErrorState error={error} onRetry={onRetry} />
     ) : (
       <EmptyState {...empty} />
@@ -69,7 +69,7 @@ export function List<Row>({
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.placeholder}>
         {headerElement}
-        {isLoading ? <Skeleton /> : settledState}
+        {isLoading ? <Skeleton /> : errorOrEmptyState}
       </ScrollView>
     );
   }

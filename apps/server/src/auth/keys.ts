@@ -10,7 +10,7 @@ export interface AuthKeys {
   mailEncryption: Uint8Array;
 }
 
-export function deriveKey(secret: string, purpose: string): Uint8Array {
+function deriveKey(secret: string, purpose: string): Uint8Array {
   return new Uint8Array(
     hkdfSync('sha256', secret, '', purpose, KEY_LENGTH_BYTES),
   );

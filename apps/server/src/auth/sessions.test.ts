@@ -1,3 +1,4 @@
+import {DAY_MS} from '@counterfoil/domain/dates';
 import {decodeJwt} from 'jose';
 import {afterAll, describe, expect, it} from 'vitest';
 import {
@@ -7,8 +8,6 @@ import {
   signIn,
   startTestServer,
 } from '../../../../test/support/server';
-
-const DAY_MS = 86_400_000;
 
 const server = await startTestServer();
 afterAll(() => server.close());

@@ -19,11 +19,11 @@ async function getVerifyStatus(attempt) {
   return (await server.client.request('POST', '/auth/verify', attempt)).status;
 }
 
-function sendWrongGuesses({email, code}, count) {
-  const wrongCode = code === '000000' ? '000001' : '000000';
+function submitInvalidCodes({email, code}, count) {
+  const invalidCode = code === '000000' ? '000001' : '000000';
   return Promise.all(
     Array.from({length: count}, () =>
-      getVerifyStatus({email, code: wrongCode}),
+      getVerifyStatus({email, code: invalidCode}),
     ),
   );
 }
@@ -61,19 +61,19 @@ it('accepts a code once, also when it is sent in parallel', async () => {
 
 it('accepts the right code after 4 failed attempts', async () => {
   const attempt = await requestCode();
-  await sendWrongGuesses(attempt, 4);
+  await submitInvalidCodes(attempt, 4);
   expect(await getVerifyStatus(attempt)).toBe(200);
 });
 
 it('returns 401 for the right code after 5 failed attempts', async () => {
   const attempt = await requestCode();
-  await sendWrongGuesses(attempt, 5);
+  await submitInvalidCodes(attempt, 5);
   expect(await getVerifyStatus(attempt)).toBe(401);
 });
 
 it('evaluates only 5 of 20 parallel guesses, and then accepts a new code', async () => {
   const attempt = await requestCode();
-  await sendWrongGuesses(attempt, 20);
+  await submitInvalidCodes(attempt, 20);
   expect((await readAuthCode(attempt.email)).attemptCount).toBe(5);
   expect(await getVerifyStatus(await requestCode(attempt.email))).toBe(200);
 });
@@ -81,7 +81,7 @@ it('evaluates only 5 of 20 parallel guesses, and then accepts a new code', async
 it('limits the guesses for one email across codes', async () => {
   const email = createEmail();
   for (let round = 0; round < 3; round += 1) {
-    await sendWrongGuesses(await requestCode(email), 5);
+    await submitInvalidCodes(await requestCode(email), 5);
   }
   expect(await getVerifyStatus(await requestCode(email))).toBe(401);
 });

@@ -20,7 +20,7 @@ function getPhoneKey({phone}: CustomerInput, store: StoreRow): string | null {
   return phone ? (normalizePhone(phone, store) ?? phone) : null;
 }
 
-function keepOwnerFields(
+function preserveOwnerFields(
   customer: CustomerInput,
   stored: Customer | undefined,
 ): CustomerInput {
@@ -84,7 +84,7 @@ export async function upsertCustomers(
     actor.role === 'owner'
       ? inputs
       : inputs.map(customer =>
-          keepOwnerFields(customer, storedCustomers.get(customer.id)),
+          preserveOwnerFields(customer, storedCustomers.get(customer.id)),
         );
   const winners = await selectWinningEdits(
     transaction,

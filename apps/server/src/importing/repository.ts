@@ -12,7 +12,7 @@ import {toJsonb, type Db} from '../database';
 import {requireFound} from '../http';
 
 /** A chunk is one transaction, so its size bounds how long a push waits for the store's lock. */
-export const CHUNK_ROW_COUNT = 500;
+const CHUNK_ROW_COUNT = 500;
 
 export interface ImportKey {
   storeId: string;
@@ -157,14 +157,14 @@ export async function listSkippedRows(
 export async function deleteOldestImports(
   db: Db,
   storeId: string,
-  keptCount: number,
+  retainedCount: number,
 ): Promise<void> {
   const oldest = db
     .selectFrom('importFile')
     .select('id')
     .where('storeId', '=', storeId)
     .orderBy('createdAt', 'desc')
-    .offset(keptCount);
+    .offset(retainedCount);
   await db
     .deleteFrom('importFile')
     .where('storeId', '=', storeId)

@@ -2,8 +2,6 @@ import {sql} from 'kysely';
 import type {Db} from '../database';
 
 interface JobOptions {
-  /** Compared with the database's clock. The default is immediately. */
-  runAt?: Date;
   /** The default is 25, with exponential backoff. */
   maxAttempts?: number;
   /** A pending job with the same key is replaced. */
@@ -15,13 +13,12 @@ export async function enqueueJob(
   db: Db,
   name: string,
   payload: object,
-  {runAt, maxAttempts, jobKey}: JobOptions = {},
+  {maxAttempts, jobKey}: JobOptions = {},
 ): Promise<void> {
   await sql`
     SELECT id FROM graphile_worker.add_job(
       ${name}::text,
       ${JSON.stringify(payload)}::json,
-      run_at => ${runAt ?? null}::timestamptz,
       max_attempts => ${maxAttempts ?? null}::integer,
       job_key => ${jobKey ?? null}::text
     )`.execute(db);

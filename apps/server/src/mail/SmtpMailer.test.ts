@@ -1,5 +1,5 @@
 import {expect, it, onTestFinished} from 'vitest';
-import {startSmtpServer} from '../../../../test/support/server/startServerProcess';
+import {startSmtpServer} from '../../../../test/support/server/startSmtpServer';
 import {SmtpMailer} from './SmtpMailer';
 
 it("reports a refusal without the server's text, which may quote the message", async () => {

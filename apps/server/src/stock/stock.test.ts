@@ -87,11 +87,11 @@ describe('a tax rate change', () => {
   }
 
   it('reaches devices for the chosen items only', async () => {
-    const [chosenItem] = [await shop.addItem(), await shop.addItem()];
+    const [selectedItem] = [await shop.addItem(), await shop.addItem()];
     const {nextSince} = await shop.owner.pull();
-    const {toTaxRateId} = await moveItems([chosenItem.id]);
+    const {toTaxRateId} = await moveItems([selectedItem.id]);
     expect((await shop.owner.pull({since: nextSince})).items).toMatchObject([
-      {id: chosenItem.id, taxRateId: toTaxRateId},
+      {id: selectedItem.id, taxRateId: toTaxRateId},
     ]);
   });
 

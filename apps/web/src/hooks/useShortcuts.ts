@@ -47,8 +47,8 @@ export function useShortcuts(
 
   // useEffect runs after the paint, and would miss a key pressed as the page appears.
   useLayoutEffect(() => {
-    const listener = (event: KeyboardEvent): void => runShortcut(event);
-    window.addEventListener('keydown', listener);
-    return () => window.removeEventListener('keydown', listener);
+    const handleKeyDown = (event: KeyboardEvent): void => runShortcut(event);
+    window.addEventListener('keydown', handleKeyDown);
+    return () => window.removeEventListener('keydown', handleKeyDown);
   }, []);
 }

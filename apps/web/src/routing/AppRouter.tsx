@@ -5,12 +5,12 @@ import {CrashState} from '../shell/CrashState';
 import {NotFoundPage} from '../shell/NotFoundPage';
 import {RootLayout} from '../shell/RootLayout';
 import {Splash} from '../shell/Splash';
-import {PageGate, HomeRedirect} from './PageGate';
+import {PageGuard, HomeRedirect} from './PageGuard';
 import type {PageRoute} from './pageRoute';
 import {PAGE_ROUTES} from './pageRoutes';
 
-const loadCounterGate: PageRoute['loadPage'] = async () =>
-  (await import('../pages/account/CounterGate')).CounterGate;
+const loadCounterGuard: PageRoute['loadPage'] = async () =>
+  (await import('../pages/account/CounterGuard')).CounterGuard;
 
 /** The object form of `lazy` ignores a failed import and renders an empty page; the function form reaches errorElement. */
 function createLazyLoader(
@@ -25,11 +25,11 @@ function createRouteObject(route: PageRoute): RouteObject {
     lazy: createLazyLoader(route.loadPage),
   };
   return {
-    element: <PageGate route={route} />,
+    element: <PageGuard route={route} />,
     errorElement: <CrashState />,
     children: [
       route.needsCounter
-        ? {lazy: createLazyLoader(loadCounterGate), children: [page]}
+        ? {lazy: createLazyLoader(loadCounterGuard), children: [page]}
         : page,
     ],
   };

@@ -10,7 +10,7 @@ function sendKeystrokes(
   [...text].forEach((character, index) =>
     buffer.appendCharacter(character, startTimeMs + index * intervalMs),
   );
-  return buffer.takeScannedText(startTimeMs + text.length * intervalMs);
+  return buffer.consumeScannedText(startTimeMs + text.length * intervalMs);
 }
 
 it.each([0, 5, 30])('reads keystrokes %i ms apart as a scan', intervalMs => {

@@ -24,7 +24,7 @@ export class KeystrokeBuffer {
   }
 
   /** Empties the buffer at a terminator key. Returns its text if a scanner sent it, else null. */
-  takeScannedText(timeMs: number): string | null {
+  consumeScannedText(timeMs: number): string | null {
     const {text} = this;
     const averageIntervalMs =
       (this.lastTimeMs - this.firstTimeMs) / (text.length - 1);

@@ -40,7 +40,7 @@ function handleCharacter(event: KeyboardEvent, character: string): void {
 }
 
 function handleTerminator(event: KeyboardEvent): void {
-  const text = buffer.takeScannedText(event.timeStamp);
+  const text = buffer.consumeScannedText(event.timeStamp);
   if (text !== null) {
     consumeEvent(event);
     restoreField?.();

@@ -14,7 +14,7 @@ const CreateStorePage = lazy(async () => ({
 }));
 
 /** Renders the pages only while there is a store whose catalog is on this device. */
-function StoreGate(): ReactElement {
+function StoreGuard(): ReactElement {
   const sessionStage = useAppSelector(selectSessionStage);
   const isCatalogLoaded = useAppSelector(selectIsCatalogLoaded);
   if (sessionStage === 'signedOut') {
@@ -31,7 +31,7 @@ export function RootLayout(): ReactElement {
     <ToastProvider>
       <ConfirmProvider>
         <PrintProvider>
-          <StoreGate />
+          <StoreGuard />
           <ScrollRestoration />
         </PrintProvider>
       </ConfirmProvider>

@@ -16,7 +16,7 @@ export type TranslationLoader = (
   language: Exclude<Language, typeof DEFAULT_LANGUAGE>,
 ) => Promise<Translations>;
 
-export const importTranslations: TranslationLoader = async language =>
+const importTranslations: TranslationLoader = async language =>
   (await (language === 'hi' ? import('./hi') : import('./ta'))).default;
 
 /** Hermes has no Intl.PluralRules; i18next then uses _one for 1 and _other otherwise, which suits all three languages. */

@@ -3,20 +3,13 @@ import type {RequestArgs} from './api';
 
 const FILE_TIMEOUT_MS = 10 * 60_000;
 
-type FileLocation = Pick<RequestArgs, 'url' | 'params'>;
-
 export interface DownloadedFile {
   bytes: ArrayBuffer;
   fileName: string;
   mimeType: string;
 }
 
-export interface AuthorizedRequest {
-  url: string;
-  headers: Record<string, string>;
-}
-
-export interface UploadArgs extends FileLocation {
+export interface UploadArgs extends Pick<RequestArgs, 'url' | 'params'> {
   data: unknown;
   contentType?: string;
   /** Receives the uploaded fraction, from 0 to 1. */
@@ -42,16 +35,6 @@ export function downloadFile(
     const [mimeType = ''] = String(headers['content-type']).split(';');
     return {bytes: data, fileName, mimeType};
   };
-}
-
-/** Returns the absolute URL and a current token, for a library that sends the request itself. */
-export function authorizeRequest(
-  location: FileLocation,
-): AppThunk<Promise<AuthorizedRequest>> {
-  return async (_dispatch, _getState, {http, authenticator}) => ({
-    url: http.getUri(location),
-    headers: {Authorization: `Bearer ${await authenticator.getAccessToken()}`},
-  });
 }
 
 export function uploadFile<Body>({

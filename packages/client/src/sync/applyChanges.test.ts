@@ -1,4 +1,5 @@
 import {setImmediate as waitForMicrotasks} from 'node:timers/promises';
+import {DAY_MS} from '@counterfoil/domain/dates';
 import {describe, expect, it} from 'vitest';
 import {
   buildAdjustMove,
@@ -20,7 +21,6 @@ import {addShiftEntry, saveItem, selectLocalBills} from '../features/outbox';
 import {syncNow} from '.';
 
 const PULL = 'GET /sync/pull';
-const DAY_MS = 86_400_000;
 const OWNER = {role: 'owner'};
 
 function advanceDays({server, services: {clock}}, dayCount) {

@@ -1,3 +1,4 @@
+import {DAY_MS} from '@counterfoil/domain/dates';
 import type {PullQuery} from '@counterfoil/domain/schemas';
 import {
   getAllRows,
@@ -11,7 +12,6 @@ import {
 } from '../replica';
 import type {PulledChanges} from './fetchChanges';
 
-const DAY_MS = 86_400_000;
 const HISTORY_RETENTION_MS = 3 * DAY_MS;
 /** A device that is new, or has been away, fetches only the bills of this period. */
 const BILL_PULL_WINDOW_MS = DAY_MS;

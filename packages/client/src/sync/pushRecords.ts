@@ -11,7 +11,11 @@ import {
 import {selectRole} from '../features/session';
 import {ClientError, sendRequest, toApiError} from '../services';
 import type {AppThunk, RootState} from '../store';
-import {createPushRequest, PUSH_BATCH_SIZE, takeBatch} from './pushRequests';
+import {
+  createPushRequest,
+  PUSH_BATCH_SIZE,
+  selectPushBatch,
+} from './pushRequests';
 
 const PUSH_TIMEOUT_MS = 120_000;
 /** An entry with one of these stays pending: it waits for another row, or for an owner to sign in. */
@@ -123,14 +127,14 @@ export function pushPendingEntries({
   retriesDeferred,
 }: PushOptions): AppThunk<Promise<number>> {
   return async (dispatch, getState) => {
-    const answeredSequences = new Set<number>();
+    const processedSequences = new Set<number>();
     let batchSize = PUSH_BATCH_SIZE;
     let acceptedCount = 0;
     const getNextBatch = (): OutboxEntry[] =>
-      takeBatch(
+      selectPushBatch(
         selectSendableEntries(getState()).filter(
           entry =>
-            !answeredSequences.has(entry.sequence) &&
+            !processedSequences.has(entry.sequence) &&
             (retriesDeferred || !entry.rejection),
         ),
         batchSize,
@@ -139,7 +143,7 @@ export function pushPendingEntries({
       const response = await dispatch(sendBatch(batch));
       if (response) {
         await dispatch(saveBatchResult(batch, response));
-        batch.forEach(entry => answeredSequences.add(entry.sequence));
+        batch.forEach(entry => processedSequences.add(entry.sequence));
         acceptedCount += response.acceptedIds.length;
       } else {
         batchSize = Math.floor(batch.length / 2);
@@ -155,7 +159,7 @@ export function pushRecordsDirectly(
 ): AppThunk<Promise<void>> {
   return async dispatch => {
     for (let sentCount = 0; sentCount < records.length;) {
-      const batch = takeBatch(records.slice(sentCount));
+      const batch = selectPushBatch(records.slice(sentCount));
       const [rejection] = (await dispatch(sendRecords(batch))).rejected;
       if (rejection) {
         throw new ClientError(rejection.code, rejection.message);

@@ -52,7 +52,7 @@ export function createPushRequest(
 }
 
 /** Returns the leading records that fit one request, and always the first. */
-export function takeBatch<Entry extends OutboxRecord>(
+export function selectPushBatch<Entry extends OutboxRecord>(
   records: readonly Entry[],
   maxRecordCount = PUSH_BATCH_SIZE,
 ): Entry[] {

@@ -3,7 +3,7 @@ import Papa from 'papaparse';
 export type CsvCell = string | number | boolean | null | undefined;
 
 /** Makes Excel read the file as UTF-8. */
-export const BYTE_ORDER_MARK = '\uFEFF';
+const BYTE_ORDER_MARK = '\uFEFF';
 
 // Text that a spreadsheet would evaluate. A negative decimal stays a number.
 const FORMULA_PATTERN = /^(?!-\d+(\.\d+)?$)(\s*[=+\-@]|[\t\r])/;

@@ -1,4 +1,4 @@
-const DAY_MS = 86_400_000;
+export const DAY_MS = 86_400_000;
 
 /** A calendar date as YYYY-MM-DD. */
 export type IsoDate = string;
@@ -17,4 +17,8 @@ export function addDaysToDate(date: IsoDate, dayCount: number): IsoDate {
 
 export function countDaysBetween(from: IsoDate, to: IsoDate): number {
   return (Date.parse(to) - Date.parse(from)) / DAY_MS;
+}
+
+export function getStartOfMonth(date: IsoDate): IsoDate {
+  return `${date.slice(0, 7)}-01`;
 }

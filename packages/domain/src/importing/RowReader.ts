@@ -6,8 +6,8 @@ import type {DecimalSeparator, ImportIssue, ImportSettings} from './schemas';
 
 const MAX_QUOTED_LENGTH = 60;
 const BLANK_PATTERN = /^(-+|—|#?n\/?a|null|nan)$/i;
-const YES_PATTERN = /^(y|yes|true|1|active|inclusive|incl\.?|हाँ|हां|ஆம்)$/i;
-const NO_PATTERN =
+const TRUE_PATTERN = /^(y|yes|true|1|active|inclusive|incl\.?|हाँ|हां|ஆம்)$/i;
+const FALSE_PATTERN =
   /^(n|no|false|0|inactive|draft|archived|exclusive|excl\.?|नहीं|இல்லை)$/i;
 
 const ISSUE_CODES_BY_RULE: Record<string, ImportIssue['code']> = {
@@ -146,8 +146,8 @@ export class RowReader {
       return undefined;
     }
     return (
-      YES_PATTERN.test(text) ||
-      (NO_PATTERN.test(text) ? false : this.addIssue('notYesOrNo', field))
+      TRUE_PATTERN.test(text) ||
+      (FALSE_PATTERN.test(text) ? false : this.addIssue('notYesOrNo', field))
     );
   }
 

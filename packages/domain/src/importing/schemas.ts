@@ -77,7 +77,7 @@ const COLUMN_CODES = [
   'quantityNotUsed',
 ] as const;
 
-export const importIssueSchema = z.object({
+const importIssueSchema = z.object({
   code: z.enum([...ERROR_CODES, ...NOTE_CODES, ...COLUMN_CODES]),
   field: importFieldSchema.optional(),
   value: z.string().optional(),

@@ -11,7 +11,7 @@ const creditNoteFields = {
 };
 
 /** Something that the server stored but that the owner should check. Names are as they were at the time. */
-export const noticeDetailsSchema = z.discriminatedUnion('kind', [
+const noticeDetailsSchema = z.discriminatedUnion('kind', [
   z.object({
     /** itemId lost the code to otherItemId. */
     kind: z.literal('duplicateItemCode'),
@@ -76,7 +76,7 @@ export const noticeDetailsSchema = z.discriminatedUnion('kind', [
 export type NoticeDetails = z.infer<typeof noticeDetailsSchema>;
 export type NoticeKind = NoticeDetails['kind'];
 
-export const noticeSchema = z.object({
+const noticeSchema = z.object({
   id: idSchema,
   createdAt: timestampSchema,
   details: noticeDetailsSchema,

@@ -24,7 +24,7 @@ export interface ComposedOffer {
 }
 
 // The server receives no replies, so the wording sends the customer to the shop.
-const OPT_OUT_WORDINGS = [
+const OPT_OUT_TEXTS = [
   {
     script: /\p{Script=Devanagari}/u,
     withPhone: 'ऑफ़र बंद करने के लिए {phone} पर कॉल करें।',
@@ -36,15 +36,14 @@ const OPT_OUT_WORDINGS = [
     withoutPhone: 'சலுகைகளை நிறுத்த கடையில் சொல்லவும்.',
   },
 ];
-const ENGLISH_OPT_OUT_WORDING = {
+const ENGLISH_OPT_OUT_TEXT = {
   withPhone: 'To stop offers, call {phone}.',
   withoutPhone: 'To stop offers, tell us at the shop.',
 };
 
 function formatOptOut(text: string, store: Store): string {
   const {withPhone, withoutPhone} =
-    OPT_OUT_WORDINGS.find(({script}) => script.test(text)) ??
-    ENGLISH_OPT_OUT_WORDING;
+    OPT_OUT_TEXTS.find(({script}) => script.test(text)) ?? ENGLISH_OPT_OUT_TEXT;
   const {phone} = store;
   return phone
     ? withPhone.replace('{phone}', () => formatPhone(phone, store))

@@ -3,8 +3,8 @@ import type {Customer} from '../schemas';
 import {SMS_ERROR_CODES, type SmsErrorCode} from '../sms';
 import {createTextSchema, idSchema, timestampSchema} from '../validation';
 
-export const MAX_OFFER_LENGTH = 1000;
-export const MAX_OFFER_RECIPIENTS = 20_000;
+const MAX_OFFER_LENGTH = 1000;
+const MAX_OFFER_RECIPIENTS = 20_000;
 
 export const createOfferSchema = z.object({
   id: idSchema,
@@ -26,7 +26,7 @@ export const RECIPIENT_STATES = [
 ] as const;
 export type RecipientState = (typeof RECIPIENT_STATES)[number];
 
-export const offerRecipientSchema = z.object({
+const offerRecipientSchema = z.object({
   customerId: idSchema,
   name: z.string(),
   state: z.enum(RECIPIENT_STATES),
@@ -34,10 +34,10 @@ export const offerRecipientSchema = z.object({
 });
 export type OfferRecipient = z.infer<typeof offerRecipientSchema>;
 
-export const OFFER_PAUSE_REASONS = ['promotionalHours', 'dailyLimit'] as const;
+const OFFER_PAUSE_REASONS = ['promotionalHours', 'dailyLimit'] as const;
 export type OfferPauseReason = (typeof OFFER_PAUSE_REASONS)[number];
 
-export const offerSummarySchema = z.object({
+const offerSummarySchema = z.object({
   id: idSchema,
   text: z.string(),
   /** What customers receive: text with the store's name and opt-out wording. */

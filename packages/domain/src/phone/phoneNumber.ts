@@ -6,9 +6,7 @@ import {
 } from 'libphonenumber-js/min';
 
 /** A national currency's ISO 4217 code starts with its country's code. EUR has no country. */
-export function getStoreCountry(store: {
-  currency: string;
-}): CountryCode | undefined {
+function getStoreCountry(store: {currency: string}): CountryCode | undefined {
   const country = store.currency.slice(0, 2);
   return isSupportedCountry(country) ? country : undefined;
 }

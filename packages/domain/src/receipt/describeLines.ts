@@ -106,12 +106,14 @@ function formatDetails(
   const taxRate = cells.taxRate.endsWith('%')
     ? `${isTaxAdded ? '+' : ''}${headers.tax} ${cells.taxRate}`
     : cells.taxRate;
-  const labelCell = (name: keyof LineCells): string =>
+  const formatLabeledCell = (name: keyof LineCells): string =>
     cells[name] && `${headers[name]} ${cells[name]}`;
   return removeEmpty([
     removeEmpty([cells.qty, cells.price]).join(' x '),
-    removeEmpty([labelCell('mrp'), labelCell('discount')]).join(', '),
-    removeEmpty([taxRate, labelCell('hsn')]).join(', '),
+    removeEmpty([formatLabeledCell('mrp'), formatLabeledCell('discount')]).join(
+      ', ',
+    ),
+    removeEmpty([taxRate, formatLabeledCell('hsn')]).join(', '),
   ]);
 }
 

@@ -34,4 +34,3 @@ export const errorResponseSchema = z.object({
   code: z.string(),
   message: z.string(),
 });
-export type ErrorResponse = z.infer<typeof errorResponseSchema>;

@@ -31,7 +31,7 @@ export type Payment = z.infer<typeof paymentSchema>;
 export const documentNumberSchema = z.string().regex(/^[A-Za-z0-9/-]{1,16}$/);
 
 /** The store as it was when the bill was made. */
-export const sellerSchema = storeProfileSchema.pick({
+const sellerSchema = storeProfileSchema.pick({
   name: true,
   taxId: true,
   state: true,
@@ -43,7 +43,7 @@ export const sellerSchema = storeProfileSchema.pick({
 export type Seller = z.infer<typeof sellerSchema>;
 
 /** The customer as they were when the bill was made. */
-export const buyerSchema = customerInputSchema.pick({
+const buyerSchema = customerInputSchema.pick({
   name: true,
   phone: true,
   address: true,

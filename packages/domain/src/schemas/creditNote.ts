@@ -10,7 +10,7 @@ import {
   paymentSchema,
 } from './bill';
 
-export const creditNoteLineSchema = billLineSchema
+const creditNoteLineSchema = billLineSchema
   .pick({
     id: true,
     itemId: true,

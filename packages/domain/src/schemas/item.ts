@@ -72,7 +72,6 @@ export const priceRuleSchema = z.object({
   minQty: stockLevelSchema,
   price: priceSchema,
 });
-export type PriceRule = z.infer<typeof priceRuleSchema>;
 
 export const variantSchema = z.object({
   productName: nameSchema,

@@ -46,7 +46,7 @@ export const CAPABILITIES = [
 export type Capability = (typeof CAPABILITIES)[number];
 
 /** An in-store EAN-13: prefix, item code, value and check digit. The value takes the remaining digits. */
-export const scaleLabelLayoutSchema = z.object({
+const scaleLabelLayoutSchema = z.object({
   prefix: z.string().regex(/^2\d?$/),
   itemDigitCount: z.int().min(3).max(6),
   valueKind: z.enum(['weight', 'price']),

@@ -51,7 +51,7 @@ export const REJECTION_CODES = [
 ] as const;
 export type RejectionCode = (typeof REJECTION_CODES)[number];
 
-export const rejectionSchema = z.object({
+const rejectionSchema = z.object({
   table: pushRequestSchema.keyof(),
   id: z.string(),
   code: z.enum(REJECTION_CODES),

@@ -1,13 +1,13 @@
 import {z} from 'zod';
 import {idSchema} from '../validation';
 
-export const MAX_CHOSEN_ITEM_COUNT = 20_000;
+export const MAX_SELECTED_ITEM_COUNT = 20_000;
 
 export const taxRateChangeSchema = z.object({
   fromTaxRateId: idSchema,
   toTaxRateId: idSchema,
   /** Absent, every item on fromTaxRateId moves. */
-  itemIds: z.array(idSchema).max(MAX_CHOSEN_ITEM_COUNT).optional(),
+  itemIds: z.array(idSchema).max(MAX_SELECTED_ITEM_COUNT).optional(),
 });
 export type TaxRateChange = z.infer<typeof taxRateChangeSchema>;
 

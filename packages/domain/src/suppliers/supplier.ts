@@ -16,7 +16,6 @@ import {
 } from '../validation';
 
 export const SUPPLIER_PAYMENT_MODES = ['cash', 'upi', 'bank', 'card'] as const;
-export type SupplierPaymentMode = (typeof SUPPLIER_PAYMENT_MODES)[number];
 
 /** name is unique within a store, ignoring letter case. */
 export const supplierProfileSchema = z.object({

@@ -10,7 +10,7 @@ import {Card} from '../Card';
 import {Column} from '../layout';
 
 export interface ConfirmDialogProps extends ConfirmPrompt {
-  onAnswer: (isConfirmed: boolean) => void;
+  onResolve: (isConfirmed: boolean) => void;
 }
 
 export function ConfirmDialog({
@@ -19,7 +19,7 @@ export function ConfirmDialog({
   confirmLabel,
   cancelLabel,
   isDestructive,
-  onAnswer,
+  onResolve,
 }: ConfirmDialogProps): ReactElement {
   const {t} = useTranslation('common');
   return (
@@ -27,7 +27,7 @@ export function ConfirmDialog({
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      onRequestClose={() => onAnswer(false)}>
+      onRequestClose={() => onResolve(false)}>
       <ScrollView
         keyboardShouldPersistTaps="handled"
         style={styles.backdrop}
@@ -41,12 +41,12 @@ export function ConfirmDialog({
             <Button
               variant={isDestructive ? 'danger' : 'primary'}
               label={confirmLabel}
-              onPress={() => onAnswer(true)}
+              onPress={() => onResolve(true)}
             />
             <Button
               variant="ghost"
               label={cancelLabel ?? t('actions.cancel')}
-              onPress={() => onAnswer(false)}
+              onPress={() => onResolve(false)}
             />
           </Column>
         </Card>

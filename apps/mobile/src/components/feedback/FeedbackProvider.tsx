@@ -79,7 +79,7 @@ export function FeedbackProvider({
           Keyboard.dismiss();
           setDialog({
             ...options,
-            onAnswer: isConfirmed => {
+            onResolve: isConfirmed => {
               setDialog(undefined);
               resolve(isConfirmed);
             },

@@ -9,8 +9,7 @@ export function OffersScreen({
   navigation,
 }: ScreenProps<'Offers'>): ReactElement {
   const {t} = useTranslation('offers');
-  const {rows, error, refetch, hasMore, isLoadingMore, loadMore} =
-    useOfferList();
+  const {rows, error, onRetry, isLoadingMore, onLoadMore} = useOfferList();
   const newOffer = {
     label: t('newOffer'),
     onPress: () => navigation.navigate('OfferRecipients'),
@@ -22,8 +21,8 @@ export function OffersScreen({
         keyExtractor={offer => offer.id}
         isLoading={!rows && !error}
         error={error}
-        onRetry={refetch}
-        onEndReached={hasMore ? loadMore : undefined}
+        onRetry={onRetry}
+        onEndReached={onLoadMore}
         isLoadingMore={isLoadingMore}
         empty={{
           icon: 'megaphone-outline',

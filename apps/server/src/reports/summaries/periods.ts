@@ -1,6 +1,7 @@
 import {
   addDaysToDate,
   countDaysBetween,
+  getStartOfMonth,
   type DateRange,
   type IsoDate,
 } from '@counterfoil/domain/dates';
@@ -23,9 +24,9 @@ function getPeriod(grain: Grain, date: IsoDate): DateRange {
         to: `${date.slice(0, 4)}-12-31`,
       };
     case 'month': {
-      const from = `${date.slice(0, 7)}-01`;
-      const nextMonth = addDaysToDate(from, 31).slice(0, 7);
-      return {from, to: addDaysToDate(`${nextMonth}-01`, -1)};
+      const from = getStartOfMonth(date);
+      const nextMonthStart = getStartOfMonth(addDaysToDate(from, 31));
+      return {from, to: addDaysToDate(nextMonthStart, -1)};
     }
     case 'day':
       return {from: date, to: date};
@@ -51,7 +52,7 @@ export function splitIntoPeriods(
   today: IsoDate,
   [grain = 'day', ...finerGrains]: readonly Grain[] = GRAINS,
 ): SignedPeriod[] {
-  const splitFiner = (from: IsoDate, to: IsoDate): SignedPeriod[] =>
+  const splitSubrange = (from: IsoDate, to: IsoDate): SignedPeriod[] =>
     splitIntoPeriods({from, to}, today, finerGrains);
   const periods: SignedPeriod[] = [];
   let {from} = range;
@@ -64,11 +65,13 @@ export function splitIntoPeriods(
     ) {
       periods.push(
         {grain, start: period.from, sign: 1},
-        ...splitFiner(period.from, addDaysToDate(from, -1)).map(negatePeriod),
-        ...splitFiner(addDaysToDate(to, 1), period.to).map(negatePeriod),
+        ...splitSubrange(period.from, addDaysToDate(from, -1)).map(
+          negatePeriod,
+        ),
+        ...splitSubrange(addDaysToDate(to, 1), period.to).map(negatePeriod),
       );
     } else {
-      periods.push(...splitFiner(from, to));
+      periods.push(...splitSubrange(from, to));
     }
     from = addDaysToDate(to, 1);
   }

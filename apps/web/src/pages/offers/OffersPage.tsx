@@ -17,7 +17,7 @@ import {
 
 export function OffersPage(): ReactElement {
   const {t} = useTranslation('offers');
-  const {refetch, loadMore, ...list} = useOfferList();
+  const list = useOfferList();
   const columns: Column<OfferView>[] = [
     {
       id: 'text',
@@ -56,8 +56,6 @@ export function OffersPage(): ReactElement {
         columns={columns}
         getRowKey={offer => offer.id}
         getRowLink={offer => `/offers/${offer.id}`}
-        onRetry={refetch}
-        onLoadMore={loadMore}
         empty={
           <EmptyState
             icon={IoMegaphoneOutline}

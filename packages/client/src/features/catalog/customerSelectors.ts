@@ -3,7 +3,7 @@ import {
   normalizeCustomerQuery,
   type SearchOptions,
 } from '@counterfoil/domain/search';
-import {countRows, getRow, type Table} from '../../replica';
+import {getRow, type Table} from '../../replica';
 import type {RootState} from '../../store';
 import {getCustomersByPhone, getCustomerSearchIndex} from './catalogIndexes';
 import {createListSelector, createSearchSelector} from './createListSelector';
@@ -38,10 +38,6 @@ export function selectCustomerById(
   return customer?.mergedIntoId
     ? (selectCustomerById(state, customer.mergedIntoId) ?? customer)
     : customer;
-}
-
-export function selectCustomerCount(state: RootState): number {
-  return countRows(selectCustomerTable(state));
 }
 
 /** phone is in E.164 form. */

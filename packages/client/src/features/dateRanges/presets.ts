@@ -1,5 +1,6 @@
 import {
   addDaysToDate,
+  getStartOfMonth,
   type DateRange,
   type IsoDate,
 } from '@counterfoil/domain/dates';
@@ -15,7 +16,7 @@ export const DATE_RANGE_PRESETS = [
 export type DateRangePreset = (typeof DATE_RANGE_PRESETS)[number];
 
 function getMonthToDate(date: IsoDate): DateRange {
-  return {from: `${date.slice(0, 7)}-01`, to: date};
+  return {from: getStartOfMonth(date), to: date};
 }
 
 export function getPresetRange(

@@ -95,8 +95,8 @@ function sendIfReady(billId: string): AppThunk<Promise<void>> {
         }),
       );
       dispatch(smsProgressed({billId, smsState}));
-    } catch (thrown) {
-      const error = toApiError(thrown);
+    } catch (cause) {
+      const error = toApiError(cause);
       // A second browser tab stores no queue, so it must not promise to send later.
       const canQueue = isTemporary(error) && selectIsWriter(getState());
       const smsState = canQueue ? 'queued' : 'failed';

@@ -6,7 +6,7 @@ import {createFormatters, type Formatters} from './createFormatters';
 
 const DEFAULT_CURRENCY = 'INR';
 
-export const selectFormatters = createSelector(
+const selectFormatters = createSelector(
   [
     selectLanguage,
     (state: RootState) => selectStore(state)?.currency ?? DEFAULT_CURRENCY,

@@ -65,7 +65,7 @@ export function useImportReview(
   const {t} = useTranslation(['importing', 'common']);
   const formatters = useFormatters();
   const validateValue = useValidateValue();
-  const {settings, answers, choices, columnChoices} = useImportSettings(file);
+  const {settings, overrides, choices, columnChoices} = useImportSettings(file);
   const [priceText, setPriceText] = useState('');
   const defaultPrice = validateValue(priceSchema.optional(), priceText);
   const request = {
@@ -84,7 +84,7 @@ export function useImportReview(
   const questions: ImportChoice[] = listOpenSettings(preview).map(name => ({
     ...choices[name],
     hint: t(`questions.${name}`),
-    ...(!(name in answers) && {
+    ...(!(name in overrides) && {
       value: '',
       emptyLabel: t('common:fields.choose'),
     }),

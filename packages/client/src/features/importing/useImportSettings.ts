@@ -28,7 +28,7 @@ type SettingName = Exclude<keyof ImportSettings, 'mapping' | 'defaultPrice'>;
 interface ImportSettingsState {
   settings: ImportSettings;
   /** The settings that the owner chose, as opposed to the suggested ones. */
-  answers: Partial<ImportSettings>;
+  overrides: Partial<ImportSettings>;
   choices: Record<SettingName, ImportChoice>;
   columnChoices: ImportChoice[];
 }
@@ -53,8 +53,8 @@ export function useImportSettings(file: UploadedImport): ImportSettingsState {
   const {t} = useTranslation(['importing', 'common']);
   const store = useCurrentStore();
   const taxRates = useAppSelector(selectTaxRates);
-  const [answers, setAnswers] = useState<Partial<ImportSettings>>({});
-  const settings = {...file.settings, ...answers};
+  const [overrides, setOverrides] = useState<Partial<ImportSettings>>({});
+  const settings = {...file.settings, ...overrides};
   const isIndia = isIndianStore(store);
 
   function createChoice<Name extends SettingName>(
@@ -69,7 +69,7 @@ export function useImportSettings(file: UploadedImport): ImportSettingsState {
       onChange: text => {
         const option = options.find(([value]) => String(value) === text);
         if (option) {
-          setAnswers(previous => ({...previous, [name]: option[0]}));
+          setOverrides(previous => ({...previous, [name]: option[0]}));
         }
       },
     };
@@ -89,7 +89,7 @@ export function useImportSettings(file: UploadedImport): ImportSettingsState {
       })),
       value: String(columnIndex ?? ''),
       onChange: value =>
-        setAnswers(previous => ({
+        setOverrides(previous => ({
           ...previous,
           mapping: value
             ? {...otherFields, [field]: Number(value)}
@@ -105,7 +105,7 @@ export function useImportSettings(file: UploadedImport): ImportSettingsState {
   ]);
   return {
     settings,
-    answers,
+    overrides,
     choices: {
       amountUnit: createChoice('amountUnit', [
         ['major', isIndia ? t('settings.rupees') : store.currency],

@@ -104,7 +104,7 @@ export function useOfferForm(selectedIds: Iterable<string>): OfferForm {
     settings?.dlt ?? null,
   );
   const totalSegmentCount = segmentCount * customerIds.length;
-  const passesDailyLimit =
+  const exceedsDailyLimit =
     settings &&
     settings.segmentCountToday + totalSegmentCount >
       getSegmentLimit(settings.dailySegmentLimit, 'offer');
@@ -128,7 +128,7 @@ export function useOfferForm(selectedIds: Iterable<string>): OfferForm {
       ? [getErrorMessage({code: refusal})]
       : removeEmpty([
           isOutsideHours && t('pauses.promotionalHours'),
-          passesDailyLimit && t('pauses.dailyLimit'),
+          exceedsDailyLimit && t('pauses.dailyLimit'),
         ]),
     createdOfferId,
     hasRecipients: customerIds.length > 0,

@@ -7,6 +7,7 @@ import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDeliveryErrorMessage, type StatusMessage} from '../delivery';
 import {useFormatters} from '../formatting';
+import {usePagedRows, type PagedRows} from '../paging';
 import type {Confirm} from '../prompts';
 import {offersApi} from './offersApi';
 
@@ -39,15 +40,6 @@ export interface OfferView extends OfferSummary {
 export interface RecipientView extends OfferRecipient {
   reason: string | null;
   badge: StateBadge;
-}
-
-export interface OfferList {
-  rows: OfferView[] | undefined;
-  error: unknown;
-  refetch: () => void;
-  hasMore: boolean;
-  isLoadingMore: boolean;
-  loadMore: () => void;
 }
 
 export interface OfferDetail {
@@ -116,22 +108,14 @@ function getQueryOptions(offers: (OfferSummary | undefined)[] = []): {
   };
 }
 
-export function useOfferList(): OfferList {
+export function useOfferList(): PagedRows<OfferView> {
   const describeOffer = useDescribeOffer();
   const {data} = offersApi.endpoints.getOffers.useInfiniteQueryState();
   const offers = data?.pages.flatMap(page => page.rows);
-  const query = offersApi.useGetOffersInfiniteQuery(
-    undefined,
-    getQueryOptions(offers),
+  const list = usePagedRows(
+    offersApi.useGetOffersInfiniteQuery(undefined, getQueryOptions(offers)),
   );
-  return {
-    rows: offers?.map(describeOffer),
-    error: query.error,
-    refetch: () => void query.refetch(),
-    hasMore: query.hasNextPage,
-    isLoadingMore: query.isFetchingNextPage,
-    loadMore: () => void query.fetchNextPage(),
-  };
+  return {...list, rows: list.rows?.map(describeOffer)};
 }
 
 function useRecipientViews(

@@ -19,7 +19,7 @@ import {selectCustomerById} from '../catalog';
 import {
   getCounterFields,
   requireStore,
-  takeDocumentNumber,
+  allocateDocumentNumber,
 } from './counterRecords';
 import {parseRow, queueRecords, type OutboxTransaction} from './queueRecords';
 
@@ -73,7 +73,11 @@ export function addBill(
       draft.lines.map(line => ({...line, id: createId(), billId})),
     ),
     id: billId,
-    billNo: takeDocumentNumber(transaction, 'nextBillSeq', store.billPrefix),
+    billNo: allocateDocumentNumber(
+      transaction,
+      'nextBillSeq',
+      store.billPrefix,
+    ),
     customerId: customer?.id ?? draft.customerId ?? null,
     placeOfSupply: draft.placeOfSupply ?? parties.placeOfSupply,
     businessDate: getLocalDate(now, store.timeZone),

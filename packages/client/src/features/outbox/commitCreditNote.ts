@@ -16,7 +16,7 @@ import {addBill, type BillDraft} from './commitBill';
 import {
   getCounterFields,
   requireStore,
-  takeDocumentNumber,
+  allocateDocumentNumber,
 } from './counterRecords';
 import {parseRow, queueRecords, type OutboxTransaction} from './queueRecords';
 import {selectLocalBillById, selectRecordById} from './recordSelectors';
@@ -57,7 +57,7 @@ function addCreditNote(
     ...draft,
     ...getCounterFields(transaction),
     id: draft.id ?? createId(),
-    noteNo: takeDocumentNumber(
+    noteNo: allocateDocumentNumber(
       transaction,
       'nextCreditNoteSeq',
       CREDIT_NOTE_PREFIX,

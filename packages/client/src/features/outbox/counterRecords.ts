@@ -46,7 +46,7 @@ export function getCounterFields({
 }
 
 /** Returns the next number of a sequence, and advances the sequence in transaction. */
-export function takeDocumentNumber(
+export function allocateDocumentNumber(
   transaction: OutboxTransaction,
   sequenceName: 'nextBillSeq' | 'nextCreditNoteSeq',
   prefix: string,

@@ -2,7 +2,6 @@ export * from './changeLanguage';
 export {
   selectLanguage,
   selectThemePreference,
-  THEME_PREFERENCES,
   themeChanged,
   type ThemePreference,
 } from './preferencesSlice';

@@ -1,8 +1,7 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import {DEFAULT_LANGUAGE, type Language} from '../../locales';
 
-export const THEME_PREFERENCES = ['dark', 'light', 'system'] as const;
-export type ThemePreference = (typeof THEME_PREFERENCES)[number];
+export type ThemePreference = 'dark' | 'light' | 'system';
 
 export interface PreferencesState {
   language: Language;

@@ -1,6 +1,7 @@
 import {
   addDaysToDate,
   countDaysBetween,
+  getStartOfMonth,
   type DateRange,
 } from '@counterfoil/domain/dates';
 import {
@@ -142,7 +143,7 @@ export function createTimelineChart(
     date && date <= lastDate;
     date = addDaysToDate(date, 1)
   ) {
-    const period = isMonthly ? `${date.slice(0, 7)}-01` : date;
+    const period = isMonthly ? getStartOfMonth(date) : date;
     amountsByPeriod.set(
       period,
       addDecimals(

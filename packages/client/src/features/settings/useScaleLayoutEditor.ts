@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import type {SelectOption} from './storeFields';
 
 const ITEM_DIGIT_COUNTS = [3, 4, 5, 6];
-const DECIMAL_PLACE_COUNTS = [0, 1, 2, 3];
+const FRACTION_DIGIT_COUNTS = [0, 1, 2, 3];
 
 interface LayoutSelect {
   label: string;
@@ -71,7 +71,7 @@ export function useScaleLayoutEditor(
           createSelect(layout, 'valueKind', ['weight', 'price'], kind =>
             t(`scale.${kind}`),
           ),
-          createSelect(layout, 'decimalPlaces', DECIMAL_PLACE_COUNTS),
+          createSelect(layout, 'decimalPlaces', FRACTION_DIGIT_COUNTS),
         ],
         remove: otherLayouts.length > 0 ? () => onChange(otherLayouts) : null,
       };

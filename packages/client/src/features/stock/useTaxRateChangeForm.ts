@@ -2,7 +2,7 @@ import {isPriceAboveMrp} from '@counterfoil/domain/billing';
 import {isIndianStore} from '@counterfoil/domain/india';
 import type {Item} from '@counterfoil/domain/schemas';
 import {
-  MAX_CHOSEN_ITEM_COUNT,
+  MAX_SELECTED_ITEM_COUNT,
   taxRateChangeSchema,
   type TaxRateChange,
 } from '@counterfoil/domain/stock';
@@ -68,7 +68,7 @@ export function useTaxRateChangeForm(
       await dispatch(syncNow());
       const {movedItemCount} = await changeTaxRate({
         ...rates,
-        itemIds: isNarrowed ? chosenItems.map(item => item.id) : undefined,
+        itemIds: isNarrowed ? selectedItems.map(item => item.id) : undefined,
       }).unwrap();
       onSaved(t('rateChange.moved', {count: movedItemCount}));
     },
@@ -81,13 +81,14 @@ export function useTaxRateChangeForm(
     () => filterItems(allItems, fromTaxRateId, query),
     [allItems, fromTaxRateId, query],
   );
-  const chosenItems = items.filter(item => !excludedIds.has(item.id));
-  const isNarrowed = query.trim() !== '' || chosenItems.length < items.length;
-  const isTooLarge = isNarrowed && chosenItems.length > MAX_CHOSEN_ITEM_COUNT;
+  const selectedItems = items.filter(item => !excludedIds.has(item.id));
+  const isNarrowed = query.trim() !== '' || selectedItems.length < items.length;
+  const isTooLarge =
+    isNarrowed && selectedItems.length > MAX_SELECTED_ITEM_COUNT;
   const taxPercent = useAppSelector(state =>
     selectChargedTaxPercent(state, toTaxRateId),
   );
-  const aboveMrpCount = chosenItems.filter(
+  const aboveMrpCount = selectedItems.filter(
     ({price, priceIncludesTax, mrp}) =>
       !priceIncludesTax &&
       isPriceAboveMrp({unitPrice: price, priceIncludesTax, taxPercent}, mrp),
@@ -114,9 +115,9 @@ export function useTaxRateChangeForm(
       fromTaxRateId ? 'rateChange.noItems' : 'rateChange.chooseRate',
     ),
     warning: isTooLarge
-      ? t('rateChange.tooMany', {limit: MAX_CHOSEN_ITEM_COUNT})
+      ? t('rateChange.tooMany', {limit: MAX_SELECTED_ITEM_COUNT})
       : mrpWarning,
-    canSubmit: chosenItems.length > 0 && !isTooLarge,
-    submitLabel: t('rateChange.submit', {count: chosenItems.length}),
+    canSubmit: selectedItems.length > 0 && !isTooLarge,
+    submitLabel: t('rateChange.submit', {count: selectedItems.length}),
   };
 }

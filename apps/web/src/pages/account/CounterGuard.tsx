@@ -8,7 +8,7 @@ import {CounterPicker} from './CounterPicker';
 import {TakeoverPrompt} from './TakeoverPrompt';
 
 /** Renders its page once this tab holds the writer lock and has a counter. */
-export function CounterGate(): ReactElement {
+export function CounterGuard(): ReactElement {
   const {t} = useTranslation('settings');
   const isWriter = useAppSelector(selectIsWriter);
   const hasCounter = useAppSelector(selectSessionStage) === 'ready';

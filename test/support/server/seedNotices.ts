@@ -23,7 +23,7 @@ export async function addCustomersWithOnePhone(shop: TestStore) {
 }
 
 /** Pushes the conflicts that offline devices can cause, so that the store gets one notice of each sync kind. */
-export async function causeNotices(shop: TestStore) {
+export async function seedNotices(shop: TestStore) {
   const {owner, addItem, addSale} = shop;
   const item = await addItemsWithOneCode(shop);
   const lines = [{item}];

@@ -7,7 +7,7 @@ import {NotFoundPage} from '../shell/NotFoundPage';
 import {canOpenPage, type PageRoute} from './pageRoute';
 import {useSidebarLinks} from './useSidebarLinks';
 
-export function PageGate({route}: {route: PageRoute}): ReactElement {
+export function PageGuard({route}: {route: PageRoute}): ReactElement {
   const role = useAppSelector(selectRole);
   const store = useCurrentStore();
   return canOpenPage(route, role, store) ? <Outlet /> : <NotFoundPage />;
