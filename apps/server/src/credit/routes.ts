@@ -17,6 +17,7 @@ import type {RoutePlugin} from '../context';
 import {CSV_TYPE, sendDownload} from '../exports/download';
 import {idParamsSchema, type Actor} from '../http';
 import {readPage} from '../http/readPage';
+import {hasOrderedDates} from '../http/schemas';
 import {sendPdf} from '../pdf';
 import {renderDocumentPdf} from '../receipt/renderDocumentPdf';
 import {getStoreRow} from '../stores/repository';
@@ -43,10 +44,7 @@ const statementRequestSchemas = {
   params: idParamsSchema,
   querystring: z
     .object({from: dateSchema, to: dateSchema})
-    .refine(({from, to}) => from <= to, {
-      path: ['from'],
-      message: 'must not be after "to"',
-    }),
+    .check(hasOrderedDates),
 };
 
 const ageingKeySchema = z.object({

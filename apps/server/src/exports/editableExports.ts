@@ -1,7 +1,11 @@
 import type {CsvCell} from '@counterfoil/domain/csv';
 import type {ImportKind} from '@counterfoil/domain/importing';
 import {findIndianState} from '@counterfoil/domain/india';
-import {toDecimal, type Decimal} from '@counterfoil/domain/money';
+import {
+  padDecimalPlaces,
+  toDecimal,
+  type Decimal,
+} from '@counterfoil/domain/money';
 import type {Buyer} from '@counterfoil/domain/schemas';
 import type {Db} from '../database';
 import {EXPORT_FETCH_SIZE, generateCsv, type TextChunks} from './download';
@@ -15,10 +19,7 @@ function formatYesNo(value: boolean): string {
 
 /** Always shows a decimal point, so that the importer can tell the file's separator. */
 function formatAmount(amount: Decimal | null | undefined): CsvCell {
-  const [integerDigits, fractionDigits = ''] = amount
-    ? toDecimal(amount).split('.')
-    : [];
-  return integerDigits && `${integerDigits}.${fractionDigits.padEnd(2, '0')}`;
+  return amount && padDecimalPlaces(toDecimal(amount));
 }
 
 function generateFile<Row extends {id: string}>(

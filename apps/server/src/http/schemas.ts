@@ -1,3 +1,4 @@
+import type {DateRange} from '@counterfoil/domain/dates';
 import {idSchema} from '@counterfoil/domain/validation';
 import {z} from 'zod';
 
@@ -5,3 +6,8 @@ export const idParamsSchema = z.object({id: idSchema});
 
 /** The response schema of a route that answers 204. */
 export const NO_CONTENT = {204: z.undefined().describe('No content')};
+
+export const hasOrderedDates = z.refine<Partial<DateRange>>(
+  ({from, to}) => !from || !to || from <= to,
+  {path: ['from'], message: 'must not be after "to"'},
+);

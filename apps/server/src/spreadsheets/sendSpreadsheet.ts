@@ -1,15 +1,10 @@
 import type {SpreadsheetFormat} from '@counterfoil/domain/accounting';
-import type {Decimal} from '@counterfoil/domain/money';
+import {padDecimalPlaces} from '@counterfoil/domain/money';
 import type {FastifyReply} from 'fastify';
 import {CSV_TYPE, generateCsv, sendDownload} from '../exports/download';
 import {createXlsxStream} from './createXlsxStream';
 import type {Sheet} from './Sheet';
 import {XLSX_TYPE} from './xlsxParts';
-
-function padDecimalPlaces(amount: Decimal): string {
-  const [integerDigits, fractionDigits = ''] = amount.split('.');
-  return `${integerDigits}.${fractionDigits.padEnd(2, '0')}`;
-}
 
 function generateSheetCsv<Row>({
   columns,

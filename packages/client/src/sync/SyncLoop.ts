@@ -1,5 +1,4 @@
 import {coalesceCalls} from '../concurrency';
-import {getCurrentTime} from '../features/session';
 import type {Clock, CrashReporter, Unsubscribe} from '../platform';
 import {redactError, toApiError} from '../services';
 import {selectIsWriter, type AppStore, type AppThunk} from '../store';
@@ -92,7 +91,7 @@ export class SyncLoop {
     try {
       const acceptedCount = await dispatch(synchronize({retriesDeferred}));
       const hasChanged = getState().replica.data.checkpoint !== checkpoint;
-      dispatch(syncCompleted({completedAt: dispatch(getCurrentTime())}));
+      dispatch(syncCompleted());
       const areQueriesStale =
         acceptedCount > 0 ||
         this.failureCount > 0 ||

@@ -1,9 +1,3 @@
 export * from './syncNow';
-export {
-  selectIsOnline,
-  selectLastSyncedAt,
-  selectSyncStatus,
-  syncCompleted,
-  type SyncStatus,
-} from './syncSlice';
+export {selectIsOnline, selectSyncStatus, type SyncStatus} from './syncSlice';
 export * from './useSyncSummary';

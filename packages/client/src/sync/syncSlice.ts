@@ -9,7 +9,6 @@ export interface SyncState {
   isSyncing: boolean;
   /** The code of the error that ended the last sync, or null if it succeeded. */
   failureCode: string | null;
-  lastSyncedAt: string | null;
   /** The server's time minus the device's. */
   clockOffsetMs: number;
 }
@@ -19,7 +18,6 @@ const initialState: SyncState = {
   isForeground: true,
   isSyncing: false,
   failureCode: null,
-  lastSyncedAt: null,
   clockOffsetMs: 0,
 };
 
@@ -39,10 +37,9 @@ export const syncSlice = createSlice({
     syncStarted(state) {
       state.isSyncing = true;
     },
-    syncCompleted(state, {payload}: PayloadAction<{completedAt: string}>) {
+    syncCompleted(state) {
       state.isSyncing = false;
       state.failureCode = null;
-      state.lastSyncedAt = payload.completedAt;
     },
     syncFailed(state, {payload}: PayloadAction<{code: string}>) {
       state.isSyncing = false;
@@ -51,7 +48,6 @@ export const syncSlice = createSlice({
   },
   selectors: {
     selectIsOnline: state => state.isOnline,
-    selectLastSyncedAt: state => state.lastSyncedAt,
     selectSyncStatus({isOnline, isSyncing, failureCode}): SyncStatus {
       if (!isOnline || failureCode === 'NETWORK') {
         return 'offline';
@@ -72,5 +68,4 @@ export const {
   syncCompleted,
   syncFailed,
 } = syncSlice.actions;
-export const {selectIsOnline, selectLastSyncedAt, selectSyncStatus} =
-  syncSlice.selectors;
+export const {selectIsOnline, selectSyncStatus} = syncSlice.selectors;

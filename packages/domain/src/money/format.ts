@@ -44,3 +44,9 @@ export function formatMoney(
     fixed || fractionDigits ? `.${fractionDigits.padEnd(2, '0')}` : '';
   return `${value.lt(0) ? '-' : ''}${symbol}${integerDigits.replace(boundary, ',')}${fraction}`;
 }
+
+/** Adds zeros up to 2 decimal places, and never rounds. */
+export function padDecimalPlaces(amount: Decimal): string {
+  const [integerDigits, fractionDigits = ''] = amount.split('.');
+  return `${integerDigits}.${fractionDigits.padEnd(2, '0')}`;
+}

@@ -13,7 +13,7 @@ export function AgeingScreen(): ReactElement {
   const {t} = useTranslation(['credit', 'common']);
   const [column, setColumn] = useState<AgeingColumn>('balance');
   const {list, totals, columnOptions, notice, emptyTitle} = useAgeing(column);
-  const {shareDownload, isDownloading} = useShareDownload();
+  const {download, isDownloading} = useShareDownload();
   const hasRows = Boolean(list.rows?.length);
 
   return (
@@ -33,7 +33,7 @@ export function AgeingScreen(): ReactElement {
             icon="share-outline"
             label={t('common:actions.exportCsv')}
             isLoading={isDownloading}
-            onPress={() => shareDownload(AGEING_CSV_REQUEST)}
+            onPress={() => download(AGEING_CSV_REQUEST)}
           />
         )
       }>

@@ -43,7 +43,7 @@ export function CustomerStatementScreen({
               icon="download-outline"
               label={t('common:actions.exportCsv')}
               disabled={csv.isDownloading}
-              onPress={() => csv.shareDownload(outputs.getFileRequest('csv'))}
+              onPress={() => csv.download(outputs.getFileRequest('csv'))}
             />
             <PrintIconButton getContent={outputs.getContent} />
           </>
@@ -64,7 +64,7 @@ export function CustomerStatementScreen({
               icon="document-text-outline"
               label={t('delivery:actions.sharePdf')}
               isLoading={pdf.isDownloading}
-              onPress={() => pdf.shareDownload(outputs.getFileRequest('pdf'))}
+              onPress={() => pdf.download(outputs.getFileRequest('pdf'))}
             />
           </Row>
         )

@@ -5,5 +5,6 @@ export {useGetSmsSettingsQuery} from './smsApi';
 export * from './useBillSms';
 export * from './useDeliveryErrorMessage';
 export * from './useDuesReminder';
+export * from './useFileDownload';
 export * from './useSmsSettingsForm';
 export * from './useUpiQrCode';

@@ -1,2 +1,3 @@
 export * from './createFormatters';
+export * from './displayValues';
 export * from './useFormatters';

@@ -9,7 +9,7 @@ import {Icon, ListRow, RowGroup, Section} from '../../../components';
 import {useShareDownload} from '../../delivery';
 
 function ExportRow({option}: {option: ExportOption}): ReactElement {
-  const {shareDownload, isDownloading} = useShareDownload();
+  const {download, isDownloading} = useShareDownload();
   return (
     <ListRow
       title={option.label}
@@ -22,7 +22,7 @@ function ExportRow({option}: {option: ExportOption}): ReactElement {
         )
       }
       disabled={isDownloading}
-      onPress={() => shareDownload(option.request)}
+      onPress={() => download(option.request)}
     />
   );
 }
