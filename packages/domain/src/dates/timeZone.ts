@@ -1,5 +1,6 @@
-import {formatInTimeZone} from 'date-fns-tz/formatInTimeZone';
+import {formatISO} from 'date-fns/formatISO';
 import {fromZonedTime} from 'date-fns-tz/fromZonedTime';
+import {toZonedTime} from 'date-fns-tz/toZonedTime';
 import type {IsoDate} from './isoDate';
 
 /** Returns the calendar date of an instant in the store's time zone. */
@@ -7,7 +8,9 @@ export function getLocalDate(
   instant: Date | string | number,
   timeZone: string,
 ): IsoDate {
-  return formatInTimeZone(new Date(instant), timeZone, 'yyyy-MM-dd');
+  return formatISO(toZonedTime(new Date(instant), timeZone), {
+    representation: 'date',
+  });
 }
 
 export function getStartOfLocalDate(date: IsoDate, timeZone: string): Date {

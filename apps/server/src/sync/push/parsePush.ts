@@ -5,6 +5,7 @@ import {
   creditNoteInputSchema,
   customerEntrySchema,
   customerInputSchema,
+  isOwnerOnlyEntry,
   itemInputSchema,
   MAX_LINES_PER_BILL,
   shiftEntrySchema,
@@ -132,8 +133,8 @@ function parseAdjustment(row: unknown, role: Role): StockMove {
 
 function parseCustomerEntry(row: unknown, role: Role): CustomerEntry {
   const entry = parseRow(customerEntrySchema, row);
-  if (entry.kind === 'opening') {
-    requireOwner(role, 'opening balances');
+  if (isOwnerOnlyEntry(entry)) {
+    requireOwner(role, 'opening balances and refunds');
   }
   return entry;
 }
