@@ -2,8 +2,6 @@ import axe from 'axe-core';
 import type {Locator, Page} from 'playwright-core';
 import {waitUntil, type TestServer} from '../server';
 
-const SCANNER_KEY_INTERVAL_SECONDS = 0.005;
-
 export function clickButton(parent: Page | Locator, name: string) {
   return parent.getByRole('button', {name, exact: true}).click();
 }
@@ -38,15 +36,23 @@ export async function openPath(page: Page, path: string) {
 }
 
 /** Sends code and Enter as a keyboard scanner does. The timestamps are explicit, so machine load cannot change the timing. */
-export async function scanWithKeyboard(page: Page, code: string) {
+export async function scanWithKeyboard(
+  page: Page,
+  code: string,
+  {intervalMs = 5, enterCount = 1} = {},
+) {
   const session = await page.context().newCDPSession(page);
   const keys = [
     ...Array.from(code, key => ({key, text: key})),
-    {key: 'Enter', text: '\r', windowsVirtualKeyCode: 13},
+    ...Array(enterCount).fill({
+      key: 'Enter',
+      text: '\r',
+      windowsVirtualKeyCode: 13,
+    }),
   ];
   const startSeconds = Date.now() / 1000;
   for (const [index, key] of keys.entries()) {
-    const timestamp = startSeconds + index * SCANNER_KEY_INTERVAL_SECONDS;
+    const timestamp = startSeconds + (index * intervalMs) / 1000;
     await session.send('Input.dispatchKeyEvent', {
       type: 'keyDown',
       timestamp,

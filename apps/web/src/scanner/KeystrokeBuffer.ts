@@ -1,13 +1,22 @@
-const MIN_CODE_LENGTH = 4;
+/** A person can roll over fewer keys than this at a scanner's speed, so a shorter code needs more evidence. */
+const MIN_LONG_CODE_LENGTH = 4;
+const MIN_PAUSE_BEFORE_SHORT_CODE_MS = 500;
 const MAX_AVERAGE_INTERVAL_MS = 35;
 /** Allows for a Bluetooth scanner, which delivers keystrokes in uneven packets. */
-const MAX_INTERVAL_MS = 120;
+export const MAX_INTERVAL_MS = 120;
+
+interface KeySequence {
+  text: string;
+  /** "ambiguous" is a slow scanner or very fast typing. */
+  source: 'scanner' | 'ambiguous' | 'typing';
+}
 
 /** Tells a keyboard scanner's keystrokes from typing by their timing. */
 export class KeystrokeBuffer {
   private text = '';
   private firstTimeMs = 0;
   private lastTimeMs = 0;
+  private followsTyping = false;
 
   /** Whether a key at `timeMs` continues the buffered sequence. */
   isContinuedAt(timeMs: number): boolean {
@@ -16,6 +25,9 @@ export class KeystrokeBuffer {
 
   appendCharacter(character: string, timeMs: number): void {
     if (!this.isContinuedAt(timeMs)) {
+      this.followsTyping =
+        this.text !== '' &&
+        timeMs - this.lastTimeMs < MIN_PAUSE_BEFORE_SHORT_CODE_MS;
       this.text = '';
       this.firstTimeMs = timeMs;
     }
@@ -23,16 +35,27 @@ export class KeystrokeBuffer {
     this.lastTimeMs = timeMs;
   }
 
-  /** Empties the buffer at a terminator key. Returns its text if a scanner sent it, else null. */
-  consumeScannedText(timeMs: number): string | null {
-    const {text} = this;
-    const averageIntervalMs =
-      (this.lastTimeMs - this.firstTimeMs) / (text.length - 1);
-    const isScan =
-      this.isContinuedAt(timeMs) &&
-      text.length >= MIN_CODE_LENGTH &&
-      averageIntervalMs <= MAX_AVERAGE_INTERVAL_MS;
+  /** Empties the buffer at a terminator key. */
+  consumeSequence(timeMs: number): KeySequence {
+    const sequence = {text: this.text, source: this.detectSource(timeMs)};
     this.text = '';
-    return isScan ? text : null;
+    return sequence;
+  }
+
+  private detectSource(terminatorTimeMs: number): KeySequence['source'] {
+    const {length} = this.text;
+    const isShort = length < MIN_LONG_CODE_LENGTH;
+    if (
+      !this.isContinuedAt(terminatorTimeMs) ||
+      (isShort && this.followsTyping)
+    ) {
+      return 'typing';
+    }
+    const averageIntervalMs = isShort
+      ? (terminatorTimeMs - this.firstTimeMs) / length
+      : (this.lastTimeMs - this.firstTimeMs) / (length - 1);
+    return averageIntervalMs <= MAX_AVERAGE_INTERVAL_MS
+      ? 'scanner'
+      : 'ambiguous';
   }
 }

@@ -1,23 +1,35 @@
 import type {ScannedCode} from '@counterfoil/domain/barcodes';
 import {useEffectEvent, useLayoutEffect} from 'react';
 import {captureFieldState} from './captureFieldState';
-import {KeystrokeBuffer} from './KeystrokeBuffer';
+import {KeystrokeBuffer, MAX_INTERVAL_MS} from './KeystrokeBuffer';
 
 type ScanListener = (code: ScannedCode) => void;
+
+interface KeyboardScannerOptions {
+  /** For a step where Enter cannot be undone: also drops an Enter that a slow scanner may have sent, and a scanner's second Enter. */
+  isEnterGuarded?: boolean;
+}
+
+interface Subscription {
+  onScan: ScanListener;
+  isEnterGuarded(): boolean;
+}
 
 const TERMINATOR_KEYS = ['Enter', 'Tab'];
 const GS1_GROUP_SEPARATOR = '\x1d';
 
-const listeners: ScanListener[] = [];
+const subscriptions: Subscription[] = [];
 const buffer = new KeystrokeBuffer();
 let restoreField: (() => void) | null = null;
+let guardedTerminatorTimeMs = -Infinity;
 
 function getTypedCharacter({
   key,
   ctrlKey,
   metaKey,
+  altKey,
 }: KeyboardEvent): string | null {
-  if (ctrlKey || metaKey) {
+  if (ctrlKey || metaKey || altKey) {
     return key === ']' ? GS1_GROUP_SEPARATOR : null;
   }
   // Chrome's autofill sends a keydown event without a key.
@@ -40,11 +52,19 @@ function handleCharacter(event: KeyboardEvent, character: string): void {
 }
 
 function handleTerminator(event: KeyboardEvent): void {
-  const text = buffer.consumeScannedText(event.timeStamp);
-  if (text !== null) {
+  const subscription = subscriptions.at(-1);
+  const {text, source} = buffer.consumeSequence(event.timeStamp);
+  const isRepeated =
+    event.timeStamp - guardedTerminatorTimeMs <= MAX_INTERVAL_MS;
+  const isDropped =
+    subscription?.isEnterGuarded() && (source !== 'typing' || isRepeated);
+  guardedTerminatorTimeMs = isDropped ? event.timeStamp : -Infinity;
+  if (isDropped || source === 'scanner') {
     consumeEvent(event);
+  }
+  if (source === 'scanner') {
     restoreField?.();
-    listeners.at(-1)?.({value: text, symbology: 'unknown'});
+    subscription?.onScan({value: text, symbology: 'unknown'});
   }
 }
 
@@ -65,19 +85,24 @@ function handleKeyDown(event: KeyboardEvent): void {
 export function useKeyboardScanner(
   onScan: ScanListener,
   isEnabled = true,
+  {isEnterGuarded = false}: KeyboardScannerOptions = {},
 ): void {
   const reportScan = useEffectEvent(onScan);
+  const getIsEnterGuarded = useEffectEvent(() => isEnterGuarded);
   // useEffect runs after the paint, and would miss a scan that starts as the page appears.
   useLayoutEffect(() => {
     if (!isEnabled) {
       return;
     }
-    const listener: ScanListener = code => reportScan(code);
-    listeners.push(listener);
+    const subscription: Subscription = {
+      onScan: code => reportScan(code),
+      isEnterGuarded: () => getIsEnterGuarded(),
+    };
+    subscriptions.push(subscription);
     window.addEventListener('keydown', handleKeyDown, {capture: true});
     return () => {
-      listeners.splice(listeners.indexOf(listener), 1);
-      if (listeners.length === 0) {
+      subscriptions.splice(subscriptions.indexOf(subscription), 1);
+      if (subscriptions.length === 0) {
         window.removeEventListener('keydown', handleKeyDown, {capture: true});
       }
     };
