@@ -1,2 +1,3 @@
 export {CameraScannerDialog} from './CameraScannerDialog';
+export {useIsScanInProgress} from './useIsScanInProgress';
 export {useKeyboardScanner} from './useKeyboardScanner';

@@ -19,6 +19,8 @@ interface ComboboxProps<Entry> extends Omit<
   renderOption: (option: Entry) => ReactNode;
   /** Shown when `query` matches nothing. */
   emptyMessage: ReactNode;
+  /** Keeps the list closed while `options` does not yet answer `query`. */
+  isPending?: boolean;
   onQueryChange: (query: string) => void;
   onSelect: (option: Entry) => void;
 }
@@ -34,6 +36,7 @@ export function Combobox<Entry>({
   getOptionKey,
   renderOption,
   emptyMessage,
+  isPending = false,
   onQueryChange,
   onSelect,
   onKeyDown,
@@ -44,7 +47,8 @@ export function Combobox<Entry>({
   const [isDismissed, setIsDismissed] = useState(!inputProps.autoFocus);
   const [requestedIndex, setRequestedIndex] = useState(0);
   const activeIndex = Math.min(requestedIndex, options.length - 1);
-  const isOpen = !isDismissed && (options.length > 0 || query.trim() !== '');
+  const isOpen =
+    !isDismissed && !isPending && (options.length > 0 || query.trim() !== '');
   const activeOption = isOpen ? options[activeIndex] : undefined;
   const hasList = activeOption !== undefined;
 

@@ -4,8 +4,15 @@ import {
 } from '@counterfoil/client/features/cart';
 import {useAppSelector} from '@counterfoil/client/store';
 import type {PricedLine} from '@counterfoil/domain/cart';
+import {useIsFocused} from '@react-navigation/native';
 import type {FlashListRef} from '@shopify/flash-list';
-import {useEffect, useRef, type ReactElement} from 'react';
+import {
+  memo,
+  useDeferredValue,
+  useEffect,
+  useRef,
+  type ReactElement,
+} from 'react';
 import {useTranslation} from 'react-i18next';
 import {List, type EmptyStateProps} from '../../../components';
 import {useAppNavigation} from '../../../navigation';
@@ -38,12 +45,14 @@ function useEmptyState(): EmptyStateProps {
   };
 }
 
-export function CartLines({
-  onEditLine,
-}: {
+interface CartLinesProps {
   onEditLine: (lineId: string) => void;
-}): ReactElement {
-  const lines = useAppSelector(selectCartLinesNewestFirst);
+}
+
+const LineList = memo(function LineList({
+  lines,
+  onEditLine,
+}: CartLinesProps & {lines: PricedLine[]}): ReactElement {
   const list = useRef<FlashListRef<PricedLine>>(null);
   const newestLineId = lines[0]?.id;
   useEffect(() => {
@@ -64,6 +73,18 @@ export function CartLines({
       )}
       empty={useEmptyState()}
       footer={<CartFooter />}
+    />
+  );
+});
+
+export function CartLines({onEditLine}: CartLinesProps): ReactElement {
+  const lines = useAppSelector(selectCartLinesNewestFirst);
+  // Under the scanner, rendering the list must not delay the scan's own feedback.
+  const deferredLines = useDeferredValue(lines);
+  return (
+    <LineList
+      lines={useIsFocused() ? lines : deferredLines}
+      onEditLine={onEditLine}
     />
   );
 }

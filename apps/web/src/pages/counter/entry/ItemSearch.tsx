@@ -10,6 +10,7 @@ import {
   type RefObject,
 } from 'react';
 import {useTranslation} from 'react-i18next';
+import {useIsScanInProgress} from '../../../scanner';
 import {Combobox, TwoLineCell} from '../../../ui';
 import {isTouchScreen} from '../isTouchScreen';
 import {SHORTCUTS} from '../shortcuts';
@@ -35,7 +36,8 @@ function ItemOption({option}: {option: ScannedItem}): ReactElement {
 export function ItemSearch({entry, searchRef}: ItemSearchProps): ReactElement {
   const {t} = useTranslation(['counter', 'common']);
   const [query, setQuery] = useState('');
-  const options = useItemOptions(query, RESULT_LIMIT);
+  const isScanning = useIsScanInProgress(query);
+  const options = useItemOptions(isScanning ? '' : query, RESULT_LIMIT);
 
   function selectOption(option: ScannedItem): void {
     entry.addItem(option);
@@ -64,6 +66,7 @@ export function ItemSearch({entry, searchRef}: ItemSearchProps): ReactElement {
       shortcut={SHORTCUTS.search}
       query={query}
       options={options}
+      isPending={isScanning}
       getOptionKey={({item}) => item.id}
       renderOption={option => <ItemOption option={option} />}
       emptyMessage={`${t('common:states.noMatches')}. ${t('common:states.noMatchesHint')}`}
