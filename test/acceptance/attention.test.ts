@@ -1,5 +1,6 @@
 import {cancelBill} from '@counterfoil/client/features/outbox';
 import {act, screen} from '@testing-library/react-native';
+import {buildCreditNotePush} from '../support/buildCreditNotePush';
 import {sellItem} from '../support/client';
 import {
   createTestStore,
@@ -12,7 +13,7 @@ import {
   addCustomersWithOnePhone,
   addItemsWithOneCode,
 } from '../support/server/seedNotices';
-import {buildReturnPush, getNoticeDetails} from '../support/server/records';
+import {getNoticeDetails} from '../support/server/records';
 
 const server = setUpServer();
 
@@ -81,7 +82,7 @@ it('explains a cancellation that lost to a return, and discards it', async () =>
   const phone = await startSignedInPhone(server, shop);
   await phone.setOnline(false);
   await act(() => phone.dispatch(cancelBill(bill, 'Billed twice')));
-  await shop.owner.push(buildReturnPush(sale));
+  await shop.owner.push(buildCreditNotePush(sale));
   await phone.setOnline(true);
 
   await openAttention();

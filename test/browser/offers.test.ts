@@ -35,7 +35,7 @@ async function openNewOffer(time = PROMOTIONAL_TIME) {
   return openPage({user: shop.owner, path: '/offers/new'});
 }
 
-async function sendToEveryone(page) {
+async function sendToAllCustomers(page) {
   await page.getByRole('radio', {name: 'Everyone'}).click();
   await page.getByLabel('Your offer').fill('₹50 off rice');
   await page
@@ -74,7 +74,7 @@ it('selects the customers of each audience who opted in', async () => {
 it('sends an offer, retries the recipient that failed and lists the result', async () => {
   const page = await openNewOffer();
   gateway.onMessage = () => (gateway.isFailing = gateway.messages.length === 2);
-  await sendToEveryone(page);
+  await sendToAllCustomers(page);
   await page.getByText('Sent 2 · Failed 1').waitFor();
   await page.getByText('Partly sent').waitFor();
   gateway.reset();
@@ -89,7 +89,7 @@ it('sends an offer, retries the recipient that failed and lists the result', asy
 
 it('holds an evening offer until the morning and lets the owner stop it', async () => {
   const page = await openNewOffer('2026-01-07T22:00+05:30');
-  await sendToEveryone(page);
+  await sendToAllCustomers(page);
   await page.getByText('Waiting 3').waitFor();
   await page.getByText('This one will go out by itself at 10 am.').waitFor();
 

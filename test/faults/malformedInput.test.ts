@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import fc from 'fast-check';
 import {afterAll, describe, expect, it} from 'vitest';
+import {buildCreditNotePush} from '../support/buildCreditNotePush';
 import {
   buildAdjustMove,
   buildCustomer,
@@ -9,11 +10,7 @@ import {
   buildSalesPush,
 } from '../support/builders';
 import {FakeSmsGateway} from '../support/FakeSmsGateway';
-import {
-  buildReturnPush,
-  createTestStore,
-  startTestServer,
-} from '../support/server';
+import {createTestStore, startTestServer} from '../support/server';
 import {buildRequest, listRoutes, sendRequest} from './routeTable';
 import {createSeededStore, findRowId, readStoreRows} from './seededStore';
 
@@ -169,7 +166,7 @@ it('stores the valid bill of a push in which any one value is corrupted', async 
       customerId: customer.id,
       lines: [{item, batches, serialNumbers: ['S1']}],
     });
-    const {creditNotes, stockMoves} = buildReturnPush(sale);
+    const {creditNotes, stockMoves} = buildCreditNotePush(sale);
     const entry = {
       id: randomUUID(),
       counterId: counter.id,

@@ -1,12 +1,12 @@
 import {DAY_MS} from '@counterfoil/domain/dates';
 import {afterAll, expect, it} from 'vitest';
+import {buildCreditNotePush} from '../support/buildCreditNotePush';
 import {
   buildCancelledSale,
   buildSale,
   buildSalesPush,
 } from '../support/builders';
 import {
-  buildReturnPush,
   createTestDatabase,
   createTestStore,
   createUserClient,
@@ -43,7 +43,7 @@ const customer = await shop.addCustomer();
 const addSale = () =>
   shop.addSale({lines: [{item, qty: '2'}], customerId: customer.id});
 await Promise.all([addSale(), addSale()]);
-await shop.owner.push(buildReturnPush(await addSale()));
+await shop.owner.push(buildCreditNotePush(await addSale()));
 await shop.owner.push(buildSalesPush(buildCancelledSale(await addSale())));
 const reportsAtBackup = await getReports(shop.owner);
 const backup = await dumpDatabase(original.databaseUrl);

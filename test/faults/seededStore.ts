@@ -1,11 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {sql} from 'kysely';
-import {
-  buildReturnPush,
-  createTestStore,
-  waitUntil,
-  type TestServer,
-} from '../support/server';
+import {buildCreditNotePush} from '../support/buildCreditNotePush';
+import {createTestStore, waitUntil, type TestServer} from '../support/server';
 
 /** Every name and note in a seeded store holds this text. */
 export const SEEDED_TEXT = 'Confidential';
@@ -69,7 +65,7 @@ export async function createSeededStore(server: TestServer) {
     paymentMode: 'credit',
     shiftId,
   });
-  const returnPush = buildReturnPush(sale, {reason: SEEDED_TEXT});
+  const returnPush = buildCreditNotePush(sale, {reason: SEEDED_TEXT});
   const {createdAt, counterId} = sale.bill;
   const entry = {shiftId, counterId, createdAt, amount: '1', note: SEEDED_TEXT};
   await shop.owner.push({

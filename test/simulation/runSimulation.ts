@@ -79,7 +79,7 @@ async function drainQueue(world, device) {
 }
 
 /** Ends the faults and lets every device catch up. The final restart makes the checks read what storage holds. */
-async function settleWorld(world) {
+async function waitForConvergence(world) {
   world.network.hasFaults = false;
   DEVICE_OPERATIONS.reconnectAllDevices(world);
   await world.network.waitUntilIdle();
@@ -105,7 +105,7 @@ export async function runSimulation(server, seed) {
     for (let stepIndex = 0; stepIndex < STEP_COUNT; stepIndex += 1) {
       await runStep(world);
     }
-    await settleWorld(world);
+    await waitForConvergence(world);
     checkInvariants(world, await readServerState(world));
     return world.events;
   } catch (error) {

@@ -7,13 +7,19 @@ let lastNoteSequence = 0;
 /** Returns the push of a sale's first credit note, for qty of its line at lineIndex. */
 export function buildCreditNotePush(
   {bill, lines},
-  {lineIndex = 0, qty = '1', ...overrides} = {},
+  {
+    lineIndex = 0,
+    qty = '1',
+    serialNumbers = undefined,
+    refundMode = undefined,
+    ...overrides
+  } = {},
 ) {
   const totals = calculateReturn(
     {
       billLines: lines,
       earlierNotes: [],
-      selections: [{billLineId: lines[lineIndex].id, qty}],
+      selections: [{billLineId: lines[lineIndex].id, qty, serialNumbers}],
     },
     randomUUID,
   );
@@ -29,7 +35,9 @@ export function buildCreditNotePush(
     counterId: bill.counterId,
     customerId: bill.customerId,
     createdAt: new Date().toISOString(),
-    refunds: getDefaultRefunds(bill, [], totals.grandTotal),
+    refunds: refundMode
+      ? [{mode: refundMode, amount: totals.grandTotal}]
+      : getDefaultRefunds(bill, [], totals.grandTotal),
     ...totals,
     ...overrides,
   };

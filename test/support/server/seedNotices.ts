@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
+import {buildCreditNotePush} from '../buildCreditNotePush';
 import {buildCancelledSale, buildSalesPush} from '../builders';
 import {createEmail, type TestStore} from './accounts';
-import {buildReturnPush} from './records';
 
 export async function addItemsWithOneCode(shop: TestStore) {
   const code = '8901030865278';
@@ -30,11 +30,11 @@ export async function seedNotices(shop: TestStore) {
   await addCustomersWithOnePhone(shop);
 
   const returnedSale = await addSale({lines});
-  await owner.push(buildReturnPush(returnedSale, {noteNo: 'CN-A-00007'}));
-  await owner.push(buildReturnPush(returnedSale, {noteNo: 'CN-A-00007'}));
+  await owner.push(buildCreditNotePush(returnedSale, {noteNo: 'CN-A-00007'}));
+  await owner.push(buildCreditNotePush(returnedSale, {noteNo: 'CN-A-00007'}));
   const cancelledSale = await addSale({lines});
   await owner.push(buildSalesPush(buildCancelledSale(cancelledSale)));
-  await owner.push(buildReturnPush(cancelledSale));
+  await owner.push(buildCreditNotePush(cancelledSale));
 
   const handsetLine = {
     item: await addItem({name: 'Redmi 13C 128 GB'}),

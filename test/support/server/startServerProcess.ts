@@ -1,38 +1,12 @@
 import {spawn} from 'node:child_process';
-import {once} from 'node:events';
-import type {AddressInfo} from 'node:net';
-import {simpleParser} from 'mailparser';
-import {SMTPServer} from 'smtp-server';
 import {FakeMailer} from './FakeMailer';
 import {createHttpClient} from './httpClient';
+import {startSmtpServer} from './startSmtpServer';
 import {createTestDatabase} from './testDatabase';
 import {TEST_POOL_SIZE, TEST_SETTINGS} from './testSettings';
 import {waitUntil} from './waitUntil';
 
 const SOURCE_ARGUMENTS = ['--import', 'tsx', 'apps/server/src/main.ts'];
-
-/** Starts an SMTP server that delivers each message to mailer. */
-export async function startSmtpServer(mailer: FakeMailer) {
-  const smtpServer = new SMTPServer({
-    disabledCommands: ['AUTH', 'STARTTLS'],
-    disableReverseLookup: true,
-    closeTimeout: 1,
-    onData(stream, {envelope}, callback) {
-      simpleParser(stream)
-        .then(({subject = '', text = ''}) =>
-          mailer.sendMail({to: envelope.rcptTo[0]!.address, subject, text}),
-        )
-        .then(() => callback(), callback);
-    },
-  });
-  // A killed server resets its connections.
-  smtpServer.on('error', () => {});
-  await once(smtpServer.listen(0, '127.0.0.1'), 'listening');
-  return {
-    url: `smtp://127.0.0.1:${(smtpServer.server.address() as AddressInfo).port}`,
-    close: () => new Promise<void>(resolve => smtpServer.close(resolve)),
-  };
-}
 
 /** Runs the production entry point with only the given settings. The working directory must be the repository's root. */
 export function spawnServer(

@@ -55,7 +55,7 @@ describe('the message for a failed request', () => {
     server.failNextRequest('GET /bills', status);
 
     const error = await dispatch(sendRequest({url: '/bills'})).catch(
-      thrown => thrown,
+      cause => cause,
     );
 
     expect(getErrorMessage(error, client.i18n.getFixedT('en', 'errors'))).toBe(

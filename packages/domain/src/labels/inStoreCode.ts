@@ -11,14 +11,14 @@ const SEED_HEX_LENGTH = 12;
  */
 export function createInStoreCode(
   itemId: string,
-  isCodeTaken: (code: string) => boolean,
+  isCodeInUse: (code: string) => boolean,
 ): string {
   for (let seed = parseInt(itemId.slice(-SEED_HEX_LENGTH), 16); ; seed += 1) {
     const body =
       IN_STORE_PREFIX +
       String(seed).padStart(NUMBER_LENGTH, '0').slice(-NUMBER_LENGTH);
     const code = body + calculateGtinCheckDigit(body);
-    if (!isCodeTaken(code)) {
+    if (!isCodeInUse(code)) {
       return code;
     }
   }

@@ -9,8 +9,10 @@ type CheckedLine = Pick<
 >;
 
 function findDuplicate(values: readonly string[]): string | undefined {
-  const seenValues = new Set<string>();
-  return values.find(value => seenValues.size === seenValues.add(value).size);
+  const previousValues = new Set<string>();
+  return values.find(
+    value => previousValues.size === previousValues.add(value).size,
+  );
 }
 
 export function hasExcessSerialNumbers({

@@ -24,7 +24,7 @@ export type SaleLine = Partial<BillLine> &
 
 interface LineContext {
   seller: Seller;
-  showsTax: boolean;
+  isTaxVisible: boolean;
   /** Absent when the document starts no warranty. */
   warrantyStartDate?: IsoDate;
 }
@@ -79,7 +79,7 @@ export function getLineDiscount(line: SaleLine): Decimal {
 
 function formatCells(
   line: SaleLine,
-  {seller, showsTax}: LineContext,
+  {seller, isTaxVisible}: LineContext,
 ): LineCells {
   const formatCell = (amount?: Decimal | null | false): string =>
     amount ? formatFigure(amount, seller.currency) : '';
@@ -90,9 +90,9 @@ function formatCells(
     mrp: formatCell(line.mrp),
     price: formatCell(line.unitPrice),
     discount: formatCell(isPositive(discount) && discount),
-    taxable: formatCell(showsTax && getLineNet(line)),
-    taxRate: showsTax ? formatTaxRate(line, seller) : '',
-    tax: formatCell(showsTax && line.taxAmount),
+    taxable: formatCell(isTaxVisible && getLineNet(line)),
+    taxRate: isTaxVisible ? formatTaxRate(line, seller) : '',
+    tax: formatCell(isTaxVisible && line.taxAmount),
   };
 }
 

@@ -27,12 +27,12 @@ export function describeBuyer(
 }
 
 export function describeSeller(seller: Seller): DocumentParty {
-  const showsTaxId = !isIndianStore(seller) || isGstRegistered(seller);
+  const isTaxIdVisible = !isIndianStore(seller) || isGstRegistered(seller);
   return describeBuyer(
     {
       ...seller,
       address: seller.address || seller.state,
-      taxId: showsTaxId ? seller.taxId : null,
+      taxId: isTaxIdVisible ? seller.taxId : null,
     },
     seller,
   );

@@ -83,7 +83,7 @@ function describeSale(
   const {seller, buyer} = sale;
   const isComposition =
     isGstRegistered(seller) && seller.registration === 'composition';
-  const showsTax = hasTaxedLine(sale);
+  const isTaxVisible = hasTaxedLine(sale);
   return {
     title,
     issuer: describeSeller(seller),
@@ -91,7 +91,7 @@ function describeSale(
     declaration: isComposition ? COMPOSITION_DECLARATION : undefined,
     fields,
     sections: [
-      describeLines(sale.lines, {seller, showsTax, warrantyStartDate}),
+      describeLines(sale.lines, {seller, isTaxVisible, warrantyStartDate}),
       {rows: describeTotals(sale)},
       {rows: settlementRows},
     ].filter(section => section.rows.length > 0),

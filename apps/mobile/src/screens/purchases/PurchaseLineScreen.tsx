@@ -28,12 +28,12 @@ function LineEditor({line}: {line: DraftLine}): ReactElement {
   const editor = useDraftLine(line);
   const serialInput = useSerialNumberInput(line.id);
   const disableGuard = useDiscardGuard(serialInput.text !== '');
-  const [showsErrors, setShowsErrors] = useState(false);
+  const [areErrorsVisible, setAreErrorsVisible] = useState(false);
   const {changeLine, total, unitOptions} = editor;
-  const errors = showsErrors ? editor.errors : {};
+  const errors = areErrorsVisible ? editor.errors : {};
 
   function closeIfValid(): void {
-    setShowsErrors(true);
+    setAreErrorsVisible(true);
     if (serialInput.submitText() && total) {
       disableGuard();
       navigation.goBack();

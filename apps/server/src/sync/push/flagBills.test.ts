@@ -1,13 +1,13 @@
 import {applyBillDiscount} from '@counterfoil/domain/billing';
 import {getLocalDate} from '@counterfoil/domain/dates';
 import {afterAll, beforeEach, expect, it} from 'vitest';
+import {buildCreditNotePush} from '../../../../../test/support/buildCreditNotePush';
 import {
   buildCancelledSale,
   buildSale,
   buildSalesPush,
 } from '../../../../../test/support/builders';
 import {
-  buildReturnPush,
   createTestStore,
   getNoticeDetails,
   pullRow,
@@ -122,7 +122,7 @@ it('does not flag a serial number that is sold again after a cancellation or a r
     buildSalesPush(buildCancelledSale(await shop.addSale({lines}))),
   );
   await shop.owner.push(
-    buildReturnPush(await shop.addSale({lines}), {serialNumbers}),
+    buildCreditNotePush(await shop.addSale({lines}), {serialNumbers}),
   );
   await shop.addSale({lines});
   expect(await getNoticeDetails(shop)).toEqual([]);

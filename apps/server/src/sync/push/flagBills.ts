@@ -1,4 +1,5 @@
 import {calculateLineDiscount} from '@counterfoil/domain/billing';
+import {DAY_MS} from '@counterfoil/domain/dates';
 import {
   calculatePercentage,
   multiplyDecimals,
@@ -12,7 +13,7 @@ import type {References} from './references';
 
 const MAX_CLOCK_LEAD_MS = 15 * 60_000;
 // A slow clock looks like a long time offline, so only an implausible age is flagged.
-const MAX_BILL_AGE_MS = 400 * 86_400_000;
+const MAX_BILL_AGE_MS = 400 * DAY_MS;
 // A line's share of a bill discount is rounded twice, so it can exceed the exact share by this much.
 const DISCOUNT_ROUNDING_TOLERANCE = '0.02';
 

@@ -8,14 +8,14 @@ import {SerialNumberEditor} from './SerialNumberEditor';
 
 interface DraftLineFieldsProps {
   line: DraftLine;
-  showsErrors: boolean;
+  areErrorsVisible: boolean;
   /** Focuses qty when the line appears. */
   autoFocus: boolean;
 }
 
 export const DraftLineFields = memo(function DraftLineFields({
   line,
-  showsErrors,
+  areErrorsVisible,
   autoFocus,
 }: DraftLineFieldsProps): ReactElement {
   const {t} = useTranslation(['items', 'common']);
@@ -29,7 +29,7 @@ export const DraftLineFields = memo(function DraftLineFields({
     return (
       <Field
         label={label}
-        errorMessage={showsErrors ? editor.errors[name] : null}>
+        errorMessage={areErrorsVisible ? editor.errors[name] : null}>
         {attributes => (
           <input
             {...attributes}

@@ -109,7 +109,7 @@ export function NewPurchasePage(): ReactElement {
               <DraftLineFields
                 key={line.id}
                 line={line}
-                showsErrors={form.showsLineErrors}
+                areErrorsVisible={form.areLineErrorsVisible}
                 autoFocus={line.id === pickedLineId}
               />
             ))}

@@ -45,7 +45,7 @@ export interface PurchaseForm extends SubmitForm<PurchaseHeader> {
   paymentModeOptions: SelectOption[];
   totals: Fact[];
   /** True after an attempt to save invalid lines. */
-  showsLineErrors: boolean;
+  areLineErrorsVisible: boolean;
   discardDraft(confirm: Confirm): Promise<void>;
 }
 
@@ -76,7 +76,7 @@ export function usePurchaseForm(
   const taxIdField = useSupplierTaxIdField();
   const {rows: suppliers = []} = useSupplierList();
   const [createPurchase] = purchasesApi.useCreatePurchaseMutation();
-  const [showsLineErrors, setShowsLineErrors] = useState(false);
+  const [areLineErrorsVisible, setAreLineErrorsVisible] = useState(false);
   const draft = useAppSelector(selectPurchaseDraft);
   const lines = draft.lines.flatMap(line => parseDraftLine(line) ?? []);
   const areLinesValid = lines.length > 0 && lines.length === draft.lines.length;
@@ -137,7 +137,7 @@ export function usePurchaseForm(
   return {
     ...submitForm,
     errorMessage:
-      showsLineErrors && !areLinesValid ? linesMessage : headerMessage,
+      areLineErrorsVisible && !areLinesValid ? linesMessage : headerMessage,
     duplicateWarning:
       earlierPurchase && earlierPurchase.id !== draft.id
         ? t('form.knownInvoice', {date: formatDate(earlierPurchase.date)})
@@ -152,9 +152,9 @@ export function usePurchaseForm(
       ...useSettlementOptions(),
     ],
     totals: listTotals(useAppSelector(selectDraftTotals)),
-    showsLineErrors,
+    areLineErrorsVisible,
     submit() {
-      setShowsLineErrors(!areLinesValid);
+      setAreLineErrorsVisible(!areLinesValid);
       return submitForm.submit();
     },
     async discardDraft(confirm) {
@@ -166,7 +166,7 @@ export function usePurchaseForm(
         })
       ) {
         form.reset(blankHeader);
-        setShowsLineErrors(false);
+        setAreLineErrorsVisible(false);
         dispatch(draftCleared());
       }
     },
