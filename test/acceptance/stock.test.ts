@@ -9,7 +9,7 @@ import {
   typeText,
 } from '../support/phone';
 import {buildPurchase} from '../support/purchaseBuilders';
-import {getStockQty, pullRow} from '../support/server/records';
+import {buildReturnPush, getStockQty, pullRow} from '../support/server/records';
 
 const server = setUpServer();
 
@@ -47,6 +47,26 @@ it('keeps a sale that is made during a count, across a restart and offline', asy
 
   expect(screen.getByText('Scan or add items')).toBeOnTheScreen();
   expect(await getStockQty(shop, item)).toBe('2');
+});
+
+it('subtracts a sale once when it was made before a count and synced after it', async () => {
+  const shop = await createTestStore(server);
+  const item = await shop.addItem({stockQty: '10'});
+  const createdAt = new Date().toISOString();
+  const phone = await startSignedInPhone(server, shop);
+  await press('Items');
+  await press(/Tea 250 g/);
+  await press('Adjust stock');
+  await typeText('On the shelf', '7');
+  await press('Save');
+  await screen.findByText(/7 pcs on the shelf/);
+  await shop.addSale({lines: [{item, qty: '2'}], createdAt});
+  await phone.client.syncOnce();
+
+  expect(
+    await screen.findByText('Automatic count correction'),
+  ).toBeOnTheScreen();
+  expect(screen.getByText('7 pcs')).toBeOnTheScreen();
 });
 
 it("lists damage among the item's stock moves", async () => {
@@ -98,6 +118,27 @@ it('shows a biller the sale and warranty of a scanned IMEI', async () => {
 
   expect(await screen.findByText(/^Warranty until/)).toBeOnTheScreen();
   expect(screen.getByText(new RegExp(bill.billNo))).toBeOnTheScreen();
+});
+
+it("finds a serial number among the device's bills and returns while offline, and says so", async () => {
+  const shop = await createTestStore(server, {capabilities: ['serialNumbers']});
+  const item = await shop.addItem({stockTracking: 'serial'});
+  const lines = [{item, serialNumbers: ['SN-1'], warrantyMonths: 12}];
+  await shop.owner.push(
+    buildReturnPush(await shop.addSale({lines}), {serialNumbers: ['SN-1']}),
+  );
+  await shop.addSale({lines});
+  const phone = await startSignedInPhone(server, shop);
+  await phone.setOnline(false);
+  await openTool('Serial number lookup');
+  await press('Scan');
+  await phone.scan('SN-1');
+
+  expect(await screen.findByText(/^Warranty until/)).toBeOnTheScreen();
+  expect(screen.getByText('Returned by customer')).toBeOnTheScreen();
+  expect(
+    screen.getByText(/Only recent bills and returns on this device/),
+  ).toBeOnTheScreen();
 });
 
 it('moves the items of one HSN heading to a new rate', async () => {

@@ -3,6 +3,7 @@ import {lightFormat} from 'date-fns/lightFormat';
 import {parseISO} from 'date-fns/parseISO';
 import {z} from 'zod';
 import type {IsoDate} from '../dates';
+import type {BillWithLines, CreditNote} from '../schemas';
 import {dateSchema, idSchema} from '../validation';
 
 /** One document that names a serial number. A cancelled bill is not an event. */
@@ -51,4 +52,44 @@ export function getWarrantyEndDate({
 
 export function isSupplierEvent({kind}: SerialNumberEvent): boolean {
   return kind === 'purchase' || kind === 'return';
+}
+
+/** Returns the sales and sales returns of serialNumber among bills and creditNotes, oldest first. */
+export function listCounterEvents(
+  serialNumber: string,
+  bills: readonly BillWithLines[],
+  creditNotes: readonly CreditNote[],
+): SerialNumberEvent[] {
+  return [...bills.filter(bill => bill.status === 'completed'), ...creditNotes]
+    .flatMap(document => {
+      const line = document.lines.find(({serialNumbers}) =>
+        serialNumbers?.includes(serialNumber),
+      );
+      return line ? [{document, line}] : [];
+    })
+    .sort((left, right) =>
+      left.document.createdAt.localeCompare(right.document.createdAt),
+    )
+    .map(({document, line}) => ({
+      date: document.businessDate,
+      itemId: line.itemId,
+      itemName: line.name,
+      ...('billNo' in document
+        ? {
+            kind: 'sale',
+            documentId: document.id,
+            documentNo: document.billNo,
+            partyName: document.buyer?.name ?? null,
+            warrantyMonths:
+              document.lines.find(({id}) => id === line.id)?.warrantyMonths ??
+              null,
+          }
+        : {
+            kind: 'saleReturn',
+            documentId: document.billId,
+            documentNo: document.noteNo,
+            partyName: null,
+            warrantyMonths: null,
+          }),
+    }));
 }

@@ -12,6 +12,7 @@ import {
   SearchBar,
 } from '../../components';
 import {useOpenForResult} from '../../navigation';
+import {DeviceOnlyBanner} from '../bills/components/DeviceOnlyBanner';
 import {useGetDocumentOpener} from './useGetDocumentOpener';
 
 export function SerialNumberLookupScreen(): ReactElement {
@@ -19,9 +20,8 @@ export function SerialNumberLookupScreen(): ReactElement {
   const openForResult = useOpenForResult();
   const getDocumentOpener = useGetDocumentOpener();
   const [search, setSearch] = useState({text: '', isSubmitted: false});
-  const {rows, summary, emptyState, error, onRetry} = useSerialNumberLookup(
-    search.isSubmitted ? search.text : '',
-  );
+  const {rows, summary, emptyState, isDeviceOnly, retry} =
+    useSerialNumberLookup(search.isSubmitted ? search.text : '');
 
   async function scanSerialNumber(): Promise<void> {
     const code = await openForResult('ScanCode');
@@ -35,21 +35,28 @@ export function SerialNumberLookupScreen(): ReactElement {
       title={t('items:tools.serialNumbers')}
       scroll={false}
       toolbar={
-        <SearchBar
-          autoFocus
-          value={search.text}
-          placeholder={t('serial.search')}
-          onChangeText={text => setSearch({text, isSubmitted: false})}
-          onSubmit={() => setSearch({...search, isSubmitted: true})}
-          onScan={scanSerialNumber}
-        />
+        <>
+          {' '}
+          <SearchBar
+            autoFocus
+            value={search.text}
+            placeholder={t('serial.search')}
+            onChangeText={text => setSearch({text, isSubmitted: false})}
+            onSubmit={() => setSearch({...search, isSubmitted: true})}
+            onScan={scanSerialNumber}
+          />
+          {isDeviceOnly && (
+            <DeviceOnlyBanner
+              message={t('serial.deviceOnly')}
+              onRetry={retry}
+            />
+          )}
+        </>
       }>
       <List
         data={rows}
         keyExtractor={event => event.key}
-        isLoading={!rows && !error}
-        error={error}
-        onRetry={onRetry}
+        isLoading={!rows}
         empty={{icon: 'shield-checkmark-outline', ...emptyState}}
         header={
           summary && (

@@ -21,13 +21,15 @@ import {
   TwoLineCell,
   type Column,
 } from '../../ui';
+import {DeviceOnlyBanner} from '../bills/DeviceOnlyBanner';
 import {getDocumentLink} from './getDocumentLink';
 
 export function SerialNumberLookupPage(): ReactElement {
   const {t} = useTranslation(['stock', 'items', 'common']);
   const [{q}, setFilters] = useUrlFilters({q: ''});
   const [text, setText] = useDraftValue(q);
-  const {summary, emptyState, ...history} = useSerialNumberLookup(q);
+  const {rows, summary, emptyState, isDeviceOnly, retry} =
+    useSerialNumberLookup(q);
   useKeyboardScanner(({value}) => setFilters({q: value}));
 
   const columns: Column<SerialNumberEventView>[] = [
@@ -65,6 +67,11 @@ export function SerialNumberLookupPage(): ReactElement {
           </Button>
         </Toolbar>
       </Form>
+      {isDeviceOnly && (
+        <DeviceOnlyBanner onRetry={retry}>
+          {t('serial.deviceOnly')}
+        </DeviceOnlyBanner>
+      )}
       <Card
         isPadded={false}
         title={summary?.itemName}
@@ -74,7 +81,7 @@ export function SerialNumberLookupPage(): ReactElement {
           </Badge>
         ))}>
         <DataTable
-          {...history}
+          rows={rows}
           label={t('serial.history')}
           columns={columns}
           getRowKey={event => event.key}

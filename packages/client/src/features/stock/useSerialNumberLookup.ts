@@ -5,13 +5,15 @@ import {
   isSupplierEvent,
   type SerialNumberEvent,
 } from '@counterfoil/domain/stock';
-import {skipToken} from '@reduxjs/toolkit/query';
 import {useTranslation} from 'react-i18next';
 import {useAppSelector} from '../../store';
 import {useFormatters} from '../formatting';
 import {joinDetails, type StatusBadge} from '../items';
 import {selectRole, useToday} from '../session';
-import {stockApi} from './stockApi';
+import {
+  useSerialNumberEvents,
+  type SerialNumberEvents,
+} from './useSerialNumberEvents';
 
 export interface SerialNumberEventView {
   key: string;
@@ -23,13 +25,11 @@ export interface SerialNumberEventView {
   purchaseId: string | null;
 }
 
-interface SerialNumberLookup {
+interface SerialNumberLookup extends Omit<SerialNumberEvents, 'events'> {
   /** Newest first. Undefined while loading. */
   rows: SerialNumberEventView[] | undefined;
   summary: {itemName: string; badges: StatusBadge[]} | undefined;
   emptyState: {title: string; message: string};
-  error: unknown;
-  onRetry(): void;
 }
 
 export function useSerialNumberLookup(text: string): SerialNumberLookup {
@@ -38,12 +38,10 @@ export function useSerialNumberLookup(text: string): SerialNumberLookup {
   const today = useToday();
   const isBiller = useAppSelector(selectRole) === 'biller';
   const serialNumber = labelSchema.safeParse(text).data;
-  const {currentData, error, refetch} = stockApi.useListSerialNumberEventsQuery(
-    serialNumber ?? skipToken,
-  );
-  const events = serialNumber ? currentData?.rows : [];
+  const {events, isDeviceOnly, retry} = useSerialNumberEvents(serialNumber);
   const lastEvent = events?.at(-1);
-  const emptyKey = text.trim() ? 'notFound' : 'prompt';
+  const notFoundKey = isDeviceOnly ? 'notOnDevice' : 'notFound';
+  const emptyKey = text.trim() ? notFoundKey : 'prompt';
 
   function listBadges(event: SerialNumberEvent): StatusBadge[] {
     const statusBadge: StatusBadge = {
@@ -83,7 +81,7 @@ export function useSerialNumberLookup(text: string): SerialNumberLookup {
       title: t(`serial.${emptyKey}.title`),
       message: t(`serial.${emptyKey}.message`),
     },
-    error,
-    onRetry: () => void refetch(),
+    isDeviceOnly,
+    retry,
   };
 }
