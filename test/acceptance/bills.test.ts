@@ -157,3 +157,14 @@ it('shows a biller the bills without their total or a cancel button', async () =
   await expectListedBills(bill.billNo);
   expect(screen.queryByText('1 bill')).toBeNull();
 });
+
+it('shows who made a bill', async () => {
+  const {shop, addSale} = await createShop();
+  const {bill} = await addSale();
+  await startSignedInPhone(server, shop, {role: 'biller'});
+  await openBill(bill.billNo);
+
+  expect(
+    await screen.findByLabelText(`Billed by: ${shop.owner.email}`),
+  ).toBeOnTheScreen();
+});

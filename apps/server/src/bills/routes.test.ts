@@ -11,6 +11,7 @@ import {
   buildSalesPush,
 } from '../../../../test/support/builders';
 import {
+  createEmail,
   createTestStore,
   signInAsBiller,
   startTestServer,
@@ -250,6 +251,23 @@ describe('GET /bills/:id', () => {
       lines: [{name: 'Tea'}, {name: 'Coffee'}],
       creditNotes: [{grandTotal: '118.00', lines: [{name: 'Tea', qty: '1'}]}],
     });
+  });
+
+  it('names the biller, also after they have left', async () => {
+    const shop = await createTestStore(server);
+    const {id, userId, email} = await shop.owner.post('/members', {
+      email: createEmail(),
+      role: 'biller',
+    });
+    const {bill} = await shop.addSale({
+      lines: [{item: await shop.addItem()}],
+      createdBy: userId,
+    });
+    await shop.owner.delete(`/members/${id}`);
+
+    expect((await shop.owner.get(`/bills/${bill.id}`)).createdByEmail).toBe(
+      email,
+    );
   });
 
   it("hides another store's bill", async () => {

@@ -7,6 +7,7 @@ import type {
 import {billSchema} from '@counterfoil/domain/schemas';
 import type {Db} from '../database';
 import {decodeCursor, encodeCursor, requireFound} from '../http';
+import {findMemberEmail} from '../members/repository';
 import {refreshSummaries} from '../reports/summaries/refreshSummaries';
 import {findBillsWithLines} from '../sales/billRepository';
 import {findCreditNotesOfBills} from '../sales/creditNoteRepository';
@@ -76,9 +77,11 @@ export async function getBillDetail(
   storeId: string,
   id: string,
 ): Promise<BillDetail> {
-  const [[bill], creditNotes] = await Promise.all([
+  const [[row], creditNotes] = await Promise.all([
     findBillsWithLines(db, storeId, [id]),
     findCreditNotesOfBills(db, storeId, [id]),
   ]);
-  return {...requireFound(bill, 'bill', id), creditNotes};
+  const bill = requireFound(row, 'bill', id);
+  const createdByEmail = await findMemberEmail(db, storeId, bill.createdBy);
+  return {...bill, creditNotes, createdByEmail};
 }

@@ -44,5 +44,7 @@ export type BillPage = z.infer<typeof billPageSchema>;
 
 export const billDetailSchema = billWithLinesSchema.extend({
   creditNotes: z.array(creditNoteSchema),
+  /** The email address of createdBy, who may have left the store. */
+  createdByEmail: z.string().optional(),
 });
 export type BillDetail = z.infer<typeof billDetailSchema>;
