@@ -19,7 +19,6 @@ import type {ReturnScope} from './parties';
 import {COVERING_FILINGS, matchPeriod, type PeriodScope} from './periodScope';
 import {DOCUMENT_LINES, selectDocuments} from './sources';
 
-/** A larger batch outlives the young generation of the heap, which raises the peak memory of an export. */
 const FETCH_SIZE = 200;
 const KEY_COLUMNS = sql`business_date, created_at, id`;
 
@@ -68,11 +67,11 @@ function selectSectionRows(
     .$castTo<DocumentRow>();
 }
 
-function toSectionDocument({rates, ...fields}: DocumentRow): SectionDocument {
-  const {isInterState} = fields;
+function toSectionDocument(row: DocumentRow): SectionDocument {
+  const {isInterState} = row;
   return {
-    ...fields,
-    rates: rates.map(([taxPercent, taxableAmount, taxAmount]) => ({
+    ...row,
+    rates: row.rates.map(([taxPercent, taxableAmount, taxAmount]) => ({
       taxPercent,
       ...createTaxAmounts([{isInterState, taxableAmount, taxAmount}]),
     })),
@@ -90,11 +89,15 @@ export function readSectionPage(
   });
 }
 
+/** Yields the documents of one buyer, or of one state, together. */
 export async function* generateSectionDocuments(
   scope: ReturnScope,
   section: DocumentSection,
 ): AsyncGenerator<SectionDocument> {
-  const rows = selectSectionRows(scope, section).stream(FETCH_SIZE);
+  const rows = selectSectionRows(scope, section)
+    .clearOrderBy()
+    .orderBy(sql`coalesce(buyer_gstin, place_of_supply), ${KEY_COLUMNS}`)
+    .stream(FETCH_SIZE);
   for await (const row of rows) {
     yield toSectionDocument(row);
   }

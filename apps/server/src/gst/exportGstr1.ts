@@ -1,18 +1,24 @@
+import {text as readText} from 'node:stream/consumers';
 import {
   buildGstr1,
   DOCUMENT_SECTIONS,
   formatDocumentCsv,
-  formatPortalDocument,
-  formatPortalJson,
   formatPortalPeriod,
   formatSummaryCsv,
-  formatToolDocument,
-  type DocumentsBySection,
+  generatePortalJson,
+  type DocumentSection,
   type Gstr1,
-  type ToolFile,
+  type ReturnFile,
+  type SectionDocument,
 } from '@counterfoil/domain/gstReturns';
 import type {FastifyReply} from 'fastify';
-import {createZipStream, sendDownload, ZIP_TYPE} from '../exports/download';
+import {
+  createZipStream,
+  JSON_TYPE,
+  sendDownload,
+  ZIP_TYPE,
+  type TextChunks,
+} from '../exports/download';
 import {HttpError} from '../http';
 import {generateSectionDocuments} from './documentLists';
 import {hasRegistration, loadReturnScope, type ReturnScope} from './parties';
@@ -23,54 +29,25 @@ import {readSalesTotals} from './readReturn';
  * A row is one rate of one document, and takes at most 300 bytes of JSON. That leaves room for the
  * summary sections in the portal's limit of 5 MB. The offline tool imports 19,000 rows.
  */
-const MAX_ROWS_PER_PART = 10_000;
-
-type DocumentFormatter = typeof formatPortalDocument;
-
-interface Part {
-  /** Empty when the return has only one part. */
-  nameSuffix: string;
-  documents: DocumentsBySection;
-  /** Only the last part has the summary sections. */
-  summary?: Gstr1;
-}
+const ROWS_PER_PART = 10_000;
+const MIN_CHUNK_LENGTH = 16_384;
 
 interface Export {
+  scope: ReturnScope;
   gstin: string;
   baseName: string;
-  parts: AsyncGenerator<Part, void>;
+  summary: Gstr1;
+  isSplit: boolean;
 }
 
-async function* generateParts(
-  scope: ReturnScope,
-  formatDocument: DocumentFormatter,
-): AsyncGenerator<Part, void> {
-  let partNumber = 1;
-  let documents: DocumentsBySection = {};
-  let rowCount = 0;
-  for (const section of DOCUMENT_SECTIONS) {
-    for await (const document of generateSectionDocuments(scope, section)) {
-      if (rowCount + document.rates.length > MAX_ROWS_PER_PART) {
-        yield {nameSuffix: `_part${partNumber}`, documents};
-        partNumber += 1;
-        documents = {};
-        rowCount = 0;
-      }
-      (documents[section] ??= []).push(formatDocument(section, document));
-      rowCount += document.rates.length;
-    }
-  }
-  yield {
-    nameSuffix: partNumber > 1 ? `_part${partNumber}` : '',
-    documents,
-    summary: buildGstr1(await readSalesTotals(scope)),
-  };
+interface Part {
+  section: DocumentSection;
+  nameSuffix: string;
+  /** It must be read to its end before the next part. */
+  documents: AsyncIterable<SectionDocument>;
 }
 
-async function prepareExport(
-  periodScope: PeriodScope,
-  formatDocument: DocumentFormatter,
-): Promise<Export> {
+async function prepareExport(periodScope: PeriodScope): Promise<Export> {
   const scope = await loadReturnScope(periodScope);
   const {gstin, period, store} = scope;
   if (!hasRegistration(scope, 'regular')) {
@@ -87,11 +64,93 @@ async function prepareExport(
       `the store's taxId must be a valid GSTIN of ${store.state}`,
     );
   }
+  const totals = await readSalesTotals(scope);
+  const rowCount = totals.documentSections.reduce(
+    (sum, section) => sum + section.rowCount,
+    0,
+  );
   return {
+    scope,
     gstin,
     baseName: `GSTR1_${gstin}_${formatPortalPeriod(period)}`,
-    parts: generateParts(scope, formatDocument),
+    summary: buildGstr1(totals),
+    isSplit: rowCount > ROWS_PER_PART,
   };
+}
+
+async function* splitDocuments(
+  documents: AsyncGenerator<SectionDocument>,
+): AsyncGenerator<AsyncIterable<SectionDocument>> {
+  let next = await documents.next();
+
+  async function* generatePart(): AsyncGenerator<SectionDocument> {
+    let rowCount = 0;
+    while (!next.done && rowCount < ROWS_PER_PART) {
+      rowCount += next.value.rates.length;
+      yield next.value;
+      next = await documents.next();
+    }
+  }
+
+  try {
+    while (!next.done) {
+      yield generatePart();
+    }
+  } finally {
+    // Closes the database cursor when the client disconnects.
+    await documents.return(undefined);
+  }
+}
+
+async function* generateParts({scope, isSplit}: Export): AsyncGenerator<Part> {
+  let partNumber = 0;
+  for (const section of DOCUMENT_SECTIONS) {
+    const parts = splitDocuments(generateSectionDocuments(scope, section));
+    for await (const documents of parts) {
+      partNumber += 1;
+      yield {
+        section,
+        documents,
+        nameSuffix: isSplit ? `_part${partNumber}` : '',
+      };
+    }
+  }
+}
+
+async function* generateJsonFiles(source: Export): AsyncGenerator<ReturnFile> {
+  const {scope, gstin, baseName, summary} = source;
+  const header = {gstin, period: scope.period};
+  for await (const {section, nameSuffix, documents} of generateParts(source)) {
+    yield {
+      name: baseName + nameSuffix,
+      chunks: generatePortalJson({...header, sections: [[section, documents]]}),
+    };
+  }
+  yield {
+    name: `${baseName}_summaries`,
+    chunks: generatePortalJson({...header, sections: [], summary}),
+  };
+}
+
+async function* generateCsvFiles(source: Export): AsyncGenerator<ReturnFile> {
+  for await (const {section, nameSuffix, documents} of generateParts(source)) {
+    const {name, chunks} = formatDocumentCsv(section, documents);
+    yield {name: name + nameSuffix, chunks};
+  }
+  yield* formatSummaryCsv(source.summary);
+}
+
+/** zlib handles each chunk on another thread, which costs more than compressing a short one. */
+async function* joinShortChunks(chunks: TextChunks): AsyncGenerator<string> {
+  let text = '';
+  for await (const chunk of chunks) {
+    text += chunk;
+    if (text.length >= MIN_CHUNK_LENGTH) {
+      yield text;
+      text = '';
+    }
+  }
+  yield text;
 }
 
 /** Resolves when files has ended or was aborted, so that the caller's transaction outlives its queries. */
@@ -99,13 +158,13 @@ function sendZip(
   reply: FastifyReply,
   baseName: string,
   extension: string,
-  files: AsyncIterable<ToolFile>,
+  files: AsyncIterable<ReturnFile>,
 ): Promise<void> {
   return new Promise(resolve => {
     const zip = createZipStream(async addEntry => {
       try {
-        for await (const {name, text} of files) {
-          await addEntry(`${name}.${extension}`, [text]);
+        for await (const {name, chunks} of files) {
+          await addEntry(`${name}.${extension}`, joinShortChunks(chunks));
         }
       } finally {
         resolve();
@@ -115,51 +174,32 @@ function sendZip(
   });
 }
 
-/** Sends one JSON file, or a ZIP archive of several when the return has more than one part. */
+/** Sends one JSON file, or a ZIP archive of several when the return is too large for one. */
 export async function sendPortalJson(
   reply: FastifyReply,
-  scope: PeriodScope,
+  periodScope: PeriodScope,
 ): Promise<void> {
-  const {gstin, baseName, parts} = await prepareExport(
-    scope,
-    formatPortalDocument,
-  );
-  const formatPart = (part: Part): ToolFile => ({
-    name: baseName + part.nameSuffix,
-    text: formatPortalJson({gstin, period: scope.period, ...part}),
+  const source = await prepareExport(periodScope);
+  const {scope, gstin, baseName, summary, isSplit} = source;
+  if (isSplit) {
+    return sendZip(reply, baseName, 'json', generateJsonFiles(source));
+  }
+  const chunks = generatePortalJson({
+    gstin,
+    period: scope.period,
+    summary,
+    sections: DOCUMENT_SECTIONS.map(section => [
+      section,
+      generateSectionDocuments(scope, section),
+    ]),
   });
-  const firstPart = (await parts.next()).value as Part;
-  const firstFile = formatPart(firstPart);
-  if (firstPart.summary) {
-    sendDownload(reply, `${baseName}.json`, 'application/json', [
-      firstFile.text,
-    ]);
-    return;
-  }
-
-  async function* generateFiles(): AsyncGenerator<ToolFile> {
-    yield firstFile;
-    for await (const part of parts) {
-      yield formatPart(part);
-    }
-  }
-  await sendZip(reply, baseName, 'json', generateFiles());
+  sendDownload(reply, `${baseName}.json`, JSON_TYPE, [await readText(chunks)]);
 }
 
 export async function sendOfflineToolCsv(
   reply: FastifyReply,
-  scope: PeriodScope,
+  periodScope: PeriodScope,
 ): Promise<void> {
-  const {baseName, parts} = await prepareExport(scope, formatToolDocument);
-
-  async function* generateFiles(): AsyncGenerator<ToolFile> {
-    for await (const {nameSuffix, documents, summary} of parts) {
-      yield* formatDocumentCsv(documents).map(({name, text}) => ({
-        name: name + nameSuffix,
-        text,
-      }));
-      yield* summary ? formatSummaryCsv(summary) : [];
-    }
-  }
-  await sendZip(reply, baseName, 'csv', generateFiles());
+  const source = await prepareExport(periodScope);
+  return sendZip(reply, source.baseName, 'csv', generateCsvFiles(source));
 }

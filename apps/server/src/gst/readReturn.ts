@@ -3,7 +3,6 @@ import {
   buildGstr1,
   buildGstr3b,
   getPeriodStatus,
-  type Gstr1Source,
   type GstReturn,
 } from '@counterfoil/domain/gstReturns';
 import {countLateDocuments} from './documentLists';
@@ -16,11 +15,14 @@ import {
   listPurchaseTotals,
   readCompositionTurnover,
   readLineTotals,
+  type DocumentSectionTotal,
   type LineTotals,
 } from './totals';
 
-type SalesTotals = Omit<Gstr1Source, 'series'> &
-  LineTotals & {series: NumberRun[]};
+interface SalesTotals extends LineTotals {
+  documentSections: DocumentSectionTotal[];
+  series: NumberRun[];
+}
 
 export async function readSalesTotals(
   scope: ReturnScope,

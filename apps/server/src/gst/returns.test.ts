@@ -224,9 +224,9 @@ describe('a return with 1,010 B2B bills of 10 rates', () => {
       text => JSON.parse(text),
     );
 
-    expect(parts.map(part => 'hsn' in part)).toEqual([false, true]);
+    expect(parts.map(part => 'hsn' in part)).toEqual([false, false, true]);
     expect(
-      parts.flatMap(({b2b}) => b2b[0].inv.map(({inum}) => inum)).sort(),
+      parts.flatMap(({b2b}) => b2b?.[0].inv.map(({inum}) => inum) ?? []).sort(),
     ).toEqual(billNumbers);
   });
 

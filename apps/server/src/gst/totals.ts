@@ -25,6 +25,11 @@ export interface LineTotals {
   missingHsn: Findings['missingHsn'];
 }
 
+export interface DocumentSectionTotal extends SectionTotal {
+  /** One for each rate of each document. */
+  rowCount: number;
+}
+
 const ZERO_TAX_KIND = sql`CASE WHEN tax_percent = 0 THEN coalesce(zero_tax_kind, 'nilRated') END`;
 
 // Sums are cast to text, because a JSON number is parsed as a binary float.
@@ -96,10 +101,10 @@ export async function readLineTotals(scope: ReturnScope): Promise<LineTotals> {
 /** Sums the sections that list each document. The rounding of a row's halves equals the domain's createTaxAmounts. */
 export async function listDocumentSectionTotals(
   scope: ReturnScope,
-): Promise<SectionTotal[]> {
+): Promise<DocumentSectionTotal[]> {
   const halfAmount = sql`coalesce(sum(round(tax_amount / 2, 2)) FILTER (WHERE NOT is_inter_state), 0.00)`;
-  const {rows} = await sql<SectionTotal>`
-    SELECT section, count(DISTINCT id) AS record_count, sum(taxable_amount) AS taxable_amount,
+  const {rows} = await sql<DocumentSectionTotal>`
+    SELECT section, count(DISTINCT id) AS record_count, count(*) AS row_count, sum(taxable_amount) AS taxable_amount,
       coalesce(sum(tax_amount) FILTER (WHERE is_inter_state), 0.00) AS igst_amount,
       ${halfAmount} AS cgst_amount, ${halfAmount} AS sgst_amount
     FROM (${selectDocuments(scope)}) AS document, LATERAL (

@@ -224,9 +224,9 @@ it('writes the same return as the CSV files of the offline tool', async () => {
   expect(files).toEqual({
     'b2b,sez,de.csv': joinLines(
       'GSTIN/UIN of Recipient,Receiver Name,Invoice Number,Invoice date,Invoice Value,Place Of Supply,Reverse Charge,Applicable % of Tax Rate,Invoice Type,E-Commerce GSTIN,Rate,Taxable Value,Cess Amount',
+      `${mysuru.taxId},Mysuru Mart,INV-A-00003,07-Nov-25,425.00,29-Karnataka,N,,Regular B2B,,18,360.00,`,
       `${meena.taxId},Meena Caterers,INV-A-00002,06-Nov-25,3110.00,33-Tamil Nadu,N,,Regular B2B,,5,2400.00,`,
       `${meena.taxId},Meena Caterers,INV-A-00002,06-Nov-25,3110.00,33-Tamil Nadu,N,,Regular B2B,,18,500.00,`,
-      `${mysuru.taxId},Mysuru Mart,INV-A-00003,07-Nov-25,425.00,29-Karnataka,N,,Regular B2B,,18,360.00,`,
     ),
     'b2cl.csv': joinLines(
       'Invoice Number,Invoice date,Invoice Value,Place Of Supply,Applicable % of Tax Rate,Rate,Taxable Value,Cess Amount,E-Commerce GSTIN',

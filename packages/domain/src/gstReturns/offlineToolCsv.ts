@@ -4,28 +4,23 @@ import {parseISO} from 'date-fns/parseISO';
 import {formatCsvRows, type CsvCell} from '../csv';
 import {findIndianState} from '../india';
 import {sumMoney} from '../money';
-import {
-  getDocumentType,
-  type DocumentsBySection,
-  type FormattedDocument,
-} from './portalJson';
-import {
-  DOCUMENT_SECTIONS,
-  type B2csRow,
-  type DocumentSection,
-  type Gstr1,
-  type HsnRow,
-  type NilRow,
-  type RateRow,
-  type SectionDocument,
-  type SeriesRow,
+import {getDocumentType} from './portalJson';
+import type {
+  B2csRow,
+  DocumentSection,
+  Gstr1,
+  HsnRow,
+  NilRow,
+  RateRow,
+  SectionDocument,
+  SeriesRow,
 } from './schemas';
 import {getTotalTax} from './taxAmounts';
 
-export interface ToolFile {
+export interface ReturnFile {
   /** The file name without its extension. */
   name: string;
-  text: string;
+  chunks: AsyncIterable<string> | Iterable<string>;
 }
 
 /** Cell getters by header, in column order. */
@@ -153,45 +148,49 @@ function formatRows<Row>(columns: Columns<Row>, rows: Row[]): string {
   return formatCsvRows(rows.map(row => getters.map(getCell => getCell(row))));
 }
 
-/** Returns no file for an empty body. Like the templates, a file has no byte order mark. */
-function createFile(name: string, columns: object, body: string): ToolFile[] {
-  return body
-    ? [{name, text: formatCsvRows([Object.keys(columns)]) + body}]
-    : [];
+/** Like the templates, a file has no byte order mark. */
+function formatHeader(columns: object): string {
+  return formatCsvRows([Object.keys(columns)]);
 }
 
+/** Returns no file for an empty section. */
 function formatSection<Row>(
   name: string,
   columns: Columns<Row>,
   rows: Row[],
-): ToolFile[] {
-  return createFile(name, columns, formatRows(columns, rows));
+): ReturnFile[] {
+  return rows.length > 0
+    ? [{name, chunks: [formatHeader(columns), formatRows(columns, rows)]}]
+    : [];
 }
 
-/** Formats one row for each of the document's rates. */
-export function formatToolDocument(
+/** The file has one row for each rate of each document. */
+export function formatDocumentCsv(
   section: DocumentSection,
-  source: SectionDocument,
-): FormattedDocument {
-  const rows = source.rates.map(({taxPercent, taxableAmount}) => ({
-    taxPercent,
-    taxableAmount,
-    ...source,
-  }));
-  return {text: formatRows(DOCUMENT_COLUMNS[section], rows)};
+  documents: AsyncIterable<SectionDocument>,
+): ReturnFile {
+  const columns = DOCUMENT_COLUMNS[section];
+
+  async function* generateChunks(): AsyncGenerator<string> {
+    yield formatHeader(columns);
+    for await (const source of documents) {
+      yield formatRows(
+        columns,
+        source.rates.map(({taxPercent, taxableAmount}) => ({
+          taxPercent,
+          taxableAmount,
+          ...source,
+        })),
+      );
+    }
+  }
+  return {
+    name: section === 'b2b' ? 'b2b,sez,de' : section,
+    chunks: generateChunks(),
+  };
 }
 
-export function formatDocumentCsv(documents: DocumentsBySection): ToolFile[] {
-  return DOCUMENT_SECTIONS.flatMap(section =>
-    createFile(
-      section === 'b2b' ? 'b2b,sez,de' : section,
-      DOCUMENT_COLUMNS[section],
-      (documents[section] ?? []).map(({text}) => text).join(''),
-    ),
-  );
-}
-
-export function formatSummaryCsv(summary: Gstr1): ToolFile[] {
+export function formatSummaryCsv(summary: Gstr1): ReturnFile[] {
   const hasHsn = (row: HsnRow): boolean => row.hsn !== null;
   return [
     ...formatSection('b2cs', B2CS_COLUMNS, summary.b2cs),

@@ -3,41 +3,24 @@
 import type {IsoDate} from '../dates';
 import {groupRows} from './groupRows';
 import {getPeriodRange, type ReturnPeriod} from './period';
-import {
-  DOCUMENT_SECTIONS,
-  type DocumentSection,
-  type Gstr1,
-  type HsnRow,
-  type RateRow,
-  type SectionDocument,
-  type SeriesRow,
+import type {
+  DocumentSection,
+  Gstr1,
+  HsnRow,
+  RateRow,
+  SectionDocument,
+  SeriesRow,
 } from './schemas';
 import {getUnitCode} from './unitCodes';
-
-/** A document in a file's format. Thousands wait for their file, and text takes a fraction of the memory of objects. */
-export interface FormattedDocument {
-  text: string;
-  /** The value that the file groups the section's documents by. */
-  groupValue?: string;
-}
-
-export type DocumentsBySection = Partial<
-  Record<DocumentSection, FormattedDocument[]>
->;
 
 interface PortalFile {
   gstin: string;
   period: ReturnPeriod;
-  documents: DocumentsBySection;
+  /** Each section's documents, ordered by buyerGstin or, without one, by placeOfSupply. */
+  sections: [DocumentSection, AsyncIterable<SectionDocument>][];
   /** A return that is split has its summary sections in only one file. */
   summary?: Gstr1;
 }
-
-const GROUP_KEYS = {
-  b2b: {groupKey: 'ctin', listKey: 'inv'},
-  b2cl: {groupKey: 'pos', listKey: 'inv'},
-  cdnr: {groupKey: 'ctin', listKey: 'nt'},
-};
 
 const INVOICE_TYPE = {doc_num: 1, doc_typ: 'Invoices for outward supply'};
 const CREDIT_NOTE_TYPE = {doc_num: 5, doc_typ: 'Credit Note'};
@@ -73,44 +56,71 @@ function describeRate(row: RateRow, isInterState: boolean): object {
   };
 }
 
-export function formatPortalDocument(
+function describeDocument(
   section: DocumentSection,
   source: SectionDocument,
-): FormattedDocument {
+): object {
   const {number, buyerGstin, placeOfSupply: pos} = source;
   const date = formatPortalDate(source.businessDate);
-  const text = JSON.stringify({
+  // With a spread first, Node.js 20 would create a hidden class for each document, which fills the heap.
+  return {
+    val: Number(source.grandTotal),
     ...(source.isCreditNote
       ? {ntty: 'C', nt_num: number, nt_dt: date}
       : {inum: number, idt: date}),
-    val: Number(source.grandTotal),
     ...(buyerGstin && {pos, rchrg: 'N', inv_typ: 'R'}),
     ...(section === 'cdnur' && {pos, typ: 'B2CL'}),
     itms: source.rates.map((rate, index) => ({
       num: index + 1,
       itm_det: describeRate(rate, source.isInterState),
     })),
-  });
-  return {text, groupValue: buyerGstin ?? pos};
+  };
 }
 
-function formatArray(elements: FormattedDocument[]): string {
-  return `[${elements.map(({text}) => text).join()}]`;
-}
-
-function formatDocumentSection(
+/** Returns the JSON text before and after the documents of source's group. */
+function getGroupDelimiters(
   section: DocumentSection,
-  documents: FormattedDocument[],
-): string {
-  if (section === 'cdnur') {
-    return formatArray(documents);
+  {buyerGstin, placeOfSupply}: SectionDocument,
+): {start: string; end: string} {
+  switch (section) {
+    case 'b2b':
+      return {
+        start: `{"ctin":${JSON.stringify(buyerGstin)},"inv":[`,
+        end: ']}',
+      };
+    case 'b2cl':
+      return {
+        start: `{"pos":${JSON.stringify(placeOfSupply)},"inv":[`,
+        end: ']}',
+      };
+    case 'cdnr':
+      return {start: `{"ctin":${JSON.stringify(buyerGstin)},"nt":[`, end: ']}'};
+    case 'cdnur':
+      return {start: '', end: ''};
   }
-  const {groupKey, listKey} = GROUP_KEYS[section];
-  return formatArray(
-    groupRows(documents, ({groupValue}) => groupValue ?? '').map(group => ({
-      text: `{"${groupKey}":${JSON.stringify(group[0].groupValue)},"${listKey}":${formatArray(group)}}`,
-    })),
-  );
+}
+
+/** Yields the section as a further member of an object, or nothing if it has no documents. */
+async function* generateDocumentSection(
+  section: DocumentSection,
+  documents: AsyncIterable<SectionDocument>,
+): AsyncGenerator<string> {
+  let openGroup;
+  for await (const source of documents) {
+    const group = getGroupDelimiters(section, source);
+    if (!openGroup) {
+      yield `,"${section}":[${group.start}`;
+    } else {
+      yield group.start === openGroup.start
+        ? ','
+        : `${openGroup.end},${group.start}`;
+    }
+    yield JSON.stringify(describeDocument(section, source));
+    openGroup = group;
+  }
+  if (openGroup) {
+    yield `${openGroup.end}]`;
+  }
 }
 
 function describeHsnRows(rows: HsnRow[]): object[] {
@@ -166,12 +176,12 @@ function describeSummarySections(summary: Gstr1): object {
   };
 }
 
-export function formatPortalJson({
+export async function* generatePortalJson({
   gstin,
   period,
-  documents,
+  sections,
   summary,
-}: PortalFile): string {
+}: PortalFile): AsyncGenerator<string> {
   const headerAndSummary = JSON.stringify({
     gstin,
     fp: formatPortalPeriod(period),
@@ -179,10 +189,9 @@ export function formatPortalJson({
     hash: 'hash',
     ...(summary && describeSummarySections(summary)),
   });
-  const sectionMembers = DOCUMENT_SECTIONS.map(section =>
-    documents[section]
-      ? `,"${section}":${formatDocumentSection(section, documents[section])}`
-      : '',
-  );
-  return `${headerAndSummary.slice(0, -1)}${sectionMembers.join('')}}`;
+  yield headerAndSummary.replace(/}$/, '');
+  for (const [section, documents] of sections) {
+    yield* generateDocumentSection(section, documents);
+  }
+  yield '}';
 }
