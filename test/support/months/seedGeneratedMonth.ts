@@ -167,7 +167,7 @@ async function addRandomEntries(month) {
     pickDate(month),
     random.pickValue(customers),
     {
-      kind: 'payment',
+      kind: recorder.customerEntries.length % 3 === 0 ? 'refund' : 'payment',
       amount: random.getDecimal(900, 2),
       paymentMode: random.pickValue(SETTLEMENT_MODES),
       shiftId: pickShiftId(month),

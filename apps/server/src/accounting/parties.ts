@@ -3,7 +3,7 @@ import {sql, type RawBuilder} from 'kysely';
 import {requireFound} from '../http';
 import type {StoreQuery} from './bookQuery';
 
-const PARTIES_PER_BATCH = 500;
+const PARTIES_PER_BATCH = 200;
 
 export interface Party {
   id: string;

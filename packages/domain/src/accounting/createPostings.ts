@@ -102,6 +102,10 @@ function postDocument(document: AccountingDocument): Posting[] {
         creditAccount('customers', document.total),
         ...debitPayments(document.payments),
       ];
+    case 'customerRefund':
+      return reversePostings(
+        postDocument({...document, kind: 'customerPayment'}),
+      );
     case 'supplierRefund':
       return [
         creditAccount('suppliers', document.total),

@@ -10,6 +10,7 @@ export const DOCUMENT_KIND_NAMES = {
   purchase: 'Purchase',
   purchaseReturn: 'Purchase return',
   customerPayment: 'Payment received',
+  customerRefund: 'Paid back to customer',
   supplierPayment: 'Payment to supplier',
   supplierRefund: 'Refund from supplier',
   customerOpening: 'Customer opening balance',
@@ -54,7 +55,8 @@ export interface PurchaseDocument extends TaxedAmounts {
 }
 
 interface SettlementDocument {
-  kind: 'customerPayment' | 'supplierPayment' | 'supplierRefund';
+  kind:
+    'customerPayment' | 'customerRefund' | 'supplierPayment' | 'supplierRefund';
   total: Decimal;
   payments: readonly DocumentPayment[];
 }

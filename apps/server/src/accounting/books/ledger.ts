@@ -21,7 +21,6 @@ import {
   matchParties,
   sumThroughPeriod,
   type PartySelection,
-  type PeriodSum,
 } from '../vouchers/balances';
 import {
   generateVouchers,

@@ -5,7 +5,6 @@ import {
   type PartyBookName,
 } from '@counterfoil/domain/accounting';
 import {idSchema} from '@counterfoil/domain/validation';
-import {sql} from 'kysely';
 import {z} from 'zod';
 import {groupBy} from '../../database';
 import {readPage} from '../../http/readPage';

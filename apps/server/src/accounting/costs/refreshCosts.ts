@@ -16,7 +16,7 @@ import {
 } from './repository';
 
 /** Bounds the memory of a batch that recalculates whole histories. */
-const ITEMS_PER_BATCH = 50;
+const ITEMS_PER_BATCH = 10;
 
 /** Purchased goods cost what their lines post to the purchase accounts. */
 function createMovement(row: MovementRow): ItemMovement {

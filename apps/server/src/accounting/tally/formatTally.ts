@@ -76,6 +76,7 @@ export const VOUCHER_TYPES: Record<DocumentKind, string> = {
   purchase: 'Purchase',
   purchaseReturn: 'Debit Note',
   customerPayment: 'Receipt',
+  customerRefund: 'Payment',
   supplierPayment: 'Payment',
   supplierRefund: 'Receipt',
   customerOpening: 'Journal',

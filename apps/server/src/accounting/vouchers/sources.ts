@@ -94,7 +94,8 @@ const CASH_DIFFERENCES: Source = {
     SELECT sum(amount) AS difference FROM (
       SELECT CASE WHEN kind IN ('open', 'cashIn') THEN -amount ELSE amount END FROM shift_entry WHERE ${IN_SHIFT}
       UNION ALL SELECT -amount FROM shift_cash_summary WHERE ${IN_SHIFT}
-      UNION ALL SELECT -amount FROM customer_entry WHERE ${IN_SHIFT} AND payment_mode = 'cash'
+      UNION ALL SELECT CASE kind WHEN 'payment' THEN -amount ELSE amount END
+      FROM customer_entry WHERE ${IN_SHIFT} AND payment_mode = 'cash'
     ) AS part) AS shift`,
   is_posted: `kind = 'close' AND difference <> 0 AND NOT EXISTS (
     SELECT FROM shift_entry
@@ -152,7 +153,7 @@ const UNSUMMARIZED_SOURCES: Source[] = [
   },
   {
     table: 'customer_entry',
-    kind: `CASE kind WHEN 'payment' THEN 'customerPayment' ELSE 'customerOpening' END`,
+    kind: `CASE kind WHEN 'payment' THEN 'customerPayment' WHEN 'refund' THEN 'customerRefund' ELSE 'customerOpening' END`,
     note: 'note',
     customer_id: 'customer_id',
     total: 'amount',

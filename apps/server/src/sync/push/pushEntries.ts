@@ -1,9 +1,10 @@
-import {negateDecimal} from '@counterfoil/domain/money';
-import type {
-  CustomerEntry,
-  PushTable,
-  Rejection,
-  ShiftEntry,
+import {
+  getBalanceChange,
+  isOwnerOnlyEntry,
+  type CustomerEntry,
+  type PushTable,
+  type Rejection,
+  type ShiftEntry,
 } from '@counterfoil/domain/schemas';
 import {recordAudit} from '../../audit/recordAudit';
 import {changeCustomerFigures} from '../../customerRecords/figures';
@@ -116,29 +117,32 @@ export async function pushShiftEntries(
   return rejections;
 }
 
-async function auditOpeningEntries(
+async function auditOwnerEntries(
   transaction: StoreTransaction,
   entries: CustomerEntry[],
 ): Promise<void> {
-  const openingEntries = entries.filter(({kind}) => kind === 'opening');
-  if (openingEntries.length === 0) {
+  const ownerEntries = entries.filter(isOwnerOnlyEntry);
+  if (ownerEntries.length === 0) {
     return;
   }
   const customers = indexById(
     await findCustomers(
       transaction.db,
       transaction.storeId,
-      openingEntries.map(entry => entry.customerId),
+      ownerEntries.map(entry => entry.customerId),
     ),
   );
   await recordAudit(
     transaction,
-    openingEntries.map(({customerId, amount, note}) => ({
+    ownerEntries.map(({customerId, amount, note, ...entry}) => ({
       entity: 'customer',
       entityId: customerId,
       entityName: requireReference(customers, 'customerId', customerId).name,
       action: 'adjust',
-      newValues: {openingBalance: amount, note},
+      newValues:
+        entry.kind === 'opening'
+          ? {openingBalance: amount, note}
+          : {refundAmount: amount, paymentMode: entry.paymentMode, note},
     })),
   );
 }
@@ -154,11 +158,11 @@ export async function pushCustomerEntries(
   );
   await changeCustomerFigures(
     transaction,
-    results.map(({customerId, kind, amount}) => ({
-      customerId,
-      balance: kind === 'payment' ? negateDecimal(amount) : amount,
+    results.map(entry => ({
+      customerId: entry.customerId,
+      balance: getBalanceChange(entry),
     })),
   );
-  await auditOpeningEntries(transaction, results);
+  await auditOwnerEntries(transaction, results);
   return rejections;
 }

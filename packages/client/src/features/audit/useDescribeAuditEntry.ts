@@ -24,7 +24,7 @@ export interface AuditDescription {
 
 const DEVICE_SUFFIX_LENGTH = 6;
 const MONEY_FIELD =
-  /^(price|mrp|cost|creditLimit|balance|openingBalance|amount|taxTotal|total)$/;
+  /^(price|mrp|cost|creditLimit|balance|openingBalance|amount|refundAmount|taxTotal|total)$/;
 const PERCENT_FIELD = /percent$/i;
 const DATE_FIELD = /^(date|lockedThrough)$/;
 
