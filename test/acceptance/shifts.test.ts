@@ -102,9 +102,8 @@ it('counts cash entries and a refund, and prints the day summary by payment mode
 
   const [, bytes] = phone.platform.printer.writeBytes.mock.calls[0];
   const text = readPrintedLines(bytes).join(' ').replace(/\s+/g, ' ');
-  expect(text).toContain(
-    'Cash -270.00 Refunds -270.00 UPI 270.00 Sales 270.00',
-  );
+  expect(text).toContain('Cash Refunds -270.00 Net -270.00');
+  expect(text).toContain('UPI Sales 270.00 Net 270.00');
   expect(text).toContain('Expected cash 260.00 Counted cash 265.00 Extra 5.00');
   expect(screen.queryByLabelText('Past shifts')).toBeNull();
 });

@@ -40,7 +40,8 @@ it('lists sales, each used payment mode, the drawer and its entries', () => {
     sections.map(({rows}) => rows.map(row => `${row.label} ${row.value}`)),
   ).toEqual([
     ['Bills 2', 'Billed 1,270.00', 'Returns -100.00', 'Net sales 1,170.00'],
-    ['Cash 330.00', 'UPI 900.00'],
+    ['Sales 270.00', 'Dues collected 60.00', 'Net 330.00'],
+    ['Sales 1,000.00', 'Refunds -100.00', 'Net 900.00'],
     [
       'Opening cash 500.00',
       'Sales 270.00',

@@ -1,9 +1,4 @@
-import {
-  addDecimals,
-  negateDecimal,
-  subtractDecimals,
-  type Decimal,
-} from '../money';
+import {negateDecimal, subtractDecimals, type Decimal} from '../money';
 import {
   describeSeller,
   formatDocumentTime,
@@ -15,13 +10,14 @@ import {
 } from '../receipt';
 import type {PaymentMode, ShiftEntryKind, Store} from '../schemas';
 import {getSignedEntryAmount, isCashCount} from './entries';
-import type {ShiftDetail} from './schemas';
+import type {ShiftDetail, ShiftModeTotals} from './schemas';
 import {
   classifyCashDifference,
   listDrawerFigures,
   listModeFigures,
   listUsedModes,
   type CountResult,
+  type ShiftFigure,
   type ShiftFigureName,
 } from './summarizeShift';
 
@@ -77,25 +73,26 @@ function describeSales(
   };
 }
 
-function describeModes(
-  shift: ShiftDetail,
+function describeFigures(
+  figures: ShiftFigure[],
+  formatAmount: AmountFormatter,
+): DocumentRow[] {
+  return figures.map(([name, amount]) => ({
+    label: FIGURE_LABELS[name],
+    value: formatAmount(amount),
+  }));
+}
+
+function describeMode(
+  totals: ShiftModeTotals,
   formatAmount: AmountFormatter,
 ): DocumentSection {
   return {
-    heading: 'By payment mode',
-    columns: ['Mode', 'Sales', 'Dues collected', 'Refunds', 'Net'],
-    rows: listUsedModes(shift).map(totals => ({
-      label: MODE_LABELS[totals.mode],
-      value: formatAmount(totals.net),
-      cells: [
-        totals.sales,
-        totals.collections,
-        negateDecimal(addDecimals(totals.refunds, totals.balanceRefunds)),
-      ].map(formatAmount),
-      details: listModeFigures(totals).map(
-        ([name, amount]) => `${FIGURE_LABELS[name]} ${formatAmount(amount)}`,
-      ),
-    })),
+    heading: MODE_LABELS[totals.mode],
+    rows: [
+      ...describeFigures(listModeFigures(totals), formatAmount),
+      {label: 'Net', value: formatAmount(totals.net)},
+    ],
   };
 }
 
@@ -112,9 +109,7 @@ function describeDrawer(
   return {
     heading: 'Cash drawer',
     rows: removeEmpty([
-      ...listDrawerFigures(shift).map(([name, amount]) =>
-        createRow(FIGURE_LABELS[name], amount),
-      ),
+      ...describeFigures(listDrawerFigures(shift), formatAmount),
       createRow('Expected cash', expectedCash),
       countedCash && createRow('Counted cash', countedCash),
       result && {
@@ -165,7 +160,7 @@ export function describeShift(
     ]),
     sections: [
       describeSales(shift, formatAmount),
-      describeModes(shift, formatAmount),
+      ...listUsedModes(shift).map(totals => describeMode(totals, formatAmount)),
       describeDrawer(shift, formatAmount),
       describeEntries(shift, formatAmount),
       {
