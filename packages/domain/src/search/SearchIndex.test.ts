@@ -39,6 +39,27 @@ it('finds the same rows as a full scan after any edits and deletions', () => {
   fc.assert(property, {seed: 1, numRuns: 50});
 });
 
+it('keeps the name order when rows are added, renamed and deleted in batches', () => {
+  const property = fc.property(fc.array(fc.array(stepArbitrary)), batches => {
+    const index = new SearchIndex({getKeywords: () => ''});
+    const namesById = new Map();
+    for (const steps of batches) {
+      for (const {id, name} of steps) {
+        namesById.set(id, name);
+        if (name) {
+          index.setRow({id, name});
+        } else {
+          index.deleteRow(id);
+        }
+      }
+      expect(index.search('').map(row => row.name)).toEqual(
+        [...namesById.values()].filter(Boolean).sort(),
+      );
+    }
+  });
+  fc.assert(property, {seed: 1, numRuns: 50});
+});
+
 it('applies the limit after the filter', () => {
   const index = new SearchIndex({getKeywords: () => ''});
   ['1', '2', '3', '4'].forEach(id => index.setRow({id, name: `Tea ${id}`}));

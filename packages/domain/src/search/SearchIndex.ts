@@ -13,6 +13,7 @@ interface SearchDocument<Row> {
   row: Row;
   /** The name's tokens and then the keywords' tokens, each after a space. It is also the sort key. */
   text: string;
+  isRemoved: boolean;
 }
 
 export interface SearchIndexConfig<Row> {
@@ -55,46 +56,91 @@ function findLowerBound<Row>(
   return low;
 }
 
+function findPrefixRange<Row>(
+  documents: readonly SearchDocument<Row>[],
+  prefix: string,
+): [start: number, end: number] {
+  return [
+    findLowerBound(documents, prefix),
+    findLowerBound(documents, `${prefix}\uffff`),
+  ];
+}
+
+/** Both lists must be sorted. The removed documents of left are omitted. */
+function mergeDocuments<Row>(
+  left: readonly SearchDocument<Row>[],
+  right: readonly SearchDocument<Row>[],
+): SearchDocument<Row>[] {
+  const merged = [];
+  let rightIndex = 0;
+  let nextRight = right[0];
+  for (const nextLeft of left) {
+    while (nextRight && nextRight.text < nextLeft.text) {
+      merged.push(nextRight);
+      rightIndex += 1;
+      nextRight = right[rightIndex];
+    }
+    if (!nextLeft.isRemoved) {
+      merged.push(nextLeft);
+    }
+  }
+  return merged.concat(right.slice(rightIndex));
+}
+
 /**
- * Finds the rows in which every word of a query starts a word. The matches of
- * each typed prefix are cached in name order, so a keystroke filters only the
- * previous keystroke's matches.
+ * Finds the rows in which every word of a query starts a word. Names that start
+ * with the first word are found by binary search. For the others, the matches of
+ * each typed prefix are cached, so a keystroke filters only the previous one's.
  */
 export class SearchIndex<Row extends NamedRow> {
   private readonly documentsById = new Map<string, SearchDocument<Row>>();
   private readonly matchesByTerm = new Map<string, SearchDocument<Row>[]>();
   private cachedMatchCount = 0;
   private sortedDocuments: SearchDocument<Row>[] = [];
-  private isSorted = true;
+  private addedDocuments: SearchDocument<Row>[] = [];
+  private hasChanges = false;
 
   constructor(private readonly config: SearchIndexConfig<Row>) {}
 
   setRow(row: Row): void {
     // Two spaces end the name, so that "Tea" sorts before "Tea Cup" whatever its keywords.
-    const text = [
-      '',
-      ...tokenizeText(row.name),
-      '',
-      ...tokenizeText(this.config.getKeywords(row)),
-    ].join(' ');
+    const nameText = tokenizeText(row.name).join(' ');
+    const keywordText = tokenizeText(this.config.getKeywords(row)).join(' ');
+    const text = ['', nameText, '', keywordText].join(' ');
     const existing = this.documentsById.get(row.id);
-    this.isSorted &&= existing?.text === text;
-    if (existing) {
+    if (existing?.text === text) {
       existing.row = row;
-      existing.text = text;
-    } else {
-      const added = {row, text};
-      this.documentsById.set(row.id, added);
-      this.sortedDocuments.push(added);
+      return;
     }
+    this.deleteRow(row.id);
+    const added = {row, text, isRemoved: false};
+    this.documentsById.set(row.id, added);
+    this.addedDocuments.push(added);
+    this.hasChanges = true;
   }
 
   deleteRow(id: string): void {
-    this.documentsById.delete(id);
-    this.sortedDocuments = this.sortedDocuments.filter(
-      ({row}) => row.id !== id,
-    );
-    this.isSorted = false;
+    const existing = this.documentsById.get(id);
+    if (existing) {
+      existing.isRemoved = true;
+      this.documentsById.delete(id);
+      this.hasChanges = true;
+    }
+  }
+
+  /** Sorts only the rows set since the last call, and merges them in. search calls it when needed. */
+  applyChanges(): void {
+    if (this.hasChanges) {
+      this.sortedDocuments = mergeDocuments(
+        this.sortedDocuments,
+        this.addedDocuments
+          .filter(added => !added.isRemoved)
+          .sort(compareDocuments),
+      );
+      this.addedDocuments = [];
+      this.hasChanges = false;
+      this.clearCache();
+    }
   }
 
   /** Returns matches in name order, those that start with the first word first. A blank query matches every row. */
@@ -106,27 +152,27 @@ export class SearchIndex<Row extends NamedRow> {
     if (tokens.length === 0 && query.trim() !== '') {
       return [];
     }
-    this.refreshCache();
+    this.applyChanges();
+    if (
+      this.cachedMatchCount >
+      this.documentsById.size * MAX_CACHED_MATCHES_PER_ROW
+    ) {
+      this.clearCache();
+    }
     const terms = tokens.map(token =>
       this.config.matchesInsideNumbers && /^\d/.test(token)
         ? token
         : ` ${token}`,
     );
-    const candidates = terms
-      .map(term => this.getMatches(term))
-      .reduce(
-        (shortest, matches) =>
-          matches.length < shortest.length ? matches : shortest,
-        this.sortedDocuments,
-      );
-    const namePrefix = ` ${tokens[0] ?? ''}`;
-    const prefixStart = findLowerBound(candidates, namePrefix);
-    const prefixEnd = findLowerBound(candidates, `${namePrefix}\uffff`);
 
     const rows: Row[] = [];
-    const collectRows = (start: number, end: number): void => {
+    const collectRows = (
+      documents: SearchDocument<Row>[],
+      start: number,
+      end: number,
+    ): void => {
       for (let index = start; index < end && rows.length < limit; index += 1) {
-        const {row, text} = candidates[index] as SearchDocument<Row>;
+        const {row, text} = documents[index] as SearchDocument<Row>;
         if (
           terms.every(term => text.includes(term)) &&
           (filter?.(row) ?? true)
@@ -135,22 +181,28 @@ export class SearchIndex<Row extends NamedRow> {
         }
       }
     };
-    collectRows(prefixStart, prefixEnd);
-    collectRows(0, prefixStart);
-    collectRows(prefixEnd, candidates.length);
+    const namePrefix = ` ${tokens[0] ?? ''}`;
+    collectRows(
+      this.sortedDocuments,
+      ...findPrefixRange(this.sortedDocuments, namePrefix),
+    );
+    if (rows.length < limit) {
+      const candidates = this.getMatches(
+        terms.reduce(
+          (longest, term) => (term.length > longest.length ? term : longest),
+          '',
+        ),
+      );
+      const [prefixStart, prefixEnd] = findPrefixRange(candidates, namePrefix);
+      collectRows(candidates, 0, prefixStart);
+      collectRows(candidates, prefixEnd, candidates.length);
+    }
     return rows;
   }
 
-  private refreshCache(): void {
-    const maxMatchCount = this.documentsById.size * MAX_CACHED_MATCHES_PER_ROW;
-    if (!this.isSorted || this.cachedMatchCount > maxMatchCount) {
-      this.matchesByTerm.clear();
-      this.cachedMatchCount = 0;
-    }
-    if (!this.isSorted) {
-      this.sortedDocuments.sort(compareDocuments);
-      this.isSorted = true;
-    }
+  private clearCache(): void {
+    this.matchesByTerm.clear();
+    this.cachedMatchCount = 0;
   }
 
   private getMatches(term: string): SearchDocument<Row>[] {
