@@ -12,11 +12,11 @@ export function getStockStatus({
   if (stockTracking === 'none') {
     return 'untracked';
   }
-  if (isNegative(stockQty)) {
-    return 'negative';
+  if (compareDecimals(stockQty, reorderLevel) > 0) {
+    return 'available';
   }
   if (isZero(stockQty)) {
     return 'out';
   }
-  return compareDecimals(stockQty, reorderLevel) <= 0 ? 'low' : 'available';
+  return isNegative(stockQty) ? 'negative' : 'low';
 }

@@ -1,5 +1,11 @@
 import clsx from 'clsx';
-import type {MouseEvent, ReactElement, ReactNode, Ref} from 'react';
+import {
+  memo,
+  type MouseEvent,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import {Link} from 'react-router';
 import {getCellClasses, type Column} from './columns';
 
@@ -29,7 +35,7 @@ function forwardClickToRowAction({
   }
 }
 
-export function TableRow<Row>({
+function TableRowContent<Row>({
   ref,
   row,
   index,
@@ -86,3 +92,6 @@ export function TableRow<Row>({
     </tr>
   );
 }
+
+// memo drops the type parameter.
+export const TableRow = memo(TableRowContent) as typeof TableRowContent;

@@ -1,5 +1,5 @@
 import {useVirtualizer} from '@tanstack/react-virtual';
-import {useRef, type ReactElement, type ReactNode} from 'react';
+import {useMemo, useRef, type ReactElement, type ReactNode} from 'react';
 import {useElementWidth} from '../../hooks/useElementWidth';
 import {
   getCellClasses,
@@ -12,7 +12,7 @@ import {TableHead} from './TableHead';
 import {TableRow} from './TableRow';
 
 const ESTIMATED_ROW_HEIGHT_PX = 48;
-const OVERSCAN_ROW_COUNT = 10;
+const OVERSCAN_ROW_COUNT = 5;
 const END_THRESHOLD_PX = 600;
 
 export interface VirtualTableProps<Row> {
@@ -43,7 +43,11 @@ export function VirtualTable<Row>({
   afterRows,
 }: VirtualTableProps<Row>): ReactElement {
   const scrollRef = useRef<HTMLDivElement>(null);
-  const visibleColumns = getVisibleColumns(columns, useElementWidth(scrollRef));
+  const width = useElementWidth(scrollRef);
+  const visibleColumns = useMemo(
+    () => getVisibleColumns(columns, width),
+    [columns, width],
+  );
   const virtualizer = useVirtualizer({
     count: rows.length,
     getScrollElement: () => scrollRef.current,

@@ -21,11 +21,21 @@ export function getNextSort<Row>(
   return {columnId: column.id, direction: isDescending ? 'desc' : 'asc'};
 }
 
+interface SortKey {
+  text: string;
+  number: number;
+}
+
 /** Conversion to Number preserves order, so only a tie needs the slower exact comparison. */
-function compareNumericText(left: string, right: string): number {
-  return left === right
-    ? 0
-    : Number(left) - Number(right) || compareDecimals(left, right);
+function compareNumbers(left: SortKey, right: SortKey): number {
+  return (
+    left.number - right.number ||
+    (left.text === right.text ? 0 : compareDecimals(left.text, right.text))
+  );
+}
+
+function compareTexts(left: SortKey, right: SortKey): number {
+  return collator.compare(left.text, right.text);
 }
 
 /** Rows without a value go last in both directions. */
@@ -37,14 +47,17 @@ export function sortRows<Row>(
   if (!getSortValue) {
     return rows;
   }
-  const compareValues = isNumeric ? compareNumericText : collator.compare;
+  const compareKeys = isNumeric ? compareNumbers : compareTexts;
   const sign = direction === 'asc' ? 1 : -1;
   return rows
-    .map(row => ({row, value: String(getSortValue(row) ?? '')}))
+    .map(row => {
+      const text = String(getSortValue(row) ?? '');
+      return {row, text, number: Number(text)};
+    })
     .sort((left, right) =>
-      left.value && right.value
-        ? sign * compareValues(left.value, right.value)
-        : Number(!left.value) - Number(!right.value),
+      left.text && right.text
+        ? sign * compareKeys(left, right)
+        : Number(!left.text) - Number(!right.text),
     )
     .map(({row}) => row);
 }
