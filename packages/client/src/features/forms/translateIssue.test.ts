@@ -13,7 +13,11 @@ it.each([
   ['0', 'more than 0', qtySchema],
   ['1.2345', 'at most 3 digits after the point', qtySchema],
   ['asha@', 'name@example.com', emailSchema],
-  ['SUPERMARKET', 'at most 16 characters', billPrefixSchema],
+  [
+    'SUPERMARKET',
+    'because a bill number has at most 16 characters',
+    billPrefixSchema,
+  ],
   ['abc', 'at most 2 characters', z.string().max(2)],
   [1.5, 'whole number', z.int()],
 ])('explains the input %s with "%s"', (input, expectedText, schema) => {
