@@ -1,4 +1,5 @@
 import './frameViewport';
+import './inlineSvgFonts';
 import {createClient} from '@counterfoil/client/app';
 import {AppRegistry} from 'react-native';
 import {App} from '../../apps/mobile/src/App';

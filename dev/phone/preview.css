@@ -19,10 +19,12 @@ html {
   display: flex;
   overflow: hidden;
 }
-/* Android's typefaces. */
+body {
+  --android-fonts:
+    Roboto, Arial, 'Noto Sans Devanagari', 'Noto Sans Tamil', sans-serif;
+}
 body [class]:not([style*='Ionicons']) {
-  font-family:
-    Roboto, Arial, 'Noto Sans Devanagari', 'Noto Sans Tamil', sans-serif !important;
+  font-family: var(--android-fonts) !important;
 }
 /* On a phone, text can shrink below its longest word. */
 :where([dir='auto']) {
