@@ -3,7 +3,11 @@ import {readFile} from 'node:fs/promises';
 import {expect, it} from 'vitest';
 import {openPath, setUpWebApp} from '../support/browser';
 import {buildCreditNotePush} from '../support/buildCreditNotePush';
-import {buildCancelledSale, buildSalesPush} from '../support/builders';
+import {
+  buildCancelledSale,
+  buildItem,
+  buildSalesPush,
+} from '../support/builders';
 import {createTestStore} from '../support/server';
 
 const MARCH_QUERY = '?from=2025-03-01&to=2025-03-31';
@@ -120,18 +124,49 @@ it('adds a bill that syncs late to the open report', async () => {
   );
 });
 
-it('exports packs in stock units, and a formula-like name as text', async () => {
-  const {page} = await openMarchReport('top-items');
+async function exportCsv(page) {
   const [download] = await Promise.all([
     page.waitForEvent('download'),
     page.getByRole('button', {name: 'Export CSV'}).click(),
   ]);
-
-  expect(download.suggestedFilename()).toBe(
-    'top-items-2025-03-01-to-2025-03-31.csv',
-  );
   const text = await readFile(await download.path(), 'utf8');
-  expect(text.trim().split('\r\n')).toEqual([
+  return {
+    fileName: download.suggestedFilename(),
+    lines: text.trim().split('\r\n'),
+  };
+}
+
+it.each([
+  ['top-items', 'Item 1,'],
+  ['slow-items', 'Item 105,'],
+])(
+  'exports every row of %s, beyond the 100 that the page shows',
+  async (name, lastRowText) => {
+    const shop = await createTestStore(server);
+    const lines = Array.from({length: 105}, (_, index) => ({
+      item: buildItem({name: `Item ${index + 1}`, taxRateId: shop.taxRate.id}),
+      qty: String(index + 1),
+    }));
+    await shop.owner.push({items: lines.map(line => line.item)});
+    await shop.addSale({lines, createdAt});
+    const page = await openPage({
+      user: shop.owner,
+      path: `/reports/${name}${MARCH_QUERY}`,
+    });
+    await page.getByRole('table').waitFor();
+    const [, ...rows] = (await exportCsv(page)).lines;
+
+    expect(rows).toHaveLength(105);
+    expect(rows.at(-1)).toContain(lastRowText);
+  },
+);
+
+it('exports packs in stock units, and a formula-like name as text', async () => {
+  const {page} = await openMarchReport('top-items');
+  const {fileName, lines} = await exportCsv(page);
+
+  expect(fileName).toBe('top-items-2025-03-01-to-2025-03-31.csv');
+  expect(lines).toEqual([
     'Item,Code,Unit,In stock,Sold,Returned,Net sold,Net sales',
     'Pen,,pcs,76,24,0,24,2400.00',
     `"'=Soap",,pcs,-2,3,1,2,179.98`,
