@@ -79,3 +79,22 @@ it('lets a biller read an item, and nothing more', async () => {
   await openPath(page, '/purchases');
   expect(await page.locator('h1').textContent()).toBe('Page not found');
 });
+
+it('sorts all items by a column, and keeps the order after a reload', async () => {
+  const shop = await createTestStore(server);
+  await shop.owner.push({
+    items: Array.from({length: 120}, (_, index) =>
+      buildItem({
+        name: `Item ${1000 + index}`,
+        price: String(index),
+        taxRateId: shop.taxRate.id,
+      }),
+    ),
+  });
+  const page = await openPage({user: shop.owner, path: '/items'});
+  const readFirstRow = () => page.getByRole('row').nth(1).innerText();
+  await page.getByRole('button', {name: 'Price'}).click();
+  await expect.poll(readFirstRow).toContain('Item 1119');
+  await page.reload();
+  await expect.poll(readFirstRow).toContain('Item 1119');
+});

@@ -123,3 +123,24 @@ it('adds a supplier with an opening balance and records a payment', async () => 
     await page.getByRole('row', {name: 'Payment'}).textContent(),
   ).toContain('-₹1,000.00₹1,500.00');
 });
+
+it('filters the list by date, and shows all dates by default', async () => {
+  const shop = await createTestStore(server);
+  const lines = [{item: await shop.addItem()}];
+  for (const [supplier, date] of [
+    ['March Mills', '2025-03-10'],
+    ['April Agencies', '2025-04-10'],
+  ]) {
+    await shop.owner.post('/purchases', buildPurchase(lines, {supplier, date}));
+  }
+  const page = await openPage({user: shop.owner, path: '/purchases'});
+  await page.getByText('March Mills').waitFor();
+  await page.getByLabel('Period').selectOption('custom');
+  await page.getByLabel('From').fill('2025-04-01');
+  await page.waitForURL(/from=2025-04-01/);
+  await page.getByText('April Agencies').waitFor();
+  await expect.poll(() => page.getByText('March Mills').count()).toBe(0);
+
+  await page.getByLabel('Period').selectOption({label: 'All dates'});
+  await page.getByText('March Mills').waitFor();
+});

@@ -15,6 +15,8 @@ type SetFilters<Name extends string> = (
   options?: {replace: boolean},
 ) => void;
 
+const BLANK_RANGE = {from: '', to: ''};
+
 /** Keeps string filters in the query string. A value that equals its default is left out. */
 export function useUrlFilters<Name extends string>(
   defaults: Record<Name, string>,
@@ -68,15 +70,16 @@ export function useUrlChoice<Choice extends string>(
   ];
 }
 
+/** Without defaultPreset, the default range has blank bounds. */
 export function useUrlDateRange(
-  defaultPreset: DateRangePreset,
+  defaultPreset?: DateRangePreset,
 ): State<DateRange> {
   const today = useToday();
-  const [range, setRange] = useUrlFilters({from: '', to: ''});
-  return [
-    isValidDateRange(range) ? range : getPresetRange(defaultPreset, today),
-    setRange,
-  ];
+  const [range, setRange] = useUrlFilters(BLANK_RANGE);
+  const defaultRange = defaultPreset
+    ? getPresetRange(defaultPreset, today)
+    : BLANK_RANGE;
+  return [isValidDateRange(range) ? range : defaultRange, setRange];
 }
 
 export function useUrlSort(defaultSort: Sort): State<Sort> {

@@ -1,4 +1,5 @@
 import {useDateRangePresets} from '@counterfoil/client/features/dateRanges';
+import {useToday} from '@counterfoil/client/features/session';
 import type {DateRange} from '@counterfoil/domain/dates';
 import {dateSchema} from '@counterfoil/domain/validation';
 import type {ReactElement} from 'react';
@@ -15,12 +16,15 @@ export function isValidDateRange({from, to}: DateRange): boolean {
 interface DateRangeControlProps {
   value: DateRange;
   onChange: (range: DateRange) => void;
+  /** Adds the choice of all dates, which is a range with blank bounds. */
+  isOptional?: boolean;
 }
 
 /** Reports only valid ranges; a partly typed date stays in the control. */
 export function DateRangeControl({
   value,
   onChange,
+  isOptional = false,
 }: DateRangeControlProps): ReactElement {
   const {t} = useTranslation(['common', 'web']);
   const [from, setFrom] = useDraftValue(value.from);
@@ -37,15 +41,35 @@ export function DateRangeControl({
   }
 
   const presets = useDateRangePresets(value, changeDraft);
+  const today = useToday();
+
+  function changePeriod(selected: string): void {
+    const choice = presets.options.find(
+      option => option.value === selected,
+    )?.value;
+    if (!choice) {
+      onChange({from: '', to: ''});
+      return;
+    }
+    if (choice === 'custom' && !value.from) {
+      onChange({from: today, to: today});
+    }
+    presets.onChange(choice);
+  }
+
+  const bounds = value.from ? (['from', 'to'] as const) : [];
 
   return (
     <div className="grid grid-cols-2 items-center gap-2 max-sm:w-full sm:flex sm:flex-wrap">
       <Select
         aria-label={t('web:period')}
-        {...presets}
+        placeholder={isOptional ? t('web:allDates') : undefined}
+        options={presets.options}
+        value={value.from && presets.value}
+        onChange={changePeriod}
         className="col-span-full"
       />
-      {(['from', 'to'] as const).map(bound => (
+      {bounds.map(bound => (
         <input
           key={bound}
           type="date"

@@ -8,7 +8,12 @@ import {getItemCodeFromScan} from '@counterfoil/domain/scanning';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {IoAdd, IoCubeOutline} from 'react-icons/io5';
-import {useUrlChoice, useUrlFilters, useUrlQuery} from '../../hooks/urlState';
+import {
+  useUrlChoice,
+  useUrlFilters,
+  useUrlQuery,
+  useUrlSort,
+} from '../../hooks/urlState';
 import {useKeyboardScanner} from '../../scanner';
 import {
   Button,
@@ -35,7 +40,14 @@ export function ItemsPage(): ReactElement {
   const [query, setQuery] = useUrlQuery();
   const [status, setStatus] = useUrlChoice('status', ITEM_STATUS_FILTERS);
   const [{category}, setFilters] = useUrlFilters({category: ''});
-  const list = useItemList({query, status, category});
+  const [sort, setSort] = useUrlSort({columnId: '', direction: 'asc'});
+  const list = useItemList({
+    query,
+    status,
+    category,
+    // The table can sort only the rows that it has.
+    pageSize: sort.columnId ? Infinity : undefined,
+  });
   const {emptyReason, categories} = list;
   useKeyboardScanner(({value}) => setQuery(getItemCodeFromScan(value)));
 
@@ -97,6 +109,8 @@ export function ItemsPage(): ReactElement {
         label={t('title')}
         columns={columns}
         rows={list.rows}
+        sort={sort}
+        onSortChange={setSort}
         hasMore={list.hasMore}
         onLoadMore={list.loadMore}
         getRowKey={item => item.id}

@@ -1,18 +1,34 @@
+import {selectTaxRates} from '@counterfoil/client/features/catalog';
 import {useFormatters} from '@counterfoil/client/features/formatting';
 import {useTaxRateOptions} from '@counterfoil/client/features/items';
+import {useAppSelector} from '@counterfoil/client/store';
 import type {Item} from '@counterfoil/domain/schemas';
+import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 import {TwoLineCell, type Column} from '../../ui';
 import {StockBadge} from './StockBadge';
+
+// The table sorts every row again when getSortValue changes its identity.
+const getName = (item: Item): string => item.name;
+const getCategory = (item: Item): Item['category'] => item.category;
+const getPrice = (item: Item): string => item.price;
+const getStockQty = (item: Item): string | null =>
+  item.stockTracking === 'none' ? null : item.stockQty;
 
 export function useItemColumns(): Column<Item>[] {
   const {t} = useTranslation('items');
   const {formatMoney} = useFormatters();
   const taxRateOptions = useTaxRateOptions();
+  const taxRates = useAppSelector(selectTaxRates);
+  const getTaxPercent = useCallback(
+    (item: Item) => taxRates.find(({id}) => id === item.taxRateId)?.percent,
+    [taxRates],
+  );
   return [
     {
       id: 'name',
       header: t('fields.item'),
+      getSortValue: getName,
       renderCell: item => (
         <TwoLineCell
           primary={item.name}
@@ -28,6 +44,7 @@ export function useItemColumns(): Column<Item>[] {
     {
       id: 'category',
       header: t('fields.category'),
+      getSortValue: getCategory,
       width: 170,
       hideBelow: 'lg',
       renderCell: item => item.category,
@@ -35,6 +52,7 @@ export function useItemColumns(): Column<Item>[] {
     {
       id: 'taxRate',
       header: t('fields.taxRate'),
+      getSortValue: getTaxPercent,
       width: 140,
       hideBelow: 'md',
       renderCell: item => (
@@ -49,6 +67,7 @@ export function useItemColumns(): Column<Item>[] {
     {
       id: 'price',
       header: t('fields.price'),
+      getSortValue: getPrice,
       width: 140,
       isNumeric: true,
       hideBelow: 'sm',
@@ -57,6 +76,7 @@ export function useItemColumns(): Column<Item>[] {
     {
       id: 'stock',
       header: t('fields.stock'),
+      getSortValue: getStockQty,
       width: 160,
       isNumeric: true,
       renderCell: item => <StockBadge item={item} />,

@@ -10,12 +10,13 @@ import type {Purchase} from '@counterfoil/domain/purchases';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {IoAdd, IoCartOutline} from 'react-icons/io5';
-import {useUrlChoice, useUrlQuery} from '../../hooks/urlState';
+import {useUrlChoice, useUrlDateRange, useUrlQuery} from '../../hooks/urlState';
 import {
   Badge,
   Banner,
   ButtonLink,
   DataTable,
+  DateRangeControl,
   EmptyState,
   Page,
   SearchInput,
@@ -32,9 +33,11 @@ export function PurchasesPage(): ReactElement {
   const hasDraft = usePurchaseEntry().lines.length > 0;
   const [query, setQuery] = useUrlQuery();
   const [kind, setKind] = useUrlChoice('kind', PURCHASE_KIND_FILTERS);
+  const [range, setRange] = useUrlDateRange();
   const {kindOptions, emptyState, formatAmount, ...list} = usePurchaseList(
     query,
     kind,
+    range,
   );
   const title = t('items:tools.purchases');
 
@@ -79,17 +82,17 @@ export function PurchasesPage(): ReactElement {
     },
   ];
 
+  const addButton = isOwner && (
+    <ButtonLink variant="primary" icon={IoAdd} to="/purchases/new">
+      {t('new')}
+    </ButtonLink>
+  );
+
   return (
     <Page
       title={title}
       layout="fill"
-      actions={
-        isOwner && (
-          <ButtonLink variant="primary" icon={IoAdd} to="/purchases/new">
-            {t('new')}
-          </ButtonLink>
-        )
-      }>
+      actions={list.rows?.length !== 0 && addButton}>
       {isOwner && hasDraft && (
         <Banner
           action={
@@ -108,6 +111,7 @@ export function PurchasesPage(): ReactElement {
           value={kind}
           onChange={setKind}
         />
+        <DateRangeControl isOptional value={range} onChange={setRange} />
       </Toolbar>
       <DataTable
         {...list}
@@ -115,7 +119,9 @@ export function PurchasesPage(): ReactElement {
         columns={columns}
         getRowKey={({id}) => id}
         getRowLink={({id}) => `/purchases/${id}`}
-        empty={<EmptyState icon={IoCartOutline} {...emptyState} />}
+        empty={
+          <EmptyState icon={IoCartOutline} {...emptyState} action={addButton} />
+        }
       />
     </Page>
   );

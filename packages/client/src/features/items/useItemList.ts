@@ -37,6 +37,7 @@ interface ItemListFilter {
   status: ItemStatusFilter;
   /** Empty for every category. */
   category: string;
+  pageSize?: number;
 }
 
 export interface ItemList extends PagedSearch<Item> {
@@ -62,6 +63,7 @@ export function useItemList({
   query,
   status,
   category,
+  pageSize,
 }: ItemListFilter): ItemList {
   const {t} = useTranslation('items');
   const {formatCount} = useFormatters();
@@ -73,7 +75,7 @@ export function useItemList({
     [category, status],
   );
   return {
-    ...useItemSearch(query, {filter}),
+    ...useItemSearch(query, {filter, pageSize}),
     itemCount,
     countLabel:
       itemCount > 0

@@ -1,3 +1,4 @@
+import type {DateRange} from '@counterfoil/domain/dates';
 import {negateDecimal} from '@counterfoil/domain/money';
 import {PURCHASE_KINDS, type Purchase} from '@counterfoil/domain/purchases';
 import {useTranslation} from 'react-i18next';
@@ -19,14 +20,17 @@ interface PurchaseList extends PagedRows<Purchase> {
 export function usePurchaseList(
   query: string,
   kind: PurchaseKindFilter,
+  range?: DateRange,
 ): PurchaseList {
   const {t} = useTranslation(['purchases', 'common']);
   const {formatMoney} = useFormatters();
   const filter = {
     search: query.trim() || undefined,
     kind: kind === 'all' ? undefined : kind,
+    from: range?.from || undefined,
+    to: range?.to || undefined,
   };
-  const isFiltered = Boolean(filter.search ?? filter.kind);
+  const isFiltered = Boolean(filter.search ?? filter.kind ?? filter.from);
   return {
     ...usePagedRows(purchasesApi.useListPurchasesInfiniteQuery(filter)),
     kindOptions: PURCHASE_KIND_FILTERS.map(value => ({
