@@ -103,7 +103,7 @@ export async function listAuditEntries(
     .limit(limit)
     .execute();
   return rows.map(row => ({
-    ...row,
     changes: listChanges(row, query.taxRatesById),
+    ...row,
   }));
 }

@@ -166,8 +166,8 @@ export function calculateItemDays(
     if (movement.date !== sortedMovements[index + 1]?.date) {
       const {openingValue, costOfSales} = position;
       days.push({
-        ...position,
         date: movement.date,
+        ...position,
         dayOpeningValue: subtractDecimals(openingValue, dayStart.openingValue),
         dayCostOfSales: subtractDecimals(costOfSales, dayStart.costOfSales),
       });

@@ -14,7 +14,7 @@ declare module '../../database/tables' {
   }
 }
 
-export interface StaleItem {
+interface StaleItem {
   itemId: string;
   listCost: Decimal | null;
   /** A date, or "-infinity" when earlierPosition is null. */
