@@ -20,7 +20,7 @@ export interface CartLine {
   quote?: {price: Decimal; qty: Decimal};
 }
 
-export type LineWarning = 'negativeStock' | 'expiredBatch';
+export type LineWarning = 'negativeStock' | 'expiredBatch' | 'inactiveItem';
 
 /** A cart line with the fields of the bill line that it will become. */
 export interface PricedLine extends Omit<BillLine, 'billId'> {

@@ -1,5 +1,6 @@
 import {
   calculateLineAmount,
+  getStockUnitQty,
   isPriceAboveMrp,
   sumPaymentsByMode,
   type Discount,
@@ -9,6 +10,7 @@ import {
   calculatePercentage,
   compareDecimals,
   getMaxDecimal,
+  isEqualDecimal,
   isPositive,
   multiplyDecimals,
   roundMoney,
@@ -18,6 +20,7 @@ import {
   type Decimal,
 } from '../money';
 import type {Customer} from '../schemas';
+import {qtySchema} from '../validation';
 import {countMissingSerialNumbers, type PricedLine} from './cart';
 import type {Settlement} from './settlement';
 
@@ -27,7 +30,10 @@ type LineError =
       line: PricedLine;
       amount: Decimal;
     }
-  | {code: 'serialNumberCount'; line: PricedLine};
+  | {
+      code: 'serialNumberCount' | 'qtyTooLarge' | 'qtyNotInteger';
+      line: PricedLine;
+    };
 
 /** A reason why a cart cannot become a bill. */
 export type CartError =
@@ -63,9 +69,20 @@ export function findLinePriceError(line: PricedLine): LineError | null {
     : null;
 }
 
+/** A scan or the stepper can raise a valid qty past the maximum. */
+export function findLineQtyError(line: PricedLine): LineError | null {
+  if (!qtySchema.safeParse(line.qty).success) {
+    return {code: 'qtyTooLarge', line};
+  }
+  return line.requiredSerialCount > 0 &&
+    !isEqualDecimal(getStockUnitQty(line), String(line.requiredSerialCount))
+    ? {code: 'qtyNotInteger', line}
+    : null;
+}
+
 export function findLineError(line: PricedLine): LineError | null {
   return countMissingSerialNumbers(line) === 0
-    ? findLinePriceError(line)
+    ? (findLineQtyError(line) ?? findLinePriceError(line))
     : {code: 'serialNumberCount', line};
 }
 

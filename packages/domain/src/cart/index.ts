@@ -5,5 +5,6 @@ export * from './kitchenTicket';
 export * from './lineSummary';
 export {getCatalogPrice} from './listPrice';
 export * from './priceItemLines';
+export * from './serialNumberWarning';
 export * from './settlement';
 export * from './units';

@@ -28,7 +28,7 @@ function listWarnings(
   batches: BatchQty[],
   today: IsoDate,
 ): LineWarning[] {
-  const warnings: LineWarning[] = [];
+  const warnings: LineWarning[] = item.active ? [] : ['inactiveItem'];
   if (
     item.stockTracking !== 'none' &&
     compareDecimals(totalQty, item.stockQty) > 0

@@ -1,11 +1,15 @@
-import type {ScanResult} from '@counterfoil/client/features/scanner';
+import {
+  reportScanResult,
+  SCAN_TONES,
+  type ScanResult,
+} from '@counterfoil/client/features/scanner';
 import {selectIsOwner} from '@counterfoil/client/features/session';
 import {useAppSelector} from '@counterfoil/client/store';
 import type {ScannedCode} from '@counterfoil/domain/barcodes';
 import type {Item} from '@counterfoil/domain/schemas';
 import {useState, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Banner, Button, IconButton, Screen} from '../../components';
+import {Banner, Button, IconButton, Screen, useToast} from '../../components';
 import {usePlatform} from '../../context/PlatformContext';
 import {useAppNavigation, useOpenForResult} from '../../navigation';
 import {ManualCodeEntry} from './components/ManualCodeEntry';
@@ -25,7 +29,8 @@ interface ScannerProps {
 
 interface Scan {
   code: string;
-  result: ScanResult;
+  status: ScanResult['status'];
+  message: string;
 }
 
 /** A screen that scans continuously, with manual entry when the camera cannot be used. */
@@ -37,6 +42,7 @@ export function Scanner({
 }: ScannerProps): ReactElement {
   const {t} = useTranslation('scanner');
   const {vibrate, openAppSettings} = usePlatform();
+  const showToast = useToast();
   const navigation = useAppNavigation();
   const openForResult = useOpenForResult();
   const isOwner = useAppSelector(selectIsOwner);
@@ -47,12 +53,29 @@ export function Scanner({
   const [lastScan, setLastScan] = useState<Scan | null>(null);
   const isManual = permission === 'denied' || mode !== 'camera';
 
+  function describeScan({value}: ScannedCode, result: ScanResult): Scan {
+    if (result.status !== 'unknown') {
+      return {code: value, status: result.status, message: result.message};
+    }
+    const code = result.itemCode || value;
+    const message = t('notFound', {
+      code: code.slice(0, MAX_DISPLAYED_CODE_LENGTH),
+    });
+    return {code, status: 'unknown', message};
+  }
+
   function handleScan(code: ScannedCode): void {
-    const result = onScan(code);
-    vibrate(result.status === 'accepted' ? 'success' : 'failure');
-    setLastScan({
-      code: (result.status === 'unknown' && result.itemCode) || code.value,
-      result,
+    const firstResult = onScan(code);
+    reportScanResult(firstResult, result => {
+      const scan = describeScan(code, result);
+      if (scan.status !== 'pending') {
+        vibrate(scan.status === 'accepted' ? 'success' : 'failure');
+      }
+      if (result === firstResult || navigation.isFocused()) {
+        setLastScan(scan);
+      } else {
+        showToast(scan.message, SCAN_TONES[scan.status]);
+      }
     });
   }
 
@@ -100,8 +123,10 @@ export function Scanner({
         </>
       )}
       {isManual && <ManualCodeEntry onScan={handleScan} />}
-      {lastScan && <ScanBanner {...lastScan} />}
-      {lastScan?.result.status === 'unknown' && isOwner && onItemCreated && (
+      {lastScan && (
+        <Banner tone={SCAN_TONES[lastScan.status]} message={lastScan.message} />
+      )}
+      {lastScan?.status === 'unknown' && isOwner && onItemCreated && (
         <Button
           icon="add"
           label={t('createItem')}
@@ -109,25 +134,5 @@ export function Scanner({
         />
       )}
     </Screen>
-  );
-}
-
-function ScanBanner({code, result}: Scan): ReactElement {
-  const {t} = useTranslation('scanner');
-  if (result.status === 'unknown') {
-    return (
-      <Banner
-        tone="warning"
-        message={t('notFound', {
-          code: code.slice(0, MAX_DISPLAYED_CODE_LENGTH),
-        })}
-      />
-    );
-  }
-  return (
-    <Banner
-      tone={result.status === 'accepted' ? 'success' : 'danger'}
-      message={result.message}
-    />
   );
 }

@@ -1,2 +1,2 @@
 export * from './scanFilter';
-export type * from './scanResult';
+export * from './scanResult';

@@ -1,3 +1,4 @@
+import {SCAN_TONES} from '@counterfoil/client/features/scanner';
 import {selectIsOwner} from '@counterfoil/client/features/session';
 import {useAppSelector} from '@counterfoil/client/store';
 import type {ReactElement} from 'react';
@@ -29,7 +30,7 @@ export function EntryFailureBanner({
   }
   return (
     <Banner
-      tone="danger"
+      tone={result.status === 'unknown' ? 'danger' : SCAN_TONES[result.status]}
       action={
         canCreateItem && (
           <Button

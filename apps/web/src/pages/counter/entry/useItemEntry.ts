@@ -1,5 +1,8 @@
 import {addItemToCart, useCartEntry} from '@counterfoil/client/features/cart';
-import type {ScanResult} from '@counterfoil/client/features/scanner';
+import {
+  reportScanResult,
+  type ScanResult,
+} from '@counterfoil/client/features/scanner';
 import {useAppDispatch} from '@counterfoil/client/store';
 import type {ScannedCode} from '@counterfoil/domain/barcodes';
 import type {ScannedItem} from '@counterfoil/domain/scanning';
@@ -34,7 +37,7 @@ export function useItemEntry(): ItemEntry {
 
   function reportResult(nextResult: ScanResult, nextCode?: ScannedCode): void {
     setLatestEntry({result: nextResult, code: nextCode});
-    if (nextResult.status !== 'accepted') {
+    if (nextResult.status !== 'accepted' && nextResult.status !== 'pending') {
       playErrorTone();
     }
   }
@@ -46,7 +49,10 @@ export function useItemEntry(): ItemEntry {
         ? (result.itemCode ?? code?.value)
         : undefined,
     isCreatingItem,
-    addCode: scannedCode => reportResult(addCode(scannedCode), scannedCode),
+    addCode: scannedCode =>
+      reportScanResult(addCode(scannedCode), nextResult =>
+        reportResult(nextResult, scannedCode),
+      ),
     addItem: scannedItem => reportResult(addItem(scannedItem)),
     rejectCode: message => reportResult({status: 'rejected', message}),
     clearResult,

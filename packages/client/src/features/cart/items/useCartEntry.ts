@@ -2,6 +2,7 @@ import type {ScannedCode} from '@counterfoil/domain/barcodes';
 import {
   countMissingSerialNumbers,
   isMeasuredUnit,
+  type CartLine,
 } from '@counterfoil/domain/cart';
 import type {ScannedItem} from '@counterfoil/domain/scanning';
 import type {Item} from '@counterfoil/domain/schemas';
@@ -9,18 +10,17 @@ import {useTranslation} from 'react-i18next';
 import {useAppStore} from '../../../store';
 import {useFormatters} from '../../formatting';
 import type {ScanResult} from '../../scanner';
-import {
-  addScannedCode,
-  addScannedItem,
-  type AddResult,
-} from '../state/addToCart';
+import {addScannedItem, type AddResult} from '../state/addScannedItem';
+import {addScannedCode} from '../state/addToCart';
 import {selectCart} from '../state/cartSlice';
+
+type AskQty = (lineId: string, addedLine?: CartLine) => void;
 
 interface CartEntry {
   addCode(code: ScannedCode): ScanResult;
   addItem(scannedItem: ScannedItem): ScanResult;
   /** Adds one unit of a counted item. For a measured item it calls askQty with the item's line, which it adds if needed. */
-  pickItem(item: Item, askQty: (lineId: string) => void): ScanResult | null;
+  pickItem(item: Item, askQty: AskQty): ScanResult | null;
 }
 
 export function useCartEntry(): CartEntry {
@@ -29,6 +29,24 @@ export function useCartEntry(): CartEntry {
   const {dispatch, getState} = useAppStore();
 
   function describeResult(result: AddResult): ScanResult {
+    return {
+      ...describeOutcome(result),
+      update: result.update?.then(update => update && describeResult(update)),
+    };
+  }
+
+  function describeOutcome(result: AddResult): ScanResult {
+    if (result.code === 'addedWithWarning') {
+      const {line, warning, lastEvent} = result;
+      return {
+        status: 'warning',
+        message: t(`serialNumberWarnings.${warning}`, {
+          name: line.name,
+          billNo: lastEvent?.documentNo,
+          otherName: lastEvent?.itemName,
+        }),
+      };
+    }
     if ('line' in result) {
       const {code, line} = result;
       const key =
@@ -45,23 +63,23 @@ export function useCartEntry(): CartEntry {
     }
     return result.code === 'unknown'
       ? {status: 'unknown', itemCode: result.itemCode}
-      : {status: 'rejected', message: t(`scan.${result.code}`)};
+      : {
+          status: result.code === 'lookingUp' ? 'pending' : 'rejected',
+          message: t(`scan.${result.code}`),
+        };
   }
 
-  function pickItem(
-    item: Item,
-    askQty: (lineId: string) => void,
-  ): ScanResult | null {
-    const findMeasuredLineId = (): string | undefined =>
+  function pickItem(item: Item, askQty: AskQty): ScanResult | null {
+    const findMeasuredLine = (): CartLine | undefined =>
       isMeasuredUnit(item.unit)
         ? selectCart(getState()).lines.find(
             line => line.itemId === item.id && !line.isWeighed && !line.pack,
-          )?.id
+          )
         : undefined;
-    const result = findMeasuredLineId() ? null : addItem({item, pack: null});
-    const lineId = findMeasuredLineId();
-    if (lineId) {
-      askQty(lineId);
+    const result = findMeasuredLine() ? null : addItem({item, pack: null});
+    const line = findMeasuredLine();
+    if (line) {
+      askQty(line.id, result ? line : undefined);
     }
     return result;
   }

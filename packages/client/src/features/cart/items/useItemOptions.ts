@@ -7,7 +7,7 @@ import {shallowEqual} from 'react-redux';
 import {useAppSelector, useAppStore} from '../../../store';
 import {selectItemSearchResults} from '../../catalog';
 import {useFormatters} from '../../formatting';
-import {selectScannedItem} from '../state/addToCart';
+import {selectScannedItem} from '../state/addScannedItem';
 
 interface ItemOptionText {
   name: string;

@@ -3,6 +3,7 @@ import {hasCapability} from '@counterfoil/domain/capabilities';
 import {
   countMissingSerialNumbers,
   findLinePriceError,
+  findLineQtyError,
   isDivisibleUnit,
   type CartLine,
   type PricedLine,
@@ -89,6 +90,10 @@ function useFindLineIssue(): (line: PricedLine) => FieldIssue | null {
   }
 
   return line => {
+    const qtyError = findLineQtyError(line);
+    if (qtyError) {
+      return {path: ['qty'], message: getCartErrorMessage(qtyError)};
+    }
     const {discount, priceOverride} = line.cartLine;
     const cart = selectCartWithLine(getState(), line.cartLine);
     const serialNumberMessage = findSerialNumberMessage(line, cart);

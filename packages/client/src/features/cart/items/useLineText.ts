@@ -3,6 +3,7 @@ import {findLineError, type PricedLine} from '@counterfoil/domain/cart';
 import {isEqualDecimal, isPositive, toDecimal} from '@counterfoil/domain/money';
 import {useTranslation} from 'react-i18next';
 import {useFormatters} from '../../formatting';
+import {useSerialNumberFlags} from './useSerialNumberFlags';
 
 interface LineFlag {
   label: string;
@@ -34,10 +35,10 @@ export function useLineText(line: PricedLine): LineText {
   const {mrp, unitPrice, batches, serialNumbers} = line;
   const discount = calculateLineDiscount(line);
   const error = findLineError(line);
-  const flags: LineFlag[] = line.warnings.map(warning => ({
-    label: t(`flags.${warning}`),
-    tone: 'warning',
-  }));
+  const flags: LineFlag[] = [
+    ...useSerialNumberFlags(line),
+    ...line.warnings.map(warning => t(`flags.${warning}`)),
+  ].map(label => ({label, tone: 'warning'}));
   if (error) {
     flags.unshift({label: t(`flags.${error.code}`), tone: 'danger'});
   }

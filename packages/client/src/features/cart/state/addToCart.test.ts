@@ -2,8 +2,10 @@ import {DEFAULT_SCALE_LABEL_LAYOUTS} from '@counterfoil/domain/capabilities';
 import {MAX_LINES_PER_BILL} from '@counterfoil/domain/schemas';
 import {describe, expect, it} from 'vitest';
 import {startCart} from '../../../../../../test/support/startCart';
+import {saveItem} from '../../outbox';
 import {selectQuickPickItems} from '../items/quickPickSelectors';
-import {cartRestored, selectCart} from './cartSlice';
+import {cartRestored, lineReplaced, selectCart} from './cartSlice';
+import {selectCartError} from './checkoutSelectors';
 
 it.each([
   ['0012345678905', '012345678905'],
@@ -43,6 +45,25 @@ it('refuses an inactive item', async () => {
   });
   expect(scanCode('A').code).toBe('inactive');
   expect(getLines()).toEqual([]);
+});
+
+it('flags a line whose item is deactivated later, and still sells it', async () => {
+  const {scanCode, dispatch, getLines, completeBill, items} = await startCart({
+    items: [{code: 'A', stockQty: '5'}],
+  });
+  scanCode('A');
+  await dispatch(saveItem({...items[0], active: false}));
+  expect(getLines()[0].warnings).toEqual(['inactiveItem']);
+  expect((await completeBill()).lines).toHaveLength(1);
+});
+
+it('names the line when a scan raises its qty past the maximum', async () => {
+  const {scanCode, dispatch, getState} = await startCart({
+    items: [{code: 'A'}],
+  });
+  dispatch(lineReplaced({...scanCode('A').line.cartLine, qty: '10000000'}));
+  scanCode('A');
+  expect(selectCartError(getState()).code).toBe('qtyTooLarge');
 });
 
 it('refuses a line past MAX_LINES_PER_BILL', async () => {
@@ -127,7 +148,8 @@ describe('serial numbers', () => {
     [['PHONE'], '490154203237519', 'invalidImei'],
     [['PHONE', IMEI, 'PHONE'], IMEI, 'duplicateSerialNumber'],
     [['PHONE'], '8901234567890', 'unknown'],
-    [[], IMEI, 'imeiWithoutItem'],
+    [[], IMEI, 'lookupFailed'],
+    [[], '490154203237519', 'invalidImei'],
   ])(
     'after %j, a scan of %s gives %s',
     async (earlierCodes, code, expected) => {
@@ -136,6 +158,24 @@ describe('serial numbers', () => {
       expect(scanCode(code).code).toBe(expected);
     },
   );
+
+  it('finds the item of an IMEI that the device sold, and warns, offline', async () => {
+    const {scanCode, completeBill} = await startCart(options);
+    ['PHONE', IMEI].forEach(scanCode);
+    const {billNo} = await completeBill();
+    expect(scanCode(IMEI)).toMatchObject({
+      line: {serialNumbers: [IMEI]},
+      warning: 'sold',
+      lastEvent: {documentNo: billNo},
+    });
+  });
+
+  it('refuses a fraction of a unit', async () => {
+    const {scanCode, dispatch, getState, getLines} = await startCart(options);
+    ['PHONE', IMEI].forEach(scanCode);
+    dispatch(lineReplaced({...getLines()[0].cartLine, qty: '0.5'}));
+    expect(selectCartError(getState()).code).toBe('qtyNotInteger');
+  });
 
   it('completes only once each unit has a serial number', async () => {
     const {scanCode, completeBill} = await startCart(options);

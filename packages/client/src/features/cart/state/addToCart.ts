@@ -1,162 +1,132 @@
 import {isValidGtin, type ScannedCode} from '@counterfoil/domain/barcodes';
-import {calculateQtyForAmount} from '@counterfoil/domain/billing';
 import {hasCapability} from '@counterfoil/domain/capabilities';
-import {
-  countMissingSerialNumbers,
-  type CartLine,
-  type PricedLine,
-} from '@counterfoil/domain/cart';
-import {getLocalDate, type IsoDate} from '@counterfoil/domain/dates';
-import {isPositive, type Decimal} from '@counterfoil/domain/money';
-import {
-  getItemCodeFromScan,
-  isValidImei,
-  isValidSerialNumber,
-  resolveScannedCode,
-  type ScannedItem,
-} from '@counterfoil/domain/scanning';
-import {MAX_LINES_PER_BILL} from '@counterfoil/domain/schemas';
+import {findSerialNumberWarning} from '@counterfoil/domain/cart';
+import {getItemCodeFromScan, isValidImei} from '@counterfoil/domain/scanning';
 import type {AppThunk, RootState} from '../../../store';
-import {selectItemByCode, selectItemById, selectStore} from '../../catalog';
-import {getCurrentTime} from '../../session';
-import {selectCartLinesNewestFirst, selectLinesOfCart} from './cartSelectors';
-import {lineAdded, lineReplaced, selectCart} from './cartSlice';
+import {selectIsOnline} from '../../../sync';
+import {selectItemById, selectStore} from '../../catalog';
+import {
+  addScannedItem,
+  addSerialNumber,
+  findSerialNumberError,
+  selectLinesMissingSerialNumbers,
+  selectScannedItem,
+  type AddResult,
+} from './addScannedItem';
+import {
+  lookUpSerialNumber,
+  selectSerialNumberHistory,
+  selectSerialNumberLookup,
+} from './serialNumberLookups';
 
 const SERIAL_NUMBER_PATTERN = /^(?=.*\d)[a-z\d/-]{5,40}$/i;
 
-export type AddResult =
-  | {code: 'added' | 'serialNumberAdded'; line: PricedLine}
-  | {code: 'unknown'; itemCode?: string}
-  | {
-      code:
-        | 'inactive'
-        | 'emptyLabel'
-        | 'tooManyLines'
-        | 'invalidImei'
-        | 'duplicateSerialNumber'
-        | 'imeiWithoutItem';
-    };
-
-export function getToday(): AppThunk<IsoDate> {
-  return (dispatch, getState) =>
-    getLocalDate(
-      dispatch(getCurrentTime()),
-      selectStore(getState())?.timeZone ?? 'UTC',
-    );
-}
-
-export function selectScannedItem(
+/** Null unless result added serialNumber and its history gives a warning. */
+function selectWarningResult(
   state: RootState,
-  code: ScannedCode,
-): ScannedItem | null {
-  const store = selectStore(state);
-  return (
-    store &&
-    resolveScannedCode(code, store, itemCode =>
-      selectItemByCode(state, itemCode),
-    )
-  );
-}
-
-function findSerialNumberError(
-  state: RootState,
+  result: AddResult,
   serialNumber: string,
 ): AddResult | null {
-  if (!isValidSerialNumber(serialNumber)) {
-    return {code: 'invalidImei'};
+  if (!('line' in result)) {
+    return null;
   }
-  return selectCart(state).lines.some(line =>
-    line.serialNumbers?.includes(serialNumber),
-  )
-    ? {code: 'duplicateSerialNumber'}
-    : null;
+  const {line} = result;
+  const history = selectSerialNumberHistory(state, serialNumber);
+  const warning = findSerialNumberWarning(line.itemId, history);
+  const lastEvent = history.events.at(-1);
+  return warning && {code: 'addedWithWarning', line, warning, lastEvent};
 }
 
-function selectLinesMissingSerialNumbers(state: RootState): PricedLine[] {
-  return selectCartLinesNewestFirst(state).filter(
-    line => countMissingSerialNumbers(line) > 0,
-  );
-}
-
-function addSerialNumber(
-  line: PricedLine,
+/** Checks a serial number that result added: against the server in the background or, offline, against the device. */
+function verifySerialNumber(
+  result: AddResult,
   serialNumber: string,
 ): AppThunk<AddResult> {
-  return dispatch => {
-    dispatch(
-      lineReplaced({
-        ...line.cartLine,
-        serialNumbers: [...(line.serialNumbers ?? []), serialNumber],
-      }),
-    );
-    return {code: 'serialNumberAdded', line};
+  return (dispatch, getState) => {
+    const findWarning = (): AddResult | null =>
+      selectWarningResult(getState(), result, serialNumber);
+    const canLookUp = 'line' in result && selectIsOnline(getState());
+    return canLookUp
+      ? {
+          ...result,
+          update: dispatch(lookUpSerialNumber(serialNumber)).then(
+            () =>
+              (selectSerialNumberLookup(getState(), serialNumber) &&
+                findWarning()) ??
+              null,
+          ),
+        }
+      : (findWarning() ?? result);
   };
 }
 
-/** A scale prices its labels without the customer's price list, so the weight is derived without it. */
-function selectQtyForLabelAmount(
-  state: RootState,
-  line: CartLine,
-  amount: Decimal,
-): Decimal {
-  const [pricedLine] = selectLinesOfCart(state, {
-    ...selectCart(state),
-    customerId: null,
-    lines: [line],
-  });
-  return (pricedLine && calculateQtyForAmount(pricedLine, amount)) ?? '0';
+function addItemFromHistory(serialNumber: string): AppThunk<AddResult> {
+  return (dispatch, getState) => {
+    const {events, isComplete} = selectSerialNumberHistory(
+      getState(),
+      serialNumber,
+    );
+    const lastEvent = events.at(-1);
+    const item = lastEvent && selectItemById(getState(), lastEvent.itemId);
+    if (item) {
+      const result = dispatch(addScannedItem({item, pack: null, serialNumber}));
+      return selectWarningResult(getState(), result, serialNumber) ?? result;
+    }
+    return isValidImei(serialNumber)
+      ? {code: isComplete ? 'imeiNotFound' : 'lookupFailed'}
+      : {code: 'unknown', itemCode: serialNumber};
+  };
 }
 
-export function addScannedItem({
-  item,
-  pack,
-  qty,
-  amount,
-  batch,
-  serialNumber,
-}: ScannedItem): AppThunk<AddResult> {
-  return (dispatch, getState, {createId}) => {
-    const state = getState();
-    if (!item.active) {
-      return {code: 'inactive'};
+/** Returns at once. An answer that arrives after the cart was completed, held or cleared adds nothing. */
+function addItemBySerialNumber(serialNumber: string): AppThunk<AddResult> {
+  return (dispatch, getState) =>
+    selectIsOnline(getState())
+      ? {
+          code: 'lookingUp',
+          update: dispatch(lookUpSerialNumber(serialNumber)).then(() =>
+            selectSerialNumberLookup(getState(), serialNumber)
+              ? dispatch(addItemFromHistory(serialNumber))
+              : {code: 'lookupOutdated'},
+          ),
+        }
+      : dispatch(addItemFromHistory(serialNumber));
+}
+
+/** Unless text is a product barcode, it is a serial number: of the line that needs one, or else of an item to find. */
+function addUnmatchedCode(text: string): AppThunk<AddResult> {
+  return (dispatch, getState) => {
+    const store = selectStore(getState());
+    const isSerialNumber =
+      store &&
+      hasCapability(store, 'serialNumbers') &&
+      SERIAL_NUMBER_PATTERN.test(text) &&
+      !isValidGtin(text);
+    if (!isSerialNumber) {
+      return {code: 'unknown', itemCode: getItemCodeFromScan(text, store)};
     }
-    if (serialNumber) {
-      const error = findSerialNumberError(state, serialNumber);
-      if (error) {
-        return error;
-      }
-      const openLine = selectLinesMissingSerialNumbers(state).find(
-        ({itemId}) => itemId === item.id,
-      );
-      if (openLine) {
-        return dispatch(addSerialNumber(openLine, serialNumber));
-      }
-    }
-    if (selectCart(state).lines.length >= MAX_LINES_PER_BILL) {
-      return {code: 'tooManyLines'};
-    }
-    const line: CartLine = {
-      id: createId(),
-      itemId: item.id,
-      qty: qty ?? '1',
-      pack: pack ? {unit: pack.unit, size: pack.size} : undefined,
-      batch,
-      serialNumbers: serialNumber ? [serialNumber] : undefined,
-      isWeighed: Boolean(qty ?? amount),
-    };
-    const lineQty = amount
-      ? selectQtyForLabelAmount(state, line, amount)
-      : line.qty;
-    if (!isPositive(lineQty)) {
-      return {code: 'emptyLabel'};
-    }
-    dispatch(
-      lineAdded({line: {...line, qty: lineQty}, today: dispatch(getToday())}),
+    const [line] = selectLinesMissingSerialNumbers(getState());
+    return (
+      findSerialNumberError(getState(), text) ??
+      dispatch(
+        line
+          ? verifySerialNumber(dispatch(addSerialNumber(line, text)), text)
+          : addItemBySerialNumber(text),
+      )
     );
-    const [addedLine] = selectCartLinesNewestFirst(getState());
-    return addedLine?.itemId === item.id
-      ? {code: 'added', line: addedLine}
-      : {code: 'unknown'};
+  };
+}
+
+export function addScannedCode(code: ScannedCode): AppThunk<AddResult> {
+  return (dispatch, getState) => {
+    const scannedItem = selectScannedItem(getState(), code);
+    if (!scannedItem) {
+      return dispatch(addUnmatchedCode(code.value.trim()));
+    }
+    const result = dispatch(addScannedItem(scannedItem));
+    return scannedItem.serialNumber
+      ? dispatch(verifySerialNumber(result, scannedItem.serialNumber))
+      : result;
   };
 }
 
@@ -176,30 +146,4 @@ export function addItemToCart(
       : {code: 'unknown'};
   };
 }
-
-/** A code that matches no item becomes a serial number when a line needs one, unless it is a product barcode. */
-function addUnmatchedCode(text: string): AppThunk<AddResult> {
-  return (dispatch, getState) => {
-    const [line] = selectLinesMissingSerialNumbers(getState());
-    const error = findSerialNumberError(getState(), text);
-    if (line && SERIAL_NUMBER_PATTERN.test(text) && !isValidGtin(text)) {
-      return error ?? dispatch(addSerialNumber(line, text));
-    }
-    const store = selectStore(getState());
-    if (store && hasCapability(store, 'serialNumbers') && isValidImei(text)) {
-      return error ?? {code: 'imeiWithoutItem'};
-    }
-    return {code: 'unknown', itemCode: getItemCodeFromScan(text, store)};
-  };
-}
-
-export function addScannedCode(code: ScannedCode): AppThunk<AddResult> {
-  return (dispatch, getState) => {
-    const scannedItem = selectScannedItem(getState(), code);
-    return dispatch(
-      scannedItem
-        ? addScannedItem(scannedItem)
-        : addUnmatchedCode(code.value.trim()),
-    );
-  };
-}
+export {getToday} from './addScannedItem';
