@@ -15,6 +15,7 @@ import {Skeleton} from './Skeleton';
 const BOTTOM_PADDING = 96;
 /** FlashList anchors the first visible row by default, which hides rows inserted above it. */
 const NO_SCROLL_ANCHORING = {disabled: true};
+const TYPE_AHEAD_DRAW_DISTANCE = 40;
 
 interface ListProps<Row> extends Pick<
   FlashListProps<Row>,
@@ -32,6 +33,8 @@ interface ListProps<Row> extends Pick<
   /** Scrolls with the rows. It remounts when the list becomes empty, so put text inputs in Screen's toolbar. */
   header?: ReactElement | null;
   footer?: ReactElement | null;
+  /** Renders few rows beyond the visible ones, because each keystroke replaces them all. */
+  isTypeAhead?: boolean;
   isLoading?: boolean;
   isLoadingMore?: boolean;
   error?: unknown;
@@ -48,6 +51,7 @@ export function List<Row>({
   empty,
   header,
   footer,
+  isTypeAhead,
   isLoading,
   isLoadingMore,
   error,
@@ -77,6 +81,7 @@ export function List<Row>({
     <FlashList
       {...listProps}
       data={data}
+      drawDistance={isTypeAhead ? TYPE_AHEAD_DRAW_DISTANCE : undefined}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={NO_SCROLL_ANCHORING}

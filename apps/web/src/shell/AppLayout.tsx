@@ -10,14 +10,19 @@ import {SidebarDrawer} from './SidebarDrawer';
 import {StatusBanners} from './StatusBanners';
 import {SyncBadge} from './SyncBadge';
 
-export function AppLayout(): ReactElement {
-  const {t} = useTranslation('web');
-  const store = useCurrentStore();
-  const isLoadingPage = useNavigation().state === 'loading';
+/** A separate component, so that starting or completing a bill does not render the sidebar. */
+function OpenBillUpdateBlocker(): null {
   // In a tab without the writer lock, the cart is a stale copy.
   useUpdateBlocker(
     useAppSelector(state => selectIsWriter(state) && selectHasOpenBill(state)),
   );
+  return null;
+}
+
+export function AppLayout(): ReactElement {
+  const {t} = useTranslation('web');
+  const store = useCurrentStore();
+  const isLoadingPage = useNavigation().state === 'loading';
 
   return (
     <div className="flex min-h-dvh flex-col lg:not-print:pl-60 lg:has-data-[layout=fill]:h-dvh">
@@ -29,6 +34,7 @@ export function AppLayout(): ReactElement {
       {isLoadingPage && (
         <div className="fixed top-0 left-0 z-50 h-0.5 w-1/3 animate-indeterminate bg-accent" />
       )}
+      <OpenBillUpdateBlocker />
       <aside className="fixed inset-y-0 left-0 w-60 border-r max-lg:hidden print:hidden">
         <Sidebar />
       </aside>

@@ -56,6 +56,7 @@ export function CustomerPickerScreen(): ReactElement {
         />
       }>
       <List
+        isTypeAhead
         data={rows}
         keyExtractor={customer => customer.id}
         renderItem={({item}) => (

@@ -1,31 +1,33 @@
 import {useCartStatus} from '@counterfoil/client/features/cart';
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {IconButton, SyncBadge} from '../../../components';
 import {useAppNavigation} from '../../../navigation';
 import {BillMenu} from './BillMenu';
 
-export function BillHeaderActions(): ReactElement {
-  const {t} = useTranslation('billing');
-  const navigation = useAppNavigation();
-  const {heldBillCount, heldBillsTitle} = useCartStatus();
-  return (
-    <>
-      {heldBillCount > 0 && (
+export const BillHeaderActions = memo(
+  function BillHeaderActions(): ReactElement {
+    const {t} = useTranslation('billing');
+    const navigation = useAppNavigation();
+    const {heldBillCount, heldBillsTitle} = useCartStatus();
+    return (
+      <>
+        {heldBillCount > 0 && (
+          <IconButton
+            icon="file-tray-full-outline"
+            label={heldBillsTitle}
+            badgeCount={heldBillCount}
+            onPress={() => navigation.navigate('HeldBills')}
+          />
+        )}
         <IconButton
-          icon="file-tray-full-outline"
-          label={heldBillsTitle}
-          badgeCount={heldBillCount}
-          onPress={() => navigation.navigate('HeldBills')}
+          icon="receipt-outline"
+          label={t('bills')}
+          onPress={() => navigation.navigate('Bills')}
         />
-      )}
-      <IconButton
-        icon="receipt-outline"
-        label={t('bills')}
-        onPress={() => navigation.navigate('Bills')}
-      />
-      <SyncBadge />
-      <BillMenu />
-    </>
-  );
-}
+        <SyncBadge />
+        <BillMenu />
+      </>
+    );
+  },
+);
