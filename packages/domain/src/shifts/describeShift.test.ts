@@ -58,5 +58,6 @@ it('lists sales, each used payment mode, the drawer and its entries', () => {
 it('stamps an open shift and ends its drawer at the expected cash', () => {
   const {stamp, sections} = describeEntries(OPEN_ENTRIES);
   expect(stamp).toBe('SHIFT STILL OPEN');
-  expect(sections[2].rows.at(-1).label).toBe('Expected cash');
+  const drawer = sections.find(({heading}) => heading === 'Cash drawer');
+  expect(drawer.rows.at(-1).label).toBe('Expected cash');
 });
