@@ -10,6 +10,9 @@ await build({
   platform: 'node',
   format: 'esm',
   target: 'node20',
+  // Node 20 creates a hidden class in the old generation for each `{...row, newField}`, which makes
+  // resident memory double during an import or export. The helper that esbuild substitutes does not.
+  supported: {'object-rest-spread': false},
   sourcemap: true,
   // Workspaces are TypeScript source, so they are bundled. Libraries load from node_modules.
   external: Object.keys(dependencies).filter(

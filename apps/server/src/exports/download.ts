@@ -6,7 +6,8 @@ import {ZipFile} from 'yazl';
 
 const IDLE_TIMEOUT_MS = 120_000;
 
-export const EXPORT_FETCH_SIZE = 1000;
+/** A small batch blocks other requests briefly, and is collected before V8 moves it to the old generation. */
+export const EXPORT_FETCH_SIZE = 200;
 export const CSV_TYPE = 'text/csv; charset=utf-8';
 export const JSON_TYPE = 'application/json; charset=utf-8';
 export const ZIP_TYPE = 'application/zip';

@@ -1,17 +1,18 @@
+import {isUtf8} from 'node:buffer';
 import {Readable} from 'node:stream';
 import {setImmediate} from 'node:timers/promises';
 import {
   compareHeaderRows,
   findHeaderRow,
   HEADER_SEARCH_ROW_COUNT,
-  MAX_IMPORT_ROWS,
   type ImportKind,
 } from '@counterfoil/domain/importing';
 import iconv from 'iconv-lite';
 import {chardet} from 'jschardet';
 import Papa from 'papaparse';
 import {HttpError} from '../http';
-import {createTooManyRowsError, createUnreadableFileError} from './errors';
+import {createUnreadableFileError} from './errors';
+import type {Sheet} from './Sheet';
 
 const ENCODINGS = [
   'ascii',
@@ -23,10 +24,12 @@ const ENCODINGS = [
 ];
 const DELIMITERS = [',', ';', '\t', '|'];
 const SLICE_LENGTH = 128 * 1024;
-// A spreadsheet can save every one of its empty rows.
-const MAX_SPREADSHEET_ROWS = 1_048_576;
 
 function decodeText(bytes: Buffer): string {
+  // Detection takes more than ten times the file's size in memory. UTF-16 and binary files contain NUL.
+  if (isUtf8(bytes) && !bytes.includes(0)) {
+    return iconv.decode(bytes, 'utf-8');
+  }
   const {encoding} = chardet.detect(bytes, {
     includeEncodings: ENCODINGS,
     maxBytes: bytes.length,
@@ -38,14 +41,17 @@ function decodeText(bytes: Buffer): string {
 }
 
 /** Papa Parse guesses from field counts, which a title row or decimal commas mislead. Known headers do not. */
-function chooseDelimiter(kind: ImportKind, text: string): string | undefined {
+function chooseDelimiter(
+  kind: ImportKind,
+  text: string,
+): {delimiter: string; firstRows: string[][]} | undefined {
   return DELIMITERS.map(delimiter => {
     const {data} = Papa.parse<string[]>(text.slice(0, SLICE_LENGTH), {
       delimiter,
       preview: HEADER_SEARCH_ROW_COUNT,
     });
-    return {delimiter, ...findHeaderRow(kind, data)};
-  }).sort(compareHeaderRows)[0]?.delimiter;
+    return {delimiter, firstRows: data, ...findHeaderRow(kind, data)};
+  }).sort(compareHeaderRows)[0];
 }
 
 /** Yields to the event loop between slices, so that pushes are answered meanwhile. */
@@ -55,36 +61,39 @@ async function* sliceText(text: string): AsyncGenerator<string> {
   }
 }
 
-export function readCsv(kind: ImportKind, bytes: Buffer): Promise<string[][]> {
-  const text = decodeText(bytes).replace(/\r\n?/g, '\n');
-  const input = Readable.from(sliceText(text));
-  const table: string[][] = [];
-  let filledRowCount = 0;
-
+function parseRows(
+  text: string,
+  delimiter: string | undefined,
+  addRow: (cells: string[]) => void,
+): Promise<void> {
+  let rowNumber = 0;
   return new Promise((resolve, reject) => {
-    Papa.parse<string[]>(input, {
-      delimiter: chooseDelimiter(kind, text),
+    Papa.parse<string[]>(Readable.from(sliceText(text)), {
+      delimiter,
       newline: '\n',
       step: ({data: cells, errors}) => {
+        rowNumber += 1;
         if (errors.length > 0) {
           throw new HttpError(
             400,
             'UNBALANCED_QUOTE',
-            `row ${table.length + 1} has an unbalanced quotation mark`,
+            `row ${rowNumber} has an unbalanced quotation mark`,
           );
         }
-        const isFilled = cells.some(Boolean);
-        filledRowCount += Number(isFilled);
-        if (
-          filledRowCount > MAX_IMPORT_ROWS + HEADER_SEARCH_ROW_COUNT ||
-          table.length > MAX_SPREADSHEET_ROWS
-        ) {
-          throw createTooManyRowsError();
-        }
-        table.push(isFilled ? cells : []);
+        addRow(cells);
       },
-      complete: () => resolve(table),
+      complete: () => resolve(),
       error: reject,
     });
   });
+}
+
+export function readCsv(kind: ImportKind, bytes: Buffer): Sheet {
+  const text = decodeText(bytes).replace(/\r\n?/g, '\n');
+  const {delimiter, firstRows = []} = chooseDelimiter(kind, text) ?? {};
+  return {
+    name: null,
+    firstRows,
+    readRows: addRow => parseRows(text, delimiter, addRow),
+  };
 }

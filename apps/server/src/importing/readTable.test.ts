@@ -14,8 +14,16 @@ const CLEAN_TABLE = [
   ['054028367911', 'Ching’s Café', '20.50'],
 ];
 
+async function readRows(content) {
+  const table = await readTable('items', Buffer.from(content));
+  return {
+    ...table,
+    rows: table.getChunks().flatMap(chunk => JSON.parse(chunk)),
+  };
+}
+
 async function readCells(content) {
-  const {headers, rows} = await readTable('items', Buffer.from(content));
+  const {headers, rows} = await readRows(content);
   return [headers, ...rows.map(row => row.cells)];
 }
 
@@ -46,10 +54,7 @@ it('keeps doubled quotation marks and Devanagari', async () => {
 });
 
 it('numbers rows as a spreadsheet does', async () => {
-  const {rows} = await readTable(
-    'items',
-    Buffer.from('Title\n\nName,Price\n\nTea,10'),
-  );
+  const {rows} = await readRows('Title\n\nName,Price\n\nTea,10');
   expect(rows).toEqual([{rowNumber: 5, cells: ['Tea', '10']}]);
 });
 
@@ -107,4 +112,15 @@ it('names the row of an unbalanced quotation mark', async () => {
   await expect(
     readCells('Name,Price\nTea,10\n"Rice,20\nDal,30'),
   ).rejects.toThrow(/^row 3 /);
+});
+
+it('samples a column whose first value comes after 10,000 rows', async () => {
+  const {sample, rows} = await readRows(
+    `Name,Brand\n${'Tea\n'.repeat(10_199)}Ghee,Amul`,
+  );
+  expect([sample.length, sample.at(-1), rows.length]).toEqual([
+    10_001,
+    ['Ghee', 'Amul'],
+    10_200,
+  ]);
 });

@@ -1,4 +1,3 @@
-import {setImmediate} from 'node:timers/promises';
 import {unescapeCsvCell} from '@counterfoil/domain/csv';
 import {
   compareHeaderRows,
@@ -11,16 +10,14 @@ import {
 import {HttpError} from '../http';
 import {createTooManyRowsError} from './errors';
 import {readCsv} from './readCsv';
-import {readWorkbook, type Sheet} from './readWorkbook';
+import {readWorkbook} from './readWorkbook';
+import {CHUNK_ROW_COUNT} from './repository';
+import type {Sheet} from './Sheet';
 
 const ZIP_SIGNATURE = Buffer.from('PK\x03\x04');
-const ROWS_PER_EVENT_LOOP_TURN = 1000;
-
-export interface SourceTable {
-  sheetName: string | null;
-  headers: string[];
-  rows: SourceRow[];
-}
+// A spreadsheet can save every one of its empty rows.
+const MAX_SPREADSHEET_ROWS = 1_048_576;
+const SAMPLE_ROW_COUNT = 10_000;
 
 function cleanCell(cell: string): string {
   const visibleText = cell.replace(
@@ -47,9 +44,75 @@ async function readSheets(kind: ImportKind, bytes: Buffer): Promise<Sheet[]> {
   if (bytes.subarray(0, ZIP_SIGNATURE.length).equals(ZIP_SIGNATURE)) {
     return readWorkbook(bytes);
   }
-  return bytes.length === 0
-    ? []
-    : [{name: null, table: await readCsv(kind, bytes)}];
+  return bytes.length === 0 ? [] : [readCsv(kind, bytes)];
+}
+
+function encodeChunk(rows: SourceRow[]): Buffer {
+  return Buffer.from(JSON.stringify(rows));
+}
+
+/** Collects the filled rows below a sheet's header. It keeps them as JSON, which takes a fraction of the memory. */
+class SourceTable {
+  rowCount = 0;
+  /** The first rows, and each later row that is the first to fill a column. */
+  readonly sample: string[][] = [];
+  private readonly filledColumns = new Set<number>();
+  private readonly fullChunks: Buffer[] = [];
+  private lastChunk: SourceRow[] = [];
+  private rowNumber = 0;
+
+  constructor(
+    readonly sheetName: string | null,
+    readonly headers: string[],
+    private readonly headerRowNumber: number,
+  ) {}
+
+  addRow(rawCells: string[]): void {
+    if (rawCells.length > MAX_IMPORT_COLUMNS && rawCells.some(Boolean)) {
+      throw new HttpError(
+        413,
+        'TOO_MANY_COLUMNS',
+        `the file must have at most ${MAX_IMPORT_COLUMNS} columns`,
+      );
+    }
+    this.rowNumber += 1;
+    const cells = cleanRow(rawCells);
+    if (
+      this.rowNumber > this.headerRowNumber &&
+      isDataRow(cells, this.headers)
+    ) {
+      this.addDataRow(cells);
+    }
+    if (
+      this.rowCount > MAX_IMPORT_ROWS ||
+      this.rowNumber > MAX_SPREADSHEET_ROWS
+    ) {
+      throw createTooManyRowsError();
+    }
+  }
+
+  /** Returns the rows as JSON arrays of CHUNK_ROW_COUNT. */
+  getChunks(): Buffer[] {
+    return [...this.fullChunks, encodeChunk(this.lastChunk)];
+  }
+
+  private addDataRow(cells: string[]): void {
+    if (this.lastChunk.length === CHUNK_ROW_COUNT) {
+      this.fullChunks.push(encodeChunk(this.lastChunk));
+      this.lastChunk = [];
+    }
+    this.lastChunk.push({rowNumber: this.rowNumber, cells});
+    this.rowCount += 1;
+
+    const filledColumnCount = this.filledColumns.size;
+    cells.forEach((cell, index) => cell && this.filledColumns.add(index));
+    if (
+      this.rowCount <= SAMPLE_ROW_COUNT ||
+      this.filledColumns.size > filledColumnCount
+    ) {
+      this.sample.push(cells);
+    }
+  }
 }
 
 /** Reads the header and the filled rows of a CSV file, or of the workbook's sheet with the most known headers. */
@@ -57,39 +120,20 @@ export async function readTable(
   kind: ImportKind,
   bytes: Buffer,
 ): Promise<SourceTable> {
-  const [{name = null, table = [], rowIndex: headerIndex = 0} = {}] = (
+  const [{name = null, firstRows = [], rowIndex = 0, readRows} = {}] = (
     await readSheets(kind, bytes)
   )
-    .map(sheet => ({...sheet, ...findHeaderRow(kind, sheet.table)}))
+    .map(sheet => ({...sheet, ...findHeaderRow(kind, sheet.firstRows)}))
     .sort(compareHeaderRows);
-
-  if (table.some(cells => cells.length > MAX_IMPORT_COLUMNS)) {
-    throw new HttpError(
-      413,
-      'TOO_MANY_COLUMNS',
-      `the file must have at most ${MAX_IMPORT_COLUMNS} columns`,
-    );
-  }
-  const headers = (table[headerIndex] ?? []).map(cleanCell);
-  const rows: SourceRow[] = [];
-  for (let rowIndex = headerIndex + 1; rowIndex < table.length; rowIndex += 1) {
-    const cells = cleanRow(table[rowIndex] ?? []);
-    if (isDataRow(cells, headers)) {
-      rows.push({rowNumber: rowIndex + 1, cells});
-    }
-    if (rowIndex % ROWS_PER_EVENT_LOOP_TURN === 0) {
-      await setImmediate();
-    }
-  }
-  if (rows.length > MAX_IMPORT_ROWS) {
-    throw createTooManyRowsError();
-  }
-  if (rows.length === 0) {
+  const headers = (firstRows[rowIndex] ?? []).map(cleanCell);
+  const table = new SourceTable(name, headers, rowIndex + 1);
+  await readRows?.(cells => table.addRow(cells));
+  if (table.rowCount === 0) {
     throw new HttpError(
       400,
       'EMPTY_FILE',
       'the file must have a header and at least one row',
     );
   }
-  return {sheetName: name, headers, rows};
+  return table;
 }

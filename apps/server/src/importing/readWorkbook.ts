@@ -1,26 +1,28 @@
 import {once} from 'node:events';
+import {setImmediate} from 'node:timers/promises';
 import {Worker} from 'node:worker_threads';
-import {MAX_WORKBOOK_EXPANDED_BYTES} from '@counterfoil/domain/importing';
+import {
+  HEADER_SEARCH_ROW_COUNT,
+  MAX_WORKBOOK_EXPANDED_BYTES,
+} from '@counterfoil/domain/importing';
 import {toDecimal} from '@counterfoil/domain/money';
 import {unzipSync} from 'fflate';
 import {WORKBOOK_WORKER_PATH} from '../paths';
 import {createUnreadableFileError, createWorkbookTooLargeError} from './errors';
+import type {Sheet} from './Sheet';
 
 // These bound a workbook whose declared sizes are false, or that has one cell far from A1.
 const WORKER_HEAP_MB = 512;
 const WORKER_TIMEOUT_MS = 120_000;
 const MAX_CELL_COUNT = 10_000_000;
 
+const WORKER_YOUNG_GENERATION_MB = 6;
+const ROWS_PER_EVENT_LOOP_TURN = 1000;
 const SPREADSHEET_PRECISION = 15;
 
 interface WorkerSheet {
   sheet: string;
   data: (string | number | boolean | Date | null)[][];
-}
-
-export interface Sheet {
-  name: string | null;
-  table: string[][];
 }
 
 function formatNumber(value: number): string {
@@ -62,7 +64,10 @@ function getExpandedSize(bytes: Buffer): number {
 async function parseInWorker(bytes: Buffer): Promise<WorkerSheet[] | null> {
   const worker = new Worker(WORKBOOK_WORKER_PATH, {
     workerData: {bytes, maxCellCount: MAX_CELL_COUNT},
-    resourceLimits: {maxOldGenerationSizeMb: WORKER_HEAP_MB},
+    resourceLimits: {
+      maxOldGenerationSizeMb: WORKER_HEAP_MB,
+      maxYoungGenerationSizeMb: WORKER_YOUNG_GENERATION_MB,
+    },
     execArgv: [],
   });
   try {
@@ -92,6 +97,16 @@ export async function readWorkbook(bytes: Buffer): Promise<Sheet[]> {
   }
   return sheets.map(({sheet, data}) => ({
     name: sheets.length > 1 ? sheet : null,
-    table: data.map(cells => cells.map(formatCell)),
+    firstRows: data
+      .slice(0, HEADER_SEARCH_ROW_COUNT)
+      .map(cells => cells.map(formatCell)),
+    async readRows(addRow) {
+      for (const [rowIndex, cells] of data.entries()) {
+        addRow(cells.map(formatCell));
+        if (rowIndex % ROWS_PER_EVENT_LOOP_TURN === 0) {
+          await setImmediate();
+        }
+      }
+    },
   }));
 }

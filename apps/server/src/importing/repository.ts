@@ -7,12 +7,12 @@ import type {
   SkippedRow,
   SourceRow,
 } from '@counterfoil/domain/importing';
-import type {Generated} from 'kysely';
+import {sql, type Generated} from 'kysely';
 import {toJsonb, type Db} from '../database';
 import {requireFound} from '../http';
 
 /** A chunk is one transaction, so its size bounds how long a push waits for the store's lock. */
-const CHUNK_ROW_COUNT = 500;
+export const CHUNK_ROW_COUNT = 200;
 
 export interface ImportKey {
   storeId: string;
@@ -51,24 +51,20 @@ export function countChunks({rowCount}: ImportFile): number {
 export async function insertImport(
   db: Db,
   file: ImportFile,
-  rows: SourceRow[],
+  jsonChunks: Buffer[],
 ): Promise<void> {
   await db
     .insertInto('importFile')
     .values({...file, headers: toJsonb(file.headers)})
     .execute();
-  for (let chunkIndex = 0; chunkIndex < countChunks(file); chunkIndex += 1) {
-    const chunk = rows.slice(
-      chunkIndex * CHUNK_ROW_COUNT,
-      (chunkIndex + 1) * CHUNK_ROW_COUNT,
-    );
+  for (const [chunkIndex, chunk] of jsonChunks.entries()) {
     await db
       .insertInto('importChunk')
       .values({
         storeId: file.storeId,
         importId: file.id,
         chunkIndex,
-        rows: toJsonb(chunk),
+        rows: sql`${chunk.toString()}::jsonb`,
       })
       .execute();
   }

@@ -34,7 +34,6 @@ import {
 } from './repository';
 
 const MAX_STORED_IMPORTS = 10;
-const SEPARATOR_SAMPLE_ROW_COUNT = 10_000;
 const PREVIEW_ROW_COUNT = 6;
 const MAX_EXAMPLE_LENGTH = 60;
 const CHUNKS_PER_SKIPPED_PAGE = 20;
@@ -45,14 +44,12 @@ export async function uploadImport(
   kind: ImportKind,
   bytes: Buffer,
 ): Promise<UploadedImport> {
-  const {sheetName, headers, rows} = await readTable(kind, bytes);
-  const table = rows.map(row => row.cells);
-  const mapping = matchColumns(kind, headers, table);
-  const numericCells = table
-    .slice(0, SEPARATOR_SAMPLE_ROW_COUNT)
-    .flatMap(cells =>
-      NUMERIC_FIELDS.map(field => getMappedCell(cells, mapping, field)),
-    );
+  const table = await readTable(kind, bytes);
+  const {sheetName, headers, sample, rowCount} = table;
+  const mapping = matchColumns(kind, headers, sample);
+  const numericCells = sample.flatMap(cells =>
+    NUMERIC_FIELDS.map(field => getMappedCell(cells, mapping, field)),
+  );
   const settings: ImportSettings = {
     mapping,
     amountUnit: 'major',
@@ -60,7 +57,7 @@ export async function uploadImport(
     defaultUnit: 'pcs',
     defaultPriceIncludesTax: true,
   };
-  const upload = {id: randomUUID(), kind, rowCount: rows.length, settings};
+  const upload = {id: randomUUID(), kind, rowCount, settings};
 
   await deleteOldestImports(db, storeId, MAX_STORED_IMPORTS - 1);
   await insertImport(
@@ -75,12 +72,12 @@ export async function uploadImport(
       appliedChunkCount: 0,
       createdAt: clock.now().toISOString(),
     },
-    rows,
+    table.getChunks(),
   );
   const columns = headers.map((header, index) => ({
     header,
     example:
-      table
+      sample
         .find(cells => cells[index])
         ?.[index]?.slice(0, MAX_EXAMPLE_LENGTH) ?? '',
   }));

@@ -49,6 +49,7 @@ function selectRankedItems(
   direction: 'ASC' | 'DESC',
 ): RankingQuery {
   const order = sql`net_qty ${sql.raw(direction)}, tie_breaker DESC, item_id`;
+  // The subquery around storeId keeps one key lookup per item; see STORE_ID.
   const rows = sql<ItemSalesRow>`
     WITH period AS MATERIALIZED (${selectPeriods(query)})
     SELECT item_id, trim_scale(net_qty) AS net_qty, details.*, figures.*
@@ -56,7 +57,7 @@ function selectRankedItems(
     LATERAL (
       SELECT name, code, unit,
         CASE WHEN stock_tracking IS DISTINCT FROM 'none' THEN trim_scale(stock_qty) END AS stock_qty
-      FROM item WHERE store_id = ${query.storeId} AND id = ranked.item_id
+      FROM item WHERE store_id = (SELECT ${query.storeId}::uuid) AND id = ranked.item_id
       OFFSET 0
     ) AS details,
     LATERAL (
