@@ -1,7 +1,6 @@
 import {PassThrough} from 'node:stream';
 import {pipeline} from 'node:stream/promises';
 import type {bookFilterSchema} from '@counterfoil/domain/accounting';
-import {sql} from 'kysely';
 import type {z} from 'zod';
 import type {Db, StoreRow} from '../database';
 import {refreshSummaries} from '../reports/summaries/refreshSummaries';
@@ -34,8 +33,6 @@ export function readInSnapshot<Query extends StoreQuery, Result>(
     .transaction()
     .setIsolationLevel('repeatable read')
     .execute(async db => {
-      // The voucher queries have many expressions, which take longer to compile than to run.
-      await sql`SET LOCAL jit = off`.execute(db);
       return read({...query, db});
     });
 }

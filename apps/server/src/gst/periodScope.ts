@@ -176,8 +176,6 @@ export function readPeriod<Result>(
     .setIsolationLevel('repeatable read')
     .setAccessMode('read only')
     .execute(async snapshot => {
-      // JIT compilation of these statements takes longer than it saves.
-      await sql`SET LOCAL jit = off`.execute(snapshot);
       return read(await loadPeriodScope(snapshot, storeId, period));
     });
 }
