@@ -1,6 +1,8 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
+import {buildCreditNotePush} from '../support/buildCreditNotePush';
 import {
   createTestStore,
+  expectText,
   press,
   setUpServer,
   startSignedInPhone,
@@ -15,7 +17,6 @@ import {
   runBillCommand,
 } from '../support/phoneBilling';
 import {
-  buildReturnPush,
   getNoticeDetails,
   getStockQty,
   pullRow,
@@ -49,10 +50,6 @@ async function refund(amount) {
 
 async function expectLabel(label) {
   expect(await screen.findByLabelText(label)).toBeOnTheScreen();
-}
-
-async function expectText(text) {
-  expect(await screen.findByText(text)).toBeOnTheScreen();
 }
 
 describe('refunds', () => {
@@ -239,7 +236,7 @@ describe('offline', () => {
     const sale = await addTeaSale();
     const phone = await startSignedInPhone(server, shop);
     await phone.setOnline(false);
-    await shop.owner.push(buildReturnPush(sale, {qty: '2'}));
+    await shop.owner.push(buildCreditNotePush(sale, {qty: '2'}));
     await openReturn(sale.bill.billNo);
     await press('Select all');
     await refund('₹200');

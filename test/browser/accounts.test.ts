@@ -1,7 +1,6 @@
 import {readSheet} from 'read-excel-file/node';
 import {expect, it} from 'vitest';
-import {setUpWebApp} from '../support/browser';
-import {captureDownload, readRowCells} from '../support/browser/tableActions';
+import {captureDownload, readRowCells, setUpWebApp} from '../support/browser';
 import {parseCsv, seedWorkedMonth} from '../support/months';
 import {createTestStore, signInAsMember} from '../support/server';
 

@@ -1,6 +1,5 @@
 import {expect, it} from 'vitest';
-import {setUpWebApp} from '../support/browser';
-import {captureDownload, readRowCells} from '../support/browser/tableActions';
+import {captureDownload, readRowCells, setUpWebApp} from '../support/browser';
 import {parseCsv} from '../support/months';
 import {seedAuditedChanges} from '../support/seedAuditedChanges';
 import {createTestStore, signInAsMember} from '../support/server';

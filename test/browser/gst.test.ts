@@ -1,6 +1,6 @@
-import {readFile} from 'node:fs/promises';
 import {describe, expect, it} from 'vitest';
 import {
+  captureDownload,
   findAccessibilityViolations,
   openPath,
   setUpWebApp,
@@ -23,15 +23,8 @@ function clickButton(scope, name) {
   return scope.getByRole('button', {name}).click();
 }
 
-async function downloadFile(page, buttonName) {
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    clickButton(page, buttonName),
-  ]);
-  return {
-    fileName: download.suggestedFilename(),
-    bytes: await readFile(await download.path()),
-  };
+function downloadFile(page, buttonName) {
+  return captureDownload(page, () => clickButton(page, buttonName));
 }
 
 async function readRow(page, hasText) {

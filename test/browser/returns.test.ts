@@ -7,13 +7,9 @@ import {
   setUpWebApp,
   waitForServiceWorker,
 } from '../support/browser';
+import {buildCreditNotePush} from '../support/buildCreditNotePush';
 import {readPdfPages} from '../support/readPdfPages';
-import {
-  buildReturnPush,
-  createTestStore,
-  getStockQty,
-  signInAsMember,
-} from '../support/server';
+import {createTestStore, getStockQty, signInAsMember} from '../support/server';
 
 const COFFEE_CODE = '8901234567890';
 
@@ -109,7 +105,7 @@ it('returns a held bill offline, and says that an older bill needs a connection'
 });
 
 it('lets an accountant read a credit note but not start a return', async () => {
-  await shop.owner.push(buildReturnPush(sale, {noteNo: 'CN-A-00009'}));
+  await shop.owner.push(buildCreditNotePush(sale, {noteNo: 'CN-A-00009'}));
   const page = await openPage({
     user: await signInAsMember(server, shop, 'accountant'),
     path: '/returns',

@@ -1,8 +1,9 @@
 import {randomUUID} from 'node:crypto';
 import {CAPABILITIES} from '@counterfoil/domain/schemas';
+import {buildCreditNotePush} from '../buildCreditNotePush';
 import {buildShift} from '../buildShift';
 import {buildPurchase} from '../purchaseBuilders';
-import {buildReturnPush, createTestStore, type TestServer} from '../server';
+import {createTestStore, type TestServer} from '../server';
 
 export const MARKUP = '<img src=x onerror=alert(1)>';
 
@@ -30,7 +31,7 @@ export async function createMarkupStore(server: TestServer) {
     customerId: customer.id,
     lines: [{item, qty: '2'}],
   });
-  const returnPush = buildReturnPush(sale);
+  const returnPush = buildCreditNotePush(sale);
   await owner.push(returnPush);
   const shift = buildShift(shop, [
     ['open', '500'],

@@ -225,7 +225,7 @@ async function addOpeningRecords(month) {
 /** Seeds a store with random documents around November 2025. They arrive in random date order, as late syncs do. */
 export async function seedGeneratedMonth(
   server,
-  {seed, profile = {}, saleCount = 60, afterEachRound = async _month => {}},
+  {seed, profile = {}, saleCount = 60, onRoundEnd = async _month => {}},
 ) {
   const shop = await createTestStore(server, {
     taxId: createGstin('33'),
@@ -252,7 +252,7 @@ export async function seedGeneratedMonth(
     if (saleIndex % 6 === 0) {
       await addRandomPurchase(month);
       await addRandomEntries(month);
-      await afterEachRound(month);
+      await onRoundEnd(month);
     }
   }
   for (const shiftId of month.shiftIds) {

@@ -265,11 +265,13 @@ it('reaches the same costs whether it is read between late documents or only at 
     const byDay = await readBook(month, 'profit-by-period', month.fullRange);
     return [byItem.rows.map(row => ({...row, id: null})), byDay.rows];
   };
-  const readOften = await seedGeneratedMonth(server, {
+  const incrementalMonth = await seedGeneratedMonth(server, {
     seed: 5,
-    afterEachRound: readFigures,
+    onRoundEnd: readFigures,
   });
-  const readOnce = await seedGeneratedMonth(server, {seed: 5});
+  const singlePassMonth = await seedGeneratedMonth(server, {seed: 5});
 
-  expect(await readFigures(readOften)).toEqual(await readFigures(readOnce));
+  expect(await readFigures(incrementalMonth)).toEqual(
+    await readFigures(singlePassMonth),
+  );
 });

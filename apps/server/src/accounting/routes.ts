@@ -5,13 +5,13 @@ import {
   TALLY_FILES,
   type BookName,
 } from '@counterfoil/domain/accounting';
-import type {DateRange} from '@counterfoil/domain/dates';
 import {pageQuerySchema} from '@counterfoil/domain/paging';
 import {createTextSchema} from '@counterfoil/domain/validation';
 import {z} from 'zod';
 import type {RoutePlugin} from '../context';
 import type {Db} from '../database';
 import {sendDownload} from '../exports/download';
+import {hasOrderedDates} from '../http/schemas';
 import {runPeriodically} from '../jobs/runPeriodically';
 import {sendSpreadsheet} from '../spreadsheets/sendSpreadsheet';
 import {
@@ -38,10 +38,6 @@ type App = Parameters<RoutePlugin>[0];
 const COST_REFRESH_INTERVAL_MS = 60_000;
 const XML_TYPE = 'application/xml; charset=utf-8';
 
-const hasOrderedDates = z.refine<DateRange>(({from, to}) => from <= to, {
-  path: ['from'],
-  message: 'must not be after "to"',
-});
 const pageParametersSchema = bookFilterSchema
   .extend(pageQuerySchema.shape)
   .check(hasOrderedDates);

@@ -1,6 +1,6 @@
 import {afterAll, beforeEach, expect, it} from 'vitest';
+import {buildCreditNotePush} from '../../../../test/support/buildCreditNotePush';
 import {
-  buildReturnPush,
   createTestStore,
   signInAsBiller,
   startTestServer,
@@ -29,13 +29,13 @@ beforeEach(async () => {
     billNo: 'INV-A-00043',
     lines: [{item, qty: '99'}],
   });
-  const oldPush = buildReturnPush(oldSale, {
+  const oldPush = buildCreditNotePush(oldSale, {
     noteNo: 'CN-A-00007',
     createdAt: OLD_TIME,
   });
   [oldNote] = oldPush.creditNotes;
   await shop.owner.push(oldPush);
-  await shop.owner.push(buildReturnPush(sale, {noteNo: 'CN-A-00008'}));
+  await shop.owner.push(buildCreditNotePush(sale, {noteNo: 'CN-A-00008'}));
 });
 
 it("lists credit notes to a biller, newest first, with their bill's number and customer", async () => {
@@ -59,7 +59,7 @@ it('finds a credit note by its date, number, bill or customer', async () => {
 
 it('pages through credit notes with one timestamp, each once', async () => {
   const pushes = Array.from({length: 55}, () =>
-    buildReturnPush(sale, {createdAt: OLD_TIME}),
+    buildCreditNotePush(sale, {createdAt: OLD_TIME}),
   );
   await shop.owner.push({
     creditNotes: pushes.flatMap(push => push.creditNotes),

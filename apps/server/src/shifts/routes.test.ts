@@ -1,13 +1,13 @@
 import {randomUUID} from 'node:crypto';
 import {summarizeShift} from '@counterfoil/domain/shifts';
 import {afterAll, beforeEach, expect, it} from 'vitest';
+import {buildCreditNotePush} from '../../../../test/support/buildCreditNotePush';
 import {
   buildCancelledSale,
   buildSalesPush,
 } from '../../../../test/support/builders';
 import {buildShift} from '../../../../test/support/buildShift';
 import {
-  buildReturnPush,
   createTestStore,
   startTestServer,
 } from '../../../../test/support/server';
@@ -85,7 +85,7 @@ it("equals the device's summary of the same records", async () => {
       {paymentMode: 'credit', customerId},
     ].map(shift.addSale),
   );
-  const returnPush = buildReturnPush(sales[2], {
+  const returnPush = buildCreditNotePush(sales[2], {
     shiftId: shift.id,
     refunds: payments,
   });

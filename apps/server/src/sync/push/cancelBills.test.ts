@@ -1,11 +1,11 @@
 import {afterAll, beforeEach, expect, it} from 'vitest';
+import {buildCreditNotePush} from '../../../../../test/support/buildCreditNotePush';
 import {
   buildCancelledSale,
   buildSale,
   buildSalesPush,
 } from '../../../../../test/support/builders';
 import {
-  buildReturnPush,
   createTestStore,
   getStockQty,
   pullRow,
@@ -122,7 +122,7 @@ it('refuses a cancellation without cancel moves', async () => {
 
 it('refuses to cancel a bill that has a return', async () => {
   await shop.owner.push(buildSalesPush(sale));
-  await shop.owner.push(buildReturnPush(sale));
+  await shop.owner.push(buildCreditNotePush(sale));
   expect(await pushCancellation()).toEqual(['BILL_HAS_RETURN']);
   expect(await getSaleState()).toEqual({status: 'completed', stockQty: '8'});
 });

@@ -1,12 +1,12 @@
 import {randomUUID} from 'node:crypto';
 import {afterAll, beforeEach, expect, it} from 'vitest';
+import {buildCreditNotePush} from '../../../../../test/support/buildCreditNotePush';
 import {
   buildCancelledSale,
   buildSale,
   buildSalesPush,
 } from '../../../../../test/support/builders';
 import {
-  buildReturnPush,
   createTestStore,
   getNoticeDetails,
   getStockQty,
@@ -31,7 +31,7 @@ beforeEach(async () => {
 });
 
 it("restores stock and lowers the customer's figures once, however it is replayed", async () => {
-  const push = buildReturnPush(sale, {refundMode: 'credit'});
+  const push = buildCreditNotePush(sale, {refundMode: 'credit'});
   await (await signInAsBiller(server, shop)).push(push);
   await shop.owner.push(push);
   await shop.owner.push({creditNotes: (await shop.owner.pull()).creditNotes});
@@ -52,7 +52,7 @@ it("restores stock and lowers the customer's figures once, however it is replaye
 
 it('accepts a bill and its return in one push', async () => {
   const newSale = buildSale({counterId: shop.counter.id, lines: [{item}]});
-  const {creditNotes, stockMoves} = buildReturnPush(newSale);
+  const {creditNotes, stockMoves} = buildCreditNotePush(newSale);
   const {acceptedIds} = await shop.owner.push({
     ...buildSalesPush(newSale),
     creditNotes,
@@ -62,8 +62,8 @@ it('accepts a bill and its return in one push', async () => {
 });
 
 it('keeps an over-return from two devices and tells the owner', async () => {
-  await shop.owner.push(buildReturnPush(sale, {qty: '2'}));
-  await shop.owner.push(buildReturnPush(sale));
+  await shop.owner.push(buildCreditNotePush(sale, {qty: '2'}));
+  await shop.owner.push(buildCreditNotePush(sale));
   expect(await getStockQty(shop, item)).toBe('11');
   expect(await getNoticeDetails(shop)).toMatchObject([
     {kind: 'overReturn', billId: sale.bill.id},
@@ -74,8 +74,12 @@ it('keeps a serial number that two devices returned and tells the owner', async 
   const serialSale = await shop.addSale({
     lines: [{item, qty: '2', serialNumbers: ['A1', 'B2']}],
   });
-  await shop.owner.push(buildReturnPush(serialSale, {serialNumbers: ['A1']}));
-  await shop.owner.push(buildReturnPush(serialSale, {serialNumbers: ['A1']}));
+  await shop.owner.push(
+    buildCreditNotePush(serialSale, {serialNumbers: ['A1']}),
+  );
+  await shop.owner.push(
+    buildCreditNotePush(serialSale, {serialNumbers: ['A1']}),
+  );
   expect(await getNoticeDetails(shop)).toMatchObject([
     {kind: 'overReturn', billId: serialSale.bill.id},
   ]);
@@ -83,15 +87,15 @@ it('keeps a serial number that two devices returned and tells the owner', async 
 
 it('keeps a return against a bill that was cancelled meanwhile and tells the owner', async () => {
   await shop.owner.push(buildSalesPush(buildCancelledSale(sale)));
-  await shop.owner.push(buildReturnPush(sale));
+  await shop.owner.push(buildCreditNotePush(sale));
   expect(await getNoticeDetails(shop)).toMatchObject([
     {kind: 'returnOfCancelledBill'},
   ]);
 });
 
 it('flags a note number that was issued twice', async () => {
-  await shop.owner.push(buildReturnPush(sale, {noteNo: 'CN-A-00001'}));
-  await shop.owner.push(buildReturnPush(sale, {noteNo: 'CN-A-00001'}));
+  await shop.owner.push(buildCreditNotePush(sale, {noteNo: 'CN-A-00001'}));
+  await shop.owner.push(buildCreditNotePush(sale, {noteNo: 'CN-A-00001'}));
   expect(await getNoticeDetails(shop)).toMatchObject([
     {kind: 'duplicateCreditNoteNumber'},
   ]);
@@ -146,7 +150,7 @@ it.each([
   ],
   ['a wrong move', 'MOVES_MISMATCH', (_note, move) => (move.delta = '5')],
 ])('rejects a note with %s', async (_title, code, corruptNote) => {
-  const push = buildReturnPush(sale);
+  const push = buildCreditNotePush(sale);
   corruptNote(push.creditNotes[0], push.stockMoves[0]);
   expect(await pushForRejectionCodes(shop.owner, push)).toEqual([code]);
   expect(await getStockQty(shop, item)).toBe('8');
