@@ -18,9 +18,25 @@ import {
   runBillCommand,
   scanOntoBill,
 } from '../support/phoneBilling';
+import {signIn} from '../support/server/accounts';
 import {getStockQty} from '../support/server/records';
 
 const server = setUpServer();
+
+async function createStoreWithoutTaxRates() {
+  const user = await signIn(server);
+  await user.post('/stores', {
+    name: 'Test Stores',
+    state: 'Tamil Nadu',
+    currency: 'INR',
+  });
+  const owner = await signIn(server, user.email);
+  const counter = await owner.post('/counters', {
+    id: randomUUID(),
+    name: 'Front counter',
+  });
+  return {owner, counter};
+}
 
 async function openShop({
   store = {},
@@ -218,6 +234,19 @@ describe('durability', () => {
     await expectLabels('To pay: ₹118');
   });
 
+  it('discards a held bill only after confirmation', async () => {
+    await openShop();
+    await addItemToBill('Tea');
+    await runBillCommand('Hold');
+    await press('Hold this bill');
+    await press('Held bills');
+    await press('Discard Held bill');
+    await press('Cancel');
+    await press('Discard Held bill');
+    await press('Discard');
+    await expectText('Nothing is on hold');
+  });
+
   it('clears the bill only after confirmation', async () => {
     await openShop();
     await addItemToBill('Tea');
@@ -260,6 +289,23 @@ describe('lines', () => {
     await expectLabels('Increase Ghee 200 ml', 'To pay: ₹165');
   });
 
+  it.each([
+    ['Rock salt', 'Item name'],
+    ['8904043901015', 'Code'],
+  ])(
+    'creates an item from the unmatched search "%s", and bills it',
+    async (query, label) => {
+      await openShop();
+      await typeText('Search items', query);
+      await press('Create a new item');
+      expect(await screen.findByLabelText(label)).toHaveDisplayValue(query);
+      await typeText('Item name', 'Rock salt');
+      await typeText('Selling price', '28');
+      await press('Save');
+      await expectLabels('To pay: ₹28');
+    },
+  );
+
   it('flags a line that exceeds the stock, and still sells it', async () => {
     await openShop({item: {stockQty: '1'}});
     await addItemToBill('Tea');
@@ -276,7 +322,7 @@ describe('lines', () => {
     await typeText('Qty', '1.2345');
     await expectText('Use at most 3 digits after the point.');
     await press('Remove');
-    await expectText('Ready for the next customer');
+    await expectLabels('To pay: ₹0');
   });
 
   it('sells a loose item by amount from its tile', async () => {
@@ -288,6 +334,19 @@ describe('lines', () => {
     await expectLabels('To pay: ₹20');
   });
 
+  it('adds nothing when the quantity of a loose item is not confirmed, and keeps a confirmed one', async () => {
+    await openShop({item: {code: null, unit: 'kg', price: '80'}});
+    for (const [label, expectedTotal] of [
+      ['Close', 0],
+      ['Save', 80],
+      ['Close', 80],
+    ]) {
+      await press(/^Tea/);
+      await press(label);
+      await expectLabels(`To pay: ₹${expectedTotal}`);
+    }
+  });
+
   it('does not render an unchanged line again', async () => {
     const {phone} = await openShop();
     await scanOntoBill(phone, '8901052000817', '8901030865275');
@@ -296,6 +355,24 @@ describe('lines', () => {
     await press('Increase Soap');
     await expectLabels('To pay: ₹198');
     expect(screen.getByText('Tea').props.style).toBe(style);
+  });
+
+  it('guides a new owner through a tax rate, an item and the first bill', async () => {
+    const shop = await createStoreWithoutTaxRates();
+    await startSignedInPhone(server, shop);
+    await press('Add a tax rate');
+    await press('Add GST rates');
+    await expectText('GST 5%');
+    await press('Next: add first item');
+    await typeText('Item name', 'Salt');
+    await typeText('Code', '8904043901015');
+    await typeText('Selling price', '28');
+    await selectOption('Tax rate', 'GST 5%');
+    await press('Save');
+    await expectText('Step 3 of 3: make your first bill');
+    await makeBill('Salt');
+    await press('New bill');
+    await expectText('Ready for the next customer');
   });
 
   it('guides an owner without items to the item form', async () => {

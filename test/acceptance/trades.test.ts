@@ -18,6 +18,7 @@ import {
   runBillCommand,
   scanOntoBill,
 } from '../support/phoneBilling';
+import {buildPurchase} from '../support/purchaseBuilders';
 import {getStockQty} from '../support/server/records';
 
 const server = setUpServer();
@@ -39,6 +40,8 @@ async function openTrade(shopType, itemOverrides, customer = {}) {
   const phone = await startSignedInPhone(server, shop, {role: 'biller'});
   return {
     phone,
+    shop,
+    items,
     completeAndSync: async () =>
       getSyncedBill(phone, shop, await completeBill()),
     getStockQuantities: () =>
@@ -130,6 +133,31 @@ it('mobile phones: requires a valid IMEI and puts it on the invoice', async () =
   );
 });
 
+it('mobile phones: sells by the IMEI alone, and warns of one that is sold or was never purchased', async () => {
+  const imei = '490154203237518';
+  const {phone, shop, items, completeAndSync} = await openTrade(
+    'mobilePhones',
+    [{name: 'Redmi 13C', code: '8901234567890', stockTracking: 'serial'}],
+  );
+  await shop.owner.post(
+    '/purchases',
+    buildPurchase([{item: items[0], qty: '1', serialNumbers: [imei]}]),
+  );
+  await scanOntoBill(phone, imei);
+  expect((await completeAndSync()).lines).toMatchObject([
+    {name: 'Redmi 13C', serialNumbers: [imei]},
+  ]);
+
+  await press('New bill');
+  await typeText('Search items', imei);
+  await press('Add to bill');
+  expect(await screen.findByText('…7518 already sold')).toBeOnTheScreen();
+  await openLine('Redmi 13C');
+  await typeText('IMEI or serial number', '356938035643809');
+  await press('Save');
+  expect(await screen.findByText('…3809 not in purchases')).toBeOnTheScreen();
+});
+
 it('garments: sells one size and colour from its own price and stock', async () => {
   const buildVariant = (size, price) => ({
     name: `Oxford shirt ${size} Blue`,
@@ -186,6 +214,26 @@ it('hotels: prints only the new lines of a table for the kitchen, and moves no s
 
   expect((await completeAndSync()).grandTotal).toBe('120.00');
   expect(await getStockQuantities()).toEqual([0, 0]);
+});
+
+it('hotels: sends additions and cancellations by WhatsApp from a phone that cannot print', async () => {
+  const {phone} = await openTrade('hotel', [
+    {name: 'Idli', stockTracking: 'none'},
+  ]);
+  phone.platform.printer = null;
+  await runBillCommand('Table');
+  await typeText('Table number or name', 'table 4');
+  await press('Open table');
+  await addItemToBill('Idli', '3');
+  await press('Send to kitchen (1)');
+  await openLine('Idli');
+  await press('Remove');
+  await press('Send to kitchen (1)');
+
+  expect(phone.platform.sharing.openWhatsApp.mock.calls).toMatchObject([
+    [{text: expect.stringMatching(/Table 4[^]*Idli.*3/)}],
+    [{text: expect.stringMatching(/Table 4[^]*CANCEL Idli.*3/)}],
+  ]);
 });
 
 it('stationery: sells a box and pieces from one stock figure', async () => {

@@ -1,14 +1,18 @@
 import {
-  selectCartLineById,
   selectHasCartLines,
   selectHasQuickPickItems,
-  selectSetupStep,
   useCartEntry,
   useCartStatus,
   useCheckout,
+  useLineEditor,
   useItemOptions,
 } from '@counterfoil/client/features/cart';
-import type {ScanResult} from '@counterfoil/client/features/scanner';
+import {selectItemCount} from '@counterfoil/client/features/catalog';
+import {
+  reportScanResult,
+  SCAN_TONES,
+  type ScanResult,
+} from '@counterfoil/client/features/scanner';
 import {selectCurrentCounter} from '@counterfoil/client/features/session';
 import {useAppSelector} from '@counterfoil/client/store';
 import type {Item} from '@counterfoil/domain/schemas';
@@ -43,16 +47,13 @@ export function BillScreen({navigation}: ScreenProps<'Bill'>): ReactElement {
   const {addItem, addCode, pickItem} = useCartEntry();
   const {order, exchangeText, hasOpenBill} = useCartStatus();
   const counter = useAppSelector(selectCurrentCounter);
-  const hasItems = useAppSelector(selectSetupStep) === null;
+  const hasItems = useAppSelector(state => selectItemCount(state) > 0);
 
   const [query, setQuery] = useState('');
   const options = useItemOptions(query, SEARCH_RESULT_LIMIT);
   const isSearching = query.trim() !== '';
 
-  const [editedLineId, setEditedLineId] = useState<string | null>(null);
-  const editedLine = useAppSelector(state =>
-    selectCartLineById(state, editedLineId),
-  );
+  const {editedLine, editLine, closeEditor} = useLineEditor();
 
   const [chosenView, setChosenView] = useState<'tiles' | 'lines' | null>(null);
   const defaultView = useAppSelector(state =>
@@ -71,7 +72,7 @@ export function BillScreen({navigation}: ScreenProps<'Bill'>): ReactElement {
     onCompleted: sale => navigation.navigate('BillDone', sale),
     onRefused(error) {
       if ('line' in error) {
-        setEditedLineId(error.line.id);
+        editLine(error.line.id);
       } else if (error.code === 'creditNeedsCustomer') {
         chooseCustomer();
       } else if (error.code === 'shortfall' || error.code === 'excess') {
@@ -84,26 +85,32 @@ export function BillScreen({navigation}: ScreenProps<'Bill'>): ReactElement {
     result: ScanResult | null,
     nextView: typeof chosenView = 'lines',
   ): void {
-    if (result?.status === 'accepted') {
-      setQuery('');
+    if (!result || result.status === 'unknown') {
+      return;
+    }
+    if (result.status === 'accepted' || result.status === 'warning') {
+      // After a serial number lookup, the user may have started another search.
+      setQuery(currentQuery => (currentQuery === query ? '' : currentQuery));
       setChosenView(nextView);
       Keyboard.dismiss();
-    } else if (result?.status === 'rejected') {
-      showToast(result.message, 'danger');
+    }
+    if (result.status === 'warning' || result.status === 'rejected') {
+      showToast(result.message, SCAN_TONES[result.status]);
     }
   }
 
   function submitQuery(): void {
     const [onlyOption] = options.length === 1 ? options : [];
-    finishEntry(
+    reportScanResult(
       onlyOption
         ? addItem(onlyOption)
         : addCode({value: query, symbology: 'unknown'}),
+      finishEntry,
     );
   }
 
   function addTileItem(item: Item): void {
-    finishEntry(pickItem(item, setEditedLineId), 'tiles');
+    finishEntry(pickItem(item, editLine), 'tiles');
   }
 
   function openScanner(): void {
@@ -147,7 +154,9 @@ export function BillScreen({navigation}: ScreenProps<'Bill'>): ReactElement {
       }>
       {isSearching ? (
         <SearchResults
+          query={query.trim()}
           options={options}
+          onSubmit={submitQuery}
           onSelect={option => finishEntry(addItem(option))}
         />
       ) : (
@@ -157,15 +166,13 @@ export function BillScreen({navigation}: ScreenProps<'Bill'>): ReactElement {
             {showsTiles ? (
               <QuickPickTiles onSelect={addTileItem} />
             ) : (
-              <CartLines onEditLine={setEditedLineId} />
+              <CartLines onEditLine={editLine} />
             )}
           </Column>
           {hasItems && <CheckoutBar checkout={checkout} onScan={openScanner} />}
         </>
       )}
-      {editedLine && (
-        <LineSheet line={editedLine} onClose={() => setEditedLineId(null)} />
-      )}
+      {editedLine && <LineSheet line={editedLine} onClose={closeEditor} />}
       {checkout.shiftPrompt && <ShiftEntrySheet {...checkout.shiftPrompt} />}
     </Screen>
   );

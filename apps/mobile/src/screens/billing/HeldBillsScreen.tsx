@@ -10,8 +10,12 @@ import {useTranslation} from 'react-i18next';
 import {
   AppText,
   Badge,
+  Column,
+  IconButton,
   List,
-  ListCard,
+  ListRow,
+  Row,
+  RowGroup,
   Screen,
   SwipeActions,
 } from '../../components';
@@ -54,19 +58,31 @@ export function HeldBillsScreen({
                 onPress: () => discardHeldBill(row),
               },
             ]}>
-            <ListCard
-              icon={ORDER_ICONS[row.kind]}
-              title={row.title}
-              subtitle={row.details}
-              value={row.total}
-              onPress={() => resumeBill(row)}>
-              <AppText variant="caption" numberOfLines={1}>
-                {row.preview}
-              </AppText>
-              {row.needsTicket && (
-                <Badge tone="warning" label={t('ticket.pending')} />
-              )}
-            </ListCard>
+            <RowGroup>
+              <Row gap="none">
+                <Column flex>
+                  <ListRow
+                    title={row.title}
+                    subtitle={row.details}
+                    onPress={() => resumeBill(row)}>
+                    <AppText variant="caption" numberOfLines={1}>
+                      {row.preview}
+                    </AppText>
+                    <AppText variant="heading">{row.total}</AppText>
+                    {row.needsTicket && (
+                      <Badge tone="warning" label={t('ticket.pending')} />
+                    )}
+                  </ListRow>
+                </Column>
+                <IconButton
+                  variant="plain"
+                  icon="trash-outline"
+                  color="dangerText"
+                  label={t('discard.action', {name: row.title})}
+                  onPress={() => discardHeldBill(row)}
+                />
+              </Row>
+            </RowGroup>
           </SwipeActions>
         )}
       />

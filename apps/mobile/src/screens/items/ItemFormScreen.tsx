@@ -34,6 +34,7 @@ export function ItemFormScreen({
   const itemForm = useItemForm({
     item,
     code: params.code,
+    name: params.name,
     onSaved: savedItem => {
       disableGuard();
       showToast(t('saved'));

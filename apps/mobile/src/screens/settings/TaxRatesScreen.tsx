@@ -1,3 +1,4 @@
+import {selectSetupStep} from '@counterfoil/client/features/cart';
 import {selectTaxRates} from '@counterfoil/client/features/catalog';
 import {
   useMissingGstRates,
@@ -20,9 +21,13 @@ import {
   Screen,
   TextField,
 } from '../../components';
+import type {ScreenProps} from '../../navigation';
 
-export function TaxRatesScreen(): ReactElement {
-  const {t} = useTranslation('settings');
+export function TaxRatesScreen({
+  navigation,
+}: ScreenProps<'TaxRates'>): ReactElement {
+  const {t} = useTranslation(['settings', 'billing']);
+  const needsFirstItem = useAppSelector(selectSetupStep) === 'item';
   const taxRates = useAppSelector(selectTaxRates);
   const {missingRatesText, isAdding, errorMessage, addMissingRates} =
     useMissingGstRates();
@@ -42,6 +47,7 @@ export function TaxRatesScreen(): ReactElement {
                 {t('taxRates.addGstHint', {rates: missingRatesText})}
               </AppText>
               <Button
+                variant={needsFirstItem ? 'secondary' : 'primary'}
                 icon="flash-outline"
                 label={t('taxRates.addGst')}
                 isLoading={isAdding}
@@ -50,11 +56,21 @@ export function TaxRatesScreen(): ReactElement {
             </>
           )}
           <Button
-            variant={missingRatesText ? 'secondary' : 'primary'}
+            variant={
+              missingRatesText || needsFirstItem ? 'secondary' : 'primary'
+            }
             icon="add"
             label={t('taxRates.add')}
             onPress={() => setSheet({taxRate: null})}
           />
+          {needsFirstItem && (
+            <Button
+              icon="arrow-forward"
+              label={t('billing:setup.next')}
+              // Returns to the item form if it opened this screen, and otherwise replaces this screen.
+              onPress={() => navigation.popTo('ItemForm', {}, {merge: true})}
+            />
+          )}
         </>
       }>
       <List

@@ -1,13 +1,14 @@
 import {
   selectCartCustomer,
-  selectCartLineById,
   selectCartLinesNewestFirst,
   selectHasOpenBill,
   selectHasQuickPickItems,
   useCheckout,
+  useLineEditor,
   type CompletedSale,
 } from '@counterfoil/client/features/cart';
 import {useAppSelector, useAppStore} from '@counterfoil/client/store';
+import type {ScannedCode} from '@counterfoil/domain/barcodes';
 import {findLineError} from '@counterfoil/domain/cart';
 import {useRef, useState, type MouseEvent, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -55,10 +56,7 @@ export function CounterPage(): ReactElement {
   );
   const toggleTiles = (): void => setShowsTiles(!showsTiles);
 
-  const [editedLineId, setEditedLineId] = useState<string | null>(null);
-  const editedLine = useAppSelector(state =>
-    selectCartLineById(state, editedLineId),
-  );
+  const {editedLine, editLine, closeEditor} = useLineEditor();
 
   const [completedSale, setCompletedSale] = useState<CompletedSale | null>(
     null,
@@ -82,11 +80,11 @@ export function CounterPage(): ReactElement {
   function startPayment(): void {
     const lines = selectCartLinesNewestFirst(getState());
     const invalidLine = lines.find(findLineError);
-    setEditedLineId(invalidLine?.id ?? null);
+    editLine(invalidLine?.id ?? null);
     setIsPaying(lines.length > 0 && !invalidLine);
   }
 
-  useKeyboardScanner(code => {
+  function addScannedCode(code: ScannedCode): void {
     if (checkout.isCompleting) {
       entry.rejectCode(t('scanIgnored'));
       return;
@@ -95,6 +93,9 @@ export function CounterPage(): ReactElement {
     setIsPaying(false);
     entry.addCode(code);
     focusSearch();
+  }
+  useKeyboardScanner(addScannedCode, true, {
+    isEnterGuarded: isPaying || checkout.shiftPrompt !== null,
   });
   useShortcuts({
     [SHORTCUTS.search]: focusSearch,
@@ -127,11 +128,11 @@ export function CounterPage(): ReactElement {
           <ItemEntryBar entry={entry} searchRef={searchRef} />
           <ShiftBanner />
           <OrderPanel />
-          {showsTiles && <QuickPickPanel onEditLine={setEditedLineId} />}
+          {showsTiles && <QuickPickPanel onEditLine={editLine} />}
           <CartLines
             entry={entry}
             searchRef={searchRef}
-            onEditLine={setEditedLineId}
+            onEditLine={editLine}
             onSubmit={startPayment}
           />
         </div>
@@ -149,9 +150,7 @@ export function CounterPage(): ReactElement {
           )}
         </div>
       </div>
-      {editedLine && (
-        <LineDialog line={editedLine} onClose={() => setEditedLineId(null)} />
-      )}
+      {editedLine && <LineDialog line={editedLine} onClose={closeEditor} />}
       {isPaying && (
         <PaymentDialog checkout={checkout} onClose={() => setIsPaying(false)} />
       )}

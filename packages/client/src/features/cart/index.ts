@@ -7,6 +7,7 @@ export {selectSetupStep} from './items/setupStep';
 export {useBillDiscountForm} from './items/useBillDiscountForm';
 export {useCartEntry} from './items/useCartEntry';
 export {useItemOptions, useItemOptionText} from './items/useItemOptions';
+export {useLineEditor} from './items/useLineEditor';
 export {useLineForm} from './items/useLineForm';
 export {useLineText} from './items/useLineText';
 export {
@@ -37,7 +38,6 @@ export {useCartSummaryRows, type SummaryRow} from './payment/useSummaryRows';
 export {addItemToCart, addScannedCode} from './state/addToCart';
 export {
   selectCartCustomer,
-  selectCartLineById,
   selectCartLineCount,
   selectCartLinesNewestFirst,
   selectHasCartLines,

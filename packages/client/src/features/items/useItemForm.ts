@@ -46,6 +46,8 @@ interface ItemFormOptions {
   item?: Item;
   /** The scanned or typed code of a new item. */
   code?: string | null;
+  /** The initial name of a new item. */
+  name?: string;
   /** For a variant grid, receives the first variant. */
   onSaved(item: Item): void;
 }
@@ -91,7 +93,12 @@ function useVariantRows({
   return fields;
 }
 
-export function useItemForm({item, code, onSaved}: ItemFormOptions): ItemForm {
+export function useItemForm({
+  item,
+  code,
+  name,
+  onSaved,
+}: ItemFormOptions): ItemForm {
   const {t} = useTranslation('items');
   const dispatch = useAppDispatch();
   const {getState} = useAppStore();
@@ -109,6 +116,7 @@ export function useItemForm({item, code, onSaved}: ItemFormOptions): ItemForm {
     defaultValues: createItemFormValues(
       item ?? {
         id: newId,
+        name,
         code: code && getItemCodeFromScan(code, store),
         // A preselected rate among several would go unnoticed when it is the wrong one.
         taxRateId: secondRate ? undefined : firstRate?.id,

@@ -4,7 +4,6 @@ import {
 } from '@counterfoil/client/features/cart';
 import {useAppSelector} from '@counterfoil/client/store';
 import type {PricedLine} from '@counterfoil/domain/cart';
-import {useIsFocused} from '@react-navigation/native';
 import type {FlashListRef} from '@shopify/flash-list';
 import {
   memo,
@@ -23,11 +22,12 @@ function useEmptyState(): EmptyStateProps {
   const {t} = useTranslation('billing');
   const navigation = useAppNavigation();
   const step = useAppSelector(selectSetupStep);
-  if (!step) {
+  if (!step || step === 'bill') {
+    const key = step ? 'setup.bill' : 'empty';
     return {
       icon: 'basket-outline',
-      title: t('empty.title'),
-      message: t('empty.message'),
+      title: t(`${key}.title`),
+      message: t(`${key}.message`),
     };
   }
   const openForm = (): void =>
@@ -78,13 +78,7 @@ const LineList = memo(function LineList({
 });
 
 export function CartLines({onEditLine}: CartLinesProps): ReactElement {
-  const lines = useAppSelector(selectCartLinesNewestFirst);
-  // Under the scanner, rendering the list must not delay the scan's own feedback.
-  const deferredLines = useDeferredValue(lines);
-  return (
-    <LineList
-      lines={useIsFocused() ? lines : deferredLines}
-      onEditLine={onEditLine}
-    />
-  );
+  // Rendering the list must not delay the scanner's feedback or Bill done, which cover it.
+  const lines = useDeferredValue(useAppSelector(selectCartLinesNewestFirst));
+  return <LineList lines={lines} onEditLine={onEditLine} />;
 }

@@ -27,7 +27,7 @@ function PaymentControls(): ReactElement | null {
     return null;
   }
   return (
-    <>
+    <Row gap="sm" style={styles.paymentControls}>
       <View style={styles.modeSelect}>
         <Select
           isCompact
@@ -45,7 +45,7 @@ function PaymentControls(): ReactElement | null {
         label={t('payment.open')}
         onPress={() => navigation.navigate('Payment')}
       />
-    </>
+    </Row>
   );
 }
 
@@ -80,7 +80,7 @@ export function CheckoutBar({
     <Column gap="sm" style={styles.bar}>
       {checkout.notice && hasLines && <Banner {...checkout.notice} />}
       <CustomerDues />
-      <Row gap="sm">
+      <Row wrap gap="sm">
         <CustomerButton />
         {hasLines && <PaymentControls />}
       </Row>
@@ -99,5 +99,6 @@ export function CheckoutBar({
 
 const styles = StyleSheet.create({
   bar: {paddingHorizontal: spacing.lg, paddingVertical: spacing.sm},
-  modeSelect: {minWidth: '32%', maxWidth: '48%'},
+  paymentControls: {marginLeft: 'auto'},
+  modeSelect: {minWidth: 104, maxWidth: 240},
 });

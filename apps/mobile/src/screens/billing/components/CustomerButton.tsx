@@ -17,7 +17,7 @@ export function CustomerButton(): ReactElement {
   const chooseCustomer = useCustomerChooser();
   const customer = useAppSelector(selectCartCustomer);
   return (
-    <Row flex gap="none" style={styles.box}>
+    <Row flex gap="none" style={[styles.box, customer && styles.boxWithName]}>
       <Touchable onPress={chooseCustomer} style={styles.button}>
         {!customer && (
           <Icon name="person-add-outline" size={18} color="accentText" />
@@ -26,7 +26,7 @@ export function CustomerButton(): ReactElement {
           variant={customer ? 'captionStrong' : 'strong'}
           numberOfLines={customer ? 2 : 1}
           color={customer ? 'text' : 'accentText'}>
-          {customer?.name ?? t('customer.title')}
+          {customer?.name ?? t('customer.choose')}
         </AppText>
       </Touchable>
       {customer && (
@@ -43,7 +43,9 @@ export function CustomerButton(): ReactElement {
 }
 
 const useStyles = createThemedStyles(colors => ({
+  boxWithName: {minWidth: 132},
   box: {
+    minWidth: 112,
     borderRadius: radii.control,
     backgroundColor: colors.card,
     boxShadow: `inset 0 0 0 1px ${colors.border}`,

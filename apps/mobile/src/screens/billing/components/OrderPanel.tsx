@@ -25,15 +25,23 @@ function KitchenTicketButton(): ReactElement | null {
     canPrint ? print : sendWhatsApp,
   );
   return hasNewLines ? (
-    <Chip isSelected label={label} onPress={sendTicket} />
+    <Chip
+      isSelected
+      icon={canPrint ? 'print-outline' : 'logo-whatsapp'}
+      label={label}
+      onPress={sendTicket}
+    />
   ) : null;
 }
 
-function QuotationButtons(): ReactElement {
+function QuotationButtons(): ReactElement | null {
   const {t} = useTranslation(['orders', 'common']);
   const {canPrint, print, sendWhatsApp, sharePdf, isPreparingPdf} =
     useDocumentOutput();
-  const {issueQuotation, phone} = useQuotation();
+  const {canIssue, issueQuotation, phone} = useQuotation();
+  if (!canIssue) {
+    return null;
+  }
   return (
     <>
       <IconButton
@@ -44,7 +52,7 @@ function QuotationButtons(): ReactElement {
       />
       <IconButton
         variant="plain"
-        icon="share-social-outline"
+        icon="document-text-outline"
         label={t('quotation.pdf')}
         disabled={isPreparingPdf}
         onPress={() => sharePdf(issueQuotation())}
@@ -80,18 +88,20 @@ export function OrderPanel(): ReactElement {
         <Row gap="none" style={styles.order}>
           <AppText
             variant="captionStrong"
-            numberOfLines={2}
+            numberOfLines={1}
             style={styles.title}>
             {order.title}
           </AppText>
-          {order.kind === 'table' && <KitchenTicketButton />}
-          {order.kind === 'quotation' && <QuotationButtons />}
-          <IconButton
-            variant="plain"
-            icon={ORDER_ICONS.held}
-            label={t('held.action')}
-            onPress={holdBill}
-          />
+          <Row gap="none" style={styles.actions}>
+            {order.kind === 'table' && <KitchenTicketButton />}
+            {order.kind === 'quotation' && <QuotationButtons />}
+            <IconButton
+              variant="plain"
+              icon={ORDER_ICONS.held}
+              label={t('held.action')}
+              onPress={holdBill}
+            />
+          </Row>
         </Row>
       )}
     </Column>
@@ -101,9 +111,11 @@ export function OrderPanel(): ReactElement {
 const useStyles = createThemedStyles(colors => ({
   panel: {paddingHorizontal: spacing.lg, paddingBottom: spacing.sm},
   order: {
+    flexWrap: 'wrap',
     paddingLeft: spacing.md,
     borderRadius: radii.control,
     backgroundColor: getTint(colors, 'accent'),
   },
-  title: {flex: 1},
+  title: {paddingVertical: spacing.sm, paddingRight: spacing.sm},
+  actions: {marginLeft: 'auto'},
 }));

@@ -1,6 +1,7 @@
 import {
   selectCartLineCount,
   useAmountDue,
+  useCartStatus,
 } from '@counterfoil/client/features/cart';
 import {useAppSelector} from '@counterfoil/client/store';
 import {radii, spacing} from '@counterfoil/client/theme';
@@ -18,11 +19,13 @@ export function SalePill(action: Action & {isLoading?: boolean}): ReactElement {
   const styles = useStyles();
   const count = useAppSelector(selectCartLineCount);
   const {label, value} = useAmountDue();
+  // In an exchange, only the label says whether the amount is paid or refunded.
+  const isExchange = useCartStatus().exchangeText !== null;
   return (
     <Row gap="sm" style={styles.pill}>
       <Column flex gap="none" accessible aria-label={`${label}: ${value}`}>
-        <AppText variant="caption" numberOfLines={1}>
-          {count > 0 ? `${label} · ${t('itemCount', {count})}` : label}
+        <AppText variant="caption" numberOfLines={2}>
+          {count > 0 && !isExchange ? t('itemCount', {count}) : label}
         </AppText>
         <AppText variant="figure" numberOfLines={1} adjustsFontSizeToFit>
           {value}

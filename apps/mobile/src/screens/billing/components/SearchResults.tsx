@@ -1,15 +1,23 @@
 import {useItemOptionText} from '@counterfoil/client/features/cart';
+import {useCurrentStore} from '@counterfoil/client/features/catalog';
 import {selectIsOwner} from '@counterfoil/client/features/session';
 import {useAppSelector} from '@counterfoil/client/store';
-import type {ScannedItem} from '@counterfoil/domain/scanning';
+import {hasCapability} from '@counterfoil/domain/capabilities';
+import {isValidImei, type ScannedItem} from '@counterfoil/domain/scanning';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {List, ListCard} from '../../../components';
+import {List, ListCard, type EmptyStateProps} from '../../../components';
 import {useOpenForResult} from '../../../navigation';
 
+/** One word with a digit and no lowercase letter. Any other query is a name. */
+const CODE_PATTERN = /^(?=.*\d)[A-Z\d/-]+$/;
+
 interface SearchResultsProps {
+  query: string;
   options: ScannedItem[];
   onSelect: (option: ScannedItem) => void;
+  /** Handles query as a scanned code. */
+  onSubmit: () => void;
 }
 
 function ResultCard({
@@ -26,15 +34,32 @@ function ResultCard({
 }
 
 export function SearchResults({
+  query,
   options,
   onSelect,
+  onSubmit,
 }: SearchResultsProps): ReactElement {
   const {t} = useTranslation(['common', 'billing']);
   const openForResult = useOpenForResult();
   const isOwner = useAppSelector(selectIsOwner);
+  const isImei =
+    hasCapability(useCurrentStore(), 'serialNumbers') && isValidImei(query);
+  const imeiState: EmptyStateProps = {
+    icon: 'phone-portrait-outline',
+    title: t('billing:search.imei.title'),
+    message: t('billing:search.imei.message'),
+    action: {
+      icon: 'add',
+      label: t('billing:search.imei.action'),
+      onPress: onSubmit,
+    },
+  };
 
   async function createItem(): Promise<void> {
-    const item = await openForResult('ItemForm', {});
+    const item = await openForResult(
+      'ItemForm',
+      CODE_PATTERN.test(query) ? {code: query} : {name: query},
+    );
     if (item) {
       onSelect({item, pack: null});
     }
@@ -47,18 +72,22 @@ export function SearchResults({
       renderItem={({item: option}) => (
         <ResultCard option={option} onPress={() => onSelect(option)} />
       )}
-      empty={{
-        icon: 'search-outline',
-        title: t('states.noMatches'),
-        message: t('states.noMatchesHint'),
-        action: isOwner
-          ? {
-              icon: 'add',
-              label: t('billing:search.createItem'),
-              onPress: createItem,
+      empty={
+        isImei
+          ? imeiState
+          : {
+              icon: 'search-outline',
+              title: t('states.noMatches'),
+              message: t('states.noMatchesHint'),
+              action: isOwner
+                ? {
+                    icon: 'add',
+                    label: t('billing:search.createItem'),
+                    onPress: createItem,
+                  }
+                : undefined,
             }
-          : undefined,
-      }}
+      }
     />
   );
 }

@@ -5,6 +5,7 @@ import {
   useQuickPicks,
 } from '@counterfoil/client/features/cart';
 import {useAppSelector} from '@counterfoil/client/store';
+import type {CartLine} from '@counterfoil/domain/cart';
 import type {Item} from '@counterfoil/domain/schemas';
 import clsx from 'clsx';
 import {memo, type ReactElement} from 'react';
@@ -44,7 +45,7 @@ function Tile({item, onSelect}: TileProps): ReactElement {
 export const QuickPickPanel = memo(function QuickPickPanel({
   onEditLine,
 }: {
-  onEditLine: (lineId: string) => void;
+  onEditLine: (lineId: string, provisionalLine?: CartLine) => void;
 }): ReactElement {
   const {t} = useTranslation(['counter', 'billing', 'common']);
   const showToast = useToast();

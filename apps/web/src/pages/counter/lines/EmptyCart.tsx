@@ -17,12 +17,13 @@ export function EmptyCart({
 }): ReactElement {
   const {t} = useTranslation('billing');
   const step = useAppSelector(selectSetupStep);
-  if (!step) {
+  if (!step || step === 'bill') {
+    const key = step ? 'setup.bill' : 'empty';
     return (
       <EmptyState
         icon={IoBarcodeOutline}
-        title={t('empty.title')}
-        message={t('empty.message')}
+        title={t(`${key}.title`)}
+        message={t(`${key}.message`)}
       />
     );
   }

@@ -82,7 +82,7 @@ export function HeldBillsDialog({
               </button>
               <IconButton
                 icon={IoTrashOutline}
-                label={t('discard.confirm')}
+                label={t('discard.action', {name: row.title})}
                 onClick={() => discardHeldBill(row)}
               />
             </li>

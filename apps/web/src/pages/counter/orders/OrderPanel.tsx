@@ -36,12 +36,15 @@ function KitchenTicketButton(): ReactElement {
   );
 }
 
-function QuotationButtons(): ReactElement {
+function QuotationButtons(): ReactElement | null {
   const {t} = useTranslation(['orders', 'common']);
   const {print, sendWhatsApp, sharePdf, isPreparingPdf} = useDocumentOutput();
-  const {issueQuotation, phone} = useQuotation();
-  const printQuotation = (): unknown => print(issueQuotation());
+  const {canIssue, issueQuotation, phone} = useQuotation();
+  const printQuotation = (): unknown => canIssue && print(issueQuotation());
   useShortcuts({[SHORTCUTS.print]: printQuotation});
+  if (!canIssue) {
+    return null;
+  }
   return (
     <div className="flex flex-wrap gap-2">
       <Button

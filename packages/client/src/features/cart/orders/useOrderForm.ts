@@ -16,6 +16,13 @@ import type {CartActions} from './useCartActions';
 const MAX_NAME_LENGTH = 60;
 const orderNameSchema = createTextSchema(MAX_NAME_LENGTH);
 
+/** Titles add the word for "table" themselves, so "Table 4" is stored as "4". */
+function removeLeadingWord(name: string, word: string): string {
+  return name.toLowerCase().startsWith(`${word.toLowerCase()} `)
+    ? name.slice(word.length).trim()
+    : name;
+}
+
 /** Names the open cart as a held bill, a table or a quotation. A table or quotation stays open. */
 export function useOrderForm(
   kind: OrderKind,
@@ -38,7 +45,9 @@ export function useOrderForm(
     schema: z.object({
       name:
         kind === 'table'
-          ? orderNameSchema.refine(isTableFree, t('tableInUse'))
+          ? orderNameSchema
+              .overwrite(name => removeLeadingWord(name, t('table.title')))
+              .refine(isTableFree, t('tableInUse'))
           : orderNameSchema.optional(),
     }),
     defaultValues: {

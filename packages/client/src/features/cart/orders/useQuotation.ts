@@ -6,11 +6,17 @@ import {
 import {useAppSelector, useAppStore} from '../../../store';
 import {useCurrentStore} from '../../catalog';
 import {getCurrentTime} from '../../session';
-import {selectCartParties, selectPricedCart} from '../state/cartSelectors';
+import {
+  selectCartParties,
+  selectHasCartLines,
+  selectPricedCart,
+} from '../state/cartSelectors';
 import {selectCart} from '../state/cartSlice';
 import {recordQuotedPrices} from '../state/heldBills';
 
 interface Quotation {
+  /** False while the quotation has no lines. */
+  canIssue: boolean;
   /** Records the open quotation's prices and returns its document. */
   issueQuotation(): DocumentContent;
   phone: string | null | undefined;
@@ -19,18 +25,20 @@ interface Quotation {
 export function useQuotation(): Quotation {
   const {dispatch, getState} = useAppStore();
   const store = useCurrentStore();
+  const canIssue = useAppSelector(selectHasCartLines);
   const parties = useAppSelector(selectCartParties) ?? createBillParties(store);
 
   function issueQuotation(): DocumentContent {
     dispatch(recordQuotedPrices());
+    const name = selectCart(getState()).order?.name;
     const quotation = {
       ...parties,
       ...selectPricedCart(getState()),
-      name: selectCart(getState()).order?.name,
+      name: name === parties.buyer?.name ? undefined : name,
       createdAt: dispatch(getCurrentTime()),
     };
     return describeQuotation(quotation, store.timeZone);
   }
 
-  return {issueQuotation, phone: parties.buyer?.phone};
+  return {canIssue, issueQuotation, phone: parties.buyer?.phone};
 }

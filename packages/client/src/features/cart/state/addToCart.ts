@@ -146,4 +146,3 @@ export function addItemToCart(
       : {code: 'unknown'};
   };
 }
-export {getToday} from './addScannedItem';

@@ -1,7 +1,7 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import {registerSlice, type AppThunk} from '../../../store';
 import {getCurrentTime} from '../../session';
-import {getToday} from './addToCart';
+import {getToday} from './addScannedItem';
 import {selectHasOpenBill, selectPricedCart} from './cartSelectors';
 import {cartCleared, cartRestored, selectCart, type Cart} from './cartSlice';
 
