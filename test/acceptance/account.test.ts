@@ -189,10 +189,12 @@ it('lets a biller leave the store, but only once their bills have synced', async
 
 it('directs an accountant to the web app', async () => {
   const {member} = await inviteMember('accountant');
-  await startPhone(server);
+  const {platform} = await startPhone(server);
   await signIn(member.email);
 
   expect(
     await screen.findByText(`${server.url}/app/`, {exact: false}),
   ).toBeOnTheScreen();
+  await press('Share the link');
+  expect(platform.sharing.shareText).toHaveBeenCalledWith(`${server.url}/app/`);
 });

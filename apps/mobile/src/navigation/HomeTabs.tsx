@@ -75,6 +75,12 @@ export function HomeTabs(): ReactElement {
                 screen === 'Settings' && attentionCount > 0
                   ? attentionCount
                   : undefined,
+              tabBarBadgeStyle: {
+                end: -10,
+                color: colors.background,
+                backgroundColor: colors.warningText,
+                fontWeight: '800',
+              },
               tabBarStyle:
                 (getFocusedRouteNameFromRoute(route) ?? screen) === screen
                   ? {height: TAB_BAR_HEIGHT + insets.bottom}

@@ -17,7 +17,7 @@ export function FirstSyncState(): ReactElement {
       <EmptyState
         icon={hasFailed ? IoCloudOfflineOutline : IoCloudDownloadOutline}
         tone={hasFailed ? 'warning' : 'accent'}
-        title={t('loadingStore.title')}
+        title={t(hasFailed ? 'loadingStore.failedTitle' : 'loadingStore.title')}
         message={t(hasFailed ? 'loadingStore.failed' : 'loadingStore.message')}
         action={
           <>

@@ -59,12 +59,14 @@ export function UpdatePrompt(): ReactElement | null {
   return (
     <div
       role="status"
-      className="popup fixed bottom-24 left-3 z-30 w-54 p-3 print:hidden">
+      className="popup fixed inset-x-3 z-30 mx-auto flex max-w-sm flex-wrap items-center justify-between gap-2 py-2 pr-2 pl-3 max-lg:bottom-3 lg:top-3 print:hidden">
       <p className="font-bold">{t('update.available')}</p>
       {isBlocked && (
-        <p className="mt-1 text-xs text-warning">{t('update.blocked')}</p>
+        <p className="order-last w-full text-xs text-warning">
+          {t('update.blocked')}
+        </p>
       )}
-      <div className="mt-2 flex flex-wrap gap-2 *:grow">
+      <div className="flex gap-2">
         <Button size="small" variant="primary" onClick={applyUpdate}>
           {t('update.apply')}
         </Button>

@@ -1,3 +1,6 @@
+import {selectStore} from '@counterfoil/client/features/catalog';
+import {selectEmail} from '@counterfoil/client/features/session';
+import {useAppSelector} from '@counterfoil/client/store';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Column, EmptyState, Screen} from '../../components';
@@ -7,10 +10,15 @@ import {SignOutButton} from './SignOutButton';
 
 /** An accountant cannot bill, and the reports that they read are pages of the web app. */
 export function AccountantScreen(): ReactElement {
-  const {t} = useTranslation('account');
-  const {apiUrl} = usePlatform();
+  const {t} = useTranslation(['account', 'common']);
+  const {apiUrl, sharing} = usePlatform();
+  const store = useAppSelector(selectStore);
+  const email = useAppSelector(selectEmail);
+  const url = `${apiUrl}/app/`;
   return (
     <Screen
+      title={store?.name ?? t('common:appName')}
+      subtitle={email ?? undefined}
       footer={
         <Column>
           <SignOutButton />
@@ -20,7 +28,12 @@ export function AccountantScreen(): ReactElement {
       <EmptyState
         icon="laptop-outline"
         title={t('accountant.title')}
-        message={t('accountant.message', {url: `${apiUrl}/app/`})}
+        message={t('accountant.message', {url})}
+        action={{
+          icon: 'share-social-outline',
+          label: t('accountant.share'),
+          onPress: () => sharing.shareText(url),
+        }}
       />
     </Screen>
   );

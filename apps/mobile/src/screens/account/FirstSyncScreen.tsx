@@ -18,7 +18,7 @@ export function FirstSyncScreen(): ReactElement {
       <EmptyState
         icon={hasFailed ? 'cloud-offline-outline' : 'cloud-download-outline'}
         tone={hasFailed ? 'warning' : 'accent'}
-        title={t('loadingStore.title')}
+        title={t(hasFailed ? 'loadingStore.failedTitle' : 'loadingStore.title')}
         message={t(hasFailed ? 'loadingStore.failed' : 'loadingStore.message')}>
         {hasFailed ? (
           <Button

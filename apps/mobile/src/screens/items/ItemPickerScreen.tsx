@@ -28,19 +28,17 @@ export function ItemPickerScreen(): ReactElement {
     }
   }
 
+  const newItemAction = {
+    icon: 'add',
+    label: t('form.newTitle'),
+    onPress: () => pickFromScreen('ItemForm'),
+  } as const;
+
   return (
     <Screen
       title={t('pick')}
       scroll={false}
-      actions={
-        isOwner && (
-          <IconButton
-            icon="add"
-            label={t('form.newTitle')}
-            onPress={() => pickFromScreen('ItemForm')}
-          />
-        )
-      }
+      actions={isOwner && <IconButton {...newItemAction} />}
       toolbar={
         <SearchBar
           autoFocus
@@ -58,6 +56,8 @@ export function ItemPickerScreen(): ReactElement {
           icon: 'search-outline',
           title: t(`empty.${emptyReason}.title`),
           message: t(`empty.${emptyReason}.message`),
+          action:
+            isOwner && emptyReason !== 'noTaxRate' ? newItemAction : undefined,
         }}
         renderItem={({item}) => (
           <ItemCard item={item} onPress={() => returnResult(item)} />

@@ -27,7 +27,10 @@ export function AdjustmentDialog({
   return (
     <FormDialog
       size="small"
-      title={options.item.name}
+      title={t(
+        options.listReason ? `reasons.${options.listReason}` : 'adjust.title',
+      )}
+      description={options.item.name}
       formState={form}
       errorMessage={form.errorMessage}
       onSubmit={form.submit}

@@ -54,21 +54,18 @@ export function SuppliersPage(): ReactElement {
     },
   ];
 
+  const addButton = isOwner && (
+    <Button variant="primary" icon={IoAdd} onClick={() => setIsAdding(true)}>
+      {t('suppliers.add')}
+    </Button>
+  );
+
   return (
     <Page
       title={title}
       description={totalDueLabel}
       layout="fill"
-      actions={
-        isOwner && (
-          <Button
-            variant="primary"
-            icon={IoAdd}
-            onClick={() => setIsAdding(true)}>
-            {t('suppliers.add')}
-          </Button>
-        )
-      }>
+      actions={list.rows?.length !== 0 && addButton}>
       <Toolbar>
         <SearchInput
           label={t('suppliers.search')}
@@ -84,7 +81,13 @@ export function SuppliersPage(): ReactElement {
         onSortChange={setSort}
         getRowKey={({id}) => id}
         getRowLink={({id}) => `/suppliers/${id}`}
-        empty={<EmptyState icon={IoBusinessOutline} {...emptyState} />}
+        empty={
+          <EmptyState
+            icon={IoBusinessOutline}
+            {...emptyState}
+            action={addButton}
+          />
+        }
       />
       {isAdding && <SupplierDialog onClose={() => setIsAdding(false)} />}
     </Page>

@@ -19,7 +19,7 @@ export function SupplierSheet({
   supplier,
   onClose,
 }: SupplierSheetProps): ReactElement {
-  const {t} = useTranslation(['purchases', 'common']);
+  const {t} = useTranslation(['purchases', 'common', 'customers']);
   const {currencySymbol} = useFormatters();
   const form = useSupplierForm(supplier, onClose);
   const {control, stateOptions} = form;
@@ -54,7 +54,7 @@ export function SupplierSheet({
           control={control}
           name="stateCode"
           label={t('suppliers.state')}
-          emptyLabel={t('common:fields.optional')}
+          emptyLabel={t('customers:form.automaticState')}
           options={stateOptions}
         />
       )}
