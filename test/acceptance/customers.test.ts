@@ -3,6 +3,8 @@ import {createCreditAccounts} from '../support/creditAccounts';
 import {createGstin} from '../support/months/createDocumentRecorder';
 import {
   createTestStore,
+  expectLabels,
+  expectText,
   pickDate,
   press,
   selectOption,
@@ -43,16 +45,6 @@ async function openAsha(shop, role = 'owner') {
   const phone = await openCustomers(shop, role);
   await press(/^Asha Raman/);
   return phone;
-}
-
-async function expectText(text) {
-  expect(await screen.findByText(text)).toBeOnTheScreen();
-}
-
-async function expectRows(...labels) {
-  for (const label of labels) {
-    expect(await screen.findByLabelText(label)).toBeOnTheScreen();
-  }
 }
 
 function expectListedNames(...names) {
@@ -168,7 +160,7 @@ describe('form', () => {
     await press('Agrees to get offers by SMS');
     await press('Save');
 
-    await expectRows('Offers by SMS: Not agreed', 'Credit limit: ₹1,000');
+    await expectLabels('Offers by SMS: Not agreed', 'Credit limit: ₹1,000');
     const [customer] = await pullCustomers(phone, shop);
     expect(customer).toMatchObject({
       optInOffers: false,
@@ -189,7 +181,7 @@ describe('form', () => {
     await press('Edit customer');
     await selectOption('Price list', 'Wholesale');
     await press('Save');
-    await expectRows('Price list: Wholesale');
+    await expectLabels('Price list: Wholesale');
     await press('Back');
     await press('Bill');
 
@@ -204,7 +196,7 @@ describe('form', () => {
       await createTestStore(server, {currency: 'GBP', state: 'Kent'}),
     );
     await press('Add customer');
-    await expectRows('Tax ID');
+    await expectLabels('Tax ID');
     expect(screen.queryByText(/GSTIN|State|Price list/)).toBeNull();
   });
 });
@@ -237,11 +229,11 @@ describe('credit', () => {
     await openAsha((await createShop()).shop);
     await press('Collect payment');
     await press('Full dues ₹500');
-    await expectRows('After this payment: ₹0');
+    await expectLabels('After this payment: ₹0');
     await typeText('Amount', '600');
     await press('UPI');
     await press('Collect ₹600');
-    await expectRows('Paid by: UPI', 'After this payment: Advance ₹100');
+    await expectLabels('Paid by: UPI', 'After this payment: Advance ₹100');
     await press('Done');
     await expectText('Advance');
     expect(screen.queryByText('Remind on WhatsApp')).toBeNull();
@@ -253,7 +245,7 @@ describe('credit', () => {
     await press(/^Opening balance/);
     await selectOption('Change', 'Take off their dues');
     await typeText('Amount', '120');
-    await expectRows('New balance: ₹380');
+    await expectLabels('New balance: ₹380');
     await press('Save');
     await waitFor(() => expect(screen.queryByLabelText('Amount')).toBeNull());
     expect(await pullCustomers(phone, shop)).toMatchObject([
@@ -265,7 +257,7 @@ describe('credit', () => {
     const {shop, asha, accounts} = await createShop();
     await accounts.addSale(1, asha, '300');
     await openAsha(shop);
-    await expectRows('Visits: 2', 'Total spent: ₹800');
+    await expectLabels('Visits: 2', 'Total spent: ₹800');
     const lastVisitLabel =
       screen.getByLabelText(/^Last visit/).props['aria-label'];
     await press('Statement');
@@ -276,15 +268,15 @@ describe('credit', () => {
     await expectText(/is cancelled$/);
 
     await press('Back');
-    await expectRows('Added: ₹0', 'Closing balance: ₹500');
+    await expectLabels('Added: ₹0', 'Closing balance: ₹500');
     await press('Back');
-    await expectRows('Visits: 1', 'Total spent: ₹500');
+    await expectLabels('Visits: 1', 'Total spent: ₹500');
     await waitFor(() =>
       expect(screen.queryByLabelText(lastVisitLabel)).toBeNull(),
     );
     await press('Back');
     await press(/^Dues by age/);
-    await expectRows('To collect: ₹500');
+    await expectLabels('To collect: ₹500');
   });
 
   it('reminds by WhatsApp and by SMS', async () => {
@@ -320,10 +312,10 @@ describe('statement', () => {
     await accounts.addPayment(2, asha, '150');
     const phone = await openAsha(shop);
     await press('Statement');
-    await expectRows('Brought forward: ₹500', 'Closing balance: ₹350');
+    await expectLabels('Brought forward: ₹500', 'Closing balance: ₹350');
     await press('Pick dates');
     await pickDate('From', accounts.getDate(60));
-    await expectRows(
+    await expectLabels(
       'Brought forward: ₹0',
       'Added: ₹500',
       'Paid or returned: ₹150',
@@ -347,11 +339,11 @@ describe('statement', () => {
     await press('Statement');
     await expectText(/The full statement needs a connection/);
     await expectText('Payment · Cash');
-    await expectRows('Balance now: ₹450');
+    await expectLabels('Balance now: ₹450');
     expect(screen.queryByText('Share PDF')).toBeNull();
 
     await phone.setOnline(true);
-    await expectRows('Closing balance: ₹450');
+    await expectLabels('Closing balance: ₹450');
   });
 });
 

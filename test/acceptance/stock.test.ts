@@ -1,5 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {screen, waitFor} from '@testing-library/react-native';
+import {buildCreditNotePush} from '../support/buildCreditNotePush';
 import {
   createTestStore,
   press,
@@ -9,7 +10,7 @@ import {
   typeText,
 } from '../support/phone';
 import {buildPurchase} from '../support/purchaseBuilders';
-import {buildReturnPush, getStockQty, pullRow} from '../support/server/records';
+import {getStockQty, pullRow} from '../support/server/records';
 
 const server = setUpServer();
 
@@ -125,7 +126,7 @@ it("finds a serial number among the device's bills and returns while offline, an
   const item = await shop.addItem({stockTracking: 'serial'});
   const lines = [{item, serialNumbers: ['SN-1'], warrantyMonths: 12}];
   await shop.owner.push(
-    buildReturnPush(await shop.addSale({lines}), {serialNumbers: ['SN-1']}),
+    buildCreditNotePush(await shop.addSale({lines}), {serialNumbers: ['SN-1']}),
   );
   await shop.addSale({lines});
   const phone = await startSignedInPhone(server, shop);

@@ -1,7 +1,8 @@
-import {readFile} from 'node:fs/promises';
 import {beforeEach, expect, it} from 'vitest';
 import {
+  captureDownload,
   capturePrint,
+  clickButton,
   findAccessibilityViolations,
   setUpWebApp,
 } from '../support/browser';
@@ -29,16 +30,8 @@ function openCustomer(user = shop.owner) {
   return openPage({user, path: `/customers/${customer.id}`});
 }
 
-function clickButton(page, name) {
-  return page.getByRole('button', {name, exact: true}).click();
-}
-
 async function readDownload(page, control) {
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    control.click(),
-  ]);
-  return readFile(await download.path());
+  return (await captureDownload(page, () => control.click())).bytes;
 }
 
 async function downloadStatement(page, name) {

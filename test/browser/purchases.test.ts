@@ -1,6 +1,6 @@
-import {readFile} from 'node:fs/promises';
 import {expect, it} from 'vitest';
 import {
+  captureDownload,
   findAccessibilityViolations,
   scanWithKeyboard,
   setUpWebApp,
@@ -96,15 +96,12 @@ it('prints a label for each purchased piece, with a new code that a decoder read
   const page = await openPage({user: shop.owner, path: `/purchases/${id}`});
   await page.getByRole('link', {name: 'Barcode labels'}).click();
   await page.getByLabel('Label paper').selectOption('roll50x25');
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
+  const {bytes} = await captureDownload(page, () =>
     page.getByRole('button', {name: 'Make 2 labels'}).click(),
-  ]);
+  );
 
   const {code} = await pullRow(shop, 'items', item);
-  expect(
-    await decodePdfBarcodes(await readFile(await download.path())),
-  ).toEqual([code, code]);
+  expect(await decodePdfBarcodes(bytes)).toEqual([code, code]);
 });
 
 it('adds a supplier with an opening balance and records a payment', async () => {

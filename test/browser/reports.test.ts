@@ -1,7 +1,6 @@
 import {randomUUID} from 'node:crypto';
-import {readFile} from 'node:fs/promises';
 import {expect, it} from 'vitest';
-import {openPath, setUpWebApp} from '../support/browser';
+import {captureDownload, openPath, setUpWebApp} from '../support/browser';
 import {buildCreditNotePush} from '../support/buildCreditNotePush';
 import {
   buildCancelledSale,
@@ -125,15 +124,10 @@ it('adds a bill that syncs late to the open report', async () => {
 });
 
 async function exportCsv(page) {
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
+  const {fileName, bytes} = await captureDownload(page, () =>
     page.getByRole('button', {name: 'Export CSV'}).click(),
-  ]);
-  const text = await readFile(await download.path(), 'utf8');
-  return {
-    fileName: download.suggestedFilename(),
-    lines: text.trim().split('\r\n'),
-  };
+  );
+  return {fileName, lines: bytes.toString().trim().split('\r\n')};
 }
 
 it.each([

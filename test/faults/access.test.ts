@@ -93,11 +93,11 @@ describe.each(
   routes.filter(route => !['public', 'user'].includes(route.access)),
 )('$title', route => {
   it('admits exactly the roles of its rule, and an accountant only to read', async () => {
-    const isAdmitted = async client =>
+    const isAuthorized = async client =>
       ![401, 403].includes((await callRoute(client, route)).status);
     expect(
       await Promise.all(
-        [shop.owner, biller, accountant, userWithoutStore].map(isAdmitted),
+        [shop.owner, biller, accountant, userWithoutStore].map(isAuthorized),
       ),
     ).toEqual([
       true,

@@ -29,7 +29,7 @@ const insertAuditEntries = prepareBulkInsert('audit_entry', {
   editedAt: 'timestamptz',
 });
 
-function keepChangedValues(event: AuditEvent): AuditEvent[] {
+function filterChangedValues(event: AuditEvent): AuditEvent[] {
   const {oldValues, newValues} = event;
   if (!oldValues || !newValues) {
     return [event];
@@ -61,7 +61,7 @@ export function recordAudit(
   const {userId, email: userEmail, installationId} = transaction.actor;
   return insertAuditEntries(
     transaction,
-    events.flatMap(keepChangedValues).map(event => ({
+    events.flatMap(filterChangedValues).map(event => ({
       ...event,
       at: transaction.now,
       userId,

@@ -11,7 +11,7 @@ export type BillPosition = Pick<Bill, 'businessDate' | 'createdAt' | 'id'>;
 export async function findBills(
   db: Db,
   condition: Condition,
-  position: BillPosition | null,
+  position: BillPosition | undefined,
   limit: number,
 ): Promise<Bill[]> {
   const rows = await db

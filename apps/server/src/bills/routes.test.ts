@@ -16,7 +16,7 @@ import {
   signInAsBiller,
   startTestServer,
 } from '../../../../test/support/server';
-import {BILL_PAGE_SIZE} from './service';
+import {PAGE_SIZE} from '../http/readPage';
 
 let server;
 beforeAll(async () => {
@@ -181,7 +181,7 @@ describe('GET /bills', () => {
   it('pages through bills with one createdAt without a gap or a repeat while new bills arrive', async () => {
     const shop = await createTestStore(server);
     const lines = [{item: await shop.addItem()}];
-    const sales = Array.from({length: 2 * BILL_PAGE_SIZE}, () =>
+    const sales = Array.from({length: 2 * PAGE_SIZE}, () =>
       buildSale({
         counterId: shop.counter.id,
         createdAt: '2025-03-01T05:00:00.000Z',

@@ -6,7 +6,8 @@ import type {
 } from '@counterfoil/domain/bills';
 import {billSchema} from '@counterfoil/domain/schemas';
 import type {Db} from '../database';
-import {decodeCursor, encodeCursor, requireFound} from '../http';
+import {requireFound} from '../http';
+import {readPage} from '../http/readPage';
 import {findMemberEmail} from '../members/repository';
 import {refreshSummaries} from '../reports/summaries/refreshSummaries';
 import {findBillsWithLines} from '../sales/billRepository';
@@ -18,8 +19,6 @@ import {
   sumBills,
   sumBillSummaries,
 } from './repository';
-
-export const BILL_PAGE_SIZE = 50;
 
 const positionSchema = billSchema.pick({
   businessDate: true,
@@ -50,17 +49,13 @@ export async function listBills(
   storeId: string,
   {cursor, includeTotals, ...filter}: BillListRequest,
 ): Promise<BillPage> {
-  const position = cursor ? decodeCursor(cursor, positionSchema) : null;
   const condition = await matchBillFilter(db, storeId, filter);
-  const [bills, totals] = await Promise.all([
-    findBills(db, condition, position, BILL_PAGE_SIZE + 1),
+  const [{rows, nextCursor}, totals] = await Promise.all([
+    readPage(cursor, positionSchema, (position, limit) =>
+      findBills(db, condition, position, limit),
+    ),
     includeTotals ? getTotals(db, storeId, filter, condition) : null,
   ]);
-  const rows = bills.slice(0, BILL_PAGE_SIZE);
-  const nextCursor =
-    bills.length > rows.length
-      ? encodeCursor(positionSchema.parse(rows.at(-1)))
-      : null;
   const returnedBillIds = await findReturnedBillIds(db, storeId, rows);
   return {
     rows: rows.map(bill => ({

@@ -2,7 +2,7 @@ import type {Page} from '@counterfoil/domain/paging';
 import type {z} from 'zod';
 import {decodeCursor, encodeCursor} from './cursor';
 
-const PAGE_SIZE = 50;
+export const PAGE_SIZE = 50;
 
 /** Reads one page of a keyset list. keySchema names the fields of a row that fix its position. */
 export async function readPage<Key, Row extends Key>(

@@ -21,8 +21,8 @@ function getReleasedCodeKeys(
   if (!stored) {
     return [];
   }
-  const keptKeys = getCodeKeys(item);
-  return getCodeKeys(stored).filter(key => !keptKeys.includes(key));
+  const currentKeys = getCodeKeys(item);
+  return getCodeKeys(stored).filter(key => !currentKeys.includes(key));
 }
 
 /** Saves items by last writer wins. An item loses a code that another item holds, and the owner gets a notice. */

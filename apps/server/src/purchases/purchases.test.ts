@@ -1,12 +1,12 @@
 import {randomUUID} from 'node:crypto';
 import {getLocalDate} from '@counterfoil/domain/dates';
 import {afterAll, beforeAll, describe, expect, it} from 'vitest';
+import {buildCreditNotePush} from '../../../../test/support/buildCreditNotePush';
 import {
   buildPurchase,
   buildPurchaseReturn,
 } from '../../../../test/support/purchaseBuilders';
 import {
-  buildReturnPush,
   createTestStore,
   signInAsBiller,
   startTestServer,
@@ -345,7 +345,7 @@ describe('a return of serial numbers', () => {
 
   it('accepts a unit that its customer returned on the same day', async () => {
     const {sale, returnUnits} = await sellOneOfTwoUnits();
-    await shop.owner.push(buildReturnPush(sale, {serialNumbers: ['SOLD']}));
+    await shop.owner.push(buildCreditNotePush(sale, {serialNumbers: ['SOLD']}));
     const {body} = await returnUnits('1', ['SOLD']);
     const {rows} = await shop.owner.get('/serial-numbers', {
       serialNumber: 'SOLD',

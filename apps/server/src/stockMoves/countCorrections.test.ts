@@ -1,11 +1,11 @@
 import {afterAll, beforeEach, expect, it} from 'vitest';
+import {buildCreditNotePush} from '../../../../test/support/buildCreditNotePush';
 import {
   buildAdjustMove,
   buildSale,
   buildSalesPush,
 } from '../../../../test/support/builders';
 import {
-  buildReturnPush,
   createTestStore,
   getStockQty,
   pullRow,
@@ -100,7 +100,7 @@ it('keeps a count that matched the records when an earlier return arrives', asyn
   const sale = await shop.addSale({lines: [{item}], createdAt: getTime(11)});
   await pushInOrder(
     buildCountPush('9', '0', getTime(13)),
-    buildReturnPush(sale, {createdAt: getTime(12)}),
+    buildCreditNotePush(sale, {createdAt: getTime(12)}),
   );
   expect(await getStockQty(shop, item)).toBe('9');
 });

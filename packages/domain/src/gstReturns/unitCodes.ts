@@ -22,7 +22,7 @@ const LABELS_BY_UNIT: Record<(typeof UNITS)[number], string> = {
 };
 
 /** A typed unit matches one of these by its code, or by its name in the singular or plural. */
-const FURTHER_LABELS = [
+const ADDITIONAL_LABELS = [
   'BAL-BALE',
   'BDL-BUNDLES',
   'BUN-BUNCHES',
@@ -51,7 +51,7 @@ function normalizeSpelling(text: string): string {
 const LABELS_BY_SPELLING = new Map(
   [
     ...Object.entries(LABELS_BY_UNIT),
-    ...FURTHER_LABELS.flatMap(label =>
+    ...ADDITIONAL_LABELS.flatMap(label =>
       label.split('-').map(spelling => [spelling, label] as const),
     ),
   ].map(([spelling, label]) => [normalizeSpelling(spelling), label]),

@@ -24,7 +24,6 @@ export const MAX_LINES_PER_PURCHASE = 1000;
 const MAX_SERIAL_NUMBERS_PER_LINE = 1000;
 
 export const PURCHASE_KINDS = ['purchase', 'return'] as const;
-export type PurchaseKind = (typeof PURCHASE_KINDS)[number];
 
 const PURCHASE_PAYMENT_MODES = ['credit', ...SUPPLIER_PAYMENT_MODES] as const;
 export type PurchasePaymentMode = (typeof PURCHASE_PAYMENT_MODES)[number];

@@ -87,7 +87,7 @@ function calculateReturnedTotals(
   return {lineTotal: toMoney(lineTotal), taxAmount: toMoney(taxAmount)};
 }
 
-function takeFromBatches(
+function allocateToBatches(
   batches: BatchQty[],
   stockUnitQty: Decimal,
   firstBatchNo: string | undefined,
@@ -134,7 +134,7 @@ function createCreditNoteLine(
     stockTracking,
     batches:
       line.batches &&
-      takeFromBatches(remainingBatches, getStockUnitQty(returned), batchNo),
+      allocateToBatches(remainingBatches, getStockUnitQty(returned), batchNo),
   };
 }
 

@@ -11,7 +11,7 @@ import {
 import {labelSchema} from './item';
 
 /** "return" is a purchase return; "saleReturn" belongs to a credit note. */
-export const STOCK_MOVE_REASONS = [
+const STOCK_MOVE_REASONS = [
   'sale',
   'cancel',
   'purchase',
@@ -19,10 +19,9 @@ export const STOCK_MOVE_REASONS = [
   'adjust',
   'saleReturn',
 ] as const;
-export type StockMoveReason = (typeof STOCK_MOVE_REASONS)[number];
 
 /** The server writes "countCorrection"; see countedQty. */
-export const ADJUSTMENT_REASONS = [
+const ADJUSTMENT_REASONS = [
   'opening',
   'count',
   'countCorrection',
@@ -30,7 +29,6 @@ export const ADJUSTMENT_REASONS = [
   'expiry',
   'production',
 ] as const;
-export type AdjustmentReason = (typeof ADJUSTMENT_REASONS)[number];
 
 export const stockMoveSchema = z.object({
   id: idSchema,
