@@ -1,14 +1,13 @@
+import type {LabeledValue} from '@counterfoil/client/features/formatting';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import type {ColorName} from '../context/ThemeContext';
 import {AppText} from './AppText';
+import {Card} from './Card';
 import {Row} from './layout';
 
-interface KeyValueRowProps {
-  label: string;
-  value: string;
+interface KeyValueRowProps extends LabeledValue {
   valueColor?: ColorName;
-  isTotal?: boolean;
 }
 
 export function KeyValueRow({
@@ -37,6 +36,18 @@ export function KeyValueRow({
         {value}
       </AppText>
     </Row>
+  );
+}
+
+export function KeyValueRows({rows}: {rows: LabeledValue[]}): ReactElement[] {
+  return rows.map((row, index) => <KeyValueRow key={index} {...row} />);
+}
+
+export function KeyValueCard({rows}: {rows: LabeledValue[]}): ReactElement {
+  return (
+    <Card>
+      <KeyValueRows rows={rows} />
+    </Card>
   );
 }
 

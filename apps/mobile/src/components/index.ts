@@ -22,7 +22,7 @@ export {FigureCard} from './FigureCard';
 export {FormSheet, SubmitFooter} from './forms';
 export {Icon, IconBox, type IconName} from './Icon';
 export {FloatingButton, IconButton} from './IconButton';
-export {KeyValueRow} from './KeyValueRow';
+export {KeyValueCard, KeyValueRow, KeyValueRows} from './KeyValueRow';
 export {Column, Divider, Row} from './layout';
 export {List} from './List';
 export {ListCard, ListRow} from './ListRow';

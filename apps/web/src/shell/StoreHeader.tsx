@@ -1,4 +1,5 @@
 import {useCurrentStore} from '@counterfoil/client/features/catalog';
+import {joinDetails} from '@counterfoil/client/features/formatting';
 import {
   selectCurrentCounter,
   selectRole,
@@ -21,9 +22,7 @@ export function StoreHeader(): ReactElement {
           {store.name}
         </p>
         <p className="truncate text-xs font-medium text-white/90">
-          {[role && t(`roles.${role}`), counter?.name]
-            .filter(Boolean)
-            .join(' · ')}
+          {joinDetails([role && t(`roles.${role}`), counter?.name])}
         </p>
       </div>
     </div>

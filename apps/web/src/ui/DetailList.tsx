@@ -1,3 +1,4 @@
+import type {LabeledValue} from '@counterfoil/client/features/formatting';
 import clsx from 'clsx';
 import type {ReactElement, ReactNode} from 'react';
 
@@ -31,5 +32,17 @@ export function DetailRow({
         {children}
       </dd>
     </div>
+  );
+}
+
+export function KeyValueList({rows}: {rows: LabeledValue[]}): ReactElement {
+  return (
+    <DetailList>
+      {rows.map(({label, value, isTotal}, index) => (
+        <DetailRow key={index} label={label} isTotal={isTotal}>
+          {value}
+        </DetailRow>
+      ))}
+    </DetailList>
   );
 }

@@ -7,7 +7,7 @@ export {Checkbox} from './Checkbox';
 export {Combobox} from './Combobox';
 export {ConfirmProvider, useConfirm} from './ConfirmProvider';
 export {DateRangeControl} from './DateRangeControl';
-export {DetailList, DetailRow} from './DetailList';
+export {DetailList, DetailRow, KeyValueList} from './DetailList';
 export {Dialog} from './Dialog';
 export {DiscardGuard} from './DiscardGuard';
 export {EmptyState} from './EmptyState';

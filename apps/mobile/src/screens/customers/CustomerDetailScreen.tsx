@@ -12,12 +12,12 @@ import {
   Button,
   FigureCard,
   IconButton,
+  KeyValueCard,
   ListRow,
   Row,
   RowGroup,
   Screen,
 } from '../../components';
-import {FactCard} from '../items/components/FactCard';
 import {OpeningBalanceSheet} from './components/OpeningBalanceSheet';
 import {ReminderRows} from './components/ReminderRows';
 import type {CustomerScreenProps} from './withCustomer';
@@ -68,7 +68,7 @@ export function CustomerDetailScreen({
           caption={overLimitLabel ?? undefined}
         />
       </Row>
-      <FactCard facts={figures} />
+      <KeyValueCard rows={figures} />
       <RowGroup>
         <ListRow
           icon="book-outline"
@@ -91,7 +91,7 @@ export function CustomerDetailScreen({
         )}
       </RowGroup>
       {hasDues && <ReminderRows customer={customer} />}
-      <FactCard facts={details} />
+      <KeyValueCard rows={details} />
       {isOwner && (
         <RowGroup>
           <ListRow

@@ -6,6 +6,7 @@ import {
   Chip,
   Column,
   DecimalField,
+  KeyValueCard,
   Screen,
   SegmentedControl,
   SubmitFooter,
@@ -13,7 +14,6 @@ import {
   useDiscardGuard,
 } from '../../components';
 import {UpiQrCode} from '../delivery';
-import {FactCard} from '../items/components/FactCard';
 import type {CustomerScreenProps} from './withCustomer';
 
 export function CustomerPaymentScreen({
@@ -51,7 +51,7 @@ export function CustomerPaymentScreen({
       </Column>
       <SegmentedControl {...form.modeGroup} />
       {upiAmount !== null && <UpiQrCode amount={upiAmount} />}
-      <FactCard facts={form.balances} />
+      <KeyValueCard rows={form.balances} />
       <TextField
         optional
         control={control}

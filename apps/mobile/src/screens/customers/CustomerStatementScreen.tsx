@@ -10,12 +10,12 @@ import {
   Button,
   DateRangeControl,
   IconButton,
+  KeyValueCard,
   List,
   Row,
   Screen,
 } from '../../components';
 import {useShareDownload} from '../delivery';
-import {FactCard} from '../items/components/FactCard';
 import {PrintIconButton, WhatsAppButton} from './components/DocumentButtons';
 import {LedgerEntryCard} from './components/LedgerEntryCard';
 import type {CustomerScreenProps} from './withCustomer';
@@ -93,7 +93,7 @@ export function CustomerStatementScreen({
                 {formatDate(range.from)} – {formatDate(range.to)}
               </AppText>
             )}
-            {summary.length > 0 && <FactCard facts={summary} />}
+            {summary.length > 0 && <KeyValueCard rows={summary} />}
           </>
         }
       />

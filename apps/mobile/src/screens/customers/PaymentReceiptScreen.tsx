@@ -7,11 +7,11 @@ import {
   Button,
   Column,
   IconBox,
+  KeyValueCard,
   Row,
   Screen,
 } from '../../components';
 import {useDocumentOutput} from '../delivery';
-import {FactCard} from '../items/components/FactCard';
 import {PrintIconButton, WhatsAppButton} from './components/DocumentButtons';
 import type {CustomerScreenProps} from './withCustomer';
 
@@ -23,7 +23,7 @@ export function PaymentReceiptScreen({
   const {t} = useTranslation(['credit', 'common', 'delivery']);
   const {sharePdf, isPreparingPdf} = useDocumentOutput();
   const {payment} = route.params;
-  const {title, canRefund, amount, syncBadge, facts, content} =
+  const {title, canRefund, amount, syncBadge, details, content} =
     usePaymentReceipt(customer, payment);
   return (
     <Screen
@@ -49,7 +49,7 @@ export function PaymentReceiptScreen({
           onPress={() => sharePdf(content)}
         />
       </Row>
-      <FactCard facts={facts} />
+      <KeyValueCard rows={details} />
       {canRefund && (
         <Button
           variant="ghost"

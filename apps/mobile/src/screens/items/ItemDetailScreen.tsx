@@ -1,8 +1,10 @@
-import {useFormatters} from '@counterfoil/client/features/formatting';
 import {
   joinDetails,
+  useFormatters,
+} from '@counterfoil/client/features/formatting';
+import {
   useItem,
-  useItemFacts,
+  useItemDetails,
   useStockBadge,
 } from '@counterfoil/client/features/items';
 import {selectIsOwner} from '@counterfoil/client/features/session';
@@ -22,6 +24,7 @@ import {
   Column,
   EmptyState,
   IconButton,
+  KeyValueCard,
   List,
   ListCard,
   Row,
@@ -31,13 +34,12 @@ import {
 import type {ScreenProps} from '../../navigation';
 import {AdjustmentSheet} from '../stock/components/AdjustmentSheet';
 import {useGetDocumentOpener} from '../stock/useGetDocumentOpener';
-import {FactCard} from './components/FactCard';
 
 function ItemSummary({item}: {item: Item}): ReactElement {
   const {t} = useTranslation('items');
   const {formatMoney} = useFormatters();
   const stockBadge = useStockBadge(item);
-  const facts = useItemFacts(item);
+  const details = useItemDetails(item);
   return (
     <Column>
       <Card>
@@ -53,7 +55,7 @@ function ItemSummary({item}: {item: Item}): ReactElement {
         </Row>
         {!item.active && <Badge tone="neutral" label={t('filters.inactive')} />}
       </Card>
-      <FactCard facts={facts} />
+      <KeyValueCard rows={details} />
     </Column>
   );
 }

@@ -4,9 +4,8 @@ import {useTranslation} from 'react-i18next';
 import {
   Banner,
   Button,
-  Card,
   ErrorBanner,
-  KeyValueRow,
+  KeyValueCard,
   OfflineBanner,
   Screen,
   Section,
@@ -64,11 +63,7 @@ export function NewOfferScreen({
       <Section title={t('form.preview')}>
         <MessageBubble message={form.preview} />
       </Section>
-      <Card>
-        {form.counts.map(count => (
-          <KeyValueRow key={count.label} {...count} />
-        ))}
-      </Card>
+      <KeyValueCard rows={form.counts} />
     </Screen>
   );
 }

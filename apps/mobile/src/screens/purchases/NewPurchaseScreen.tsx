@@ -9,6 +9,7 @@ import {
   Banner,
   DateField,
   IconButton,
+  KeyValueCard,
   OfflineBanner,
   Row,
   RowGroup,
@@ -22,7 +23,6 @@ import {
   useToast,
 } from '../../components';
 import type {ScreenProps} from '../../navigation';
-import {FactCard} from '../items/components/FactCard';
 import {ItemEntryButtons} from '../items/components/ItemEntryButtons';
 import {SuggestionField} from '../items/components/SuggestionField';
 import {DraftLineRow} from './components/DraftLineRow';
@@ -130,7 +130,7 @@ export function NewPurchaseScreen({
         label={t('form.paymentMode')}
         options={form.paymentModeOptions}
       />
-      <FactCard facts={form.totals} />
+      <KeyValueCard rows={form.totals} />
     </Screen>
   );
 }

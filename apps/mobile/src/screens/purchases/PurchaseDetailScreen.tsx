@@ -12,19 +12,19 @@ import {
   Button,
   ErrorState,
   IconButton,
+  KeyValueCard,
   ListRow,
   RowGroup,
   Screen,
   Skeleton,
 } from '../../components';
 import {useAppNavigation, type ScreenProps} from '../../navigation';
-import {FactCard} from '../items/components/FactCard';
 
 function PurchaseBody({purchase}: {purchase: PurchaseDetail}): ReactElement {
   const {t} = useTranslation('purchases');
   const {formatDate, formatMoney} = useFormatters();
   const navigation = useAppNavigation();
-  const {facts, lines, totals} = usePurchaseView(purchase);
+  const {details, lines, totals} = usePurchaseView(purchase);
   const {supplierId, linkedPurchaseId} = purchase;
   const openPurchase = (purchaseId: string): void =>
     navigation.push('PurchaseDetail', {purchaseId});
@@ -55,7 +55,7 @@ function PurchaseBody({purchase}: {purchase: PurchaseDetail}): ReactElement {
           />
         ))}
       </RowGroup>
-      <FactCard facts={facts} />
+      <KeyValueCard rows={details} />
       <RowGroup>
         {lines.map(({id, name, description, total, returnedLabel}) => (
           <ListRow key={id} title={name} subtitle={description} value={total}>
@@ -65,7 +65,7 @@ function PurchaseBody({purchase}: {purchase: PurchaseDetail}): ReactElement {
           </ListRow>
         ))}
       </RowGroup>
-      <FactCard facts={totals} />
+      <KeyValueCard rows={totals} />
     </>
   );
 }

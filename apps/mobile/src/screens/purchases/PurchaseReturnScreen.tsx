@@ -7,6 +7,7 @@ import {
   Card,
   DateField,
   DecimalField,
+  KeyValueCard,
   ListRow,
   OfflineBanner,
   Row,
@@ -18,7 +19,6 @@ import {
   useToast,
 } from '../../components';
 import type {ScreenProps} from '../../navigation';
-import {FactCard} from '../items/components/FactCard';
 
 export function PurchaseReturnScreen({
   route,
@@ -90,7 +90,7 @@ export function PurchaseReturnScreen({
         label={t('return.paymentMode')}
         options={form.paymentModeOptions}
       />
-      <FactCard facts={form.totals} />
+      <KeyValueCard rows={form.totals} />
     </Screen>
   );
 }

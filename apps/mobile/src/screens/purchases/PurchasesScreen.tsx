@@ -1,5 +1,7 @@
-import {useFormatters} from '@counterfoil/client/features/formatting';
-import {joinDetails} from '@counterfoil/client/features/items';
+import {
+  joinDetails,
+  useFormatters,
+} from '@counterfoil/client/features/formatting';
 import {
   usePurchaseEntry,
   usePurchaseList,

@@ -1,4 +1,4 @@
-import {joinDetails} from '@counterfoil/client/features/items';
+import {joinDetails} from '@counterfoil/client/features/formatting';
 import {useSerialNumberLookup} from '@counterfoil/client/features/stock';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';

@@ -1,4 +1,4 @@
-import {joinDetails} from '@counterfoil/client/features/items';
+import {joinDetails} from '@counterfoil/client/features/formatting';
 import {useTaxRateChangeForm} from '@counterfoil/client/features/stock';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';

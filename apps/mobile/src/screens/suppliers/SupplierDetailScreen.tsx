@@ -10,12 +10,12 @@ import {
   Button,
   Card,
   IconButton,
+  KeyValueCard,
   List,
   Row,
   Screen,
 } from '../../components';
 import type {ScreenProps} from '../../navigation';
-import {FactCard} from '../items/components/FactCard';
 import {SupplierPaymentSheet} from './components/SupplierPaymentSheet';
 import {SupplierSheet} from './components/SupplierSheet';
 
@@ -26,7 +26,9 @@ export function SupplierDetailScreen({
   const {t} = useTranslation('purchases');
   const {formatMoney} = useFormatters();
   const describeBalance = useDescribeBalance();
-  const {supplier, facts, entries} = useSupplierDetail(route.params.supplierId);
+  const {supplier, details, entries} = useSupplierDetail(
+    route.params.supplierId,
+  );
   const [openSheet, setOpenSheet] = useState<'profile' | 'payment' | null>(
     null,
   );
@@ -65,10 +67,10 @@ export function SupplierDetailScreen({
         isLoadingMore={entries.isLoadingMore}
         header={
           balance && (
-            <FactCard
-              facts={[
+            <KeyValueCard
+              rows={[
                 {label: balance.label, value: balance.amount, isTotal: true},
-                ...facts,
+                ...details,
               ]}
             />
           )

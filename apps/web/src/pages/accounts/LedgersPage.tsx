@@ -4,6 +4,7 @@ import {
 } from '@counterfoil/client/features/accounting';
 import {useDebouncedSearch} from '@counterfoil/client/features/bills';
 import {useCurrentStore} from '@counterfoil/client/features/catalog';
+import {joinDetails} from '@counterfoil/client/features/formatting';
 import {
   ACCOUNTS,
   isPartyAccount,
@@ -147,9 +148,7 @@ function Ledger({
                     .join(', ')}
                 </span>
               }
-              secondary={[!partyId && party?.name, note]
-                .filter(Boolean)
-                .join(' · ')}
+              secondary={joinDetails([!partyId && party?.name, note])}
             />
           ),
         },

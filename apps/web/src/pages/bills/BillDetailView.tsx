@@ -11,11 +11,18 @@ import {
   IoCloseCircleOutline,
   IoPricetag,
 } from 'react-icons/io5';
-import {Badge, Banner, Button, ButtonLink, Card, Page} from '../../ui';
+import {
+  Badge,
+  Banner,
+  Button,
+  ButtonLink,
+  Card,
+  KeyValueList,
+  Page,
+} from '../../ui';
 import {BillActions, CreditNoteActions} from '../delivery';
 import {BillBadges} from './BillBadges';
 import {CancelBillDialog} from './CancelBillDialog';
-import {ValueList} from './ValueList';
 
 function LineItem({line}: {line: BillLineView}): ReactElement {
   return (
@@ -97,7 +104,7 @@ export function BillDetailView({bill}: {bill: BillDetail}): ReactElement {
               ))}
             </ul>
             <div className="ml-auto pt-4 sm:max-w-xs">
-              <ValueList rows={totals} />
+              <KeyValueList rows={totals} />
             </div>
           </Card>
           {creditNotes.map(({creditNote, caption, rows}) => (
@@ -106,7 +113,7 @@ export function BillDetailView({bill}: {bill: BillDetail}): ReactElement {
               title={`${t('sections.returns')}: ${creditNote.noteNo}`}
               description={caption}>
               <div className="space-y-4">
-                <ValueList rows={rows} />
+                <KeyValueList rows={rows} />
                 <CreditNoteActions creditNote={creditNote} bill={bill} />
               </div>
             </Card>
@@ -118,7 +125,7 @@ export function BillDetailView({bill}: {bill: BillDetail}): ReactElement {
           </Card>
           {sections.map(({title, rows}) => (
             <Card key={title} title={title}>
-              <ValueList rows={rows} />
+              <KeyValueList rows={rows} />
             </Card>
           ))}
         </div>

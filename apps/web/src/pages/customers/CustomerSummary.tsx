@@ -11,8 +11,7 @@ import {
   IoMegaphoneOutline,
   IoWalletOutline,
 } from 'react-icons/io5';
-import {Button, ButtonLink, Card, FigureCard} from '../../ui';
-import {FactList} from '../items/FactList';
+import {Button, ButtonLink, Card, FigureCard, KeyValueList} from '../../ui';
 import {OpeningBalanceDialog} from './OpeningBalanceDialog';
 
 export function CustomerSummary({
@@ -37,7 +36,7 @@ export function CustomerSummary({
         detail={profile.overLimitLabel}
       />
       <Card>
-        <FactList facts={[...profile.figures, ...profile.details]} />
+        <KeyValueList rows={[...profile.figures, ...profile.details]} />
       </Card>
       {isOwner && (
         <div className="flex flex-wrap gap-2 *:grow">

@@ -3,7 +3,7 @@ import {
   isCustomerSortKey,
   useCustomerList,
 } from '@counterfoil/client/features/customers';
-import {joinDetails} from '@counterfoil/client/features/items';
+import {joinDetails} from '@counterfoil/client/features/formatting';
 import {selectRole} from '@counterfoil/client/features/session';
 import {useAppSelector} from '@counterfoil/client/store';
 import {useState, type ReactElement} from 'react';

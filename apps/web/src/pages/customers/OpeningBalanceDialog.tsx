@@ -2,8 +2,13 @@ import {useOpeningBalanceForm} from '@counterfoil/client/features/credit';
 import type {Customer} from '@counterfoil/domain/schemas';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {DecimalField, FormDialog, SelectField, TextField} from '../../ui';
-import {FactList} from '../items/FactList';
+import {
+  DecimalField,
+  FormDialog,
+  KeyValueList,
+  SelectField,
+  TextField,
+} from '../../ui';
 
 interface OpeningBalanceDialogProps {
   customer: Customer;
@@ -42,7 +47,7 @@ export function OpeningBalanceDialog({
         name="note"
         label={t('common:fields.note')}
       />
-      <FactList facts={form.balances} />
+      <KeyValueList rows={form.balances} />
     </FormDialog>
   );
 }

@@ -10,11 +10,11 @@ import {
   Button,
   DecimalField,
   FormDialog,
+  KeyValueList,
   SegmentedControl,
   TextField,
 } from '../../ui';
 import {UpiQrCode} from '../delivery';
-import {FactList} from '../items/FactList';
 
 interface PaymentDialogProps {
   customer: Customer;
@@ -69,7 +69,7 @@ export function PaymentDialog({
         name="note"
         label={t('common:fields.note')}
       />
-      <FactList facts={form.balances} />
+      <KeyValueList rows={form.balances} />
     </FormDialog>
   );
 }

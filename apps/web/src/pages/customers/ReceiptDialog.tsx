@@ -11,9 +11,8 @@ import {
   IoLogoWhatsapp,
   IoPrintOutline,
 } from 'react-icons/io5';
-import {Badge, Button, Dialog} from '../../ui';
+import {Badge, Button, Dialog, KeyValueList} from '../../ui';
 import {useDocumentOutput} from '../delivery';
-import {FactList} from '../items/FactList';
 
 interface ReceiptDialogProps {
   customer: Customer;
@@ -32,7 +31,7 @@ export function ReceiptDialog({
   // The PDF is a POST, which an accountant may not send.
   const canDownloadPdf = useAppSelector(selectRole) !== 'accountant';
   const {print, sendWhatsApp, sharePdf, isPreparingPdf} = useDocumentOutput();
-  const {title, canRefund, amount, syncBadge, facts, content} =
+  const {title, canRefund, amount, syncBadge, details, content} =
     usePaymentReceipt(customer, payment);
   return (
     <Dialog
@@ -69,7 +68,7 @@ export function ReceiptDialog({
         </p>
         <Badge tone={syncBadge.tone}>{syncBadge.label}</Badge>
       </div>
-      <FactList facts={facts} />
+      <KeyValueList rows={details} />
       {canRefund && (
         <Button variant="ghost" icon={IoArrowUndoOutline} onClick={onRefund}>
           {t('refund.undo')}

@@ -1,7 +1,9 @@
 import {useDescribeCustomerBalance} from '@counterfoil/client/features/credit';
 import {useFormatPhone} from '@counterfoil/client/features/customers';
-import {useFormatters} from '@counterfoil/client/features/formatting';
-import {joinDetails} from '@counterfoil/client/features/items';
+import {
+  joinDetails,
+  useFormatters,
+} from '@counterfoil/client/features/formatting';
 import {isZero} from '@counterfoil/domain/money';
 import type {Customer} from '@counterfoil/domain/schemas';
 import {useTranslation} from 'react-i18next';

@@ -1,4 +1,7 @@
-import {useFormatters} from '@counterfoil/client/features/formatting';
+import {
+  joinDetails,
+  useFormatters,
+} from '@counterfoil/client/features/formatting';
 import {useSectionDocuments} from '@counterfoil/client/features/gst';
 import {
   getUnitCode,
@@ -80,9 +83,10 @@ function DocumentsTable({
           renderCell: row => (
             <TwoLineCell
               primary={row.buyerName}
-              secondary={[row.buyerGstin, formatStateLabel(row.placeOfSupply)]
-                .filter(Boolean)
-                .join(' · ')}
+              secondary={joinDetails([
+                row.buyerGstin,
+                formatStateLabel(row.placeOfSupply),
+              ])}
             />
           ),
         },

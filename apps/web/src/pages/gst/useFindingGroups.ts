@@ -7,7 +7,10 @@ import {
   selectCustomerById,
   selectItemById,
 } from '@counterfoil/client/features/catalog';
-import {useFormatters} from '@counterfoil/client/features/formatting';
+import {
+  joinDetails,
+  useFormatters,
+} from '@counterfoil/client/features/formatting';
 import type {Fix} from '@counterfoil/client/features/gst';
 import {selectIsOwner} from '@counterfoil/client/features/session';
 import {useAppSelector, useAppStore} from '@counterfoil/client/store';
@@ -119,7 +122,7 @@ function useDescribers(
       link: createLink(t('findings.openBill'), `/bills/${billId}`),
     }),
     otherSeller: ({billId, state, taxId}) => ({
-      message: [taxId, state].filter(Boolean).join(' · '),
+      message: joinDetails([taxId, state]),
       link: createLink(t('findings.openBill'), `/bills/${billId}`),
     }),
     supplierGstin: ({id, name, taxAmount}) => ({

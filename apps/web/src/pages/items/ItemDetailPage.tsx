@@ -1,5 +1,5 @@
 import {useFormatters} from '@counterfoil/client/features/formatting';
-import {useItem, useItemFacts} from '@counterfoil/client/features/items';
+import {useItem, useItemDetails} from '@counterfoil/client/features/items';
 import {selectRole} from '@counterfoil/client/features/session';
 import {useAppSelector} from '@counterfoil/client/store';
 import type {Item} from '@counterfoil/domain/schemas';
@@ -12,9 +12,16 @@ import {
   IoSwapVertical,
 } from 'react-icons/io5';
 import {useParams} from 'react-router';
-import {Badge, Button, ButtonLink, Card, EmptyState, Page} from '../../ui';
+import {
+  Badge,
+  Button,
+  ButtonLink,
+  Card,
+  EmptyState,
+  KeyValueList,
+  Page,
+} from '../../ui';
 import {AdjustmentDialog} from '../stock/AdjustmentDialog';
-import {FactList} from './FactList';
 import {ItemFormDialog} from './ItemFormDialog';
 import {StockBadge} from './StockBadge';
 import {StockMovesCard} from './StockMovesCard';
@@ -22,7 +29,7 @@ import {StockMovesCard} from './StockMovesCard';
 function SummaryCard({item}: {item: Item}): ReactElement {
   const {t} = useTranslation('items');
   const {formatMoney} = useFormatters();
-  const facts = useItemFacts(item);
+  const details = useItemDetails(item);
   return (
     <Card>
       <div className="mb-4 flex flex-wrap items-start justify-between gap-2 border-b pb-4">
@@ -36,7 +43,7 @@ function SummaryCard({item}: {item: Item}): ReactElement {
         </div>
         <StockBadge item={item} />
       </div>
-      <FactList facts={facts} />
+      <KeyValueList rows={details} />
     </Card>
   );
 }

@@ -10,10 +10,9 @@ import {
   Banner,
   Button,
   Card,
-  DetailList,
-  DetailRow,
   DiscardGuard,
   Form,
+  KeyValueList,
   Page,
   TextField,
 } from '../../ui';
@@ -49,13 +48,7 @@ export function NewOfferPage(): ReactElement {
               <h2 className="caption">{t('form.preview')}</h2>
               <MessageBubble message={form.preview} />
             </div>
-            <DetailList>
-              {form.counts.map(({label, value}) => (
-                <DetailRow key={label} label={label}>
-                  {value}
-                </DetailRow>
-              ))}
-            </DetailList>
+            <KeyValueList rows={form.counts} />
             {form.warnings.map(warning => (
               <Banner key={warning} tone="warning">
                 {warning}

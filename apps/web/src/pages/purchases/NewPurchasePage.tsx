@@ -14,6 +14,7 @@ import {
   Card,
   DateField,
   Form,
+  KeyValueList,
   Page,
   SelectField,
   SwitchField,
@@ -21,7 +22,6 @@ import {
   useConfirm,
   useToast,
 } from '../../ui';
-import {FactList} from '../items/FactList';
 import {ItemEntryBar} from '../items/ItemEntryBar';
 import {SuggestionField} from '../items/SuggestionField';
 import {DraftLineFields} from './DraftLineFields';
@@ -132,7 +132,7 @@ export function NewPurchasePage(): ReactElement {
                 label={t('form.isTotalRounded')}
               />
             </div>
-            <FactList facts={form.totals} />
+            <KeyValueList rows={form.totals} />
             <SelectField
               control={control}
               name="paymentMode"

@@ -11,8 +11,14 @@ import {
   IoCartOutline,
   IoReturnUpBackOutline,
 } from 'react-icons/io5';
-import {Badge, ButtonLink, Card, DataTable, type Column} from '../../ui';
-import {FactList} from '../items/FactList';
+import {
+  Badge,
+  ButtonLink,
+  Card,
+  DataTable,
+  KeyValueList,
+  type Column,
+} from '../../ui';
 
 export function PurchaseBody({
   purchase,
@@ -21,7 +27,7 @@ export function PurchaseBody({
 }): ReactElement {
   const {t} = useTranslation(['purchases', 'items', 'common']);
   const {formatDate, formatMoney} = useFormatters();
-  const {facts, lines, totals} = usePurchaseView(purchase);
+  const {details, lines, totals} = usePurchaseView(purchase);
 
   const columns: Column<PurchaseLineView>[] = [
     {
@@ -58,10 +64,10 @@ export function PurchaseBody({
       />
       <div className="flex min-w-0 flex-col gap-3">
         <Card>
-          <FactList facts={facts} />
+          <KeyValueList rows={details} />
         </Card>
         <Card>
-          <FactList facts={totals} />
+          <KeyValueList rows={totals} />
         </Card>
         {purchase.linkedPurchaseId && (
           <ButtonLink

@@ -8,12 +8,12 @@ import {
   DateField,
   DecimalField,
   FormDialog,
+  KeyValueList,
   SelectField,
   TextField,
   TwoLineCell,
   useToast,
 } from '../../ui';
-import {FactList} from '../items/FactList';
 
 interface PurchaseReturnDialogProps {
   purchase: PurchaseDetail;
@@ -94,7 +94,7 @@ export function PurchaseReturnDialog({
           options={form.paymentModeOptions}
         />
       </div>
-      <FactList facts={form.totals} />
+      <KeyValueList rows={form.totals} />
     </FormDialog>
   );
 }

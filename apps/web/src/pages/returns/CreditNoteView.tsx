@@ -10,9 +10,16 @@ import {
   IoCheckmarkCircle,
   IoReceiptOutline,
 } from 'react-icons/io5';
-import {Badge, Banner, ButtonLink, Card, IconBox, Page} from '../../ui';
+import {
+  Badge,
+  Banner,
+  ButtonLink,
+  Card,
+  IconBox,
+  KeyValueList,
+  Page,
+} from '../../ui';
 import {AmountList} from '../bills/AmountList';
-import {ValueList} from '../bills/ValueList';
 import {CreditNoteActions} from '../delivery';
 
 export function CreditNoteView({
@@ -59,17 +66,17 @@ export function CreditNoteView({
               </p>
             </div>
           </div>
-          <ValueList rows={view.refunds} />
+          <KeyValueList rows={view.refunds} />
           <CreditNoteActions {...detail} isNewNote={isNew} />
         </Card>
         <Card title={t('bills:sections.items')} className="xl:row-span-2">
           <AmountList rows={view.lines} />
           <div className="ml-auto pt-6 sm:max-w-xs">
-            <ValueList rows={view.totals} />
+            <KeyValueList rows={view.totals} />
           </div>
         </Card>
         <Card title={t('bills:sections.details')}>
-          <ValueList rows={view.details} />
+          <KeyValueList rows={view.details} />
         </Card>
       </div>
     </Page>

@@ -1,3 +1,4 @@
+import {joinDetails} from '@counterfoil/client/features/formatting';
 import {
   useReturnForm,
   type ReturnHandlers,
@@ -11,10 +12,10 @@ import {
   Card,
   DiscardGuard,
   Form,
+  KeyValueList,
   Page,
   TextField,
 } from '../../ui';
-import {ValueList} from '../bills/ValueList';
 import {ShiftEntryDialog} from '../shifts';
 import {ChoiceField} from './ChoiceField';
 import {ReturnLineRow} from './ReturnLineRow';
@@ -36,7 +37,7 @@ export function ReturnEditor({
   return (
     <Page
       title={t('new')}
-      description={[bill.billNo, bill.buyer?.name].filter(Boolean).join(' · ')}
+      description={joinDetails([bill.billNo, bill.buyer?.name])}
       backTo="/returns/new">
       <Form onSubmit={form.submit}>
         <div className="grid items-start gap-4 xl:grid-cols-[minmax(0,1fr)_28rem]">
@@ -73,7 +74,7 @@ export function ReturnEditor({
             <ChoiceField {...form.outcome} />
             <ChoiceField {...form.refundMode} />
             {hint && <Banner>{hint}</Banner>}
-            {form.totals.length > 0 && <ValueList rows={form.totals} />}
+            {form.totals.length > 0 && <KeyValueList rows={form.totals} />}
             {errorMessage && <Banner tone="danger">{errorMessage}</Banner>}
             <Button
               type="submit"

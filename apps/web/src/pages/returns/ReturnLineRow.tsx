@@ -1,3 +1,4 @@
+import {joinDetails} from '@counterfoil/client/features/formatting';
 import type {ReturnLineField} from '@counterfoil/client/features/returns';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -22,7 +23,7 @@ export function ReturnLineRow({line}: {line: ReturnLineField}): ReactElement {
         </p>
       </div>
       <div className="flex flex-wrap items-center gap-x-2 pl-7 text-secondary tabular-nums">
-        {[line.pricing, line.discount].filter(Boolean).join(' · ')}
+        {joinDetails([line.pricing, line.discount])}
         {line.returnedQty && (
           <Badge tone="warning" icon={IoArrowUndo}>
             {line.returnedQty}

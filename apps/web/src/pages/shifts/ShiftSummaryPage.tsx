@@ -1,4 +1,7 @@
-import {useFormatters} from '@counterfoil/client/features/formatting';
+import {
+  joinDetails,
+  useFormatters,
+} from '@counterfoil/client/features/formatting';
 import {
   useShiftView,
   type ShiftView,
@@ -13,9 +16,16 @@ import {
   IoPrintOutline,
   IoReceiptOutline,
 } from 'react-icons/io5';
-import {Badge, Button, Card, FigureCard, FigureGrid, Page} from '../../ui';
+import {
+  Badge,
+  Button,
+  Card,
+  FigureCard,
+  FigureGrid,
+  KeyValueList,
+  Page,
+} from '../../ui';
 import {AmountList} from '../bills/AmountList';
-import {ValueList} from '../bills/ValueList';
 import {useDocumentOutput} from '../delivery';
 import {ENTRY_ICONS} from './entryIcons';
 
@@ -95,13 +105,13 @@ export function ShiftSummaryPage({
   return (
     <Page
       {...pageProps}
-      description={[view.counterName, view.date, view.hours].join(' · ')}
+      description={joinDetails([view.counterName, view.date, view.hours])}
       badge={<Badge tone={status.tone}>{status.label}</Badge>}>
       <ShiftFigures shift={shift} status={status} />
       <div className="grid items-start gap-4 md:grid-cols-2">
         <div className="min-w-0 space-y-4">
           <Card title={t('sections.cash')}>
-            <ValueList rows={view.drawerRows} />
+            <KeyValueList rows={view.drawerRows} />
             <OutputButtons getContent={view.getContent} />
           </Card>
           <Card title={t('sections.entries')}>
@@ -115,7 +125,7 @@ export function ShiftSummaryPage({
         </div>
         <div className="min-w-0 space-y-4">
           <Card title={t('figures.sales')}>
-            <ValueList rows={view.salesRows} />
+            <KeyValueList rows={view.salesRows} />
           </Card>
           {modes.length > 0 && (
             <Card title={t('sections.modes')}>

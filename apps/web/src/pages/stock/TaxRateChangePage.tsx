@@ -1,4 +1,4 @@
-import {joinDetails} from '@counterfoil/client/features/items';
+import {joinDetails} from '@counterfoil/client/features/formatting';
 import {useTaxRateChangeForm} from '@counterfoil/client/features/stock';
 import type {Item} from '@counterfoil/domain/schemas';
 import type {ReactElement} from 'react';

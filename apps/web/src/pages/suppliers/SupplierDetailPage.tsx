@@ -21,11 +21,11 @@ import {
   DataTable,
   EmptyState,
   FigureCard,
+  KeyValueList,
   Page,
   TwoLineCell,
   type Column,
 } from '../../ui';
-import {FactList} from '../items/FactList';
 import {SupplierDialog} from './SupplierDialog';
 import {SupplierPaymentDialog} from './SupplierPaymentDialog';
 
@@ -34,7 +34,7 @@ export function SupplierDetailPage(): ReactElement {
   const {formatMoney} = useFormatters();
   const describeBalance = useDescribeBalance();
   const isOwner = useAppSelector(selectIsOwner);
-  const {supplier, facts, entries} = useSupplierDetail(
+  const {supplier, details, entries} = useSupplierDetail(
     useParams().supplierId ?? '',
   );
   const [openDialog, setOpenDialog] = useState<'profile' | 'payment' | null>(
@@ -100,9 +100,9 @@ export function SupplierDetailPage(): ReactElement {
               label={balance.label}
               value={balance.amount}
             />
-            {facts.length > 0 && (
+            {details.length > 0 && (
               <Card>
-                <FactList facts={facts} />
+                <KeyValueList rows={details} />
               </Card>
             )}
           </div>

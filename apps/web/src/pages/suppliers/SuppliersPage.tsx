@@ -1,4 +1,4 @@
-import {joinDetails} from '@counterfoil/client/features/items';
+import {joinDetails} from '@counterfoil/client/features/formatting';
 import {selectIsOwner} from '@counterfoil/client/features/session';
 import {
   useDescribeBalance,

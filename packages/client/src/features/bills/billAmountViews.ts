@@ -13,11 +13,8 @@ import {
   sumMoney,
 } from '@counterfoil/domain/money';
 import type {DocumentTotals} from '@counterfoil/domain/schemas';
-import {
-  listLabeledValues,
-  type LabeledValue,
-  type ViewContext,
-} from './viewContext';
+import {listLabeledValues, type LabeledValue} from '../formatting';
+import type {ViewContext} from './viewContext';
 
 export function listTotals(
   {subtotal, taxTotal, roundOff, grandTotal}: DocumentTotals,
@@ -25,9 +22,12 @@ export function listTotals(
 ): LabeledValue[] {
   return [
     ...listLabeledValues([
-      [t('amounts.subtotal'), formatAmount(subtotal)],
-      [t('common:fields.tax'), formatAmount(taxTotal)],
-      [t('amounts.roundOff'), !isZero(roundOff) && formatAmount(roundOff)],
+      {label: t('amounts.subtotal'), value: formatAmount(subtotal)},
+      {label: t('common:fields.tax'), value: formatAmount(taxTotal)},
+      {
+        label: t('amounts.roundOff'),
+        value: !isZero(roundOff) && formatAmount(roundOff),
+      },
     ]),
     {
       label: t('common:fields.total'),
@@ -52,20 +52,31 @@ export function listPayments(
       value: formatAmount(amount),
     })),
     ...listLabeledValues([
-      [
-        t('amounts.cashTendered'),
-        isPositive(change) &&
+      {
+        label: t('amounts.cashTendered'),
+        value:
+          isPositive(change) &&
           bill.cashTendered &&
           formatAmount(bill.cashTendered),
-      ],
-      [t('amounts.change'), isPositive(change) && formatAmount(change)],
-      [t('amounts.discount'), isPositive(discount) && formatAmount(discount)],
-      [t('amounts.savings'), isPositive(savings) && formatAmount(savings)],
-      [
-        t('amounts.afterReturns'),
-        isPositive(refundTotal) &&
+      },
+      {
+        label: t('amounts.change'),
+        value: isPositive(change) && formatAmount(change),
+      },
+      {
+        label: t('amounts.discount'),
+        value: isPositive(discount) && formatAmount(discount),
+      },
+      {
+        label: t('amounts.savings'),
+        value: isPositive(savings) && formatAmount(savings),
+      },
+      {
+        label: t('amounts.afterReturns'),
+        value:
+          isPositive(refundTotal) &&
           formatAmount(subtractDecimals(bill.grandTotal, refundTotal)),
-      ],
+      },
     ]),
   ];
 }

@@ -3,6 +3,7 @@ import {isPositive, sumDecimals, toDecimal} from '@counterfoil/domain/money';
 import {removeEmpty} from '@counterfoil/domain/receipt';
 import type {ReturnableLine} from '@counterfoil/domain/returns';
 import type {BillLine, CreditNoteLine} from '@counterfoil/domain/schemas';
+import {joinDetails} from '../formatting';
 import type {ViewContext} from './viewContext';
 
 export interface BillLineView {
@@ -35,7 +36,7 @@ export function listStockDetails(
 function formatLineDetails(line: BillLine, context: ViewContext): string {
   const {t, formatAmount} = context;
   const {taxPercent, mrp, hsn, warrantyMonths} = line;
-  return [
+  return joinDetails([
     isPositive(taxPercent) &&
       t(line.priceIncludesTax ? 'line.taxIncluded' : 'line.taxAdded', {
         percent: toDecimal(taxPercent),
@@ -44,9 +45,7 @@ function formatLineDetails(line: BillLine, context: ViewContext): string {
     hsn && t('line.hsn', {hsn}),
     ...listStockDetails(line, context),
     warrantyMonths && t('line.warranty', {count: warrantyMonths}),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ]);
 }
 
 /** Returns a text such as "1 carton + 5 pcs". */

@@ -13,8 +13,4 @@ export {useBillView, type CreditNoteView} from './useBillView';
 export {useCancelBillForm} from './useCancelBillForm';
 export {useDebouncedSearch} from './useDebouncedSearch';
 export {useRejectionMessage} from './useRejectionMessage';
-export {
-  listLabeledValues,
-  useViewContext,
-  type LabeledValue,
-} from './viewContext';
+export {useViewContext} from './viewContext';

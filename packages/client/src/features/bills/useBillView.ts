@@ -10,17 +10,13 @@ import {
 import type {CreditNote} from '@counterfoil/domain/schemas';
 import {useAppSelector} from '../../store';
 import {useCurrentStore} from '../catalog';
+import {joinDetails, listLabeledValues, type LabeledValue} from '../formatting';
 import {selectRole} from '../session';
 import {listPayments, listTaxSplit, listTotals} from './billAmountViews';
 import {createLineView, type BillLineView} from './billLineViews';
 import {useBillSummarizer, type BillSummary} from './useBillSummarizer';
 import {useRejectionMessage} from './useRejectionMessage';
-import {
-  listLabeledValues,
-  useViewContext,
-  type LabeledValue,
-  type ViewContext,
-} from './viewContext';
+import {useViewContext, type ViewContext} from './viewContext';
 
 export interface CreditNoteView {
   creditNote: CreditNote;
@@ -50,18 +46,22 @@ function listDetails(
   {t}: ViewContext,
 ): LabeledValue[] {
   return listLabeledValues([
-    [t('fields.counter'), summary.counterName],
-    [t('fields.billedBy'), createdByEmail],
-    [t('fields.customer'), summary.customerName],
-    [t('common:fields.phone'), buyer?.phone],
-    [t('common:fields.address'), buyer?.address],
-    [t(isIndianStore(seller) ? 'fields.gstin' : 'fields.taxId'), buyer?.taxId],
-    [
-      t('fields.placeOfSupply'),
-      placeOfSupply &&
+    {label: t('fields.counter'), value: summary.counterName},
+    {label: t('fields.billedBy'), value: createdByEmail},
+    {label: t('fields.customer'), value: summary.customerName},
+    {label: t('common:fields.phone'), value: buyer?.phone},
+    {label: t('common:fields.address'), value: buyer?.address},
+    {
+      label: t(isIndianStore(seller) ? 'fields.gstin' : 'fields.taxId'),
+      value: buyer?.taxId,
+    },
+    {
+      label: t('fields.placeOfSupply'),
+      value:
+        placeOfSupply &&
         `${findIndianState(placeOfSupply)?.name ?? ''} (${placeOfSupply})`,
-    ],
-    [t('fields.cancelReason'), cancelReason],
+    },
+    {label: t('fields.cancelReason'), value: cancelReason},
   ]);
 }
 
@@ -71,9 +71,10 @@ function createCreditNoteView(
 ): CreditNoteView {
   return {
     creditNote,
-    caption: [formatDateTime(creditNote.createdAt), creditNote.reason]
-      .filter(Boolean)
-      .join(' · '),
+    caption: joinDetails([
+      formatDateTime(creditNote.createdAt),
+      creditNote.reason,
+    ]),
     rows: [
       ...creditNote.lines.map(({name, qty, unit, lineTotal}) => ({
         label: `${name} × ${formatQty(qty, unit)}`,

@@ -18,16 +18,3 @@ export function useViewContext({seller}: Bill): ViewContext {
     formatAmount: amount => formatMoney(amount, seller.currency, {fixed: true}),
   };
 }
-
-export interface LabeledValue {
-  label: string;
-  value: string;
-  isTotal?: boolean;
-}
-
-/** Omits the entries that have no value. */
-export function listLabeledValues(
-  entries: [label: string, value: string | false | null | undefined][],
-): LabeledValue[] {
-  return entries.flatMap(([label, value]) => (value ? [{label, value}] : []));
-}

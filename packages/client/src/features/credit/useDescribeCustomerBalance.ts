@@ -5,8 +5,7 @@ import {
   type Decimal,
 } from '@counterfoil/domain/money';
 import {useTranslation} from 'react-i18next';
-import {useFormatters} from '../formatting';
-import type {StatusBadge} from '../items';
+import {useFormatters, type StatusBadge} from '../formatting';
 
 const TONES_BY_STATUS = {
   due: 'warning',

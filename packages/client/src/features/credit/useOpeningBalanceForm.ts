@@ -8,8 +8,8 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 import {useAppDispatch, useCreateId} from '../../store';
+import {listLabeledValues, type LabeledValue} from '../formatting';
 import {useSubmitForm, type SubmitForm} from '../forms';
-import {listFacts, type Fact} from '../items';
 import {addCustomerEntry} from '../outbox';
 import type {SelectOption} from '../settings';
 import {useFormatBalance} from './useDescribeCustomerBalance';
@@ -25,7 +25,7 @@ type OpeningFormValues = z.infer<typeof openingFormSchema>;
 interface OpeningBalanceForm extends SubmitForm<OpeningFormValues> {
   directionOptions: SelectOption[];
   /** The balance before and, once the form is valid, after the change. */
-  balances: Fact[];
+  balances: LabeledValue[];
 }
 
 function getSignedAmount({direction, amount}: OpeningFormValues): Decimal {
@@ -64,7 +64,7 @@ export function useOpeningBalanceForm(
       value,
       label: t(`opening.directions.${value}`),
     })),
-    balances: listFacts([
+    balances: listLabeledValues([
       {label: t('balance.current'), value: formatBalance(balance)},
       {
         label: t('opening.balanceAfter'),

@@ -24,9 +24,12 @@ import {useTranslation} from 'react-i18next';
 import type {z} from 'zod';
 import {useAppDispatch, useAppStore, useCreateId} from '../../store';
 import {selectCustomerById, useCurrentStore} from '../catalog';
-import {useFormatters} from '../formatting';
+import {
+  listLabeledValues,
+  useFormatters,
+  type LabeledValue,
+} from '../formatting';
 import {useSubmitForm, type SubmitForm} from '../forms';
-import {listFacts, type Fact} from '../items';
 import {addCustomerEntry} from '../outbox';
 import type {SelectOption} from '../settings';
 import {useFormatBalance} from './useDescribeCustomerBalance';
@@ -55,7 +58,7 @@ interface PaymentForm extends SubmitForm<PaymentFormValues> {
   /** Fills in the whole balance. Null when there are no dues to collect, or no advance to pay back. */
   fullAmountAction: {label: string; onPress(): void} | null;
   /** The balance before and, once amount is valid, after the payment. */
-  balances: Fact[];
+  balances: LabeledValue[];
   /** Null unless a valid amount is collected by UPI. */
   upiAmount: Decimal | null;
   submitLabel: string;
@@ -117,7 +120,7 @@ export function usePaymentForm(
             setValue('amount', toDecimal(fullAmount), {shouldValidate: true}),
         }
       : null,
-    balances: listFacts([
+    balances: listLabeledValues([
       {label: t('balance.current'), value: formatBalance(balance)},
       {
         label: t('payment.balanceAfter'),

@@ -9,8 +9,12 @@ import type {Customer} from '@counterfoil/domain/schemas';
 import {useTranslation} from 'react-i18next';
 import {useAppSelector} from '../../store';
 import {useCurrentStore} from '../catalog';
-import {useFormatters} from '../formatting';
-import {listFacts, type Fact, type StatusBadge} from '../items';
+import {
+  listLabeledValues,
+  useFormatters,
+  type LabeledValue,
+  type StatusBadge,
+} from '../formatting';
 import {selectIsRecordUnsynced} from '../outbox';
 import {selectIsOwner} from '../session';
 import {useFormatBalance} from './useDescribeCustomerBalance';
@@ -20,7 +24,7 @@ interface PaymentReceipt {
   canRefund: boolean;
   amount: string;
   syncBadge: StatusBadge;
-  facts: Fact[];
+  details: LabeledValue[];
   content: DocumentContent;
 }
 
@@ -42,7 +46,7 @@ export function usePaymentReceipt(
     syncBadge: isUnsynced
       ? {label: t('receipt.unsynced'), tone: 'warning'}
       : {label: t('receipt.synced'), tone: 'success'},
-    facts: listFacts([
+    details: listLabeledValues([
       {label: t('receipt.number'), value: getEntryNumber(payment)},
       {label: t('common:fields.date'), value: formatDateTime(createdAt)},
       {

@@ -15,8 +15,7 @@ import type {RequestArgs} from '../../services';
 import {useAppSelector} from '../../store';
 import {selectIsOnline} from '../../sync';
 import {useCurrentStore} from '../catalog';
-import {useFormatters} from '../formatting';
-import {joinDetails, type Fact} from '../items';
+import {joinDetails, useFormatters, type LabeledValue} from '../formatting';
 import {creditApi} from './creditApi';
 import {selectHasUnsyncedRecords, selectLocalLedger} from './localLedger';
 import {useFormatBalance} from './useDescribeCustomerBalance';
@@ -34,7 +33,7 @@ interface StatementView {
   /** Newest first. Undefined while loading. */
   entries: LedgerEntry[] | undefined;
   /** Empty while loading. */
-  summary: Fact[];
+  summary: LabeledValue[];
   /** Why entries may be incomplete, or null. */
   notice: string | null;
   emptyState: {title: string; message?: string};
@@ -65,7 +64,7 @@ export function useDescribeEntry(): (entry: LedgerEntry) => {
   });
 }
 
-function useSummary(statement: Statement | undefined): Fact[] {
+function useSummary(statement: Statement | undefined): LabeledValue[] {
   const {t} = useTranslation('credit');
   const {formatMoney} = useFormatters();
   const formatBalance = useFormatBalance();

@@ -7,13 +7,16 @@ import type {Customer} from '@counterfoil/domain/schemas';
 import {useTranslation} from 'react-i18next';
 import {useAppSelector} from '../../store';
 import {selectCustomerById, useCurrentStore} from '../catalog';
-import {useFormatters} from '../formatting';
-import {listFacts, type Fact} from '../items';
+import {
+  listLabeledValues,
+  useFormatters,
+  type LabeledValue,
+} from '../formatting';
 
 interface CustomerProfile {
   /** Visits, total spent and last visit. */
-  figures: Fact[];
-  details: Fact[];
+  figures: LabeledValue[];
+  details: LabeledValue[];
   /** Null unless the balance is above the credit limit. */
   overLimitLabel: string | null;
   offerDisabledReason: string | null;
@@ -55,7 +58,7 @@ export function useCustomerProfile(customer: Customer): CustomerProfile {
         value: lastVisitAt ? formatDate(lastVisitAt) : t('detail.noVisit'),
       },
     ],
-    details: listFacts([
+    details: listLabeledValues([
       {
         label: t('fields.offers'),
         value: t(customer.optInOffers ? 'detail.optedIn' : 'detail.optedOut'),

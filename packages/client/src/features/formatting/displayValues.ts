@@ -18,6 +18,6 @@ export function listLabeledValues(
   return entries.flatMap(({label, value}) => (value ? [{label, value}] : []));
 }
 
-export function joinDetails(details: readonly OptionalText[]): string {
+export function joinDetails(details: readonly (OptionalText | 0)[]): string {
   return details.filter(Boolean).join(' · ');
 }

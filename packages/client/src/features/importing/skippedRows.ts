@@ -3,6 +3,7 @@ import type {SkippedRow, UploadedImport} from '@counterfoil/domain/importing';
 import type {TFunction} from 'i18next';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
+import {joinDetails} from '../formatting';
 import {describeIssue, describeIssueWithHint} from './describeSummary';
 import {importsApi} from './importsApi';
 
@@ -45,7 +46,7 @@ export function useSkippedRows(importId: string): SkippedRowList {
     () =>
       data?.map(({rowNumber, cells, issues}) => ({
         rowNumber,
-        content: cells.filter(Boolean).join(' · '),
+        content: joinDetails(cells),
         reason: issues.map(issue => describeIssue(issue, t)).join(' '),
       })),
     [data, t],

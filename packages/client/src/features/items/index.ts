@@ -3,7 +3,7 @@ export type {ItemFormListName} from './itemFormValues';
 export * from './selectors';
 export * from './useFormErrorMessage';
 export * from './useItem';
-export * from './useItemFacts';
+export * from './useItemDetails';
 export * from './useItemForm';
 export {useTaxRateOptions} from './useItemFormFields';
 export * from './useItemFormList';

@@ -13,9 +13,8 @@ import {getRow} from '../../replica';
 import type {DownloadedFile} from '../../services';
 import {useAppDispatch, useAppSelector} from '../../store';
 import {useItemSearch} from '../catalog';
-import {useFormatters} from '../formatting';
+import {joinDetails, useFormatters} from '../formatting';
 import {useSubmitForm, type SubmitForm} from '../forms';
-import {joinDetails} from '../items';
 import type {SelectOption} from '../settings';
 import {downloadLabels, selectLastLabelFormat} from './downloadLabels';
 

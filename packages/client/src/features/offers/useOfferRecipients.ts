@@ -1,5 +1,5 @@
 import {addDaysToDate, getStartOfLocalDate} from '@counterfoil/domain/dates';
-import {formatPhone, removeEmpty} from '@counterfoil/domain/receipt';
+import {formatPhone} from '@counterfoil/domain/receipt';
 import {REGULAR_CUSTOMER_WINDOW_DAYS} from '@counterfoil/domain/reports';
 import type {Customer} from '@counterfoil/domain/schemas';
 import {useCallback, useRef, useState} from 'react';
@@ -11,7 +11,7 @@ import {
   useCurrentStore,
   useCustomerSearch,
 } from '../catalog';
-import {useFormatters} from '../formatting';
+import {joinDetails, useFormatters} from '../formatting';
 import {useToday} from '../session';
 import {
   AUDIENCES,
@@ -112,11 +112,11 @@ export function useOfferRecipients(initialIds: string[] = []): OfferRecipients {
     selectedIds,
     toggleCustomer,
     describeCustomer: ({phone, lastVisitAt}) =>
-      removeEmpty([
+      joinDetails([
         phone && formatPhone(phone, store),
         lastVisitAt &&
           t('recipients.lastVisit', {date: formatShortDate(lastVisitAt)}),
-      ]).join(' · '),
+      ]),
     audienceOptions: (['manual', ...AUDIENCES] as const).map(value => ({
       value,
       label: t(`audiences.${value}`),

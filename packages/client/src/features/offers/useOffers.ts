@@ -5,8 +5,8 @@ import {
 } from '@counterfoil/domain/offers';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useDeliveryErrorMessage, type StatusMessage} from '../delivery';
-import {useFormatters} from '../formatting';
+import {useDeliveryErrorMessage} from '../delivery';
+import {useFormatters, type StatusBadge} from '../formatting';
 import {usePagedRows, type PagedRows} from '../paging';
 import type {Confirm} from '../prompts';
 import {offersApi} from './offersApi';
@@ -25,21 +25,16 @@ const STATE_TONES = {
   unconfirmed: 'warning',
 } as const;
 
-interface StateBadge {
-  label: string;
-  tone: StatusMessage['tone'];
-}
-
 export interface OfferView extends OfferSummary {
   time: string;
   /** The recipient counts, such as "Sent 10 · Failed 2". */
   results: string;
-  badge: StateBadge;
+  badge: StatusBadge;
 }
 
 export interface RecipientView extends OfferRecipient {
   reason: string | null;
-  badge: StateBadge;
+  badge: StatusBadge;
 }
 
 export interface OfferDetail {

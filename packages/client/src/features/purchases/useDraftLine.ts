@@ -10,9 +10,9 @@ import {
 import {useTranslation} from 'react-i18next';
 import {useAppDispatch, useAppSelector} from '../../store';
 import {selectTaxRates} from '../catalog';
-import {useFormatters} from '../formatting';
+import {joinDetails, useFormatters} from '../formatting';
 import {useValidateValue} from '../forms';
-import {joinDetails, useDescribeBatch, useItem} from '../items';
+import {useDescribeBatch, useItem} from '../items';
 import type {SelectOption} from '../settings';
 import {
   draftLineRemoved,

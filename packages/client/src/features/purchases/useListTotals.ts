@@ -1,8 +1,7 @@
 import {isZero} from '@counterfoil/domain/money';
 import type {PurchaseTotals} from '@counterfoil/domain/purchases';
 import {useTranslation} from 'react-i18next';
-import {useFormatters} from '../formatting';
-import type {Fact} from '../items';
+import {useFormatters, type LabeledValue} from '../formatting';
 
 type LabeledAmount = [label: string, amount: string];
 
@@ -10,20 +9,20 @@ type LabeledAmount = [label: string, amount: string];
 export function useListTotals(): (
   totals: PurchaseTotals,
   taxAmounts?: LabeledAmount[],
-) => Fact[] {
+) => LabeledValue[] {
   const {t} = useTranslation(['purchases', 'common']);
   const {formatMoney} = useFormatters();
-  const createFact = ([label, amount]: LabeledAmount): Fact => ({
+  const createRow = ([label, amount]: LabeledAmount): LabeledValue => ({
     label,
     value: formatMoney(amount, {fixed: true}),
   });
 
   return ({subtotal, taxTotal, roundOff, total}, taxAmounts = []) => [
-    createFact([t('totals.subtotal'), subtotal]),
+    createRow([t('totals.subtotal'), subtotal]),
     ...(taxAmounts.length > 0
-      ? taxAmounts.map(createFact)
-      : [createFact([t('common:fields.tax'), taxTotal])]),
-    ...(isZero(roundOff) ? [] : [createFact([t('totals.roundOff'), roundOff])]),
-    {...createFact([t('common:fields.total'), total]), isTotal: true},
+      ? taxAmounts.map(createRow)
+      : [createRow([t('common:fields.tax'), taxTotal])]),
+    ...(isZero(roundOff) ? [] : [createRow([t('totals.roundOff'), roundOff])]),
+    {...createRow([t('common:fields.total'), total]), isTotal: true},
   ];
 }

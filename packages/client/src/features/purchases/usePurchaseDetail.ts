@@ -8,8 +8,13 @@ import {
 import {useTranslation} from 'react-i18next';
 import {useAppSelector} from '../../store';
 import {useCurrentStore} from '../catalog';
-import {useFormatters} from '../formatting';
-import {joinDetails, listFacts, useDescribeBatch, type Fact} from '../items';
+import {
+  joinDetails,
+  listLabeledValues,
+  useFormatters,
+  type LabeledValue,
+} from '../formatting';
+import {useDescribeBatch} from '../items';
 import {selectIsOwner} from '../session';
 import {useSupplierTaxIdField} from '../suppliers';
 import {purchasesApi} from './purchasesApi';
@@ -28,9 +33,9 @@ interface PurchaseQuery {
 }
 
 interface PurchaseView {
-  facts: Fact[];
+  details: LabeledValue[];
   lines: PurchaseLineView[];
-  totals: Fact[];
+  totals: LabeledValue[];
 }
 
 export function usePurchase(
@@ -71,7 +76,7 @@ export function usePurchaseView(purchase: PurchaseDetail): PurchaseView {
     .filter(({percent}) => isPositive(percent));
 
   return {
-    facts: listFacts([
+    details: listLabeledValues([
       {label: t('common:fields.date'), value: formatDate(purchase.date)},
       {label: t(`${labelGroup}.invoiceNo`), value: purchase.invoiceNo},
       {label: taxIdField.label, value: purchase.supplierTaxId},

@@ -3,8 +3,7 @@ import type {DraftLine} from '@counterfoil/domain/purchases';
 import type {Item} from '@counterfoil/domain/schemas';
 import {useTranslation} from 'react-i18next';
 import {useAppDispatch, useAppSelector} from '../../store';
-import {useFormatters} from '../formatting';
-import type {Fact} from '../items';
+import {useFormatters, type LabeledValue} from '../formatting';
 import type {ScanResult} from '../scanner';
 import {selectPurchaseDraft} from './draftSlice';
 import {addItemToDraft, scanIntoDraft, type EntryResult} from './draftThunks';
@@ -13,7 +12,7 @@ import {selectDraftTotals} from './draftTotals';
 interface PurchaseEntry {
   lines: DraftLine[];
   /** The line count and the running total. */
-  summary: Fact;
+  summary: LabeledValue;
   addItem(item: Item): EntryResult;
   scanCode(code: ScannedCode): ScanResult;
 }

@@ -7,9 +7,9 @@ import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useAppDispatch, useAppSelector} from '../../store';
 import {syncNow} from '../../sync';
-import {useFormatters} from '../formatting';
+import {useFormatters, type LabeledValue} from '../formatting';
 import {useSubmitForm, type SubmitForm} from '../forms';
-import {useFormErrorMessage, type Fact} from '../items';
+import {useFormErrorMessage} from '../items';
 import type {Confirm} from '../prompts';
 import {useToday} from '../session';
 import type {SelectOption} from '../settings';
@@ -43,7 +43,7 @@ export interface PurchaseForm extends SubmitForm<PurchaseHeader> {
   /** Set when the supplier already has a purchase with this invoice number. */
   duplicateWarning: string | null;
   paymentModeOptions: SelectOption[];
-  totals: Fact[];
+  totals: LabeledValue[];
   /** True after an attempt to save invalid lines. */
   areLineErrorsVisible: boolean;
   discardDraft(confirm: Confirm): Promise<void>;

@@ -15,14 +15,9 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 import {useCreateId} from '../../store';
-import {useFormatters} from '../formatting';
+import {joinDetails, useFormatters, type LabeledValue} from '../formatting';
 import {useSubmitForm, type SubmitForm} from '../forms';
-import {
-  joinDetails,
-  useDescribeBatch,
-  useFormErrorMessage,
-  type Fact,
-} from '../items';
+import {useDescribeBatch, useFormErrorMessage} from '../items';
 import {useToday} from '../session';
 import type {SelectOption} from '../settings';
 import {usePastDateSchema, useSettlementOptions} from '../suppliers';
@@ -53,7 +48,7 @@ interface ReturnableLine {
 export interface PurchaseReturnForm extends SubmitForm<ReturnValues> {
   lines: ReturnableLine[];
   paymentModeOptions: SelectOption[];
-  totals: Fact[];
+  totals: LabeledValue[];
   selectEverything(): void;
 }
 

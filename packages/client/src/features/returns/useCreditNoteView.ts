@@ -3,14 +3,13 @@ import type {Payment} from '@counterfoil/domain/schemas';
 import {useTranslation} from 'react-i18next';
 import {useAppSelector} from '../../store';
 import {
-  listLabeledValues,
   listStockDetails,
   listTotals,
   useRejectionMessage,
   useViewContext,
-  type LabeledValue,
 } from '../bills';
 import {selectCounters} from '../catalog';
+import {joinDetails, listLabeledValues, type LabeledValue} from '../formatting';
 import {selectIsRecordUnsynced} from '../outbox';
 import type {CreditNoteDetail} from './useCreditNote';
 
@@ -58,18 +57,21 @@ export function useCreditNoteView({
     lines: creditNote.lines.map(line => ({
       id: line.id,
       title: line.name,
-      subtitle: [
+      subtitle: joinDetails([
         formatQty(line.qty, line.unit),
         ...listStockDetails(line, context),
-      ].join(' · '),
+      ]),
       value: formatAmount(line.lineTotal),
     })),
     totals: listTotals(creditNote, context),
     details: listLabeledValues([
-      [t('common:fields.date'), formatDateTime(creditNote.createdAt)],
-      [t('fields.reason'), creditNote.reason],
-      [t('bills:fields.customer'), bill.buyer?.name],
-      [t('bills:fields.counter'), counter?.name],
+      {
+        label: t('common:fields.date'),
+        value: formatDateTime(creditNote.createdAt),
+      },
+      {label: t('fields.reason'), value: creditNote.reason},
+      {label: t('bills:fields.customer'), value: bill.buyer?.name},
+      {label: t('bills:fields.counter'), value: counter?.name},
     ]),
   };
 }

@@ -15,9 +15,8 @@ import {
   type ShiftDetail,
 } from '@counterfoil/domain/shifts';
 import {useTranslation} from 'react-i18next';
-import type {LabeledValue} from '../bills';
 import {useCurrentStore} from '../catalog';
-import {useFormatters} from '../formatting';
+import {joinDetails, useFormatters, type LabeledValue} from '../formatting';
 import {useShiftSummarizer, type ShiftTexts} from './useShiftSummarizer';
 
 interface ShiftRow {
@@ -91,11 +90,11 @@ export function useShiftView(shift: ShiftDetail): ShiftView {
         id: entry.id,
         kind: entry.kind,
         title: t(`entries.${entry.kind}`),
-        subtitle: removeEmpty([
+        subtitle: joinDetails([
           formatTime(entry.createdAt),
           entry.kind === 'open' && shift.openedByEmail,
           entry.note,
-        ]).join(' · '),
+        ]),
         value: formatMoney(getSignedEntryAmount(entry)),
       }))
       .reverse(),

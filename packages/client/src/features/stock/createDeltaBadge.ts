@@ -4,7 +4,7 @@ import {
   toDecimal,
   type Decimal,
 } from '@counterfoil/domain/money';
-import type {StatusBadge} from '../items';
+import type {StatusBadge} from '../formatting';
 
 export function createDeltaBadge(delta: Decimal, unit: string): StatusBadge {
   const label = `${toDecimal(delta)} ${unit}`;

@@ -7,8 +7,7 @@ import {
 } from '@counterfoil/domain/stock';
 import {useTranslation} from 'react-i18next';
 import {useAppSelector} from '../../store';
-import {useFormatters} from '../formatting';
-import {joinDetails, type StatusBadge} from '../items';
+import {joinDetails, useFormatters, type StatusBadge} from '../formatting';
 import {selectRole, useToday} from '../session';
 import {
   useSerialNumberEvents,

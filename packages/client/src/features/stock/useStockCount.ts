@@ -17,8 +17,8 @@ import {
   useAppStore,
   type RootState,
 } from '../../store';
-import {useFormatters} from '../formatting';
-import {handleItemScan, type StatusBadge} from '../items';
+import {useFormatters, type StatusBadge} from '../formatting';
+import {handleItemScan} from '../items';
 import type {ScanResult} from '../scanner';
 import type {SelectOption} from '../settings';
 import {

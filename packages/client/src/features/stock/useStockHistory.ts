@@ -1,8 +1,8 @@
 import type {Item} from '@counterfoil/domain/schemas';
 import type {StockHistoryRow} from '@counterfoil/domain/stock';
 import {useTranslation} from 'react-i18next';
-import {useFormatters} from '../formatting';
-import {joinDetails, useDescribeBatch, type StatusBadge} from '../items';
+import {joinDetails, useFormatters, type StatusBadge} from '../formatting';
+import {useDescribeBatch} from '../items';
 import {usePagedRows, type PagedRows} from '../paging';
 import {createDeltaBadge} from './createDeltaBadge';
 import {stockApi} from './stockApi';

@@ -9,8 +9,13 @@ import {
 } from '@counterfoil/domain/money';
 import type {Supplier, SupplierEntry} from '@counterfoil/domain/suppliers';
 import {useTranslation} from 'react-i18next';
-import {useFormatters} from '../formatting';
-import {joinDetails, listFacts, type Fact, type StatusBadge} from '../items';
+import {
+  joinDetails,
+  listLabeledValues,
+  useFormatters,
+  type LabeledValue,
+  type StatusBadge,
+} from '../formatting';
 import {usePagedRows, type PagedRows} from '../paging';
 import {suppliersApi} from './suppliersApi';
 import {useSupplierTaxIdField} from './useSupplierTaxIdField';
@@ -33,7 +38,7 @@ export interface SupplierEntryView extends SupplierEntry {
 
 interface SupplierDetail {
   supplier: Supplier | undefined;
-  facts: Fact[];
+  details: LabeledValue[];
   /** Its error and onRetry cover the supplier too. */
   entries: PagedRows<SupplierEntryView>;
 }
@@ -109,7 +114,7 @@ export function useSupplierDetail(supplierId: string): SupplierDetail {
   } = supplier ?? {};
   return {
     supplier,
-    facts: listFacts([
+    details: listLabeledValues([
       {label: t('common:fields.phone'), value: phone},
       {label: taxIdField.label, value: taxId},
       {

@@ -14,6 +14,7 @@ import {
   Button,
   Card,
   Column,
+  KeyValueRows,
   ListRow,
   Row,
   RowGroup,
@@ -23,7 +24,6 @@ import {useAppNavigation} from '../../../navigation';
 import {BillActions, CreditNoteActions} from '../../delivery';
 import {BillBadges} from './BillBadges';
 import {CancelBillSheet} from './CancelBillSheet';
-import {ValueRows} from './ValueRows';
 
 function LineRow({line}: {line: BillLineView}): ReactElement {
   return (
@@ -92,13 +92,13 @@ export function BillDetailBody({bill}: {bill: BillDetail}): ReactElement {
           ))}
         </RowGroup>
         <Card>
-          <ValueRows rows={totals} />
+          <KeyValueRows rows={totals} />
         </Card>
       </Section>
       {sections.map(({title, rows}) => (
         <Section key={title} title={title}>
           <Card>
-            <ValueRows rows={rows} />
+            <KeyValueRows rows={rows} />
           </Card>
         </Section>
       ))}
@@ -108,7 +108,7 @@ export function BillDetailBody({bill}: {bill: BillDetail}): ReactElement {
             <Card key={creditNote.id}>
               <AppText variant="heading">{creditNote.noteNo}</AppText>
               <AppText variant="caption">{caption}</AppText>
-              <ValueRows rows={rows} />
+              <KeyValueRows rows={rows} />
               <CreditNoteActions creditNote={creditNote} bill={bill} />
             </Card>
           ))}

@@ -6,10 +6,10 @@ import {useTranslation} from 'react-i18next';
 import {
   DecimalField,
   FormSheet,
+  KeyValueCard,
   SelectField,
   TextField,
 } from '../../../components';
-import {FactCard} from '../../items/components/FactCard';
 
 interface OpeningBalanceSheetProps {
   customer: Customer;
@@ -43,7 +43,7 @@ export function OpeningBalanceSheet({
         name="note"
         label={t('common:fields.note')}
       />
-      <FactCard facts={form.balances} />
+      <KeyValueCard rows={form.balances} />
     </FormSheet>
   );
 }

@@ -12,6 +12,7 @@ import {
   Divider,
   ErrorBanner,
   IconBox,
+  KeyValueRows,
   ListCard,
   ListRow,
   Row,
@@ -19,7 +20,6 @@ import {
   Section,
 } from '../../../components';
 import {useAppNavigation} from '../../../navigation';
-import {ValueRows} from '../../bills/components/ValueRows';
 import {CreditNoteActions} from '../../delivery';
 
 export function CreditNoteBody({
@@ -51,7 +51,7 @@ export function CreditNoteBody({
           </Column>
         </Row>
         {view.refunds.length > 0 && <Divider />}
-        <ValueRows rows={view.refunds} />
+        <KeyValueRows rows={view.refunds} />
       </Card>
       <CreditNoteActions {...detail} isNewNote={isNew} />
       <Section title={t('bills:sections.items')}>
@@ -61,12 +61,12 @@ export function CreditNoteBody({
           ))}
         </RowGroup>
         <Card>
-          <ValueRows rows={view.totals} />
+          <KeyValueRows rows={view.totals} />
         </Card>
       </Section>
       <Section title={t('bills:sections.details')}>
         <Card>
-          <ValueRows rows={view.details} />
+          <KeyValueRows rows={view.details} />
         </Card>
         <ListCard
           icon="receipt-outline"

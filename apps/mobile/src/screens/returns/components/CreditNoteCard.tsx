@@ -1,4 +1,7 @@
-import {useFormatters} from '@counterfoil/client/features/formatting';
+import {
+  joinDetails,
+  useFormatters,
+} from '@counterfoil/client/features/formatting';
 import {
   useRefundModesFormatter,
   type CreditNoteRow,
@@ -27,9 +30,7 @@ export function CreditNoteCard({note}: {note: CreditNoteRow}): ReactElement {
         navigation.navigate('CreditNote', {creditNoteId: note.id})
       }>
       <AppText variant="caption" color="text" numberOfLines={2}>
-        {[note.customerName ?? note.billNo, note.reason]
-          .filter(Boolean)
-          .join(' · ')}
+        {joinDetails([note.customerName ?? note.billNo, note.reason])}
       </AppText>
       {note.isUnsynced && (
         <Badge

@@ -1,3 +1,4 @@
+import {joinDetails} from '@counterfoil/client/features/formatting';
 import {useReturnForm} from '@counterfoil/client/features/returns';
 import type {BillDetail} from '@counterfoil/domain/bills';
 import type {ReactElement} from 'react';
@@ -8,6 +9,7 @@ import {
   Chip,
   ChipGroup,
   Column,
+  KeyValueRows,
   Row,
   Screen,
   Section,
@@ -17,7 +19,6 @@ import {
   useDiscardGuard,
 } from '../../../components';
 import {useAppNavigation, useOpenTab} from '../../../navigation';
-import {ValueRows} from '../../bills/components/ValueRows';
 import {ShiftEntrySheet} from '../../shifts';
 import {ReturnLineCard} from './ReturnLineCard';
 
@@ -41,7 +42,7 @@ export function ReturnEditor({bill}: {bill: BillDetail}): ReactElement {
   return (
     <Screen
       title={t('new')}
-      subtitle={[bill.billNo, bill.buyer?.name].filter(Boolean).join(' · ')}
+      subtitle={joinDetails([bill.billNo, bill.buyer?.name])}
       footer={<SubmitFooter form={form} submitLabel={form.submitLabel} />}>
       <Section
         title={t('fields.items')}
@@ -73,7 +74,7 @@ export function ReturnEditor({bill}: {bill: BillDetail}): ReactElement {
       </Section>
       {form.totals.length > 0 && (
         <Card>
-          <ValueRows rows={form.totals} />
+          <KeyValueRows rows={form.totals} />
         </Card>
       )}
       {form.shiftPrompt && <ShiftEntrySheet {...form.shiftPrompt} />}

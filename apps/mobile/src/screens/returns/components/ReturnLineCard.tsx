@@ -1,3 +1,4 @@
+import {joinDetails} from '@counterfoil/client/features/formatting';
 import type {
   QtyField,
   ReturnLineField,
@@ -54,7 +55,7 @@ export function ReturnLineCard({line}: ReturnLineCardProps): ReactElement {
       <ListRow
         selectionRole="checkbox"
         title={line.name}
-        subtitle={[line.pricing, line.discount].filter(Boolean).join(' · ')}
+        subtitle={joinDetails([line.pricing, line.discount])}
         value={line.refund}
         isSelected={line.isSelected}
         disabled={!line.isReturnable}

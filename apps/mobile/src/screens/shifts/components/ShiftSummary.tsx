@@ -2,9 +2,15 @@ import {useShiftView} from '@counterfoil/client/features/shifts';
 import type {ShiftDetail} from '@counterfoil/domain/shifts';
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AppText, Card, ListRow, RowGroup, Section} from '../../../components';
+import {
+  AppText,
+  Card,
+  KeyValueRows,
+  ListRow,
+  RowGroup,
+  Section,
+} from '../../../components';
 import {useAppNavigation} from '../../../navigation';
-import {ValueRows} from '../../bills/components/ValueRows';
 import {ENTRY_ICONS} from '../entryIcons';
 import {ShiftHeadline} from './ShiftHeadline';
 import {ShiftOutputActions} from './ShiftOutputActions';
@@ -29,12 +35,12 @@ export function ShiftSummary({
       {entryActions || outputActions}
       <Section title={t('sections.cash')}>
         <Card>
-          <ValueRows rows={view.drawerRows} />
+          <KeyValueRows rows={view.drawerRows} />
         </Card>
       </Section>
       <Section title={t('figures.sales')}>
         <Card>
-          <ValueRows rows={view.salesRows} />
+          <KeyValueRows rows={view.salesRows} />
         </Card>
       </Section>
       {view.modes.length > 0 && (

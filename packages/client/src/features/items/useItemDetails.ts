@@ -5,20 +5,15 @@ import {getStockStatus, type StockStatus} from '@counterfoil/domain/stock';
 import {useTranslation} from 'react-i18next';
 import {useAppSelector} from '../../store';
 import {selectTaxRateById, useCurrentStore} from '../catalog';
-import {useFormatters} from '../formatting';
+import {
+  joinDetails,
+  listLabeledValues,
+  useFormatters,
+  type LabeledValue,
+  type StatusBadge,
+} from '../formatting';
 import {selectRole} from '../session';
 import {selectNeedsZeroTaxKind} from './selectors';
-
-export interface Fact {
-  label: string;
-  value: string;
-  isTotal?: boolean;
-}
-
-export interface StatusBadge {
-  label: string;
-  tone: 'neutral' | 'success' | 'warning' | 'danger';
-}
 
 const TONE_BY_STOCK_STATUS: Record<StockStatus, StatusBadge['tone']> = {
   untracked: 'neutral',
@@ -27,24 +22,6 @@ const TONE_BY_STOCK_STATUS: Record<StockStatus, StatusBadge['tone']> = {
   low: 'warning',
   available: 'success',
 };
-
-export function joinDetails(
-  details: readonly (string | false | null | undefined)[],
-): string {
-  return details.filter(Boolean).join(' · ');
-}
-
-/** Omits the candidates that have no value. */
-export function listFacts(
-  candidates: readonly {
-    label: string;
-    value: string | false | null | undefined;
-  }[],
-): Fact[] {
-  return candidates.flatMap(({label, value}) =>
-    value ? [{label, value}] : [],
-  );
-}
 
 export function useDescribeBatch(): (batch: {
   batchNo?: string | null;
@@ -72,7 +49,7 @@ export function useStockBadge(item: Item): StatusBadge {
 }
 
 /** Returns the item's details that have a value. */
-export function useItemFacts(item: Item): Fact[] {
+export function useItemDetails(item: Item): LabeledValue[] {
   const {t} = useTranslation('items');
   const {formatMoney, formatQty} = useFormatters();
   const store = useCurrentStore();
@@ -87,7 +64,7 @@ export function useItemFacts(item: Item): Fact[] {
   const describeBatch = useDescribeBatch();
   const {unit, mrp, cost, reorderLevel} = item;
 
-  return listFacts([
+  return listLabeledValues([
     {
       label: t('fields.code'),
       value: joinDetails([item.code, ...(item.extraCodes ?? [])]),
