@@ -10,7 +10,8 @@ import {
   createTestStore,
   startTestServer,
 } from '../../../../test/support/server';
-import {applyPush} from '../sync/push/applyPush';
+import {applyParsedPush} from '../sync/push/applyPush';
+import {parsePush} from '../sync/push/parsePush';
 import {writeToStore} from './storeTransaction';
 
 const server = await startTestServer();
@@ -20,6 +21,10 @@ const {owner, counter, taxRate} = await createTestStore(server);
 function writeAsOwner(write, {member} = owner) {
   const context = {...server, changePublisher: {publishStoreChange() {}}};
   return writeToStore(context, member, write);
+}
+
+function applyPush(transaction, request) {
+  return applyParsedPush(transaction, parsePush(request, 'owner'));
 }
 
 async function countPushStatements(billCount) {

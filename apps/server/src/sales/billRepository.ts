@@ -71,14 +71,11 @@ export function toBill(row: Omit<Bill, 'syncState'>): Bill {
 }
 
 /** Returns the lines of each bill in line order. */
-export async function findBillLines(
+async function findBillLines(
   db: Db,
   storeId: string,
   billIds: readonly string[],
 ): Promise<BillLine[]> {
-  if (billIds.length === 0) {
-    return [];
-  }
   return db
     .selectFrom('billLine')
     .select(getFieldNames(BILL_LINE_COLUMNS))

@@ -1,5 +1,6 @@
 import {pullResponseSchema} from '@counterfoil/domain/schemas';
 import {afterAll, beforeEach, expect, it} from 'vitest';
+import {buildCreditNotePush} from '../../../../../test/support/buildCreditNotePush';
 import {
   buildAdjustMove,
   buildItem,
@@ -7,7 +8,6 @@ import {
   buildSalesPush,
 } from '../../../../../test/support/builders';
 import {
-  buildReturnPush,
   createTestStore,
   startTestServer,
 } from '../../../../../test/support/server';
@@ -26,7 +26,7 @@ beforeEach(async () => {
 it('returns exactly the documented fields', async () => {
   const customer = await shop.addCustomer();
   await shop.owner.push(
-    buildReturnPush(
+    buildCreditNotePush(
       await shop.addSale({lines: [{item}], customerId: customer.id}),
     ),
   );

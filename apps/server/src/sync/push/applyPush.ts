@@ -3,12 +3,7 @@ import {upsertCustomers} from '../../customerRecords/upsertCustomers';
 import {getFieldNames, groupBy, type StoreTransaction} from '../../database';
 import {upsertItems} from '../../items/upsertItems';
 import {flagSerialNumbers} from './flagSerialNumbers';
-import {
-  parsePush,
-  type ParsedPush,
-  type PushedRows,
-  type RawPush,
-} from './parsePush';
+import {type ParsedPush, type PushedRows} from './parsePush';
 import {pushAdjustments} from './pushAdjustments';
 import {pushBills} from './pushBills';
 import {pushCreditNotes} from './pushCreditNotes';
@@ -60,15 +55,4 @@ export async function applyParsedPush(
       .filter(id => !rejectedKeys.has(`${table} ${id}`)),
   );
   return {acceptedIds: [...new Set(acceptedIds)], rejected};
-}
-
-/** Does what POST /sync/push does, inside the caller's transaction. */
-export function applyPush(
-  transaction: StoreTransaction,
-  request: RawPush,
-): Promise<PushResponse> {
-  return applyParsedPush(
-    transaction,
-    parsePush(request, transaction.actor.role),
-  );
 }
