@@ -1,6 +1,6 @@
 import {describe, expect, it} from 'vitest';
 import {
-  capturePrint,
+  clickButton,
   findAccessibilityViolations,
   openPath,
   PHONE_VIEWPORT,
@@ -8,8 +8,15 @@ import {
   setUpWebApp,
   waitForServiceWorker,
 } from '../support/browser';
-import {readPdfPages} from '../support/readPdfPages';
-import {createTestStore, signInAsBiller, waitUntil} from '../support/server';
+import {
+  enterText,
+  pressKeys,
+  printWithShortcut,
+  waitForBills,
+  waitForFigure,
+  waitForSearchFocus,
+} from '../support/browser/counterActions';
+import {createTestStore, signInAsBiller} from '../support/server';
 
 const TEA = '8901234567890';
 const SOAP = '8901030865275';
@@ -46,52 +53,10 @@ async function openCounter({
   return {shop, page};
 }
 
-async function pressKeys(page, ...keys) {
-  for (const key of keys) {
-    await page.keyboard.press(key);
-  }
-}
-
-/** Waits until the control with this label has the focus, then enters text and presses key. */
-async function enterText(page, label, text, key = 'Enter') {
-  await page.getByLabel(label).and(page.locator(':focus')).waitFor();
-  await page.keyboard.insertText(text);
-  await page.keyboard.press(key);
-}
-
-function waitForSearchFocus(page) {
-  return page
-    .getByLabel('Scan, or search')
-    .and(page.locator(':focus'))
-    .waitFor();
-}
-
-function waitForFigure(page, name) {
-  return page.getByRole('group', {name, exact: true}).last().waitFor();
-}
-
 async function sellByScan(page, code, expectedBillNo) {
   await scanWithKeyboard(page, code);
   await pressKeys(page, 'Enter', 'Enter');
   await page.getByText(expectedBillNo).waitFor();
-}
-
-/** Returns the server's bills, oldest first, once it has billCount of them. */
-async function waitForBills(shop, billCount) {
-  const rows = await waitUntil(async () => {
-    const page = await shop.owner.get('/bills');
-    return page.rows.length >= billCount && page.rows;
-  }, `${billCount} bills`);
-  return Promise.all(
-    rows.toReversed().map(({id}) => shop.owner.get(`/bills/${id}`)),
-  );
-}
-
-async function printWithShortcut(page) {
-  const [{text}] = await readPdfPages(
-    await capturePrint(page, () => pressKeys(page, 'Control+p')),
-  );
-  return text;
 }
 
 describe('keyboard scanner', () => {
@@ -153,6 +118,28 @@ describe('keyboard scanner', () => {
 
     await waitForFigure(page, 'To pay: ₹198');
     expect(await page.getByLabel('Cash received').inputValue()).toBe('');
+  });
+
+  it('adds the item of a short code that is scanned in the payment step', async () => {
+    const {page} = await openCounter({soap: {code: '890'}});
+    await scanWithKeyboard(page, TEA);
+    await pressKeys(page, 'Enter');
+    await scanWithKeyboard(page, '890');
+
+    await waitForFigure(page, 'To pay: ₹158');
+    await pressKeys(page, 'Enter');
+    expect(await page.getByLabel('Cash received').inputValue()).toBe('');
+  });
+
+  it('drops both Enters of a slow scanner in the payment step', async () => {
+    const {shop, page} = await openCounter();
+    await scanWithKeyboard(page, TEA);
+    await pressKeys(page, 'Enter');
+    await scanWithKeyboard(page, '890', {intervalMs: 60, enterCount: 2});
+    await pressKeys(page, 'ArrowDown');
+    await page.getByRole('button', {name: 'Complete'}).click();
+
+    expect(await waitForBills(shop, 1)).toMatchObject([{paymentMode: 'card'}]);
   });
 
   it('lets an owner create an item for an unknown code, and puts it on the bill', async () => {
@@ -274,6 +261,19 @@ describe('without a mouse', () => {
     expect(ticket).toContain('Soap');
     expect(ticket).not.toContain('Tea');
   });
+});
+
+it('discards a held bill after confirmation', async () => {
+  const {page} = await openCounter();
+  await scanWithKeyboard(page, TEA);
+  await pressKeys(page, 'F7');
+  await enterText(page, 'Name', 'Blue shirt');
+  await waitForSearchFocus(page);
+  await pressKeys(page, 'F8');
+  await clickButton(page, 'Discard Blue shirt');
+  await clickButton(page, 'Discard');
+
+  await page.getByText('Nothing is on hold').waitFor();
 });
 
 it('starts offline, keeps two bills across a reload, and syncs them on reconnect', async () => {

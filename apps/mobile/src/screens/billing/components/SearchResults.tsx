@@ -67,6 +67,7 @@ export function SearchResults({
 
   return (
     <List
+      isTypeAhead
       data={options}
       keyExtractor={({item}) => item.id}
       renderItem={({item: option}) => (

@@ -16,7 +16,7 @@ import {
 import {MAX_LINES_PER_BILL} from '@counterfoil/domain/schemas';
 import type {SerialNumberEvent} from '@counterfoil/domain/stock';
 import type {AppThunk, RootState} from '../../../store';
-import {selectItemByCode, selectItemById, selectStore} from '../../catalog';
+import {selectItemByCode, selectStore} from '../../catalog';
 import {getCurrentTime} from '../../session';
 import {selectCartLinesNewestFirst, selectLinesOfCart} from './cartSelectors';
 import {lineAdded, lineReplaced, selectCart} from './cartSlice';
