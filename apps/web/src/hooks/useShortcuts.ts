@@ -1,4 +1,4 @@
-import {useEffectEvent, useLayoutEffect} from 'react';
+import {useLayoutEffect, useRef} from 'react';
 
 /** Keys are `KeyboardEvent.key` values with optional modifiers: "F2", "Ctrl+Enter", "Alt+H". */
 type Shortcuts = Record<string, (() => unknown) | undefined>;
@@ -31,24 +31,28 @@ export function useShortcuts(
   shortcuts: Shortcuts,
   scope: 'page' | 'dialog' = 'page',
 ): void {
-  const runShortcut = useEffectEvent((event: KeyboardEvent) => {
-    const action = shortcuts[getShortcutName(event)];
-    if (!action || event.defaultPrevented || event.isComposing) {
-      return;
-    }
-    const dialogCount = document.querySelectorAll(
-      '[data-modal-backdrop]',
-    ).length;
-    if (dialogCount === (scope === 'page' ? 0 : 1)) {
-      event.preventDefault();
-      action();
-    }
+  // In React 19.2, useEffectEvent keeps the first render's callback in a memo component.
+  const shortcutsRef = useRef(shortcuts);
+  useLayoutEffect(() => {
+    shortcutsRef.current = shortcuts;
   });
 
   // useEffect runs after the paint, and would miss a key pressed as the page appears.
   useLayoutEffect(() => {
-    const handleKeyDown = (event: KeyboardEvent): void => runShortcut(event);
+    function handleKeyDown(event: KeyboardEvent): void {
+      const action = shortcutsRef.current[getShortcutName(event)];
+      if (!action || event.defaultPrevented || event.isComposing) {
+        return;
+      }
+      const dialogCount = document.querySelectorAll(
+        '[data-modal-backdrop]',
+      ).length;
+      if (dialogCount === (scope === 'page' ? 0 : 1)) {
+        event.preventDefault();
+        action();
+      }
+    }
     window.addEventListener('keydown', handleKeyDown);
     return () => window.removeEventListener('keydown', handleKeyDown);
-  }, []);
+  }, [scope]);
 }
