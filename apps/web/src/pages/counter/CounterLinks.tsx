@@ -1,6 +1,6 @@
 import {selectHasCashDrawer} from '@counterfoil/client/features/shifts';
 import {useAppSelector} from '@counterfoil/client/store';
-import {memo, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {IconType} from 'react-icons';
 import {IoArrowUndoOutline, IoCashOutline} from 'react-icons/io5';
@@ -27,7 +27,7 @@ function PageButton({path, label, ...props}: PageButtonProps): ReactElement {
   );
 }
 
-export const CounterLinks = memo(function CounterLinks(): ReactElement {
+export function CounterLinks(): ReactElement {
   const {t} = useTranslation(['returns', 'shifts']);
   const hasCashDrawer = useAppSelector(selectHasCashDrawer);
   return (
@@ -49,4 +49,4 @@ export const CounterLinks = memo(function CounterLinks(): ReactElement {
       )}
     </>
   );
-});
+}

@@ -2,7 +2,7 @@ import {
   useCartCommands,
   type CartFormName,
 } from '@counterfoil/client/features/cart';
-import {memo, useState, type ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useShortcuts} from '../../../hooks/useShortcuts';
 import {Button} from '../../../ui';
 import {OrderDialog} from '../orders/OrderDialog';
@@ -10,7 +10,7 @@ import {useCounterActions} from '../orders/useCounterActions';
 import {SHORTCUTS} from '../shortcuts';
 import {BillDiscountDialog} from './BillDiscountDialog';
 
-export const CartCommands = memo(function CartCommands(): ReactElement {
+export function CartCommands(): ReactElement {
   const [formName, setFormName] = useState<CartFormName | null>(null);
   const closeForm = (): void => setFormName(null);
   const commands = useCartCommands(useCounterActions(), setFormName);
@@ -42,4 +42,4 @@ export const CartCommands = memo(function CartCommands(): ReactElement {
       )}
     </div>
   );
-});
+}

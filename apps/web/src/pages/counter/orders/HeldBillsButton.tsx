@@ -1,12 +1,12 @@
 import {useCartStatus} from '@counterfoil/client/features/cart';
-import {memo, useState, type ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {IoFileTrayFullOutline} from 'react-icons/io5';
 import {useShortcuts} from '../../../hooks/useShortcuts';
 import {Badge, Button} from '../../../ui';
 import {SHORTCUTS} from '../shortcuts';
 import {HeldBillsDialog} from './HeldBillsDialog';
 
-export const HeldBillsButton = memo(function HeldBillsButton(): ReactElement {
+export function HeldBillsButton(): ReactElement {
   const {heldBillCount, heldBillsTitle} = useCartStatus();
   const [isOpen, setIsOpen] = useState(false);
   const openDialog = (): void => setIsOpen(true);
@@ -28,4 +28,4 @@ export const HeldBillsButton = memo(function HeldBillsButton(): ReactElement {
       )}
     </>
   );
-});
+}
