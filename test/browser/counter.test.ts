@@ -142,6 +142,14 @@ describe('keyboard scanner', () => {
     expect(await waitForBills(shop, 1)).toMatchObject([{paymentMode: 'card'}]);
   });
 
+  it('names a new item after search text that matched nothing', async () => {
+    const {page} = await openCounter();
+    await enterText(page, /^Scan, or search/, 'Rock Salt');
+    await page.getByText('Not found').waitFor();
+    await pressKeys(page, 'Alt+n');
+    expect(await page.getByLabel('Item name').inputValue()).toBe('Rock Salt');
+  });
+
   it('lets an owner create an item for an unknown code, and puts it on the bill', async () => {
     const {page} = await openCounter();
     await scanWithKeyboard(page, '8904043901015');

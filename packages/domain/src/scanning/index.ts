@@ -1,2 +1,3 @@
+export * from './classifyQuery';
 export * from './resolveScannedCode';
 export * from './serialNumber';

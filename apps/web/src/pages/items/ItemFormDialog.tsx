@@ -14,6 +14,8 @@ interface ItemFormDialogProps {
   item?: Item;
   /** The scanned code of a new item. */
   code?: string | null;
+  /** The typed name of a new item. */
+  name?: string;
   /** The caller unmounts the dialog. */
   onSaved: (item: Item) => void;
   onClose: () => void;

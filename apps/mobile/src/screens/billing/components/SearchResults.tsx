@@ -3,14 +3,15 @@ import {useCurrentStore} from '@counterfoil/client/features/catalog';
 import {selectIsOwner} from '@counterfoil/client/features/session';
 import {useAppSelector} from '@counterfoil/client/store';
 import {hasCapability} from '@counterfoil/domain/capabilities';
-import {isValidImei, type ScannedItem} from '@counterfoil/domain/scanning';
+import {
+  classifyQuery,
+  isValidImei,
+  type ScannedItem,
+} from '@counterfoil/domain/scanning';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {List, ListCard, type EmptyStateProps} from '../../../components';
 import {useOpenForResult} from '../../../navigation';
-
-/** One word with a digit and no lowercase letter. Any other query is a name. */
-const CODE_PATTERN = /^(?=.*\d)[A-Z\d/-]+$/;
 
 interface SearchResultsProps {
   query: string;
@@ -56,10 +57,7 @@ export function SearchResults({
   };
 
   async function createItem(): Promise<void> {
-    const item = await openForResult(
-      'ItemForm',
-      CODE_PATTERN.test(query) ? {code: query} : {name: query},
-    );
+    const item = await openForResult('ItemForm', classifyQuery(query));
     if (item) {
       onSelect({item, pack: null});
     }

@@ -70,7 +70,7 @@ export function ItemEntryBar({
       {entry.isCreatingItem && (
         <Suspense>
           <ItemFormDialog
-            code={entry.unknownCode}
+            {...entry.newItemFields}
             onSaved={entry.finishItemCreation}
             onClose={() => entry.finishItemCreation()}
           />

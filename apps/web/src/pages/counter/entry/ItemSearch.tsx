@@ -51,7 +51,7 @@ export function ItemSearch({entry, searchRef}: ItemSearchProps): ReactElement {
   function submitUnmatchedQuery(event: KeyboardEvent): void {
     if (event.key === 'Enter' && query.trim() !== '') {
       event.preventDefault();
-      entry.addCode({value: query.trim(), symbology: 'unknown'});
+      entry.submitQuery(query.trim());
       setQuery('');
     }
   }

@@ -5,10 +5,19 @@ import {
 } from '@counterfoil/client/features/scanner';
 import {useAppDispatch} from '@counterfoil/client/store';
 import type {ScannedCode} from '@counterfoil/domain/barcodes';
-import type {ScannedItem} from '@counterfoil/domain/scanning';
+import {
+  classifyQuery,
+  type NewItemFields,
+  type ScannedItem,
+} from '@counterfoil/domain/scanning';
 import type {Item} from '@counterfoil/domain/schemas';
 import {useState} from 'react';
 import {playErrorTone} from './playErrorTone';
+
+interface CodeSource {
+  code: ScannedCode;
+  isTyped: boolean;
+}
 
 export interface ItemEntry {
   /** The outcome of the latest scan or search selection. */
@@ -16,7 +25,10 @@ export interface ItemEntry {
   /** Set when the latest code matched no item. */
   unknownCode: string | undefined;
   isCreatingItem: boolean;
+  newItemFields: NewItemFields;
   addCode(code: ScannedCode): void;
+  /** Looks typed text up as a code. */
+  submitQuery(query: string): void;
   addItem(scannedItem: ScannedItem): void;
   rejectCode(message: string): void;
   clearResult(): void;
@@ -28,31 +40,36 @@ export interface ItemEntry {
 export function useItemEntry(): ItemEntry {
   const dispatch = useAppDispatch();
   const {addCode, addItem} = useCartEntry();
-  const [{result, code}, setLatestEntry] = useState<{
-    result?: ScanResult;
-    code?: ScannedCode;
-  }>({});
+  const [{result, code, isTyped}, setLatestEntry] = useState<
+    Partial<CodeSource & {result: ScanResult}>
+  >({});
   const [isCreatingItem, setIsCreatingItem] = useState(false);
   const clearResult = (): void => setLatestEntry({});
 
-  function reportResult(nextResult: ScanResult, nextCode?: ScannedCode): void {
-    setLatestEntry({result: nextResult, code: nextCode});
+  function reportResult(nextResult: ScanResult, source?: CodeSource): void {
+    setLatestEntry({result: nextResult, ...source});
     if (nextResult.status !== 'accepted' && nextResult.status !== 'pending') {
       playErrorTone();
     }
   }
 
+  function enterCode(source: CodeSource): void {
+    reportScanResult(addCode(source.code), nextResult =>
+      reportResult(nextResult, source),
+    );
+  }
+
+  const unknownCode =
+    result?.status === 'unknown' ? (result.itemCode ?? code?.value) : undefined;
   return {
     result,
-    unknownCode:
-      result?.status === 'unknown'
-        ? (result.itemCode ?? code?.value)
-        : undefined,
+    unknownCode,
     isCreatingItem,
-    addCode: scannedCode =>
-      reportScanResult(addCode(scannedCode), nextResult =>
-        reportResult(nextResult, scannedCode),
-      ),
+    newItemFields:
+      unknownCode && isTyped ? classifyQuery(unknownCode) : {code: unknownCode},
+    addCode: scannedCode => enterCode({code: scannedCode, isTyped: false}),
+    submitQuery: value =>
+      enterCode({code: {value, symbology: 'unknown'}, isTyped: true}),
     addItem: scannedItem => reportResult(addItem(scannedItem)),
     rejectCode: message => reportResult({status: 'rejected', message}),
     clearResult,
