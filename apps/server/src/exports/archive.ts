@@ -9,9 +9,37 @@ import {
   type TextChunks,
 } from './download';
 
-/** Bookkeeping of the server, and figures derived from the other tables. Every other table with a store_id is exported. */
-const INTERNAL_TABLE_PATTERN =
-  '^(session|store_clock|item_code|sms_usage|sms_request|import_.*|.*summary.*)$';
+/** The store's own records. Sessions, the server's bookkeeping and derived summaries are left out. */
+const ARCHIVED_TABLES = [
+  'store',
+  'member',
+  'counter',
+  'counter_series',
+  'tax_rate',
+  'item',
+  'item_batch',
+  'stock_move',
+  'customer',
+  'bill',
+  'bill_line',
+  'credit_note',
+  'credit_note_line',
+  'customer_entry',
+  'shift_entry',
+  'audit_entry',
+  'notice',
+  'supplier',
+  'purchase',
+  'purchase_line',
+  'supplier_payment',
+  'sms_settings',
+  'offer',
+  'offer_recipient',
+  'gst_filing',
+  'gst_filing_item',
+  'gst_filing_customer',
+  'gst_void_number',
+];
 const INTERNAL_COLUMNS = [
   'store_id',
   'changed_at',
@@ -28,10 +56,9 @@ async function listArchivedTables(db: Db): Promise<ArchivedTable[]> {
   const {rows} = await sql<ArchivedTable>`
     SELECT table_name AS name,
       json_agg(column_name ORDER BY ordinal_position) FILTER (WHERE column_name <> ALL(${INTERNAL_COLUMNS})) AS columns
-    FROM information_schema.columns JOIN information_schema.tables USING (table_schema, table_name)
-    WHERE table_schema = current_schema() AND table_type = 'BASE TABLE' AND table_name !~ ${INTERNAL_TABLE_PATTERN}
+    FROM information_schema.columns
+    WHERE table_schema = current_schema() AND table_name = ANY(${ARCHIVED_TABLES})
     GROUP BY table_name
-    HAVING table_name = 'store' OR bool_or(column_name = 'store_id')
     ORDER BY table_name`.execute(db);
   return rows;
 }

@@ -91,3 +91,15 @@ it('archives no sign-in secrets', async () => {
     /token|hash|session/i,
   );
 });
+
+it('leaves out of the archive only internal and derived tables', async () => {
+  const archive = await readArchive();
+  const tables = await server.db.introspection.getTables();
+  const omittedNames = tables
+    .filter(({columns}) => columns.some(({name}) => name === 'store_id'))
+    .filter(({name, isView}) => !isView && !archive[`${name}.csv`])
+    .map(({name}) => name);
+  expect(
+    omittedNames.filter(name => !/summary|^import_|^sms_/.test(name)),
+  ).toEqual(['item_code', 'session', 'store_clock']);
+});
