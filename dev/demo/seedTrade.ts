@@ -7,6 +7,7 @@ import {pushSales} from './pushSales';
 import {seedCustomers} from './seedCustomers';
 import {seedItems} from './seedItems';
 import {seedPurchases} from './seedPurchases';
+import {seedShifts} from './seedShifts';
 
 /** Creates a trade's demo store with five weeks of sales, through the HTTP API. */
 export async function seedTrade(
@@ -32,6 +33,12 @@ export async function seedTrade(
     customers: await seedCustomers(shop),
   });
   await seedPurchases(shop, items, sales);
+  if (shopType === 'bakery') {
+    await seedShifts(
+      shop,
+      sales.map(sale => sale.bill),
+    );
+  }
   await pushSales(shop, sales);
   return shop;
 }
