@@ -5,7 +5,6 @@ const TRANSFORMED_PACKAGES = [
   '@?react-native[^/]*',
   '@react-navigation',
   '@reduxjs/toolkit',
-  '@shopify/flash-list',
   'any-ascii',
   'immer',
   'react-redux',

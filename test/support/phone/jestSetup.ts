@@ -1,4 +1,3 @@
-import '@shopify/flash-list/jestSetup';
 import 'react-native-gesture-handler/jestSetup';
 import {configure} from '@testing-library/react-native';
 

@@ -1,11 +1,12 @@
 import {spacing} from '@counterfoil/client/theme';
-import {
-  FlashList,
-  type FlashListProps,
-  type FlashListRef,
-} from '@shopify/flash-list';
 import type {ReactElement, Ref} from 'react';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {
+  FlatList,
+  ScrollView,
+  StyleSheet,
+  View,
+  type FlatListProps,
+} from 'react-native';
 import {ErrorBanner} from './Banner';
 import {EmptyState, ErrorState, type EmptyStateProps} from './EmptyState';
 import {Column} from './layout';
@@ -13,27 +14,29 @@ import {Skeleton} from './Skeleton';
 
 /** Keeps the last row clear of a floating button or the sale pill. */
 const BOTTOM_PADDING = 96;
-/** FlashList anchors the first visible row by default, which hides rows inserted above it. */
-const NO_SCROLL_ANCHORING = {disabled: true};
-const TYPE_AHEAD_DRAW_DISTANCE = 40;
+/** The rendered rows span this many screens. */
+const WINDOW_SIZE = 7;
+const TYPE_AHEAD_PROPS = {
+  windowSize: 2,
+  keyExtractor: (_row: unknown, index: number) => String(index),
+};
 
 interface ListProps<Row> extends Pick<
-  FlashListProps<Row>,
+  FlatListProps<Row>,
   | 'renderItem'
   | 'keyExtractor'
-  | 'getItemType'
   | 'extraData'
   | 'onEndReached'
   | 'onRefresh'
   | 'refreshing'
 > {
-  ref?: Ref<FlashListRef<Row>>;
+  ref?: Ref<FlatList<Row>>;
   data: readonly Row[] | undefined;
   empty: EmptyStateProps;
   /** Scrolls with the rows. It remounts when the list becomes empty, so put text inputs in Screen's toolbar. */
   header?: ReactElement | null;
   footer?: ReactElement | null;
-  /** Renders few rows beyond the visible ones, because each keystroke replaces them all. */
+  /** For stateless rows that each keystroke replaces: few are rendered, and they are updated in place. */
   isTypeAhead?: boolean;
   isLoading?: boolean;
   isLoadingMore?: boolean;
@@ -78,13 +81,13 @@ export function List<Row>({
     );
   }
   return (
-    <FlashList
+    <FlatList
+      windowSize={WINDOW_SIZE}
       {...listProps}
+      {...(isTypeAhead && TYPE_AHEAD_PROPS)}
       data={data}
-      drawDistance={isTypeAhead ? TYPE_AHEAD_DRAW_DISTANCE : undefined}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       contentContainerStyle={styles.content}
       ItemSeparatorComponent={RowSeparator}
       ListHeaderComponent={headerElement}

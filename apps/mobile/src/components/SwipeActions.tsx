@@ -1,5 +1,5 @@
 import {radii, spacing} from '@counterfoil/client/theme';
-import {useEffect, useRef, type ReactElement, type ReactNode} from 'react';
+import {useRef, type ReactElement, type ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import Swipeable, {
   type SwipeableMethods,
@@ -17,21 +17,17 @@ import {Row} from './layout';
 import {Touchable} from './Touchable';
 
 interface SwipeActionsProps {
-  /** The row closes when this changes, because FlashList reuses row components. */
-  rowId: string;
   /** Shortcuts only: they are hidden from screen readers, so offer each by a tap as well. */
   actions: (Required<Action> & {tone?: Tone})[];
   children: ReactNode;
 }
 
 export function SwipeActions({
-  rowId,
   actions,
   children,
 }: SwipeActionsProps): ReactElement {
   const {colors} = useTheme();
   const swipeable = useRef<SwipeableMethods>(null);
-  useEffect(() => swipeable.current?.reset(), [rowId]);
 
   const renderActions = (): ReactElement => (
     <Row aria-hidden gap="sm" align="stretch" style={styles.actions}>

@@ -58,7 +58,6 @@ export function CustomerPickerScreen(): ReactElement {
       <List
         isTypeAhead
         data={rows}
-        keyExtractor={customer => customer.id}
         renderItem={({item}) => (
           <CustomerCard customer={item} onSelect={selectCustomer} />
         )}

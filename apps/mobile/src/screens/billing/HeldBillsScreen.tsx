@@ -49,7 +49,6 @@ export function HeldBillsScreen({
         }}
         renderItem={({item: row}) => (
           <SwipeActions
-            rowId={row.id}
             actions={[
               {
                 label: t('discard.confirm'),

@@ -4,7 +4,6 @@ import {
 } from '@counterfoil/client/features/cart';
 import {useAppSelector} from '@counterfoil/client/store';
 import type {PricedLine} from '@counterfoil/domain/cart';
-import type {FlashListRef} from '@shopify/flash-list';
 import {
   memo,
   useDeferredValue,
@@ -13,6 +12,7 @@ import {
   type ReactElement,
 } from 'react';
 import {useTranslation} from 'react-i18next';
+import type {FlatList} from 'react-native';
 import {List, type EmptyStateProps} from '../../../components';
 import {useAppNavigation} from '../../../navigation';
 import {CartFooter} from './CartFooter';
@@ -53,10 +53,10 @@ const LineList = memo(function LineList({
   lines,
   onEditLine,
 }: CartLinesProps & {lines: PricedLine[]}): ReactElement {
-  const list = useRef<FlashListRef<PricedLine>>(null);
+  const list = useRef<FlatList<PricedLine>>(null);
   const newestLineId = lines[0]?.id;
   useEffect(() => {
-    list.current?.scrollToTop();
+    list.current?.scrollToOffset({offset: 0, animated: false});
   }, [newestLineId]);
 
   return (

@@ -6,13 +6,13 @@ import {
 import {useAppSelector} from '@counterfoil/client/store';
 import {radii, spacing} from '@counterfoil/client/theme';
 import type {Item} from '@counterfoil/domain/schemas';
-import {FlashList} from '@shopify/flash-list';
 import type {ReactElement} from 'react';
-import {useWindowDimensions, View} from 'react-native';
+import {FlatList, useWindowDimensions, View} from 'react-native';
 import {AppText, ChipGroup, Row, Touchable} from '../../../components';
 import {createThemedStyles, getTint} from '../../../context/ThemeContext';
 
 const MIN_TILE_WIDTH = 150;
+const WINDOW_SIZE = 3;
 
 interface TileProps {
   item: Item;
@@ -52,17 +52,24 @@ export function QuickPickTiles({
   const styles = useStyles();
   const {width} = useWindowDimensions();
   const {groups, group, setGroup, items, loadMore} = useQuickPicks();
+  const columnCount = Math.max(1, Math.floor(width / MIN_TILE_WIDTH));
   return (
     <>
       <View style={styles.groups}>
         <ChipGroup options={groups} value={group} onChange={setGroup} />
       </View>
-      <FlashList
-        key={group}
+      <FlatList
+        // FlatList cannot change numColumns while it is mounted.
+        key={`${columnCount} ${group}`}
         data={items}
-        numColumns={Math.max(1, Math.floor(width / MIN_TILE_WIDTH))}
+        numColumns={columnCount}
+        windowSize={WINDOW_SIZE}
         keyExtractor={item => item.id}
-        renderItem={({item}) => <Tile item={item} onSelect={onSelect} />}
+        renderItem={({item}) => (
+          <View style={{width: `${100 / columnCount}%`}}>
+            <Tile item={item} onSelect={onSelect} />
+          </View>
+        )}
         onEndReached={loadMore}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.grid}

@@ -67,7 +67,6 @@ export function SearchResults({
     <List
       isTypeAhead
       data={options}
-      keyExtractor={({item}) => item.id}
       renderItem={({item: option}) => (
         <ResultCard option={option} onPress={() => onSelect(option)} />
       )}
