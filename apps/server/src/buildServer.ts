@@ -32,6 +32,7 @@ import type {SmsGateway} from './sms/SmsGateway';
 
 // Long enough to upload a full push over a slow mobile connection.
 const REQUEST_TIMEOUT_MS = 300_000;
+const SYNC_COMPRESSION_MAX_BYTES = 64 * 1024;
 
 export interface ServerOptions {
   /** A migrated database. The caller closes it after the server. */
@@ -77,6 +78,7 @@ export async function buildServer({
     db: database.db,
     pool: database.pool,
     authKeys: await deriveAuthKeys(settings.jwtSecret),
+    accessTokenCache: new Map(),
     changePublisher: new ChangePublisher(database.db, app.log),
     log: app.log,
   };
@@ -105,6 +107,8 @@ export async function buildServer({
   await app.register(fastifyCompress, {
     encodings: ['gzip'],
     globalDecompression: false,
+    // A zlib stream costs more than compressing a pull of a few bills.
+    syncThreshold: SYNC_COMPRESSION_MAX_BYTES,
   });
   await app.register(fastifyCookie);
   await app.register(fastifySwagger, OPEN_API_OPTIONS);

@@ -3,6 +3,7 @@ import type {FastifyPluginAsyncZod} from 'fastify-type-provider-zod';
 import type {TaskList} from 'graphile-worker';
 import type {Pool} from 'pg';
 import type {AuthKeys} from './auth/keys';
+import type {AccessTokenCache} from './auth/tokens';
 import type {Db} from './database';
 import type {ChangePublisher} from './live/ChangePublisher';
 import type {Mailer} from './mail/Mailer';
@@ -36,6 +37,7 @@ export interface ServerContext {
   smsGateway: SmsGateway | null;
   settings: ServerSettings;
   authKeys: AuthKeys;
+  accessTokenCache: AccessTokenCache;
   changePublisher: ChangePublisher;
   log: FastifyBaseLogger;
 }

@@ -15,6 +15,7 @@ import {
   createTokenError,
   issueCredentials,
   TOKEN_TTL_SECONDS,
+  verifyAccessToken,
   verifyToken,
   type Credentials,
 } from './tokens';
@@ -53,7 +54,7 @@ export async function authenticateToken(
   context: ServerContext,
   accessToken: string | undefined,
 ): Promise<Identity> {
-  const claims = await verifyToken(context, 'accessToken', accessToken);
+  const claims = await verifyAccessToken(context, accessToken);
   const identity = claims && (await findIdentity(context, claims.sid));
   if (!identity) {
     throw createTokenError('accessToken');

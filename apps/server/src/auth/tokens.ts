@@ -1,12 +1,13 @@
 import {randomUUID} from 'node:crypto';
 import type {Member} from '@counterfoil/domain/schemas';
 import {addSeconds} from 'date-fns/addSeconds';
-import {jwtVerify, SignJWT} from 'jose';
+import {jwtVerify, SignJWT, type JWTPayload} from 'jose';
 import type {ServerContext} from '../context';
 import {HttpError} from '../http/errors';
 import type {Session} from './repository';
 
 const ALGORITHM = 'HS256';
+const MAX_CACHED_TOKEN_COUNT = 10_000;
 
 export const TOKEN_TTL_SECONDS = {
   accessToken: 15 * 60,
@@ -18,6 +19,11 @@ interface ClaimsByKind {
   accessToken: {sid: string; role?: Member['role']; storeId?: string};
   refreshToken: {sid: string; generation: number};
 }
+
+type VerifiedClaims<Kind extends TokenKind> = ClaimsByKind[Kind] & JWTPayload;
+
+/** The claims of the access tokens that this instance has verified, by token. */
+export type AccessTokenCache = Map<string, VerifiedClaims<'accessToken'>>;
 
 export interface Credentials {
   accessToken: string;
@@ -74,7 +80,7 @@ export async function verifyToken<Kind extends TokenKind>(
   {authKeys, clock}: ServerContext,
   kind: Kind,
   token = '',
-): Promise<ClaimsByKind[Kind] | null> {
+): Promise<VerifiedClaims<Kind> | null> {
   try {
     const {payload} = await jwtVerify<ClaimsByKind[Kind]>(
       token,
@@ -88,4 +94,24 @@ export async function verifyToken<Kind extends TokenKind>(
   } catch {
     return null;
   }
+}
+
+/** Like verifyToken, but checks a token's signature only once, because that costs a tenth of a push. */
+export async function verifyAccessToken(
+  context: ServerContext,
+  token = '',
+): Promise<VerifiedClaims<'accessToken'> | null> {
+  const {accessTokenCache, clock} = context;
+  const cached = accessTokenCache.get(token);
+  if (cached?.exp && clock.now().getTime() < cached.exp * 1000) {
+    return cached;
+  }
+  const claims = await verifyToken(context, 'accessToken', token);
+  if (claims) {
+    if (accessTokenCache.size >= MAX_CACHED_TOKEN_COUNT) {
+      accessTokenCache.clear();
+    }
+    accessTokenCache.set(token, claims);
+  }
+  return claims;
 }

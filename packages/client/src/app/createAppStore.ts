@@ -3,7 +3,7 @@ import {v7 as createUuid} from 'uuid';
 import {languageChanged} from '../features/preferences/preferencesSlice';
 import {endSession, selectEmail, updateMember} from '../features/session';
 import {createI18n, matchLanguage} from '../locales';
-import type {BaseClientServices, Clock} from '../platform';
+import type {BaseClientServices} from '../platform';
 import {api} from '../services';
 import {Authenticator} from '../services/Authenticator';
 import {createAuthorizedHttp} from '../services/createAuthorizedHttp';
@@ -13,16 +13,9 @@ import type {AppDispatch, AppStore, ThunkContext} from '../store';
 import {rootReducer} from '../store/rootReducer';
 import {SyncLoop} from '../sync/SyncLoop';
 import {AFTER_SYNC_TASKS} from './afterSyncTasks';
+import {systemClock} from './systemClock';
 
 type StoreApi = Pick<AppStore, 'dispatch' | 'getState'>;
-
-const systemClock: Clock = {
-  now: () => Date.now(),
-  setTimer(callback, delayMs) {
-    const timer = setTimeout(callback, delayMs);
-    return () => clearTimeout(timer);
-  },
-};
 
 function createThunkContext(
   services: BaseClientServices,

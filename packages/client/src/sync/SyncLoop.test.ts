@@ -96,6 +96,24 @@ describe('a sync starts', () => {
     expect(getLocalStockQty(device, item)).toBe('7');
   });
 
+  it('every 2 s once store:changed has come 10 times in a burst', async () => {
+    const device = await createOnlineClient();
+    const [item] = device.items;
+    const otherDevice = await addReadyClient(device, {
+      services: {clock: new VirtualClock()},
+    });
+    await countPullsDuring(device, 20_000);
+
+    for (let count = 0; count < 13; count += 1) {
+      await otherDevice.dispatch(sellItem(item, '1'));
+      await waitForMicrotasks();
+    }
+
+    expect(getLocalStockQty(device, item)).toBe('0');
+    expect(await countPullsDuring(device, 2000)).toBe(1);
+    expect(getLocalStockQty(device, item)).toBe('-3');
+  });
+
   it('from the background task, without timers or a socket', async () => {
     const device = await createOfflineClient();
     const bill = await device.dispatch(sellItem(device.items[0]));

@@ -3,6 +3,7 @@ import type {Clock, CrashReporter, Unsubscribe} from '../platform';
 import {redactError, toApiError} from '../services';
 import {selectIsWriter, type AppStore, type AppThunk} from '../store';
 import {createLiveQueryRefresher} from './createLiveQueryRefresher';
+import {limitEventSyncs} from './limitEventSyncs';
 import {synchronize} from './synchronize';
 import {syncCompleted, syncFailed, syncStarted} from './syncSlice';
 
@@ -21,6 +22,7 @@ interface SyncLoopOptions {
 /** Runs one sync at a time and schedules the next. */
 export class SyncLoop {
   private readonly refreshLiveQueries: () => Promise<void>;
+  private readonly requestEventSync: () => void;
   private isStarted = false;
   private failureCount = 0;
   private hasRefreshedSinceSync = false;
@@ -32,6 +34,11 @@ export class SyncLoop {
       options.store.dispatch,
       options.clock,
     );
+    this.requestEventSync = limitEventSyncs(() => {
+      if (this.isStarted && this.failureCount === 0) {
+        void this.queueSync();
+      }
+    }, options.clock);
   }
 
   /** Resolves to whether a sync that started after the call succeeded. It never rejects. */
@@ -54,9 +61,7 @@ export class SyncLoop {
   handleStoreChanged(): void {
     this.hasRefreshedSinceSync = true;
     void this.refreshLiveQueries();
-    if (this.failureCount === 0) {
-      void this.queueSync();
-    }
+    this.requestEventSync();
   }
 
   start(): void {

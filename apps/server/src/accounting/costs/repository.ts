@@ -5,7 +5,7 @@ import type {
 } from '@counterfoil/domain/accounting';
 import type {IsoDate} from '@counterfoil/domain/dates';
 import type {Decimal} from '@counterfoil/domain/money';
-import {formatBulkInsert, prepareStatement} from '../../database';
+import {formatBulkInsert, prepareStatement, STORE_ID} from '../../database';
 
 declare module '../../database/tables' {
   interface Tables {
@@ -38,14 +38,14 @@ export interface MovementRow extends ItemMovement {
 export const dequeueStaleItems = prepareStatement<StaleItem>(`
   WITH entry AS (
     DELETE FROM cost_summary_queue
-    WHERE store_id = $1 AND item_id = ANY(ARRAY(
-      SELECT DISTINCT item_id FROM cost_summary_queue WHERE store_id = $1 ORDER BY item_id LIMIT $2))
+    WHERE store_id = ${STORE_ID} AND item_id = ANY(ARRAY(
+      SELECT DISTINCT item_id FROM cost_summary_queue WHERE store_id = ${STORE_ID} ORDER BY item_id LIMIT $2))
     RETURNING *
   ), stale AS (
     SELECT item_id, min(from_date) AS from_date, bool_or(changes_cost) AS changes_cost FROM entry GROUP BY item_id
   )
   SELECT item_id, earlier_position,
-    (SELECT cost FROM item WHERE store_id = $1 AND id = item_id) AS list_cost,
+    (SELECT cost FROM item WHERE store_id = ${STORE_ID} AND id = item_id) AS list_cost,
     CASE WHEN earlier_position IS NULL THEN '-infinity' ELSE from_date END AS from_date
   FROM stale LEFT JOIN LATERAL (
     SELECT is_cost_estimated, json_build_object(
@@ -55,7 +55,7 @@ export const dequeueStaleItems = prepareStatement<StaleItem>(`
       'adjustmentValue', adjustment_value::text, 'soldQty', sold_qty::text,
       'salesAmount', sales_amount::text, 'costOfSales', cost_of_sales::text) AS earlier_position
     FROM item_cost_summary
-    WHERE store_id = $1 AND item_id = stale.item_id AND date < from_date
+    WHERE store_id = ${STORE_ID} AND item_id = stale.item_id AND date < from_date
     ORDER BY date DESC LIMIT 1
   ) AS earlier ON NOT (is_cost_estimated AND changes_cost)`);
 
@@ -67,7 +67,7 @@ const ADJUSTMENTS = `
     sum(delta) AS qty, sum(round(delta * cost, 2)) FILTER (WHERE delta > 0) AS cost,
     0 AS sales_amount, true AS is_stocked, NULL::json AS purchase
   FROM stock_move
-  WHERE store_id = $1 AND item_id = stale.item_id AND reason = 'adjust' AND business_date >= from_date
+  WHERE store_id = ${STORE_ID} AND item_id = stale.item_id AND reason = 'adjust' AND business_date >= from_date
   GROUP BY 1, 2, delta > 0 AND cost IS NOT NULL`;
 
 const PURCHASES = `
@@ -76,15 +76,15 @@ const PURCHASES = `
     NULL, 0,
     EXISTS (
       SELECT FROM stock_move
-      WHERE store_id = $1 AND item_id = stale.item_id AND business_date = date
+      WHERE store_id = ${STORE_ID} AND item_id = stale.item_id AND business_date = date
         AND reason IN ('purchase', 'return') AND ref_id = purchase_id::text),
     json_build_object(
       'kind', CASE kind WHEN 'purchase' THEN kind ELSE 'purchaseReturn' END,
       'subtotal', sum(line_total - tax_amount)::text, 'taxTotal', sum(tax_amount)::text,
       'total', sum(line_total)::text, 'hasInputCredit', has_input_credit)
   FROM purchase_line AS line
-    JOIN purchase ON purchase.store_id = $1 AND purchase.id = purchase_id
-  WHERE line.store_id = $1 AND line.item_id = stale.item_id AND date >= from_date
+    JOIN purchase ON purchase.store_id = ${STORE_ID} AND purchase.id = purchase_id
+  WHERE line.store_id = ${STORE_ID} AND line.item_id = stale.item_id AND date >= from_date
   GROUP BY date, kind, has_input_credit, 6`;
 
 const SALES = `
@@ -93,7 +93,7 @@ const SALES = `
     LATERAL (SELECT CASE WHEN is_return THEN -1 ELSE 1 END AS sign) AS direction,
     LATERAL (VALUES (true, stocked_qty, line_total - tax_amount), (false, qty - stocked_qty, 0))
       AS part (is_stocked, qty, amount)
-  WHERE store_id = $1 AND item_id = stale.item_id AND grain = 'day' AND period_start >= from_date
+  WHERE store_id = ${STORE_ID} AND item_id = stale.item_id AND grain = 'day' AND period_start >= from_date
     AND (part.qty <> 0 OR part.amount <> 0)
   GROUP BY period_start, part.is_stocked`;
 
@@ -117,7 +117,7 @@ function formatItemDayWrite(write: string, sign: 1 | -1): string {
 export const deleteItemDays = prepareStatement(
   formatItemDayWrite(
     `DELETE FROM item_cost_summary AS summary USING ${STALE_ITEMS}
-    WHERE store_id = $1 AND summary.item_id = ANY($2) AND summary.item_id = stale.item_id AND date >= from_date`,
+    WHERE store_id = ${STORE_ID} AND summary.item_id = ANY($2) AND summary.item_id = stale.item_id AND date >= from_date`,
     -1,
   ),
 );

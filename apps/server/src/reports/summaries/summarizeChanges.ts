@@ -1,5 +1,5 @@
 import {CompiledQuery} from 'kysely';
-import type {Db} from '../../database';
+import {STORE_ID, type Db} from '../../database';
 import {GRAINS} from './periods';
 
 /** Returns an INSERT that groups source by keyColumns and adds each aggregate to its column in table. */
@@ -42,13 +42,13 @@ const CHANGED_DOCUMENTS = `
     SELECT (status = 'completed')::int
       - (received_at <= $2 AND coalesce(cancelled_at > $2, status = 'completed'))::int AS sign
   ) AS change
-  WHERE store_id = $1 AND changed_at > $2 AND sign <> 0
+  WHERE store_id = ${STORE_ID} AND changed_at > $2 AND sign <> 0
   UNION ALL
   SELECT id, true, 1, business_date, counter_id, shift_id, subtotal, tax_total, grand_total, refunds, supply.*
   FROM credit_note, LATERAL (
-    SELECT ${BILL_SUPPLY} FROM bill WHERE bill.store_id = $1 AND bill.id = credit_note.bill_id
+    SELECT ${BILL_SUPPLY} FROM bill WHERE bill.store_id = ${STORE_ID} AND bill.id = credit_note.bill_id
   ) AS supply
-  WHERE store_id = $1 AND changed_at > $2`;
+  WHERE store_id = ${STORE_ID} AND changed_at > $2`;
 
 // Equals the domain's calculateLineDiscount.
 const LINE_DISCOUNT = `
@@ -68,11 +68,11 @@ const CHANGED_LINES = `
   FROM document, LATERAL (
     SELECT item_id, qty, pack_size, stock_tracking, tax_percent, tax_amount, line_total, ${LINE_DISCOUNT} AS discount
     FROM bill_line
-    WHERE NOT is_return AND store_id = $1 AND bill_id = document.id
+    WHERE NOT is_return AND store_id = ${STORE_ID} AND bill_id = document.id
     UNION ALL
     SELECT item_id, qty, pack_size, stock_tracking, tax_percent, tax_amount, line_total, 0
     FROM credit_note_line
-    WHERE is_return AND store_id = $1 AND credit_note_id = document.id
+    WHERE is_return AND store_id = ${STORE_ID} AND credit_note_id = document.id
   ) AS document_line`;
 
 const PAYMENTS_BY_MODE = `LATERAL (
@@ -140,8 +140,8 @@ const SUMMARIZE_CHANGES = `
     line AS (${CHANGED_LINES}),
     ${ACCUMULATIONS.map((text, index) => `accumulation_${index} AS (${text})`).join(', ')}
   UPDATE summary_watermark
-  SET summarized_through = (SELECT changed_at FROM store_clock WHERE store_id = $1)
-  WHERE store_id = $1`;
+  SET summarized_through = (SELECT changed_at FROM store_clock WHERE store_id = ${STORE_ID})
+  WHERE store_id = ${STORE_ID}`;
 
 /** Adds the documents that changed after watermark to every summary. The caller holds the watermark's row lock. */
 export async function summarizeChanges(

@@ -106,7 +106,7 @@ function parseBill(
     moveRows,
     bill.status === 'cancelled' ? ['sale', 'cancel'] : ['sale'],
   );
-  return {...bill, lines, moves};
+  return {lines, moves, ...bill};
 }
 
 function requireOwner(role: Role, subject: string): void {
