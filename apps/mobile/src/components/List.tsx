@@ -87,6 +87,9 @@ export function List<Row>({
       {...(isTypeAhead && TYPE_AHEAD_PROPS)}
       data={data}
       keyboardShouldPersistTaps="handled"
+      onEndReachedThreshold={1}
+      // Android's default detaches off-screen rows, which takes the focus from an input in one.
+      removeClippedSubviews={false}
       keyboardDismissMode="on-drag"
       contentContainerStyle={styles.content}
       ItemSeparatorComponent={RowSeparator}

@@ -71,6 +71,7 @@ export function QuickPickTiles({
           </View>
         )}
         onEndReached={loadMore}
+        onEndReachedThreshold={1}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.grid}
       />
