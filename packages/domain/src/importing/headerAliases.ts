@@ -58,7 +58,7 @@ export function normalizeHeader(header: string): string {
   return header
     .toLowerCase()
     .replace(
-      /\[[^[\]]*\]|\((?!product\.metafields)[^()]*\)|[^a-z0-9\u0900-\u0DFF]/g,
+      /\[[^[\]]*\]|\((?!product\.metafields)[^()]*\)|[^\p{L}\p{M}\p{N}]/gu,
       '',
     );
 }
