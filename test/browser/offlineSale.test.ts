@@ -33,13 +33,11 @@ function generateCatalog() {
 }
 
 async function importCatalog(page) {
-  await page
-    .locator('input[type=file]')
-    .setInputFiles({
-      name: 'catalog.csv',
-      mimeType: 'text/csv',
-      buffer: Buffer.from(generateCatalog()),
-    });
+  await page.locator('input[type=file]').setInputFiles({
+    name: 'catalog.csv',
+    mimeType: 'text/csv',
+    buffer: Buffer.from(generateCatalog()),
+  });
   await page.getByText('Before you import').waitFor();
   await page.getByLabel('Default tax rate').selectOption('5%');
   await page.getByRole('button', {name: 'Import 5,000 rows'}).click();
