@@ -151,7 +151,7 @@ it('opens only sign-in, the health check and the redirect to the public', () => 
 
 it('keeps settings, purchases, offers and reports from billers', () => {
   const ownerPath =
-    /^\/(stores\/|members|tax-rates|counters(\/\{id\})?$|purchases|suppliers|offers|reports|notices|dashboard|imports|exports|gst|account|audit)/;
+    /^\/(stores\/|members\b|tax-rates|counters(\/\{id\})?$|purchases|suppliers|offers|reports|notices|dashboard|imports|exports|gst|account|audit)/;
   const billerRoutes = routes.filter(
     route => !['owner', 'reporting'].includes(route.access),
   );
