@@ -3,6 +3,7 @@ import {getLocalDate} from '@counterfoil/domain/dates';
 import {addDecimals} from '@counterfoil/domain/money';
 import type {BillInput, ShiftEntry} from '@counterfoil/domain/schemas';
 import {summarizeShift} from '@counterfoil/domain/shifts';
+import {groupBy} from '../../apps/server/src/database';
 import {pushRows, type DemoShop} from './DemoShop';
 
 const OPENING_CASH = '1000';
@@ -53,19 +54,17 @@ export async function seedShifts(
   shop: DemoShop,
   bills: BillInput[],
 ): Promise<void> {
-  const shiftIdsByDate: Record<string, string> = {};
-  for (const bill of bills) {
-    const date = getLocalDate(bill.createdAt, shop.store.timeZone);
-    bill.shiftId = shiftIdsByDate[date] ??= randomUUID();
+  const billsByDate = groupBy(bills, bill =>
+    getLocalDate(bill.createdAt, shop.store.timeZone),
+  );
+  const shiftEntries: ShiftEntry[] = [];
+  for (const shiftBills of billsByDate.values()) {
+    const shiftId = randomUUID();
+    for (const bill of shiftBills) {
+      bill.shiftId = shiftId;
+    }
+    shiftEntries.push(...createShiftEntries(shop, shiftId, shiftBills));
   }
   await shop.api.patch(`/stores/${shop.store.id}`, {shiftsEnabled: true});
-  await pushRows(shop, {
-    shiftEntries: Object.values(shiftIdsByDate).flatMap(shiftId =>
-      createShiftEntries(
-        shop,
-        shiftId,
-        bills.filter(bill => bill.shiftId === shiftId),
-      ),
-    ),
-  });
+  await pushRows(shop, {shiftEntries});
 }

@@ -2,7 +2,7 @@ import {
   parseCustomerRow,
   type CustomerRowValues,
 } from '@counterfoil/domain/importing';
-import {isEqualDecimal} from '@counterfoil/domain/money';
+import {isEqualDecimal, isZero} from '@counterfoil/domain/money';
 import type {CustomerEntry, CustomerInput} from '@counterfoil/domain/schemas';
 import {v7 as createId} from 'uuid';
 import {findChangedFields} from '../audit/compareValues';
@@ -55,13 +55,11 @@ export const customerImporter: Importer<CustomerRowValues> = {
 
   async calculateChanges(scope, rows) {
     const {db, storeId, now} = scope;
+    const storedIds = getStoredIds(rows);
     const storedCustomers = indexById(
-      await findCustomers(db, storeId, getStoredIds(rows)),
+      await findCustomers(db, storeId, storedIds),
     );
-    const idsWithEntries = await findCustomerIdsWithEntries(
-      scope,
-      getStoredIds(rows),
-    );
+    const idsWithEntries = await findCustomerIdsWithEntries(scope, storedIds);
     const customers: CustomerInput[] = [];
     const entries: CustomerEntry[] = [];
 
@@ -92,7 +90,7 @@ export const customerImporter: Importer<CustomerRowValues> = {
         if (
           stored?.visitCount ||
           idsWithEntries.has(row.id) ||
-          !isEqualDecimal(balance, '0')
+          !isZero(balance)
         ) {
           row.issues.push({
             code: 'balanceKept',
