@@ -1,5 +1,4 @@
 import {randomUUID} from 'node:crypto';
-import pg from 'pg';
 import {expect, it, onTestFinished, vi} from 'vitest';
 import {buildSale, buildSalesPush} from '../support/builders';
 import {FakeSmsGateway} from '../support/FakeSmsGateway';
@@ -7,6 +6,7 @@ import {
   connectSocket,
   createEmail,
   createTestStore,
+  holdLock,
   createUserClient,
   FakeClock,
   queryDatabase,
@@ -29,25 +29,6 @@ function startAfterLeasesExpire({databaseUrl}, options = {}) {
   const clock = new FakeClock();
   clock.advanceBy(3 * 60_000);
   return closeAfterTest(startTestServer({databaseUrl, clock, ...options}));
-}
-
-/** Runs lockStatement in a transaction that stays open until release is called. */
-async function holdLock({databaseUrl}, lockStatement) {
-  const client = new pg.Client(databaseUrl);
-  await client.connect();
-  await client.query(`BEGIN; ${lockStatement}`);
-  return {
-    waitForBlockedPid: () =>
-      waitUntil(async () => {
-        const [blocked] = await queryDatabase(
-          databaseUrl,
-          'SELECT pid FROM pg_stat_activity WHERE $1 = ANY(pg_blocking_pids(pid))',
-          [client.processID],
-        );
-        return blocked?.pid;
-      }),
-    release: () => client.end(),
-  };
 }
 
 /** Pushes sales from several counters until stop is called. */

@@ -6,7 +6,7 @@ import fastify, {LogController, type FastifyInstance} from 'fastify';
 import {serializerCompiler, validatorCompiler} from 'fastify-type-provider-zod';
 import {deriveAuthKeys} from './auth/keys';
 import type {Clock, ServerContext, ServerSettings} from './context';
-import type {Database} from './database';
+import {KeyedQueue, type Database} from './database';
 import {JOB_FACTORIES, ROUTE_PLUGINS} from './features';
 import {enforceAccessRules} from './http/access';
 import {checkBodyShape} from './http/bodyShape';
@@ -79,6 +79,7 @@ export async function buildServer({
     pool: database.pool,
     authKeys: await deriveAuthKeys(settings.jwtSecret),
     accessTokenCache: new Map(),
+    storeWriteQueue: new KeyedQueue(),
     changePublisher: new ChangePublisher(database.db, app.log),
     log: app.log,
   };

@@ -4,7 +4,7 @@ import type {TaskList} from 'graphile-worker';
 import type {Pool} from 'pg';
 import type {AuthKeys} from './auth/keys';
 import type {AccessTokenCache} from './auth/tokens';
-import type {Db} from './database';
+import type {Db, KeyedQueue} from './database';
 import type {ChangePublisher} from './live/ChangePublisher';
 import type {Mailer} from './mail/Mailer';
 import type {SmsLimits} from './sms/limits';
@@ -38,6 +38,8 @@ export interface ServerContext {
   settings: ServerSettings;
   authKeys: AuthKeys;
   accessTokenCache: AccessTokenCache;
+  /** A store's writes wait here, and not on its lock, so that one busy store cannot take every pool connection. */
+  storeWriteQueue: KeyedQueue;
   changePublisher: ChangePublisher;
   log: FastifyBaseLogger;
 }

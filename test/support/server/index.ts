@@ -2,6 +2,7 @@ export * from './accounts';
 export * from './backups';
 export * from './FakeClock';
 export * from './FakeMailer';
+export * from './holdLock';
 export * from './httpClient';
 export * from './records';
 export * from './sockets';

@@ -1,5 +1,6 @@
 import {parseBillNumber} from '@counterfoil/domain/billing';
 import {MAX_DOCUMENT_SEQUENCE} from '@counterfoil/domain/schemas';
+import type {Counter} from '@counterfoil/domain/schemas';
 import type {ServerContext} from '../context';
 import {
   formatKeyCondition,
@@ -10,10 +11,9 @@ import {
   type StoreTransaction,
   type WriteStep,
 } from '../database';
-import type {Actor} from '../http';
 
 // Counter.lastSeenAt is written at most once per this interval.
-const LAST_SEEN_PRECISION = "interval '1 minute'";
+const LAST_SEEN_PRECISION_MS = 60_000;
 
 type NumberedDocument = {counterId: string} & (
   {billNo: string} | {noteNo: string}
@@ -31,7 +31,7 @@ export const formatIssuedNumberWrite: WriteStep = rowsParameter => `
   ), seen_counter AS (
     UPDATE counter SET last_seen_at = ${NOW}
     WHERE store_id = ${STORE_ID} AND id = ANY(ARRAY(SELECT counter_id FROM issued))
-      AND COALESCE(last_seen_at < ${NOW} - ${LAST_SEEN_PRECISION}, true)
+      AND COALESCE(last_seen_at < ${NOW} - interval '${LAST_SEEN_PRECISION_MS} ms', true)
   ), updated_series AS (
     UPDATE counter_series AS series SET
       next_bill_seq = GREATEST(series.next_bill_seq, issued.next_bill_seq),
@@ -42,11 +42,9 @@ export const formatIssuedNumberWrite: WriteStep = rowsParameter => `
 
 const raiseSequences = prepareCombinedWrite({numbers: formatIssuedNumberWrite});
 
-const markClaimedCounterSeen = prepareStatement(`
-  UPDATE counter SET last_seen_at = $3
-  WHERE store_id = $1 AND last_seen_at < $3::timestamptz - ${LAST_SEEN_PRECISION} AND id = (
-    SELECT counter_id FROM counter_series
-    WHERE store_id = $1 AND installation_id = $2 ORDER BY claimed_at DESC LIMIT 1)`);
+const updateLastSeen = prepareStatement(
+  'UPDATE counter SET last_seen_at = $3 WHERE store_id = $1 AND id = $2',
+);
 
 export function describeIssuedNumber(document: NumberedDocument): object {
   const isBill = 'billNo' in document;
@@ -69,12 +67,16 @@ export async function recordIssuedNumbers(
   });
 }
 
-/** Marks the counter that the actor's installation claimed last as seen. */
-export async function recordInstallationSync(
+/** Sets counter.lastSeenAt to now, also in the database, unless it is recent. */
+export async function markCounterSeen(
   {db, clock}: ServerContext,
-  {storeId, installationId}: Actor,
+  storeId: string,
+  counter: Counter,
 ): Promise<void> {
-  if (installationId) {
-    await markClaimedCounterSeen(db, [storeId, installationId, clock.now()]);
+  const now = clock.now();
+  const ageMs = now.getTime() - new Date(counter.lastSeenAt ?? 0).getTime();
+  if (ageMs > LAST_SEEN_PRECISION_MS) {
+    counter.lastSeenAt = now.toISOString();
+    await updateLastSeen(db, [storeId, counter.id, counter.lastSeenAt]);
   }
 }

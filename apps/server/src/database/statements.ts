@@ -41,6 +41,20 @@ export function prepareStatement<Result = never>(
   };
 }
 
+/**
+ * Like prepareStatement, for a query of at most one row. The row arrives as one JSON value, which
+ * pg reads faster than many columns, so the query must select the API's names and forms.
+ */
+export function prepareJsonQuery<Result>(
+  text: string,
+): (db: Db, parameters: unknown[]) => Promise<Result | undefined> {
+  const execute = prepareStatement<{value: Result}>(
+    `SELECT ${formatJsonObject(text)} AS value`,
+  );
+  return async (db, parameters) =>
+    (await execute(db, parameters))[0]?.value ?? undefined;
+}
+
 function toColumnName(field: string): string {
   return field.replace(/[A-Z]/g, letter => `_${letter.toLowerCase()}`);
 }
@@ -60,6 +74,11 @@ export function formatJsonFields(columnTypes: ColumnTypes): string {
         `${formatJsonValue(toColumnName(field), type)} AS "${field}"`,
     )
     .join(', ');
+}
+
+/** Returns a subquery that selects the only row of query as a JSON object. */
+export function formatJsonObject(query: string): string {
+  return `(SELECT to_json(element) FROM (${query}) AS element)`;
 }
 
 /** Returns a subquery that selects the rows of query, in order, as one JSON array. */

@@ -12,6 +12,7 @@ import {
 } from '../../../../test/support/server';
 import {applyParsedPush} from '../sync/push/applyPush';
 import {parsePush} from '../sync/push/parsePush';
+import {KeyedQueue} from './KeyedQueue';
 import {writeToStore} from './storeTransaction';
 
 const server = await startTestServer();
@@ -19,7 +20,11 @@ afterAll(() => server.close());
 const {owner, counter, taxRate} = await createTestStore(server);
 
 function writeAsOwner(write, {member} = owner) {
-  const context = {...server, changePublisher: {publishStoreChange() {}}};
+  const context = {
+    ...server,
+    storeWriteQueue: new KeyedQueue(),
+    changePublisher: {publishStoreChange() {}},
+  };
   return writeToStore(context, member, write);
 }
 

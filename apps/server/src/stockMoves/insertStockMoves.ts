@@ -5,8 +5,11 @@ import {
   CHANGED_AT,
   formatBulkInsert,
   formatKeyCondition,
+  groupBy,
+  indexById,
   prepareCombinedWrite,
   STORE_ID,
+  type RowsByStep,
   type StoreTransaction,
   type WriteStep,
 } from '../database';
@@ -32,40 +35,67 @@ const STOCK_MOVE_COLUMNS = {
   countedQty: 'numeric',
 } satisfies Record<keyof DatedStockMove, string>;
 
-/** Takes the result of clampMoveTimes, with businessDate set. Pass the rows of COUNTED_ITEMS_QUERY to correctCounts. */
-export const formatStockMoveWrite: WriteStep = rowsParameter => `
-  move AS (
-    ${formatBulkInsert('stock_move', STOCK_MOVE_COLUMNS, rowsParameter)}
-    RETURNING item_id, delta, batch_no, expiry_date, at, counted_qty
-  ), batch AS (
-    INSERT INTO item_batch (store_id, item_id, batch_no, expiry_date, qty)
-    SELECT $1, item_id, batch_no, min(expiry_date), trim_scale(sum(delta))
-    FROM move WHERE batch_no IS NOT NULL GROUP BY item_id, batch_no
-    ON CONFLICT (store_id, item_id, batch_no) DO UPDATE SET
-      qty = trim_scale(item_batch.qty + excluded.qty),
-      -- A batch number that is reused after its stock ran out takes the new expiry date.
-      expiry_date = CASE WHEN item_batch.qty <= 0 AND excluded.qty > 0
-        THEN COALESCE(excluded.expiry_date, item_batch.expiry_date)
-        ELSE COALESCE(item_batch.expiry_date, excluded.expiry_date) END
-  ), updated_item AS (
-    UPDATE item SET stock_qty = trim_scale(stock_qty + total.delta), changed_at = ${CHANGED_AT},
-      counted_at = GREATEST(item.counted_at, total.counted_at)
-    FROM (
-      SELECT item_id, sum(delta) AS delta, min(at) AS first_move_at,
-        max(at) FILTER (WHERE counted_qty IS NOT NULL) AS counted_at
-      FROM move WHERE ${formatKeyCondition('item_id')} GROUP BY item_id
-    ) AS total
-    WHERE item.store_id = ${STORE_ID} AND item.id = total.item_id
-    RETURNING item_id, first_move_at, first_move_at <= item.counted_at AS precedes_count
-  )`;
+/** Both steps take rows from listStockMoveRows. */
+export const STOCK_MOVE_STEPS = {
+  moves: rowsParameter => `
+    move AS (
+      ${formatBulkInsert('stock_move', STOCK_MOVE_COLUMNS, rowsParameter)}
+      RETURNING item_id, delta, at, counted_qty
+    ), updated_item AS (
+      UPDATE item SET stock_qty = trim_scale(stock_qty + total.delta), changed_at = ${CHANGED_AT},
+        counted_at = GREATEST(item.counted_at, total.counted_at)
+      FROM (
+        SELECT item_id, sum(delta) AS delta, max(at) FILTER (WHERE counted_qty IS NOT NULL) AS counted_at
+        FROM move WHERE ${formatKeyCondition('item_id')} GROUP BY item_id
+      ) AS total
+      WHERE item.store_id = ${STORE_ID} AND item.id = total.item_id
+      RETURNING item.id, item.counted_at
+    )`,
+  batchMoves: rowsParameter => `
+    batch AS (
+      INSERT INTO item_batch (store_id, item_id, batch_no, expiry_date, qty)
+      SELECT $1, "itemId", "batchNo", min("expiryDate"), trim_scale(sum(delta))
+      FROM jsonb_to_recordset(${rowsParameter}) AS move ("itemId" uuid, "batchNo" text, "expiryDate" date, delta numeric)
+      GROUP BY "itemId", "batchNo"
+      ON CONFLICT (store_id, item_id, batch_no) DO UPDATE SET
+        qty = trim_scale(item_batch.qty + excluded.qty),
+        -- A batch number that is reused after its stock ran out takes the new expiry date.
+        expiry_date = CASE WHEN item_batch.qty <= 0 AND excluded.qty > 0
+          THEN COALESCE(excluded.expiry_date, item_batch.expiry_date)
+          ELSE COALESCE(item_batch.expiry_date, excluded.expiry_date) END
+    )`,
+} satisfies Record<string, WriteStep>;
 
-export const COUNTED_ITEMS_QUERY =
-  'SELECT item_id, first_move_at FROM updated_item WHERE precedes_count';
+/** Takes the result of clampMoveTimes, with businessDate set. */
+export function listStockMoveRows(
+  moves: readonly DatedStockMove[],
+): RowsByStep<keyof typeof STOCK_MOVE_STEPS> {
+  return {moves, batchMoves: moves.filter(move => move.batchNo)};
+}
+
+/** Returns the items for correctCounts: those with a move that is not later than their latest count. */
+export function findCountedItems(
+  items: ReadonlyMap<string, {countedAt: string | null}>,
+  moves: readonly StockMove[],
+): CountedItem[] {
+  const earlyMoves = moves.filter(
+    ({itemId, at}) => at <= (items.get(itemId)?.countedAt ?? ''),
+  );
+  return Array.from(
+    groupBy(earlyMoves, move => move.itemId),
+    ([itemId, itemMoves]) => ({
+      itemId,
+      firstMoveAt: itemMoves
+        .map(move => move.at)
+        .reduce((first, at) => (at < first ? at : first)),
+    }),
+  );
+}
 
 const applyMoves = prepareCombinedWrite<
-  'moves',
-  CountedItem & {precedesCount: boolean | null}
->({moves: formatStockMoveWrite}, 'SELECT * FROM updated_item');
+  keyof typeof STOCK_MOVE_STEPS,
+  {id: string; countedAt: string | null}
+>(STOCK_MOVE_STEPS, 'SELECT * FROM updated_item');
 
 /**
  * Inserts new moves and updates stockQty and batch quantities in one statement.
@@ -83,16 +113,13 @@ export async function insertStockMoves(
       ? move
       : {...move, businessDate: getBusinessDate(transaction, move.at)},
   );
-  const items = await applyMoves(transaction, {moves: rows});
+  const items = await applyMoves(transaction, listStockMoveRows(rows));
   if (items.length !== new Set(moves.map(move => move.itemId)).size) {
     throw new Error(
       `moves refer to an itemId that is not in store ${transaction.storeId}`,
     );
   }
-  await correctCounts(
-    transaction,
-    items.filter(item => item.precedesCount),
-  );
+  await correctCounts(transaction, findCountedItems(indexById(items), rows));
 }
 
 /** Keeps each count true after moves that are not later than it have been inserted. */

@@ -1,6 +1,40 @@
 import type {Store} from '@counterfoil/domain/schemas';
 import type {ServerContext} from '../context';
-import {toJsonb, type Db, type StoreRow} from '../database';
+import {
+  formatJsonFields,
+  formatJsonObject,
+  toJsonb,
+  type Db,
+  type StoreRow,
+} from '../database';
+
+const STORE_COLUMNS = {
+  id: 'uuid',
+  name: 'text',
+  taxId: 'text',
+  state: 'text',
+  currency: 'text',
+  timeZone: 'text',
+  smsEnabled: 'boolean',
+  billPrefix: 'text',
+  nextBillSeq: 'integer',
+  address: 'text',
+  phone: 'text',
+  upiId: 'text',
+  registration: 'text',
+  maxBillerDiscountPercent: 'numeric',
+  shiftsEnabled: 'boolean',
+  shopType: 'text',
+  capabilities: 'text[]',
+  scaleLabelLayouts: 'jsonb',
+  lockedThrough: 'date',
+  createdAt: 'timestamptz',
+} satisfies Record<keyof StoreRow, string>;
+
+/** A subquery that selects store $1 as a StoreRow in JSON. */
+export const STORE_JSON = formatJsonObject(
+  `SELECT ${formatJsonFields(STORE_COLUMNS)} FROM store WHERE id = $1`,
+);
 
 export function getStoreRow(db: Db, storeId: string): Promise<StoreRow> {
   return db

@@ -11,6 +11,7 @@ import {pullChanges} from './pull/pullChanges';
 import {applyParsedPush} from './push/applyPush';
 import {checkPushLimits} from './push/checkPushLimits';
 import {parsePush} from './push/parsePush';
+import {findSingleSale, pushSingleSale} from './push/pushSingleSale';
 
 export const syncRoutes: RoutePlugin = async (app, {context}) => {
   // The queries select exactly the documented fields, so thousands of rows need not be validated again.
@@ -31,6 +32,10 @@ export const syncRoutes: RoutePlugin = async (app, {context}) => {
     },
     async ({actor, body}) => {
       const push = parsePush(checkPushLimits(body), actor.role);
+      const sale = findSingleSale(push);
+      if (sale && (await pushSingleSale(context, actor, sale))) {
+        return {acceptedIds: [sale.id], rejected: []};
+      }
       return writeToStore(context, actor, transaction =>
         applyParsedPush(transaction, push),
       );

@@ -1,7 +1,7 @@
 import type {PullQuery, PullResponse} from '@counterfoil/domain/schemas';
 import {z} from 'zod';
 import type {ServerContext} from '../../context';
-import {recordInstallationSync} from '../../counters/activity';
+import {markCounterSeen} from '../../counters/activity';
 import {decodeCursor, encodeCursor, requireFound, type Actor} from '../../http';
 import {attachBatches} from '../../items/repository';
 import {toBill} from '../../sales/billRepository';
@@ -31,31 +31,25 @@ export async function pullChanges(
   const cursor = query.cursor ? decodeCursor(query.cursor, cursorSchema) : null;
   const positions =
     cursor?.positions ?? (await findFirstPositions(db, storeId, query));
-  await recordInstallationSync(context, actor);
-
-  const [row] = await selectPage(db, [storeId, positions, query.billsFrom]);
-  const page = requireFound(row, 'store', storeId);
-  const {
-    changedAt,
-    databaseEpoch,
-    counters,
-    taxRates,
-    noticeCount,
-    items,
-    customers,
-    bills,
-    creditNotes,
-    ...store
-  } = page;
+  const page = requireFound(
+    await selectPage(db, [storeId, positions, query.billsFrom, installationId]),
+    'store',
+    storeId,
+  );
+  const {counters, items, customers, bills, creditNotes} = page;
+  const claimedCounter = counters.find(({id}) => id === page.claimedCounterId);
+  if (claimedCounter) {
+    await markCounterSeen(context, storeId, claimedCounter);
+  }
   // The first page fixes nextSince, so every change up to it is in this pull.
-  const nextSince = cursor?.nextSince ?? changedAt;
+  const nextSince = cursor?.nextSince ?? page.changedAt;
   const nextPositions = findNextPositions(positions, page);
 
   return {
-    store: toStore(context, store),
+    store: toStore(context, page.store),
     member,
     counters,
-    taxRates,
+    taxRates: page.taxRates,
     items: await attachBatches(
       db,
       storeId,
@@ -77,8 +71,8 @@ export async function pullChanges(
       storeId,
       creditNotes.map(({changedAt, ...note}) => note),
     ),
-    noticeCount: role === 'owner' ? noticeCount : 0,
-    databaseEpoch,
+    noticeCount: role === 'owner' ? page.noticeCount : 0,
+    databaseEpoch: page.databaseEpoch,
     nextCursor:
       nextPositions && encodeCursor({nextSince, positions: nextPositions}),
     nextSince,

@@ -8,10 +8,10 @@ import type {
 } from '@counterfoil/domain/schemas';
 import {STORED_CUSTOMER_COLUMNS} from '../../customerRecords/repository';
 import {
-  CHANGED_AT_FORMAT,
+  formatChangedAt,
   formatJsonArray,
   formatJsonFields,
-  prepareStatement,
+  prepareJsonQuery,
   STORE_ID,
   type StoreRow,
 } from '../../database';
@@ -21,15 +21,16 @@ import {
   STORED_BILL_COLUMNS,
 } from '../../sales/billRepository';
 import {STORED_CREDIT_NOTE_COLUMNS} from '../../sales/creditNoteRepository';
+import {STORE_JSON} from '../../stores/repository';
 import {PAGE_SIZES, type Position, type PulledTable} from './positions';
 
-export interface PageRow
-  extends
-    StoreRow,
-    Pick<
-      PullResponse,
-      'counters' | 'taxRates' | 'noticeCount' | 'databaseEpoch'
-    > {
+export interface PageRow extends Pick<
+  PullResponse,
+  'counters' | 'taxRates' | 'noticeCount' | 'databaseEpoch'
+> {
+  store: StoreRow;
+  /** The counter that the installation claimed last. */
+  claimedCounterId: string | null;
   /** The store's clock. The page shows every change up to it, and no later one. */
   changedAt: string;
   items: (Item & Position)[];
@@ -38,7 +39,7 @@ export interface PageRow
   creditNotes: (Omit<CreditNote, 'lines'> & Position)[];
 }
 
-const EXACT_CHANGED_AT = `to_char(changed_at AT TIME ZONE 'UTC', '${CHANGED_AT_FORMAT}') AS "changedAt"`;
+const EXACT_CHANGED_AT = `${formatChangedAt('changed_at')} AS "changedAt"`;
 const IS_RECENT = `created_at >= (SELECT coalesce($3::timestamptz, '-infinity'))`;
 
 // A new cluster changes system_identifier, point-in-time recovery the timeline, and pg_restore the OIDs.
@@ -53,6 +54,10 @@ const DATABASE_EPOCH = `
 const COUNTERS = formatJsonArray(`
   SELECT id, name, code, active, ${formatJsonFields({lastSeenAt: 'timestamptz'})}
   FROM counter WHERE store_id = ${STORE_ID} ORDER BY length(code), code`);
+
+const CLAIMED_COUNTER_ID = `(
+  SELECT counter_id FROM counter_series
+  WHERE store_id = ${STORE_ID} AND installation_id = (SELECT $4) ORDER BY claimed_at DESC LIMIT 1)`;
 
 const TAX_RATES = formatJsonArray(`
   SELECT id, label, percent::text FROM tax_rate WHERE store_id = ${STORE_ID} ORDER BY tax_rate.percent, label`);
@@ -78,16 +83,15 @@ function formatChangedRows(
 }
 
 /**
- * Reads a page of store $1 after the Positions in $2, without documents created before $3.
+ * Reads a page of store $1 for installation $4, after the Positions in $2, without documents created before $3.
  * It is one statement, because each of a store's devices pulls after each of its bills.
  */
-export const selectPage = prepareStatement<PageRow>(`
-  SELECT store.*, ${EXACT_CHANGED_AT}, ${DATABASE_EPOCH} AS database_epoch,
-    ${COUNTERS} AS counters, ${TAX_RATES} AS tax_rates,
-    (SELECT count(*) FROM notice WHERE store_id = ${STORE_ID} AND resolved_at IS NULL) AS notice_count,
+export const selectPage = prepareJsonQuery<PageRow>(`
+  SELECT ${STORE_JSON} AS store, ${EXACT_CHANGED_AT}, ${DATABASE_EPOCH} AS "databaseEpoch",
+    ${COUNTERS} AS counters, ${CLAIMED_COUNTER_ID} AS "claimedCounterId", ${TAX_RATES} AS "taxRates",
+    (SELECT count(*) FROM notice WHERE store_id = ${STORE_ID} AND resolved_at IS NULL) AS "noticeCount",
     ${formatChangedRows('items', 'item', formatJsonFields(STORED_ITEM_COLUMNS))},
     ${formatChangedRows('customers', 'customer', formatJsonFields(STORED_CUSTOMER_COLUMNS))},
     ${formatChangedRows('bills', 'bill', `${formatJsonFields(STORED_BILL_COLUMNS)}, ${BILL_LINES} AS lines`, IS_RECENT)},
     ${formatChangedRows('creditNotes', 'credit_note', formatJsonFields(STORED_CREDIT_NOTE_COLUMNS), IS_RECENT)}
-  FROM store JOIN store_clock ON store_id = id
-  WHERE id = $1`);
+  FROM store_clock WHERE store_id = $1`);

@@ -56,7 +56,7 @@ export async function pushBills(
     },
   );
 
-  await saveBills(transaction, newBills);
+  await saveBills(transaction, references, newBills);
   await addNotices(transaction, flagBills(transaction, references, newBills));
   const refusals = await cancelBills(transaction, references, [
     ...indexById(cancellations).values(),

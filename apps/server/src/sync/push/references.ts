@@ -7,12 +7,14 @@ import type {
 } from '@counterfoil/domain/schemas';
 import {
   formatJsonArray,
+  formatJsonFields,
   indexById,
-  prepareStatement,
+  prepareJsonQuery,
   STORE_ID,
   type Arrival,
   type StoreTransaction,
 } from '../../database';
+import type {Actor} from '../../http';
 import {getBusinessDate} from '../../stores/businessDate';
 import {requireReference, RowError} from './rejections';
 
@@ -33,12 +35,17 @@ interface ReferencedRows {
   /** id is the userId. */
   members: {id: string; role: Role};
   customers: Buyer & {id: string};
-  items: Pick<Item, 'id' | 'active'>;
+  /** countedAt is the time of the item's latest stock count. */
+  items: Pick<Item, 'id' | 'active'> & {countedAt: string | null};
   /** The stored moves whose ids the records use. */
   moves: {id: string};
   /** The stored bills that have a record's id or billNo. */
   bills: {id: string; billNo: string};
 }
+
+export type ReferencedRowLists = {
+  [Table in keyof ReferencedRows]: ReferencedRows[Table][];
+};
 
 export type References = {
   [Table in keyof ReferencedRows]: Map<string, ReferencedRows[Table]>;
@@ -71,40 +78,47 @@ const LOOKUPS: Record<keyof ReferencedRows, string> = {
     'id',
     '$4::uuid[]',
   ),
-  items: formatLookup('item', 'id, active', 'id', '$5::uuid[]'),
+  items: formatLookup(
+    'item',
+    `id, active, ${formatJsonFields({countedAt: 'timestamptz'})}`,
+    'id',
+    '$5::uuid[]',
+  ),
   moves: formatLookup('stock_move', 'id', 'id', '$6::uuid[]'),
   bills: `${formatLookup('bill', 'id, bill_no AS "billNo"', 'id', '$7::uuid[]')}
     UNION ALL ${formatLookup('bill', 'id, bill_no', 'bill_no', '$8::text[]')}`,
 };
 
-const selectReferences = prepareStatement<{
-  [Table in keyof ReferencedRows]: ReferencedRows[Table][];
-}>(
-  `SELECT ${Object.entries(LOOKUPS)
-    .map(([name, query]) => `${formatJsonArray(query)} AS ${name}`)
-    .join(', ')}`,
+/** Selects ReferencedRowLists with the parameters from listReferenceParameters. */
+export const REFERENCE_COLUMNS = Object.entries(LOOKUPS)
+  .map(([name, query]) => `${formatJsonArray(query)} AS ${name}`)
+  .join(', ');
+
+const selectReferences = prepareJsonQuery<ReferencedRowLists>(
+  `SELECT ${REFERENCE_COLUMNS}`,
 );
 
-/** Reads everything that records refer to, in one statement. */
-export async function loadReferences(
-  {db, storeId, actor}: StoreTransaction,
+export function listReferenceParameters(
+  {storeId, userId}: Actor,
   records: readonly CounterRecord[],
-): Promise<References> {
-  const collectKeys = (
-    getKeys: (record: CounterRecord) => string | string[] | null | undefined,
-  ): string[] => [...new Set(records.flatMap(record => getKeys(record) ?? []))];
-  const [found] = await selectReferences(db, [
+): unknown[] {
+  const collectKeys = (keys: (string | null | undefined)[]): unknown[] =>
+    [...new Set(keys)].filter(Boolean);
+  const lines = records.flatMap(record => record.lines ?? []);
+  const moves = records.flatMap(record => record.moves ?? []);
+  return [
     storeId,
-    collectKeys(record => record.counterId),
-    [actor.userId, ...collectKeys(record => record.createdBy)],
-    collectKeys(record => record.customerId),
-    collectKeys(({lines = [], moves = []}) =>
-      [...lines, ...moves].map(row => row.itemId),
-    ),
-    collectKeys(record => record.moves?.map(move => move.id)),
-    collectKeys(record => record.billNo && record.id),
-    collectKeys(record => record.billNo),
-  ]);
+    collectKeys(records.map(record => record.counterId)),
+    collectKeys([userId, ...records.map(record => record.createdBy)]),
+    collectKeys(records.map(record => record.customerId)),
+    collectKeys([...lines, ...moves].map(row => row.itemId)),
+    collectKeys(moves.map(move => move.id)),
+    collectKeys(records.map(record => record.billNo && record.id)),
+    collectKeys(records.map(record => record.billNo)),
+  ];
+}
+
+export function indexReferences(found?: ReferencedRowLists): References {
   return {
     counters: indexById(found?.counters ?? []),
     members: indexById(found?.members ?? []),
@@ -113,6 +127,16 @@ export async function loadReferences(
     moves: indexById(found?.moves ?? []),
     bills: indexById(found?.bills ?? []),
   };
+}
+
+/** Reads everything that records refer to, in one statement. */
+export async function loadReferences(
+  {db, actor}: StoreTransaction,
+  records: readonly CounterRecord[],
+): Promise<References> {
+  return indexReferences(
+    await selectReferences(db, listReferenceParameters(actor, records)),
+  );
 }
 
 /** The last check of a new record. It reserves the move ids against the records that follow in the push. */
