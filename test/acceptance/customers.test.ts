@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {createCreditAccounts} from '../support/creditAccounts';
 import {createGstin} from '../support/months/createDocumentRecorder';
@@ -367,4 +368,45 @@ it("undoes a mistyped payment from the statement's row", async () => {
   expect(entries).toMatchObject([
     {kind: 'refund', paymentMode: 'upi', amount: '5000.00', balance: '500.00'},
   ]);
+});
+
+it('undoes a payment once when another device undid it first', async () => {
+  const {shop, asha, accounts} = await createShop();
+  await accounts.addPayment(1, asha, '200');
+  const {entries} = await shop.owner.get(`/customers/${asha.id}/statement`, {
+    from: accounts.getDate(1),
+    to: accounts.getDate(1),
+  });
+  const phone = await openAsha(shop);
+  await press('Statement');
+  await press(/Payment/);
+  await phone.setOnline(false);
+  await press('Undo this payment');
+  await press('Pay back ₹200');
+  await press('Done');
+  await shop.owner.push({
+    customerEntries: [
+      {
+        id: randomUUID(),
+        createdAt: new Date().toISOString(),
+        customerId: asha.id,
+        kind: 'refund',
+        amount: '200',
+        paymentMode: 'cash',
+        paymentId: entries[0].id,
+      },
+    ],
+  });
+
+  await phone.setOnline(true);
+  await phone.client.syncOnce();
+  await expectLabels('Closing balance: ₹500');
+  await press(/Payment/);
+  await expectText('Payment undone');
+  expect(screen.queryByText('Undo this payment')).toBeNull();
+
+  await press('Done');
+  await phone.setOnline(false);
+  await expectLabels('Balance now: ₹500');
+  expect(screen.queryByText(/Paid back/)).toBeNull();
 });

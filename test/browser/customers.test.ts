@@ -130,6 +130,11 @@ it("undoes a payment from the statement's row", async () => {
   await clickButton(page, 'Undo this payment');
   await clickButton(page, 'Pay back ₹150');
   await expectStoredCustomer({balance: '500.00'});
+
+  await page.keyboard.press('Escape');
+  await page.getByRole('row', {name: /Payment/}).click();
+  const receipt = page.getByRole('dialog', {name: 'Payment undone'});
+  expect(await receipt.innerText()).not.toContain('Undo this payment');
 });
 
 it('sends a reminder by SMS', async () => {

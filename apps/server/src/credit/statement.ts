@@ -30,7 +30,7 @@ import {
 
 declare module '../database/tables' {
   interface Tables {
-    customerLedger: StoreScoped<Omit<LedgerEntry, 'balance'>> & {
+    customerLedger: StoreScoped<Omit<LedgerEntry, 'balance' | 'isUndone'>> & {
       customerId: string;
     };
   }
@@ -109,6 +109,9 @@ function selectEntries(
       'paymentMode',
       'note',
       'amount',
+      sql<boolean>`kind = 'payment' AND EXISTS (
+        SELECT FROM customer_entry WHERE store_id = ${scope.storeId} AND payment_id = customer_ledger.id
+      )`.as('isUndone'),
       sql<Decimal>`${selectOpeningBalance(scope)} + sum(amount) OVER (ORDER BY date, created_at, id)`.as(
         'balance',
       ),

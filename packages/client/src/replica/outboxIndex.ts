@@ -25,10 +25,13 @@ export interface OutboxIndex {
 
 type Sign = 1 | -1;
 
-/** A rejected sale, return or payment still happened; a rejected cancellation or adjustment reverts. */
-export function isReverted({status, kind}: OutboxEntry): boolean {
+/** A rejected sale, return or payment still happened; a rejected cancellation, adjustment or second undo reverts. */
+export function isReverted({status, kind, rejection}: OutboxEntry): boolean {
   return (
-    status === 'rejected' && (kind === 'cancellation' || kind === 'adjustment')
+    status === 'rejected' &&
+    (kind === 'cancellation' ||
+      kind === 'adjustment' ||
+      rejection?.code === 'PAYMENT_UNDONE')
   );
 }
 

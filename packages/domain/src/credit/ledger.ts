@@ -30,6 +30,8 @@ export const ledgerEntrySchema = z.object({
   /** Set for a payment and a refund, which have a receipt. */
   paymentMode: z.enum(SETTLEMENT_MODES).nullish(),
   note: z.string().nullish(),
+  /** True for a payment that the server holds an undo of. */
+  isUndone: z.boolean().optional(),
   /** Positive when the customer owes more. */
   amount: signedAmountSchema,
   /** The balance after this entry. Absent when the earlier entries are unknown. */

@@ -33,7 +33,11 @@ export const customerEntrySchema = z.discriminatedUnion('kind', [
     amount: signedAmountSchema,
   }),
   settlementFieldsSchema.extend({kind: z.literal('payment')}),
-  settlementFieldsSchema.extend({kind: z.literal('refund')}),
+  settlementFieldsSchema.extend({
+    kind: z.literal('refund'),
+    /** The payment that this undoes in full. A payment can be undone once. */
+    paymentId: idSchema.nullish(),
+  }),
 ]);
 export type CustomerEntry = z.infer<typeof customerEntrySchema>;
 export type SettlementKind = Exclude<CustomerEntry['kind'], 'opening'>;
@@ -45,4 +49,8 @@ export function getBalanceChange({kind, amount}: CustomerEntry): Decimal {
 
 export function isOwnerOnlyEntry({kind}: CustomerEntry): boolean {
   return kind !== 'payment';
+}
+
+export function getUndonePaymentId(entry: CustomerEntry): string | null {
+  return (entry.kind === 'refund' && entry.paymentId) || null;
 }

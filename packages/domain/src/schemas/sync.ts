@@ -48,6 +48,7 @@ export const REJECTION_CODES = [
   'FORBIDDEN',
   'BILL_HAS_RETURN',
   'PERIOD_LOCKED',
+  'PAYMENT_UNDONE',
 ] as const;
 export type RejectionCode = (typeof REJECTION_CODES)[number];
 

@@ -35,20 +35,22 @@ export function CustomerPaymentScreen({
       title={form.title}
       subtitle={customer.name}
       footer={<SubmitFooter form={form} submitLabel={form.submitLabel} />}>
-      <Column gap="xs">
-        <DecimalField
-          autoFocus
-          control={control}
-          name="amount"
-          label={t('common:fields.amount')}
-          prefix={currencySymbol}
-        />
-        {fullAmountAction && (
-          <Column align="flex-start">
-            <Chip {...fullAmountAction} />
-          </Column>
-        )}
-      </Column>
+      {form.isAmountEditable && (
+        <Column gap="xs">
+          <DecimalField
+            autoFocus
+            control={control}
+            name="amount"
+            label={t('common:fields.amount')}
+            prefix={currencySymbol}
+          />
+          {fullAmountAction && (
+            <Column align="flex-start">
+              <Chip {...fullAmountAction} />
+            </Column>
+          )}
+        </Column>
+      )}
       <SegmentedControl {...form.modeGroup} />
       {upiAmount !== null && <UpiQrCode amount={upiAmount} />}
       <KeyValueCard rows={form.balances} />

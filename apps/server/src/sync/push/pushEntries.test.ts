@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {afterAll, beforeEach, expect, it} from 'vitest';
+import {afterAll, beforeEach, describe, expect, it} from 'vitest';
 import {
   createTestStore,
   pullRow,
@@ -76,6 +76,54 @@ it('adds a refund to the balance once, and records it in the audit log', async (
       ]),
     },
   ]);
+});
+
+describe('the undo of a payment', () => {
+  let payment;
+  beforeEach(() => {
+    payment = buildEntry({
+      customerId: customer.id,
+      kind: 'payment',
+      paymentMode: 'cash',
+    });
+  });
+
+  const buildUndo = (overrides = {}) => ({
+    ...payment,
+    id: randomUUID(),
+    kind: 'refund',
+    paymentId: payment.id,
+    ...overrides,
+  });
+  const pushEntries = (...customerEntries) =>
+    pushForRejectionCodes(shop.owner, {customerEntries});
+
+  it('is accepted once, also in a replay', async () => {
+    const undo = buildUndo();
+    await pushEntries(payment);
+
+    expect(await pushEntries(undo)).toEqual([]);
+    expect(await pushEntries(undo, buildUndo())).toEqual(['PAYMENT_UNDONE']);
+    expect((await pullRow(shop, 'customers', customer)).balance).toBe('0.00');
+  });
+
+  it("is accepted once in the payment's own push", async () => {
+    expect(await pushEntries(payment, buildUndo(), buildUndo())).toEqual([
+      'PAYMENT_UNDONE',
+    ]);
+  });
+
+  it.each([
+    [{amount: '501'}, 'INVALID_ROW'],
+    [{paymentId: '00000000-0000-4000-8000-000000000001'}, 'UNKNOWN_REFERENCE'],
+  ])(
+    'with %j is rejected as %s, and blocks no valid one',
+    async (overrides, code) => {
+      expect(
+        await pushEntries(payment, buildUndo(overrides), buildUndo()),
+      ).toEqual([code]);
+    },
+  );
 });
 
 it('rejects an entry for an unknown customer', async () => {

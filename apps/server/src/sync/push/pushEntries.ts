@@ -7,6 +7,7 @@ import {
   type ShiftEntry,
 } from '@counterfoil/domain/schemas';
 import {recordAudit} from '../../audit/recordAudit';
+import {loadUndoCheck} from '../../credit/paymentUndos';
 import {changeCustomerFigures} from '../../customerRecords/figures';
 import {findCustomers} from '../../customerRecords/repository';
 import {
@@ -68,6 +69,8 @@ const CUSTOMER_ENTRIES: EntryType = {
   insert: prepareBulkInsert('customer_entry', {
     ...CUSTOMER_ENTRY_COLUMNS,
     ...ARRIVAL_COLUMNS,
+    // Not compared in a replay, because a migration set it on refunds that were pushed without it.
+    paymentId: 'uuid',
   }),
 };
 
@@ -76,6 +79,7 @@ async function pushEntries<Entry extends CounterRecord>(
   transaction: StoreTransaction,
   {pushTable, table, immutableFields, insert}: EntryType,
   entries: Entry[],
+  checkNewEntry?: (entry: Entry) => void,
 ): Promise<CheckedRows<Entry>> {
   if (entries.length === 0) {
     return {results: [], rejections: []};
@@ -98,6 +102,7 @@ async function pushEntries<Entry extends CounterRecord>(
       return null;
     }
     claimReferences(references, pushed);
+    checkNewEntry?.(pushed);
     const entry = {
       ...pushed,
       ...describeArrival(transaction, references, pushed),
@@ -155,6 +160,7 @@ export async function pushCustomerEntries(
     transaction,
     CUSTOMER_ENTRIES,
     entries,
+    await loadUndoCheck(transaction, entries),
   );
   await changeCustomerFigures(
     transaction,

@@ -45,18 +45,20 @@ export function PaymentDialog({
       errorMessage={form.errorMessage}
       onSubmit={form.submit}
       onClose={onClose}>
-      <div className="space-y-2">
-        <DecimalField
-          control={control}
-          name="amount"
-          label={t('common:fields.amount')}
-        />
-        {fullAmountAction && (
-          <Button size="small" onClick={fullAmountAction.onPress}>
-            {fullAmountAction.label}
-          </Button>
-        )}
-      </div>
+      {form.isAmountEditable && (
+        <div className="space-y-2">
+          <DecimalField
+            control={control}
+            name="amount"
+            label={t('common:fields.amount')}
+          />
+          {fullAmountAction && (
+            <Button size="small" onClick={fullAmountAction.onPress}>
+              {fullAmountAction.label}
+            </Button>
+          )}
+        </div>
+      )}
       <SegmentedControl
         {...form.modeGroup}
         label={t('payment.mode')}

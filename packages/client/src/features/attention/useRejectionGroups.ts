@@ -14,8 +14,12 @@ import type {Command, CommandResult} from './commands';
 import {createLink} from './noticeLinks';
 import type {AttentionGroup} from './types';
 
-/** The advice for these is to record a return, so a retry is not offered. */
-const FINAL_CODES: RejectionCode[] = ['BILL_HAS_RETURN', 'PERIOD_LOCKED'];
+/** A retry would be rejected again, so it is not offered. */
+const FINAL_CODES: RejectionCode[] = [
+  'BILL_HAS_RETURN',
+  'PERIOD_LOCKED',
+  'PAYMENT_UNDONE',
+];
 
 /** Groups the rows on this device that the server rejected, by their code. */
 export function useRejectionGroups(): AttentionGroup<Command>[] {

@@ -50,6 +50,8 @@ export interface PaymentFormOptions {
 
 interface PaymentForm extends SubmitForm<PaymentFormValues> {
   title: string;
+  /** False for an undo, which is for the payment's whole amount. */
+  isAmountEditable: boolean;
   modeGroup: {
     options: SelectOption<SettlementMode>[];
     value: SettlementMode;
@@ -87,7 +89,13 @@ export function usePaymentForm(
     },
     async onSubmit(values) {
       const entry = await dispatch(
-        addCustomerEntry({...values, id, customerId, kind}),
+        addCustomerEntry({
+          ...values,
+          id,
+          customerId,
+          kind,
+          paymentId: refundedPayment?.id,
+        }),
       );
       onSaved({
         ...toLedgerEntry(entry, timeZone),
@@ -104,7 +112,8 @@ export function usePaymentForm(
 
   return {
     ...submitForm,
-    title: t(`${kind}.title`),
+    title: t(refundedPayment ? 'refund.undo' : `${kind}.title`),
+    isAmountEditable: !refundedPayment,
     modeGroup: {
       options: SETTLEMENT_MODES.map(value => ({
         value,

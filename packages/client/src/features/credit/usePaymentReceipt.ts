@@ -15,7 +15,7 @@ import {
   type LabeledValue,
   type StatusBadge,
 } from '../formatting';
-import {selectIsRecordUnsynced} from '../outbox';
+import {selectHasLocalUndo, selectIsRecordUnsynced} from '../outbox';
 import {selectIsOwner} from '../session';
 import {useFormatBalance} from './useDescribeCustomerBalance';
 
@@ -38,10 +38,13 @@ export function usePaymentReceipt(
   const {id, amount, createdAt, paymentMode, note, balance} = payment;
   const isUnsynced = useAppSelector(state => selectIsRecordUnsynced(state, id));
   const isOwner = useAppSelector(selectIsOwner);
+  const hasLocalUndo = useAppSelector(state => selectHasLocalUndo(state, id));
+  const isUndone = payment.isUndone || hasLocalUndo;
+  const paymentTitle = t(isUndone ? 'receipt.undone' : 'receipt.title');
   const isRefund = payment.kind === 'refund';
   return {
-    title: t(isRefund ? 'kinds.refund' : 'receipt.title'),
-    canRefund: isOwner && !isRefund,
+    title: isRefund ? t('kinds.refund') : paymentTitle,
+    canRefund: isOwner && !isRefund && !isUndone,
     amount: formatMoney(getAbsoluteDecimal(amount)),
     syncBadge: isUnsynced
       ? {label: t('receipt.unsynced'), tone: 'warning'}

@@ -1,5 +1,6 @@
 import {
   customerEntrySchema,
+  getUndonePaymentId,
   shiftEntrySchema,
   type CustomerEntry,
   type SettlementKind,
@@ -10,13 +11,20 @@ import {ClientError} from '../../services';
 import type {AppThunk} from '../../store';
 import {getCounterFields} from './counterRecords';
 import {parseRow, queueRecords} from './queueRecords';
-import {selectOpenShift, selectRecordById} from './recordSelectors';
+import {
+  selectHasLocalUndo,
+  selectOpenShift,
+  selectRecordById,
+} from './recordSelectors';
 
 type EntryDraft = {id?: string} & Pick<ShiftEntry, 'amount' | 'note'>;
 
 export type CustomerEntryDraft = EntryDraft &
   Pick<CustomerEntry, 'customerId'> &
-  ({kind: 'opening'} | {kind: SettlementKind; paymentMode: SettlementMode});
+  (
+    | {kind: 'opening'}
+    | {kind: SettlementKind; paymentMode: SettlementMode; paymentId?: string}
+  );
 
 export type ShiftEntryDraft = EntryDraft & Pick<ShiftEntry, 'kind'>;
 
@@ -34,6 +42,13 @@ export function addCustomerEntry(
       ...getCounterFields(transaction),
       id: draft.id ?? transaction.createId(),
     });
+    const paymentId = getUndonePaymentId(row);
+    if (paymentId && selectHasLocalUndo(transaction.state, paymentId)) {
+      throw new ClientError(
+        'PAYMENT_UNDONE',
+        `Payment ${paymentId} is already undone`,
+      );
+    }
     transaction.records.push({kind: 'customerEntry', row});
     return row;
   });

@@ -1,4 +1,8 @@
-import type {BillWithLines, ShiftEntry} from '@counterfoil/domain/schemas';
+import {
+  getUndonePaymentId,
+  type BillWithLines,
+  type ShiftEntry,
+} from '@counterfoil/domain/schemas';
 import {createSelector} from '@reduxjs/toolkit';
 import {
   getAllRows,
@@ -26,7 +30,8 @@ function findRecord<Kind extends CounterRecordKind>(
   if (cancellation && !isReverted(cancellation)) {
     return cancellation.row as RecordRow<Kind>;
   }
-  const entry = getRow(outbox, id) ?? getRow(history, id);
+  const queued = getRow(outbox, id);
+  const entry = queued && !isReverted(queued) ? queued : getRow(history, id);
   return entry?.kind === kind ? (entry.row as RecordRow<Kind>) : undefined;
 }
 
@@ -77,6 +82,15 @@ export const selectLocalCreditNotes = createRecordListSelector('creditNote');
 export const selectLocalCustomerEntries =
   createRecordListSelector('customerEntry');
 const selectLocalShiftEntries = createRecordListSelector('shiftEntry');
+
+export function selectHasLocalUndo(
+  state: RootState,
+  paymentId: string,
+): boolean {
+  return selectLocalCustomerEntries(state).some(
+    entry => getUndonePaymentId(entry) === paymentId,
+  );
+}
 
 /** Returns the "open" entry of the shift in progress. */
 export function selectOpenShift(state: RootState): ShiftEntry | null {
