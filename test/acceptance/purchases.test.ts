@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {buildAdjustMove} from '../support/builders';
 import {
   createTestStore,
   pickDate,
@@ -58,6 +59,32 @@ it('raises stock by 15 after a purchase of 20 and a return of 5', async () => {
 
   expect(await screen.findByText('25 pcs')).toBeOnTheScreen();
   expect(await getStockQty(shop, item)).toBe('25');
+});
+
+it('asks whether the goods were counted today, and warns about a missing GSTIN', async () => {
+  const shop = await createTestStore(server);
+  const item = await shop.addItem({cost: '50'});
+  await shop.owner.push({
+    stockMoves: [
+      buildAdjustMove(item, '1', {
+        adjustmentReason: 'count',
+        countedQty: '1',
+        at: new Date().toISOString(),
+      }),
+    ],
+  });
+  await startPurchase(shop);
+  await press('Add item');
+  await press(/Tea 250 g/);
+  await press('Done');
+  await screen.findByText(/this tax gives no input credit/);
+  await press('Before the count');
+  await savePurchase();
+
+  expect(
+    screen.getByLabelText('Input credit: None without a GSTIN'),
+  ).toBeOnTheScreen();
+  expect(await getStockQty(shop, item)).toBe('1');
 });
 
 it('keeps scanned cartons and their batch across a restart', async () => {

@@ -70,19 +70,14 @@ async function listSuppliersWithoutGstin({
   from,
   to,
 }: PeriodScope): Promise<FindingRow<'supplierGstin'>[]> {
-  const {rows} = await sql<
-    FindingRow<'supplierGstin'> & {taxIds: (string | null)[]}
-  >`
-    SELECT supplier.id, supplier.name, sum(tax_total) AS tax_amount,
-      array_agg(DISTINCT supplier_tax_id) || supplier.tax_id AS tax_ids
+  const {rows} = await sql<FindingRow<'supplierGstin'>>`
+    SELECT supplier.id, supplier.name, sum(tax_total) AS tax_amount
     FROM purchase JOIN supplier ON supplier.store_id = purchase.store_id AND supplier.id = supplier_id
     WHERE purchase.store_id = ${storeId} AND date BETWEEN ${from} AND ${to}
-      AND kind = 'purchase' AND has_input_credit AND tax_total > 0
+      AND kind = 'purchase' AND is_gstin_missing AND tax_total > 0
     GROUP BY supplier.store_id, supplier.id
     ORDER BY tax_amount DESC, supplier.id`.execute(db);
-  return rows.flatMap(({taxIds, ...supplier}) =>
-    taxIds.some(taxId => taxId && isValidGstin(taxId)) ? [] : supplier,
-  );
+  return rows;
 }
 
 /** Checks what goes into a regular store's GSTR-1 and GSTR-3B. */

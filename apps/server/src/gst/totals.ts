@@ -129,7 +129,8 @@ export async function listPurchaseTotals({
       sum(${sign} * (line_total - tax_amount)) AS taxable_amount, sum(${sign} * tax_amount) AS tax_amount
     FROM purchase
     JOIN purchase_line AS line ON line.store_id = purchase.store_id AND line.purchase_id = purchase.id
-    WHERE purchase.store_id = ${storeId} AND date BETWEEN ${from} AND ${to} AND has_input_credit
+    WHERE purchase.store_id = ${storeId} AND date BETWEEN ${from} AND ${to}
+      AND (has_input_credit OR is_gstin_missing AND tax_percent = 0)
     GROUP BY 1, 2, 3`.execute(db);
   return rows;
 }

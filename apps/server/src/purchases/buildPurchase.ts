@@ -1,9 +1,10 @@
-import {canChargeTax, isInterStateSupply} from '@counterfoil/domain/billing';
+import {canChargeTax} from '@counterfoil/domain/billing';
 import {
   calculatePurchaseReturn,
   calculatePurchaseTotals,
   createPurchaseLine,
-  createPurchaseParties,
+  getSupplyFields,
+  needsSupplierGstin,
   ReturnExceedsPurchaseError,
   type PurchasedItem,
   type PurchaseInput,
@@ -49,11 +50,9 @@ export async function buildPurchase(
     name: input.supplier,
     taxId: input.supplierTaxId,
   });
-  const parties = createPurchaseParties(
-    transaction.store,
-    supplier,
-    input.supplierTaxId,
-  );
+  const {store} = transaction;
+  const supply = getSupplyFields(store, supplier, input.supplierTaxId);
+  const isGstinMissing = needsSupplierGstin(store) && !supply.supplierTaxId;
   return {
     ...input,
     ...calculatePurchaseTotals(lines, input.isTotalRounded),
@@ -61,10 +60,9 @@ export async function buildPurchase(
     linkedPurchaseId: null,
     supplierId: supplier.id,
     supplier: supplier.name,
-    supplierTaxId: input.supplierTaxId || supplier.taxId,
-    supplierStateCode: parties.placeOfSupply ?? null,
-    isInterState: isInterStateSupply(parties),
-    hasInputCredit: canChargeTax(transaction.store),
+    ...supply,
+    hasInputCredit: canChargeTax(store) && !isGstinMissing,
+    isGstinMissing,
   };
 }
 

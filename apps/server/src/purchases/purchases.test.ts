@@ -176,16 +176,16 @@ describe('input tax', () => {
       '/purchases',
       buildPurchase([{item: await addItem(), taxPercent: '18'}]),
     );
-    const moves = await server.db
-      .selectFrom('stockMove')
-      .select('cost')
-      .where('refId', '=', purchase.id)
-      .execute();
+    const {rows} = await owner.get('/accounts/stock-valuation', {
+      from: purchase.date,
+      to: purchase.date,
+    });
     expect(purchase).toMatchObject({
       hasInputCredit: false,
+      isGstinMissing: false,
       isInterState: false,
     });
-    expect(moves).toEqual([{cost: '59'}]);
+    expect(rows).toMatchObject([{stockValue: '1180.00'}]);
   });
 });
 

@@ -1,5 +1,7 @@
 import type {Decimal} from '@counterfoil/domain/money';
 import type {
+  CountedItemsQuery,
+  ItemCount,
   Purchase,
   PurchaseDetail,
   PurchaseDetailLine,
@@ -79,6 +81,20 @@ const setItemCosts = prepareStatement(`
   UPDATE item SET cost = source.cost, changed_at = $2
   FROM unnest($3::uuid[], $4::numeric[]) AS source (id, cost)
   WHERE item.store_id = $1 AND item.id = source.id`);
+
+const selectItemCounts = prepareStatement<ItemCount>(`
+  SELECT item.id, item.name, counted_at FROM item JOIN store ON store.id = item.store_id
+  WHERE item.store_id = $1 AND item.id = ANY($2::uuid[]) AND (counted_at AT TIME ZONE time_zone)::date >= $3
+  ORDER BY counted_at DESC, item.id`);
+
+/** Returns those of itemIds that were counted on or after date, latest count first. */
+export function listItemCounts(
+  db: Db,
+  storeId: string,
+  {date, itemIds}: CountedItemsQuery,
+): Promise<ItemCount[]> {
+  return selectItemCounts(db, [storeId, itemIds, date]);
+}
 
 export function findPurchase(
   db: Db,

@@ -1,15 +1,18 @@
 import {createPageSchema, pageQuerySchema} from '@counterfoil/domain/paging';
 import {
+  countedItemsQuerySchema,
   createPurchaseSchema,
+  itemCountSchema,
   purchaseDetailSchema,
   purchaseFilterSchema,
   purchaseSchema,
 } from '@counterfoil/domain/purchases';
+import {z} from 'zod';
 import type {RoutePlugin} from '../context';
 import {writeToStore} from '../database';
 import {idParamsSchema} from '../http';
 import {readPage} from '../http/readPage';
-import {listPurchases} from './repository';
+import {listItemCounts, listPurchases} from './repository';
 import {createPurchase, getPurchaseDetail} from './service';
 
 const purchaseKeySchema = purchaseSchema.pick({id: true});
@@ -29,6 +32,23 @@ export const purchaseRoutes: RoutePlugin = async (app, {context}) => {
       writeToStore(context, actor, transaction =>
         createPurchase(transaction, body),
       ),
+  );
+
+  // A POST, because 1,000 ids exceed the length limit of a URL.
+  app.post(
+    '/purchases/counted-items',
+    {
+      config: {access: 'owner'},
+      schema: {
+        summary:
+          "List a purchase's items that were counted on or after its date",
+        body: countedItemsQuerySchema,
+        response: {200: z.object({rows: z.array(itemCountSchema)})},
+      },
+    },
+    async ({actor, body}) => ({
+      rows: await listItemCounts(context.db, actor.storeId, body),
+    }),
   );
 
   app.get(

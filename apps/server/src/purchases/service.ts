@@ -4,6 +4,7 @@ import {isPositive, negateDecimal} from '@counterfoil/domain/money';
 import {
   calculateStockUnitCost,
   findPurchaseViolation,
+  getPurchaseMoveTime,
   type CreatePurchaseRequest,
   type PurchaseDetail,
   type PurchaseLine,
@@ -20,6 +21,7 @@ import {
 } from '../stockMoves/insertStockMoves';
 import {requirePastDate} from '../stores/requirePastDate';
 import {recordSupplierPayment} from '../suppliers/service';
+import {getAuditSubject} from './auditSubject';
 import {buildPurchase, buildPurchaseReturn} from './buildPurchase';
 import {
   findPurchase,
@@ -74,7 +76,6 @@ function createStockMove(
     refId: purchase.id,
     at,
     businessDate: purchase.date,
-    cost: calculateStockUnitCost(line, {includesTax: !purchase.hasInputCredit}),
     batchNo: line.batchNo,
     expiryDate: line.expiryDate,
   };
@@ -89,10 +90,7 @@ async function applyLatestCosts(
   const costsByItemId = new Map(
     lines
       .filter(line => isPositive(line.cost))
-      .map(line => [
-        line.itemId,
-        calculateStockUnitCost(line, {includesTax: false}),
-      ]),
+      .map(line => [line.itemId, calculateStockUnitCost(line)]),
   );
   await updateItemCosts(transaction, costsByItemId);
   await recordAudit(
@@ -128,7 +126,7 @@ async function recordSettlement(
 
 async function savePurchase(
   transaction: StoreTransaction,
-  request: CreatePurchaseRequest,
+  {isBeforeCount, ...request}: CreatePurchaseRequest,
   requestHash: string,
 ): Promise<void> {
   validateRequest(transaction, request);
@@ -141,21 +139,20 @@ async function savePurchase(
     request.kind === 'purchase'
       ? await buildPurchase(transaction, request, getItem)
       : await buildPurchaseReturn(transaction, request);
-  const {id, kind, supplier, invoiceNo, date, taxTotal, total, lines} =
-    purchase;
+  const {kind, invoiceNo, date, taxTotal, total, lines} = purchase;
+  const {store, now} = transaction;
+  const at = getPurchaseMoveTime({date, isBeforeCount}, store.timeZone, now);
 
   await insertPurchase(transaction, purchase, requestHash);
   await insertStockMoves(
     transaction,
     lines
       .filter(line => getItem(line.itemId).stockTracking !== 'none')
-      .map(line => createStockMove(purchase, line, transaction.now)),
+      .map(line => createStockMove(purchase, line, at)),
   );
   await recordAudit(transaction, [
     {
-      entity: kind === 'return' ? 'purchaseReturn' : 'purchase',
-      entityId: id,
-      entityName: supplier,
+      ...getAuditSubject(purchase),
       action: 'create',
       newValues: {invoiceNo, date, taxTotal, total},
     },

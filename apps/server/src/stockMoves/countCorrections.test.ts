@@ -1,10 +1,14 @@
-import {afterAll, beforeEach, expect, it} from 'vitest';
+import {afterAll, beforeEach, describe, expect, it} from 'vitest';
 import {buildCreditNotePush} from '../../../../test/support/buildCreditNotePush';
 import {
   buildAdjustMove,
   buildSale,
   buildSalesPush,
 } from '../../../../test/support/builders';
+import {
+  buildPurchase,
+  buildPurchaseReturn,
+} from '../../../../test/support/purchaseBuilders';
 import {
   createTestStore,
   getStockQty,
@@ -151,4 +155,79 @@ it('includes in a count the sale from a fast clock that arrived before it', asyn
   await shop.owner.push(buildSalePush('2', FUTURE_TIME));
   await shop.owner.push(buildCountPush('8', '0', new Date().toISOString()));
   expect(await getStockQty(shop, item)).toBe('8');
+});
+
+describe('a purchase of 20 that is entered after a count on 3 November', () => {
+  const postPurchase = overrides =>
+    shop.owner.post('/purchases', buildPurchase([{item}], overrides));
+
+  it.each([
+    ['2025-11-02', undefined, '30'],
+    ['2025-11-02', false, '50'],
+    ['2025-11-03', undefined, '50'],
+    ['2025-11-03', true, '30'],
+    ['2025-11-04', true, '50'],
+  ])(
+    'with date %s and isBeforeCount %s leaves a stock of %s',
+    async (date, isBeforeCount, expectedQty) => {
+      await shop.owner.push(buildCountPush('30', '20', getTime(12)));
+      await postPurchase({date, isBeforeCount});
+      const {rows} = await shop.owner.get('/accounts/stock-valuation', {
+        from: '2025-11-01',
+        to: '2025-11-30',
+      });
+
+      expect(await getStockQty(shop, item)).toBe(expectedQty);
+      expect(Number(rows[0].stockValue)).toBe(Number(expectedQty) * 50);
+    },
+  );
+
+  it('is included in that count when the count syncs later', async () => {
+    await postPurchase({date: '2025-11-02'});
+    await shop.owner.push(buildCountPush('30', '20', getTime(12)));
+
+    expect(await getStockQty(shop, item)).toBe('30');
+  });
+
+  it('has its back-dated return included in the count too', async () => {
+    await shop.owner.push(buildCountPush('25', '15', getTime(12)));
+    const purchase = await postPurchase({date: '2025-11-01'});
+    await shop.owner.post(
+      '/purchases',
+      buildPurchaseReturn(purchase, [{item, qty: '5'}], {date: '2025-11-02'}),
+    );
+
+    expect(await getStockQty(shop, item)).toBe('25');
+  });
+
+  it("keeps its batch, and takes back the count's surplus", async () => {
+    item = await shop.addItem({stockTracking: 'batch'});
+    const batch = {batchNo: 'B1', expiryDate: '2099-01-01'};
+    await shop.owner.push(buildCountPush('20', '20', getTime(12)));
+    await shop.owner.post(
+      '/purchases',
+      buildPurchase([{item, ...batch}], {date: '2025-11-02'}),
+    );
+
+    expect(await pullRow(shop, 'items', item)).toMatchObject({
+      stockQty: '20',
+      batches: [{...batch, qty: '20'}],
+    });
+  });
+
+  it.each([
+    ['2025-11-04', 1],
+    ['2025-11-05', 0],
+  ])(
+    'with date %s has %i items counted at 00:30 on 4 November, local time',
+    async (date, expectedCount) => {
+      await shop.owner.push(buildCountPush('30', '20', getTime(19)));
+      const {rows} = await shop.owner.post('/purchases/counted-items', {
+        date,
+        itemIds: [item.id],
+      });
+
+      expect(rows).toHaveLength(expectedCount);
+    },
+  );
 });

@@ -8,6 +8,7 @@ import {findChangedFields} from '../audit/compareValues';
 import {recordAudit} from '../audit/recordAudit';
 import type {Db, StoreTransaction} from '../database';
 import {HttpError, requireFound} from '../http';
+import {grantInputCredit} from '../purchases/grantInputCredit';
 import {requirePastDate} from '../stores/requirePastDate';
 import {
   findSupplier,
@@ -60,6 +61,9 @@ async function writeSupplier(
       newValues,
     },
   ]);
+  if (row.taxId) {
+    await grantInputCredit(transaction, row);
+  }
   return row;
 }
 

@@ -9,7 +9,7 @@ import {
   type StoredAmounts,
 } from './taxAmounts';
 
-/** The lines of purchases that give input credit. Purchase returns count as negative. */
+/** A regular store's purchased lines that give input credit or have no tax. Purchase returns count as negative. */
 export interface PurchaseTotal extends StoredAmounts {
   isReturn: boolean;
   /** Null when the lines have a rate above 0. */

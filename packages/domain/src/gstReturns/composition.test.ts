@@ -7,6 +7,7 @@ it.each([
   ['trader', '80100.00', '401.00'],
   ['manufacturer', '100100.00', '501.00'],
   ['restaurant', '100100.00', '2503.00'],
+  ['service', '100100.00', '3003.00'],
 ])(
   'taxes a %s on %s, with halves of %s',
   (trade, taxableAmount, halfAmount) => {

@@ -11,14 +11,16 @@ export const COMPOSITION_TRADES = [
   'trader',
   'manufacturer',
   'restaurant',
+  'service',
 ] as const;
 export type CompositionTrade = (typeof COMPOSITION_TRADES)[number];
 
-/** The rate of CGST, and of SGST, under Rule 7. */
+/** The rate of CGST, and of SGST, under Rule 7. "service" is the scheme of section 10(2A). */
 const HALF_PERCENTS: Record<CompositionTrade, string> = {
   trader: '0.5',
   manufacturer: '0.5',
   restaurant: '2.5',
+  service: '3',
 };
 
 /** Returns the outward supplies of CMP-08, with tax in whole rupees. Only a trader leaves untaxed goods out. */

@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import {expect, it} from 'vitest';
 import {setOffCredit} from './setOffCredit';
 
@@ -49,4 +50,28 @@ it('owes nothing when sales returns exceed sales', () => {
 
 it('owes the credit back when purchase returns exceed purchases', () => {
   expect(calculatePayment([0, 10], [0, -25]).cash).toEqual([0, 35, 35]);
+});
+
+it('keeps the order of sections 49(5) and 49A and Rule 88A for any amounts', () => {
+  const taxes = fc.tuple(fc.nat(60), fc.nat(30));
+  fc.assert(
+    fc.property(taxes, taxes, (outputTax, inputCredit) => {
+      const {paidByIgst, paidByCgst, paidBySgst, cash, unusedCredit} =
+        calculatePayment(outputTax, inputCredit);
+      const [igst, cgst, sgst] = [0, 1, 2];
+
+      // Rule 88A: IGST credit pays IGST first.
+      expect(paidByIgst[igst]).toBe(Math.min(outputTax[0], inputCredit[0]));
+      // Section 49A: nothing else pays while IGST credit is left.
+      expect(
+        unusedCredit[igst] * Math.max(...paidByCgst, ...paidBySgst, ...cash),
+      ).toBe(0);
+      // Section 49(5)(b) and (c): each pays its own tax before IGST, and CGST credit goes first.
+      expect(paidByCgst[igst] * cash[cgst]).toBe(0);
+      expect(paidBySgst[igst] * (cash[sgst] + unusedCredit[cgst])).toBe(0);
+      // Section 49(5)(e) and (f): CGST and SGST never pay each other.
+      expect([paidByCgst[sgst], paidBySgst[cgst]]).toEqual([0, 0]);
+    }),
+    {seed: 1, numRuns: 2000},
+  );
 });

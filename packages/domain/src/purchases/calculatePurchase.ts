@@ -1,13 +1,16 @@
 import Big from 'big.js';
 import {
   calculateLineTotals,
+  canChargeTax,
   createBillParties,
   getLineNet,
   getStockUnitQty,
+  isInterStateSupply,
   sumLineTotals,
   type BillParties,
   type LineTotals,
 } from '../billing';
+import {isIndianStore} from '../india';
 import {sumMoney, toDecimal, type Decimal} from '../money';
 import type {Item, Seller} from '../schemas';
 import type {SupplierProfile} from '../suppliers';
@@ -78,15 +81,9 @@ export function divideCost(amount: Decimal, qty: Decimal): Decimal {
   );
 }
 
-/** Returns the cost of one of the item's own units, with or without the line's tax. */
-export function calculateStockUnitCost(
-  line: PurchaseLine,
-  {includesTax}: {includesTax: boolean},
-): Decimal {
-  return divideCost(
-    includesTax ? line.lineTotal : getLineNet(line),
-    getStockUnitQty(line),
-  );
+/** Returns the cost of one of the item's own units, before tax. */
+export function calculateStockUnitCost(line: PurchaseLine): Decimal {
+  return divideCost(getLineNet(line), getStockUnitQty(line));
 }
 
 /**
@@ -94,7 +91,7 @@ export function calculateStockUnitCost(
  * states, so the supplier takes the buyer's position. An invoiceTaxId that is not the
  * supplier's own is another registration, whose state comes from the GSTIN.
  */
-export function createPurchaseParties(
+function createPurchaseParties(
   store: Seller,
   supplier: Pick<SupplierProfile, 'name' | 'taxId' | 'stateCode'>,
   invoiceTaxId?: string | null,
@@ -105,4 +102,27 @@ export function createPurchaseParties(
       ? {name: supplier.name, taxId: invoiceTaxId}
       : supplier,
   );
+}
+
+/** Input credit needs a registered supplier's tax invoice (CGST Act, section 16(2)). */
+export function needsSupplierGstin(store: Seller): boolean {
+  return isIndianStore(store) && canChargeTax(store);
+}
+
+type SupplyFields = Pick<
+  Purchase,
+  'supplierTaxId' | 'supplierStateCode' | 'isInterState'
+>;
+
+export function getSupplyFields(
+  store: Seller,
+  supplier: Pick<SupplierProfile, 'name' | 'taxId' | 'stateCode'>,
+  invoiceTaxId?: string | null,
+): SupplyFields {
+  const parties = createPurchaseParties(store, supplier, invoiceTaxId);
+  return {
+    supplierTaxId: invoiceTaxId || supplier.taxId || null,
+    supplierStateCode: parties.placeOfSupply ?? null,
+    isInterState: isInterStateSupply(parties),
+  };
 }

@@ -18,6 +18,7 @@ import {
   qtySchema,
   signedAmountSchema,
   stockDeltaSchema,
+  timestampSchema,
 } from '../validation';
 
 export const MAX_LINES_PER_PURCHASE = 1000;
@@ -65,7 +66,14 @@ const purchaseHeaderSchema = z.object({
   paymentMode: z.enum(PURCHASE_PAYMENT_MODES).default('credit'),
 });
 
-export const purchaseInputSchema = purchaseHeaderSchema.extend({
+const inputHeaderSchema = purchaseHeaderSchema.extend({
+  isBeforeCount: z.boolean().nullish().meta({
+    description:
+      'Whether the goods moved before the stock counts that were made on or after date. Absent, only counts of later days include them.',
+  }),
+});
+
+export const purchaseInputSchema = inputHeaderSchema.extend({
   kind: z.literal('purchase'),
   /** Finds the supplier of that name, or creates one. */
   supplier: nameSchema,
@@ -78,7 +86,7 @@ export const purchaseInputSchema = purchaseHeaderSchema.extend({
 });
 export type PurchaseInput = z.infer<typeof purchaseInputSchema>;
 
-export const returnInputSchema = purchaseHeaderSchema.extend({
+export const returnInputSchema = inputHeaderSchema.extend({
   kind: z.literal('return'),
   /** Ignored: a return has the supplier of its purchase. */
   supplier: z.string().optional(),
@@ -98,13 +106,15 @@ export const purchaseSchema = purchaseHeaderSchema.extend({
   kind: z.enum(PURCHASE_KINDS),
   linkedPurchaseId: idSchema.nullable(),
   supplierId: idSchema,
-  /** The supplier's name, tax ID and state as they were when the purchase was recorded. */
+  /** The supplier's name, tax ID and state as they were when the purchase was recorded, or when its missing GSTIN was added. */
   supplier: nameSchema,
   supplierTaxId: taxIdSchema.nullable(),
   supplierStateCode: stateCodeSchema.nullable(),
   isInterState: z.boolean(),
-  /** False for a composition or unregistered store, whose purchase tax is part of the cost. */
+  /** When false, the tax is part of the cost. */
   hasInputCredit: z.boolean(),
+  /** True when only the supplier's missing GSTIN keeps hasInputCredit false. */
+  isGstinMissing: z.boolean(),
   costIncludesTax: z.boolean(),
   isTotalRounded: z.boolean(),
   subtotal: signedAmountSchema,
@@ -162,3 +172,17 @@ export const purchaseFilterSchema = z
   })
   .partial();
 export type PurchaseFilter = z.infer<typeof purchaseFilterSchema>;
+
+export const countedItemsQuerySchema = z.object({
+  date: dateSchema,
+  itemIds: z.array(idSchema).max(MAX_LINES_PER_PURCHASE),
+});
+export type CountedItemsQuery = z.infer<typeof countedItemsQuerySchema>;
+
+/** An item with the time of its latest stock count. */
+export const itemCountSchema = z.object({
+  id: idSchema,
+  name: nameSchema,
+  countedAt: timestampSchema,
+});
+export type ItemCount = z.infer<typeof itemCountSchema>;

@@ -3,10 +3,12 @@ import {allocateBatches} from '../cart/allocateBatches';
 import type {IsoDate} from '../dates';
 import {
   getAbsoluteDecimal,
+  getMaxDecimal,
   getMinDecimal,
   isNegative,
   isPositive,
   isZero,
+  multiplyDecimals,
   negateDecimal,
   subtractDecimals,
   type Decimal,
@@ -97,24 +99,25 @@ export function createAdjustmentMoves(
   }));
 }
 
-/** Splits the correction of a count by batch. A gain first restores what countChanges, the count's net change of each batch, took. */
+/** Splits the correction of a count by batch. It first reverses countChanges, the count's net change of each batch. */
 export function splitCountCorrection(
   item: Item,
   delta: Decimal,
   countChanges: readonly Omit<StockChange, 'itemId'>[],
   today: IsoDate,
 ): StockChange[] {
-  const restorations: StockChange[] = [];
+  const reversals: StockChange[] = [];
   let remainingDelta = delta;
   for (const change of countChanges) {
-    const qty = getMinDecimal(remainingDelta, negateDecimal(change.delta));
-    if (isPositive(qty)) {
-      restorations.push({...change, itemId: item.id, delta: qty});
+    const limitQty = isPositive(delta) ? getMinDecimal : getMaxDecimal;
+    const qty = limitQty(remainingDelta, negateDecimal(change.delta));
+    if (isPositive(multiplyDecimals(qty, delta))) {
+      reversals.push({...change, itemId: item.id, delta: qty});
       remainingDelta = subtractDecimals(remainingDelta, qty);
     }
   }
   return [
-    ...restorations,
+    ...reversals,
     ...splitAdjustmentByBatch(
       item,
       {reason: 'count', delta: remainingDelta},

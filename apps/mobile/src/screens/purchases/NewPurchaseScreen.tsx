@@ -25,6 +25,7 @@ import {
 import type {ScreenProps} from '../../navigation';
 import {ItemEntryButtons} from '../items/components/ItemEntryButtons';
 import {SuggestionField} from '../items/components/SuggestionField';
+import {CountQuestionBanner} from './components/CountQuestionBanner';
 import {DraftLineRow} from './components/DraftLineRow';
 
 export function NewPurchaseScreen({
@@ -91,6 +92,7 @@ export function NewPurchaseScreen({
       {form.duplicateWarning && (
         <Banner tone="warning" message={form.duplicateWarning} />
       )}
+      {form.countQuestion && <CountQuestionBanner {...form.countQuestion} />}
       <Section title={t('items:title')}>
         {hasLines && (
           <RowGroup>
@@ -124,6 +126,9 @@ export function NewPurchaseScreen({
         autoCapitalize="characters"
         autoCorrect={false}
       />
+      {form.gstinWarning && (
+        <Banner tone="warning" message={form.gstinWarning} />
+      )}
       <SelectField
         control={control}
         name="paymentMode"

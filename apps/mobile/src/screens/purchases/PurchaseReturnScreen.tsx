@@ -19,6 +19,7 @@ import {
   useToast,
 } from '../../components';
 import type {ScreenProps} from '../../navigation';
+import {CountQuestionBanner} from './components/CountQuestionBanner';
 
 export function PurchaseReturnScreen({
   route,
@@ -90,6 +91,7 @@ export function PurchaseReturnScreen({
         label={t('return.paymentMode')}
         options={form.paymentModeOptions}
       />
+      {form.countQuestion && <CountQuestionBanner {...form.countQuestion} />}
       <KeyValueCard rows={form.totals} />
     </Screen>
   );

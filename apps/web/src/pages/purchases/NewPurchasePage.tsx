@@ -24,6 +24,7 @@ import {
 } from '../../ui';
 import {ItemEntryBar} from '../items/ItemEntryBar';
 import {SuggestionField} from '../items/SuggestionField';
+import {CountQuestionBanner} from './CountQuestionBanner';
 import {DraftLineFields} from './DraftLineFields';
 
 export function NewPurchasePage(): ReactElement {
@@ -139,6 +140,12 @@ export function NewPurchasePage(): ReactElement {
               label={t('form.paymentMode')}
               options={form.paymentModeOptions}
             />
+            {form.gstinWarning && (
+              <Banner tone="warning">{form.gstinWarning}</Banner>
+            )}
+            {form.countQuestion && (
+              <CountQuestionBanner {...form.countQuestion} />
+            )}
             {form.errorMessage && (
               <Banner tone="danger">{form.errorMessage}</Banner>
             )}

@@ -14,6 +14,7 @@ import {
   TwoLineCell,
   useToast,
 } from '../../ui';
+import {CountQuestionBanner} from './CountQuestionBanner';
 
 interface PurchaseReturnDialogProps {
   purchase: PurchaseDetail;
@@ -94,6 +95,7 @@ export function PurchaseReturnDialog({
           options={form.paymentModeOptions}
         />
       </div>
+      {form.countQuestion && <CountQuestionBanner {...form.countQuestion} />}
       <KeyValueList rows={form.totals} />
     </FormDialog>
   );

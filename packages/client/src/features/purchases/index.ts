@@ -1,3 +1,4 @@
+export type {CountQuestion} from './useCountQuestion';
 export * from './useDraftLine';
 export * from './usePurchaseDetail';
 export * from './usePurchaseEntry';

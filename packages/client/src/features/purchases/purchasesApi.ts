@@ -1,6 +1,8 @@
 import type {Page} from '@counterfoil/domain/paging';
 import type {
+  CountedItemsQuery,
   CreatePurchaseRequest,
+  ItemCount,
   Purchase,
   PurchaseDetail,
   PurchaseFilter,
@@ -24,6 +26,10 @@ export const purchasesApi = api.injectEndpoints({
     }),
     getPurchase: build.query<PurchaseDetail, string>({
       query: purchaseId => ({url: `/purchases/${purchaseId}`}),
+      providesTags: [LIVE_TAG],
+    }),
+    listItemCounts: build.query<{rows: ItemCount[]}, CountedItemsQuery>({
+      query: data => ({url: '/purchases/counted-items', method: 'POST', data}),
       providesTags: [LIVE_TAG],
     }),
     createPurchase: build.mutation<PurchaseDetail, CreatePurchaseRequest>({

@@ -81,6 +81,13 @@ export function usePurchaseView(purchase: PurchaseDetail): PurchaseView {
       {label: t(`${labelGroup}.invoiceNo`), value: purchase.invoiceNo},
       {label: taxIdField.label, value: purchase.supplierTaxId},
       {
+        label: t('detail.inputCredit'),
+        value:
+          purchase.isGstinMissing &&
+          isPositive(purchase.taxTotal) &&
+          t('detail.noGstin'),
+      },
+      {
         label: t(`${labelGroup}.paymentMode`),
         value: t(
           kind === 'return' && paymentMode === 'credit'

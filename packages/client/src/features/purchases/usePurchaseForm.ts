@@ -1,4 +1,6 @@
+import {isPositive} from '@counterfoil/domain/money';
 import {
+  needsSupplierGstin,
   purchaseInputSchema,
   type Purchase,
 } from '@counterfoil/domain/purchases';
@@ -7,6 +9,7 @@ import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useAppDispatch, useAppSelector} from '../../store';
 import {syncNow} from '../../sync';
+import {useCurrentStore} from '../catalog';
 import {useFormatters, type LabeledValue} from '../formatting';
 import {useSubmitForm, type SubmitForm} from '../forms';
 import {useFormErrorMessage} from '../items';
@@ -27,6 +30,7 @@ import {
 } from './draftSlice';
 import {parseDraftLine, selectDraftTotals} from './draftTotals';
 import {purchasesApi} from './purchasesApi';
+import {useCountQuestion, type CountQuestion} from './useCountQuestion';
 import {useListTotals} from './useListTotals';
 
 const headerSchema = purchaseInputSchema.omit({
@@ -42,6 +46,9 @@ export interface PurchaseForm extends SubmitForm<PurchaseHeader> {
   storedTaxId: string | undefined;
   /** Set when the supplier already has a purchase with this invoice number. */
   duplicateWarning: string | null;
+  /** Set when the tax gives no input credit for lack of a GSTIN. */
+  gstinWarning: string | null;
+  countQuestion: CountQuestion | null;
   paymentModeOptions: SelectOption[];
   totals: LabeledValue[];
   /** True after an attempt to save invalid lines. */
@@ -129,6 +136,13 @@ export function usePurchaseForm(
     supplierKey,
     form.watch('invoiceNo'),
   );
+  const storedTaxId =
+    suppliers.find(({name}) => name.toLowerCase() === supplierKey)?.taxId ??
+    undefined;
+  const totals = useAppSelector(selectDraftTotals);
+  const isGstinMissing =
+    needsSupplierGstin(useCurrentStore()) &&
+    !(form.watch('supplierTaxId') || storedTaxId);
   const headerMessage = useFormErrorMessage(submitForm);
   const linesMessage = t(
     draft.lines.length === 0 ? 'form.noLines' : 'form.invalidLines',
@@ -144,14 +158,19 @@ export function usePurchaseForm(
         : null,
     supplierNames: suppliers.map(supplier => supplier.name),
     taxIdLabel: taxIdField.label,
-    storedTaxId:
-      suppliers.find(({name}) => name.toLowerCase() === supplierKey)?.taxId ??
-      undefined,
+    storedTaxId,
+    gstinWarning:
+      supplierKey && isGstinMissing && isPositive(totals.taxTotal)
+        ? t('form.noGstin')
+        : null,
+    countQuestion: useCountQuestion(form.watch(), draft.lines, isBeforeCount =>
+      form.setValue('isBeforeCount', isBeforeCount),
+    ),
     paymentModeOptions: [
       {value: 'credit', label: t('paymentModes.credit')},
       ...useSettlementOptions(),
     ],
-    totals: listTotals(useAppSelector(selectDraftTotals)),
+    totals: listTotals(totals),
     areLineErrorsVisible,
     submit() {
       setAreLineErrorsVisible(!areLinesValid);

@@ -22,6 +22,7 @@ import {useToday} from '../session';
 import type {SelectOption} from '../settings';
 import {usePastDateSchema, useSettlementOptions} from '../suppliers';
 import {purchasesApi} from './purchasesApi';
+import {useCountQuestion, type CountQuestion} from './useCountQuestion';
 import {useListTotals} from './useListTotals';
 
 const rowSchema = z.object({
@@ -33,7 +34,13 @@ type ReturnRow = z.infer<typeof rowSchema>;
 
 /** rows[i] returns from the i-th line that has something left. */
 const returnFormSchema = returnInputSchema
-  .pick({id: true, invoiceNo: true, date: true, paymentMode: true})
+  .pick({
+    id: true,
+    invoiceNo: true,
+    date: true,
+    paymentMode: true,
+    isBeforeCount: true,
+  })
   .extend({rows: z.array(rowSchema)});
 type ReturnValues = z.infer<typeof returnFormSchema>;
 
@@ -47,6 +54,7 @@ interface ReturnableLine {
 
 export interface PurchaseReturnForm extends SubmitForm<ReturnValues> {
   lines: ReturnableLine[];
+  countQuestion: CountQuestion | null;
   paymentModeOptions: SelectOption[];
   totals: LabeledValue[];
   selectEverything(): void;
@@ -185,6 +193,9 @@ export function usePurchaseReturnForm(
       unit: line.stockUnit,
       serialOptions: listSerialOptions(line, index),
     })),
+    countQuestion: useCountQuestion(form.watch(), returnLines, isBeforeCount =>
+      form.setValue('isBeforeCount', isBeforeCount),
+    ),
     paymentModeOptions: [
       {value: 'credit', label: t('return.credit')},
       ...useSettlementOptions(),

@@ -1,0 +1,88 @@
+import {randomUUID} from 'node:crypto';
+import {readFile} from 'node:fs/promises';
+import {join} from 'node:path';
+import {getEntryNumber} from '@counterfoil/domain/credit';
+import {sql} from 'kysely';
+import {afterAll, expect, it} from 'vitest';
+import {MIGRATIONS_DIRECTORY} from '../../apps/server/src/paths';
+import {createGstShop, NOVEMBER} from '../support/gstReturns';
+import {createGstin} from '../support/months';
+import {pushForRejectionCodes, startTestServer} from '../support/server';
+
+const server = await startTestServer();
+afterAll(() => server.close());
+
+/** Runs downgradeSql, which restores the earlier schema and data, then the migration. */
+async function repeatMigration(name, downgradeSql) {
+  const text = await readFile(join(MIGRATIONS_DIRECTORY, `${name}.sql`));
+  await sql.raw(`${downgradeSql}; ${text}`).execute(server.db);
+}
+
+it('withdraws the input credit of open purchases without a GSTIN, and of their returns', async () => {
+  const {owner, recorder, tea} = await createGstShop(server);
+  const lines = [{item: tea, qty: '1'}];
+  const unregistered = await recorder.addSupplier({name: 'Kaveri'});
+  const registered = await recorder.addSupplier({
+    name: 'Deccan',
+    taxId: createGstin('29'),
+  });
+  const locked = await recorder.addPurchase('2025-11-10', unregistered, lines);
+  const open = await recorder.addPurchase('2025-12-01', unregistered, lines);
+  await recorder.addPurchase('2025-12-02', registered, lines);
+  await recorder.addPurchaseReturn('2025-12-03', locked, lines);
+  await recorder.addPurchaseReturn('2025-12-04', open, lines);
+  await owner.post('/gst/lock', {period: NOVEMBER});
+
+  await repeatMigration(
+    '0090_input_credit',
+    `ALTER TABLE purchase DROP COLUMN is_gstin_missing;
+    UPDATE purchase SET has_input_credit = true;
+    DELETE FROM cost_summary_queue`,
+  );
+
+  const {rows} = await owner.get('/purchases');
+  expect(rows.filter(row => !row.hasInputCredit)).toMatchObject([
+    {date: '2025-12-04', isGstinMissing: true},
+    {date: '2025-12-01', isGstinMissing: true},
+  ]);
+  expect(
+    await owner.get('/accounts/stock-valuation', {
+      from: '2025-11-01',
+      to: '2025-12-01',
+    }),
+  ).toMatchObject({rows: [{stockValue: '109.00'}]});
+});
+
+it('links the first stored undo to its payment, and accepts its replay', async () => {
+  const shop = await createGstShop(server);
+  const payment = {
+    id: randomUUID(),
+    createdAt: '2025-11-10T05:00:00.000Z',
+    customerId: (await shop.addCustomer()).id,
+    kind: 'payment',
+    amount: '200',
+    paymentMode: 'cash',
+  };
+  const buildUndo = () => ({
+    ...payment,
+    id: randomUUID(),
+    kind: 'refund',
+    note: `Undoes ${getEntryNumber(payment)}`,
+  });
+  const storedEntries = [payment, buildUndo(), buildUndo()];
+  await shop.owner.push({customerEntries: storedEntries});
+
+  await repeatMigration(
+    '0091_payment_undo',
+    'ALTER TABLE customer_entry DROP COLUMN payment_id',
+  );
+
+  expect(
+    await pushForRejectionCodes(shop.owner, {
+      customerEntries: [
+        ...storedEntries,
+        {...buildUndo(), paymentId: payment.id},
+      ],
+    }),
+  ).toEqual(['PAYMENT_UNDONE']);
+});
