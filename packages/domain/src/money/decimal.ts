@@ -9,6 +9,8 @@ const MoneyBig = Big();
 MoneyBig.DP = 2;
 MoneyBig.RM = Big.roundHalfUp;
 
+const ZERO = new Big(0);
+
 /** Rounds to 2 decimal places, ties away from zero. */
 export function roundMoney(value: DecimalSource): Big {
   return new Big(value).round(2, Big.roundHalfUp);
@@ -38,9 +40,7 @@ export function toDecimal(value: DecimalSource): Decimal {
 }
 
 export function sumDecimals(values: readonly DecimalSource[]): Decimal {
-  return values
-    .reduce<Big>((sum, value) => sum.plus(value), new Big(0))
-    .toFixed();
+  return values.reduce<Big>((sum, value) => sum.plus(value), ZERO).toFixed();
 }
 
 export function sumMoney(values: readonly DecimalSource[]): Decimal {
@@ -73,7 +73,7 @@ export function getAbsoluteDecimal(value: DecimalSource): Decimal {
 }
 
 export function negateDecimal(value: DecimalSource): Decimal {
-  return subtractDecimals('0', value);
+  return new Big(value).neg().toFixed();
 }
 
 /** Returns percent % of value, unrounded. */
@@ -99,15 +99,15 @@ export function isEqualDecimal(
 }
 
 export function isPositive(value: DecimalSource): boolean {
-  return compareDecimals(value, '0') > 0;
+  return ZERO.lt(value);
 }
 
 export function isNegative(value: DecimalSource): boolean {
-  return compareDecimals(value, '0') < 0;
+  return ZERO.gt(value);
 }
 
 export function isZero(value: DecimalSource): boolean {
-  return isEqualDecimal(value, '0');
+  return value === '0' || ZERO.eq(value);
 }
 
 export function getMinDecimal(
