@@ -99,6 +99,18 @@ describe('keyboard scanner', () => {
     expect(await page.getByRole('dialog').count()).toBe(0);
   });
 
+  it('keeps digits that are typed at the speed of a scanner without an Enter', async () => {
+    const {page} = await openCounter();
+    await pressKeys(page, ...'89012', 'Backspace', '0');
+    await page.getByRole('option', {name: 'Soap'}).waitFor();
+    expect(await page.getByLabel('Scan, or search').first().inputValue()).toBe(
+      '89010',
+    );
+
+    await pressKeys(page, 'Escape', ...'89012');
+    await page.getByRole('option', {name: 'Tea'}).waitFor();
+  });
+
   it('adds a scan made in the customer field, and keeps the typed text', async () => {
     const {page} = await openCounter();
     const field = page.getByRole('combobox', {name: 'Customer'});
@@ -219,6 +231,18 @@ describe('without a mouse', () => {
     expect(await waitForBills(shop, 1)).toMatchObject([
       {paymentMode: 'credit', buyer: {name: 'Vikram Iyer'}},
     ]);
+  });
+
+  it('closes the customer list with Escape before the payment step', async () => {
+    const {page} = await openCounter();
+    await scanWithKeyboard(page, TEA);
+    await pressKeys(page, 'Enter', 'ArrowUp', 'ArrowUp');
+    await enterText(page, 'Customer', 'Ash', 'Escape');
+    expect(await page.getByRole('listbox').count()).toBe(0);
+    expect(await page.getByRole('dialog').count()).toBe(1);
+
+    await pressKeys(page, 'Escape');
+    expect(await page.getByRole('dialog').count()).toBe(0);
   });
 
   it('completes a split only when its parts cover the bill', async () => {

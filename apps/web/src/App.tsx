@@ -13,6 +13,7 @@ import {
   Suspense,
   useDeferredValue,
   useLayoutEffect,
+  type ComponentType,
   type ReactElement,
 } from 'react';
 import {client} from './platform/browserClient';
@@ -22,6 +23,15 @@ import {Splash} from './shell/Splash';
 import {InsecureContextState, StorageErrorState} from './shell/startupErrors';
 import {UpdatePrompt} from './update/UpdatePrompt';
 
+/** The router also starts to load the page of the current URL. */
+export async function loadSignedInScreen(): Promise<{default: ComponentType}> {
+  const [{AppRouter}] = await Promise.all([
+    import('./routing/AppRouter'),
+    loadAllNamespaces(client.i18n),
+  ]);
+  return {default: AppRouter};
+}
+
 /** The sign-in has no path of its own, so the link that the user opened survives it. */
 const SCREENS = {
   insecureContext: InsecureContextState,
@@ -30,13 +40,7 @@ const SCREENS = {
   signedOut: lazy(async () => ({
     default: (await import('./pages/account/SignInPage')).SignInPage,
   })),
-  signedIn: lazy(async () => {
-    const [{AppRouter}] = await Promise.all([
-      import('./routing/AppRouter'),
-      loadAllNamespaces(client.i18n),
-    ]);
-    return {default: AppRouter};
-  }),
+  signedIn: lazy(loadSignedInScreen),
 };
 
 function selectScreenName(state: RootState): keyof typeof SCREENS {

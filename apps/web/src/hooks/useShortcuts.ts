@@ -1,4 +1,5 @@
-import {useLayoutEffect, useRef} from 'react';
+import {useLayoutEffect} from 'react';
+import {useStableCallback} from './useStableCallback';
 
 /** Keys are `KeyboardEvent.key` values with optional modifiers: "F2", "Ctrl+Enter", "Alt+H". */
 type Shortcuts = Record<string, (() => unknown) | undefined>;
@@ -31,16 +32,14 @@ export function useShortcuts(
   shortcuts: Shortcuts,
   scope: 'page' | 'dialog' = 'page',
 ): void {
-  // In React 19.2, useEffectEvent keeps the first render's callback in a memo component.
-  const shortcutsRef = useRef(shortcuts);
-  useLayoutEffect(() => {
-    shortcutsRef.current = shortcuts;
-  });
+  const findAction = useStableCallback(
+    (event: KeyboardEvent) => shortcuts[getShortcutName(event)],
+  );
 
   // useEffect runs after the paint, and would miss a key pressed as the page appears.
   useLayoutEffect(() => {
     function handleKeyDown(event: KeyboardEvent): void {
-      const action = shortcutsRef.current[getShortcutName(event)];
+      const action = findAction(event);
       if (!action || event.defaultPrevented || event.isComposing) {
         return;
       }
@@ -54,5 +53,5 @@ export function useShortcuts(
     }
     window.addEventListener('keydown', handleKeyDown);
     return () => window.removeEventListener('keydown', handleKeyDown);
-  }, [scope]);
+  }, [findAction, scope]);
 }

@@ -1,3 +1,2 @@
 export {CameraScannerDialog} from './CameraScannerDialog';
-export {useIsScanInProgress} from './useIsScanInProgress';
 export {useKeyboardScanner} from './useKeyboardScanner';

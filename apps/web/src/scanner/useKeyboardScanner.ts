@@ -1,7 +1,8 @@
 import type {ScannedCode} from '@counterfoil/domain/barcodes';
 import {useEffectEvent, useLayoutEffect} from 'react';
-import {captureFieldState} from './captureFieldState';
+import {captureFieldState} from './fieldState';
 import {KeystrokeBuffer, MAX_INTERVAL_MS} from './KeystrokeBuffer';
+import {WithheldText} from './WithheldText';
 
 type ScanListener = (code: ScannedCode) => void;
 
@@ -16,10 +17,12 @@ interface Subscription {
 }
 
 const TERMINATOR_KEYS = ['Enter', 'Tab'];
+const MODIFIER_KEYS = ['Shift', 'Control'];
 const GS1_GROUP_SEPARATOR = '\x1d';
 
 const subscriptions: Subscription[] = [];
 const buffer = new KeystrokeBuffer();
+const withheldText = new WithheldText();
 let restoreField: (() => void) | null = null;
 let guardedTerminatorTimeMs = -Infinity;
 
@@ -43,9 +46,16 @@ function consumeEvent(event: KeyboardEvent): void {
 
 function handleCharacter(event: KeyboardEvent, character: string): void {
   if (!buffer.isContinuedAt(event.timeStamp)) {
+    withheldText.releaseText();
     restoreField = captureFieldState(event.target);
   } else if (!restoreField) {
     // Outside a field, a code's "-" or space would run a shortcut or press a button.
+    consumeEvent(event);
+  }
+  if (
+    character !== GS1_GROUP_SEPARATOR &&
+    withheldText.withholdCharacter(event.target, character)
+  ) {
     consumeEvent(event);
   }
   buffer.appendCharacter(character, event.timeStamp);
@@ -63,8 +73,11 @@ function handleTerminator(event: KeyboardEvent): void {
     consumeEvent(event);
   }
   if (source === 'scanner') {
+    withheldText.discardText();
     restoreField?.();
     subscription?.onScan({value: text, symbology: 'unknown'});
+  } else {
+    withheldText.releaseText();
   }
 }
 
@@ -74,6 +87,8 @@ function handleKeyDown(event: KeyboardEvent): void {
     handleCharacter(event, character);
   } else if (TERMINATOR_KEYS.includes(event.key)) {
     handleTerminator(event);
+  } else if (!MODIFIER_KEYS.includes(event.key)) {
+    withheldText.releaseText();
   }
 }
 

@@ -25,7 +25,7 @@ export function AppLayout(): ReactElement {
   const isLoadingPage = useNavigation().state === 'loading';
 
   return (
-    <div className="flex min-h-dvh flex-col lg:not-print:pl-60 lg:has-data-[layout=fill]:h-dvh">
+    <div className="flex min-h-dvh flex-col lg:not-print:pl-60 lg:has-[>main>[data-layout=fill]]:h-dvh">
       <a
         href="#content"
         className="popup fixed top-2 left-2 px-4 py-2 font-bold not-focus:sr-only">

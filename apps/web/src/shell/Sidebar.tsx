@@ -1,20 +1,17 @@
 import {Fragment, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {IoLogOutOutline} from 'react-icons/io5';
 import type {SidebarSection} from '../routing/pageRoute';
 import {useSidebarLinks} from '../routing/useSidebarLinks';
-import {IconButton} from '../ui';
 import {SidebarRow} from './SidebarRow';
+import {SignOutButton} from './SignOutButton';
 import {StoreHeader} from './StoreHeader';
 import {SyncBadge} from './SyncBadge';
-import {useConfirmedSignOut} from './useConfirmedSignOut';
 
 const TITLED_SECTIONS = ['sales', 'stock', 'customers', 'books'] as const;
 
 export function Sidebar({onNavigate}: {onNavigate?: () => void}): ReactElement {
-  const {t} = useTranslation(['web', 'common']);
+  const {t} = useTranslation('web');
   const links = useSidebarLinks();
-  const signOut = useConfirmedSignOut();
 
   function renderRows(section: SidebarSection): ReactElement[] {
     return links
@@ -47,12 +44,7 @@ export function Sidebar({onNavigate}: {onNavigate?: () => void}): ReactElement {
         {renderRows('footer')}
         <div className="flex items-center gap-1">
           <SyncBadge />
-          <IconButton
-            icon={IoLogOutOutline}
-            label={t('common:actions.signOut')}
-            size="small"
-            onClick={signOut}
-          />
+          <SignOutButton isCompact />
         </div>
       </div>
     </nav>

@@ -1,15 +1,27 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {IoLogOutOutline} from 'react-icons/io5';
-import {Button} from '../ui';
+import {Button, IconButton} from '../ui';
 import {useConfirmedSignOut} from './useConfirmedSignOut';
 
-export function SignOutButton(): ReactElement {
+export function SignOutButton({
+  isCompact = false,
+}: {
+  isCompact?: boolean;
+}): ReactElement {
   const {t} = useTranslation();
   const signOut = useConfirmedSignOut();
-  return (
+  const label = t('actions.signOut');
+  return isCompact ? (
+    <IconButton
+      icon={IoLogOutOutline}
+      label={label}
+      size="small"
+      onClick={signOut}
+    />
+  ) : (
     <Button icon={IoLogOutOutline} onClick={signOut}>
-      {t('actions.signOut')}
+      {label}
     </Button>
   );
 }

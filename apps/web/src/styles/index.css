@@ -34,6 +34,7 @@
     --control-height: 2.5rem;
     /* Keeps a focused field clear of the sticky header and save bar. */
     scroll-padding-block: 6rem;
+    scrollbar-color: --alpha(var(--color-secondary) / 40%) transparent;
 
     @media (pointer: coarse) {
       --control-height: 3rem;
@@ -41,14 +42,18 @@
   }
 
   /* Radix locks scrolling with an inline <style>, which the Content-Security-Policy refuses. */
-  :root:has([data-modal-backdrop]) {
+  body:has(> [data-modal-backdrop]) {
     @apply not-print:overflow-hidden;
+  }
+
+  /* A dialog's backdrop covers the page. Inheriting the value that Radix sets on <body> would restyle every element. */
+  #root {
+    pointer-events: auto;
   }
 
   * {
     @apply border-border;
     scrollbar-width: thin;
-    scrollbar-color: --alpha(var(--color-secondary) / 40%) transparent;
   }
 
   body {

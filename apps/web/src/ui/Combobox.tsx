@@ -1,4 +1,3 @@
-import {Popover} from 'radix-ui';
 import {
   useId,
   useState,
@@ -6,6 +5,7 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
+import {AnchoredPopup} from './AnchoredPopup';
 import {SearchInput, type SearchInputProps} from './SearchInput';
 
 interface ComboboxProps<Entry> extends Omit<
@@ -19,14 +19,8 @@ interface ComboboxProps<Entry> extends Omit<
   renderOption: (option: Entry) => ReactNode;
   /** Shown when `query` matches nothing. */
   emptyMessage: ReactNode;
-  /** Keeps the list closed while `options` does not yet answer `query`. */
-  isPending?: boolean;
   onQueryChange: (query: string) => void;
   onSelect: (option: Entry) => void;
-}
-
-function scrollOptionIntoView(element: HTMLElement | null): void {
-  element?.scrollIntoView({block: 'nearest'});
 }
 
 /** A search box with a result list. `onKeyDown` receives only the keys that the list does not use. */
@@ -36,7 +30,6 @@ export function Combobox<Entry>({
   getOptionKey,
   renderOption,
   emptyMessage,
-  isPending = false,
   onQueryChange,
   onSelect,
   onKeyDown,
@@ -44,17 +37,26 @@ export function Combobox<Entry>({
   ...inputProps
 }: ComboboxProps<Entry>): ReactElement {
   const listId = useId();
+  const [anchor, setAnchor] = useState<HTMLElement | null>(null);
   const [isDismissed, setIsDismissed] = useState(!inputProps.autoFocus);
   const [requestedIndex, setRequestedIndex] = useState(0);
   const activeIndex = Math.min(requestedIndex, options.length - 1);
-  const isOpen =
-    !isDismissed && !isPending && (options.length > 0 || query.trim() !== '');
+  const isOpen = !isDismissed && (options.length > 0 || query.trim() !== '');
   const activeOption = isOpen ? options[activeIndex] : undefined;
   const hasList = activeOption !== undefined;
+  const getOptionId = (option: Entry): string =>
+    `${listId}-${getOptionKey(option)}`;
+
+  function activateOption(index: number): void {
+    setIsDismissed(false);
+    setRequestedIndex(index);
+    document
+      .getElementById(listId)
+      ?.children[index]?.scrollIntoView({block: 'nearest'});
+  }
 
   function changeQuery(nextQuery: string): void {
-    setIsDismissed(false);
-    setRequestedIndex(0);
+    activateOption(0);
     onQueryChange(nextQuery);
   }
 
@@ -73,52 +75,45 @@ export function Combobox<Entry>({
     ) {
       event.preventDefault();
       const step = event.key === 'ArrowDown' ? 1 : -1;
-      setRequestedIndex(
+      activateOption(
         isOpen ? (activeIndex + step + options.length) % options.length : 0,
       );
-      setIsDismissed(false);
     } else if (event.key === 'Enter' && hasList) {
       event.preventDefault();
       selectOption(activeOption);
+    } else if (event.key === 'Escape' && isOpen) {
+      event.preventDefault();
+      setIsDismissed(true);
     } else if (!event.defaultPrevented) {
       onKeyDown?.(event);
     }
   }
 
   return (
-    <Popover.Root open={isOpen}>
-      <Popover.Anchor
-        className={className}
-        onFocus={() => setIsDismissed(false)}
-        onBlur={() => setIsDismissed(true)}>
-        <SearchInput
-          {...inputProps}
-          role="combobox"
-          aria-autocomplete="list"
-          aria-expanded={hasList}
-          aria-controls={hasList ? listId : undefined}
-          aria-activedescendant={
-            hasList ? `${listId}-${activeIndex}` : undefined
-          }
-          value={query}
-          onChange={changeQuery}
-          onKeyDown={handleKeyDown}
-        />
-      </Popover.Anchor>
-      <Popover.Portal>
-        <Popover.Content
+    <div
+      ref={setAnchor}
+      className={className}
+      onFocus={() => activateOption(0)}
+      onBlur={() => setIsDismissed(true)}>
+      <SearchInput
+        {...inputProps}
+        role="combobox"
+        aria-autocomplete="list"
+        aria-expanded={hasList}
+        aria-controls={hasList ? listId : undefined}
+        aria-activedescendant={hasList ? getOptionId(activeOption) : undefined}
+        value={query}
+        onChange={changeQuery}
+        onKeyDown={handleKeyDown}
+      />
+      {isOpen && (
+        <AnchoredPopup
+          anchor={anchor}
           id={listId}
           role={hasList ? 'listbox' : 'status'}
           aria-label={inputProps.label}
-          align="start"
-          sideOffset={6}
-          collisionPadding={8}
-          onEscapeKeyDown={() => setIsDismissed(true)}
-          // The focus stays in the input while the list opens, is clicked and closes.
-          onOpenAutoFocus={event => event.preventDefault()}
-          onCloseAutoFocus={event => event.preventDefault()}
-          onMouseDown={event => event.preventDefault()}
-          className="popup max-h-[min(24rem,var(--radix-popover-content-available-height))] w-(--radix-popover-trigger-width) min-w-64 overflow-y-auto">
+          // Keeps the focus in the input.
+          onMouseDown={event => event.preventDefault()}>
           {options.length === 0 && (
             <div className="p-3 wrap-anywhere text-secondary">
               {emptyMessage}
@@ -126,9 +121,9 @@ export function Combobox<Entry>({
           )}
           {options.map((option, index) => (
             <div
-              key={getOptionKey(option)}
-              id={`${listId}-${index}`}
-              ref={index === activeIndex ? scrollOptionIntoView : undefined}
+              // Reusing the elements for the next results avoids a style calculation.
+              key={index}
+              id={getOptionId(option)}
               role="option"
               aria-selected={index === activeIndex}
               onMouseMove={() => setRequestedIndex(index)}
@@ -137,8 +132,8 @@ export function Combobox<Entry>({
               {renderOption(option)}
             </div>
           ))}
-        </Popover.Content>
-      </Popover.Portal>
-    </Popover.Root>
+        </AnchoredPopup>
+      )}
+    </div>
   );
 }

@@ -21,6 +21,14 @@ export interface DialogProps {
   children?: ReactNode;
 }
 
+/** Escape closes the open list of a Combobox first. */
+function preventCloseFromOpenList(event: KeyboardEvent): void {
+  const {target} = event;
+  if (target instanceof HTMLInputElement && target.ariaExpanded === 'true') {
+    event.preventDefault();
+  }
+}
+
 /** A modal that is open while it is mounted. On a narrow screen it is a bottom sheet. */
 export function Dialog({
   title,
@@ -54,6 +62,7 @@ export function Dialog({
           <RadixDialog.Content
             role={role}
             {...(!description && {'aria-describedby': undefined})}
+            onEscapeKeyDown={preventCloseFromOpenList}
             onCloseAutoFocus={restoreFocus}
             className={clsx(
               'relative flex max-h-full w-full flex-col rounded-t-sheet border bg-card shadow-2xl outline-none motion-safe:animate-enter sm:rounded-sheet',

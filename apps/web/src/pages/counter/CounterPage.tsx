@@ -11,26 +11,29 @@ import {useAppSelector, useAppStore} from '@counterfoil/client/store';
 import type {ScannedCode} from '@counterfoil/domain/barcodes';
 import {findLineError} from '@counterfoil/domain/cart';
 import {useRef, useState, type MouseEvent, type ReactElement} from 'react';
+import {flushSync} from 'react-dom';
 import {useTranslation} from 'react-i18next';
-import {IoGrid, IoGridOutline} from 'react-icons/io5';
+import {useDelayedFlag} from '../../hooks/useDelayedFlag';
 import {useShortcuts} from '../../hooks/useShortcuts';
+import {useStableCallback} from '../../hooks/useStableCallback';
 import {useKeyboardScanner} from '../../scanner';
-import {Button, Page} from '../../ui';
+import {Page} from '../../ui';
 import {ShiftBanner, ShiftEntryDialog} from '../shifts';
 import {BillDonePanel} from './checkout/BillDonePanel';
 import {CheckoutPanel} from './checkout/CheckoutPanel';
 import {PaymentDialog} from './checkout/PaymentDialog';
-import {CounterLinks} from './CounterLinks';
+import {CounterActions} from './CounterActions';
 import {ItemEntryBar} from './entry/ItemEntryBar';
 import {QuickPickPanel} from './entry/QuickPickPanel';
 import {useItemEntry} from './entry/useItemEntry';
 import {CartLines} from './lines/CartLines';
 import {LineDialog} from './lines/LineDialog';
-import {HeldBillsButton} from './orders/HeldBillsButton';
 import {OrderPanel} from './orders/OrderPanel';
 import {SHORTCUTS} from './shortcuts';
 
 const TWO_COLUMN_QUERY = '(width >= 64rem)';
+/** A bill is usually stored sooner, and a spinner's frames would only delay Bill done. */
+const SPINNER_DELAY_MS = 200;
 
 /** A clicked button leaves the focus in the search box, so that Enter does not press it again. */
 function preventButtonFocus(event: MouseEvent): void {
@@ -44,17 +47,17 @@ function preventButtonFocus(event: MouseEvent): void {
 }
 
 export function CounterPage(): ReactElement {
-  const {t} = useTranslation(['counter', 'billing']);
+  const {t} = useTranslation('counter');
   const {getState} = useAppStore();
   const searchRef = useRef<HTMLInputElement>(null);
-  const focusSearch = (): void => searchRef.current?.focus();
+  const focusSearch = useStableCallback(() => searchRef.current?.focus());
   const entry = useItemEntry();
 
   const hasQuickPickItems = useAppSelector(selectHasQuickPickItems);
   const [showsTiles, setShowsTiles] = useState(
     () => hasQuickPickItems && matchMedia(TWO_COLUMN_QUERY).matches,
   );
-  const toggleTiles = (): void => setShowsTiles(!showsTiles);
+  const toggleTiles = useStableCallback(() => setShowsTiles(!showsTiles));
 
   const {editedLine, editLine, closeEditor} = useLineEditor();
 
@@ -71,18 +74,26 @@ export function CounterPage(): ReactElement {
   const [isPaying, setIsPaying] = useState(false);
   const checkout = useCheckout({
     onCompleted(sale) {
-      setIsPaying(false);
-      setCompletedSale(sale);
-      entry.clearResult();
+      // Without flushSync, the browser first paints a frame with the emptied cart.
+      flushSync(() => {
+        setIsPaying(false);
+        setCompletedSale(sale);
+        entry.clearResult();
+      });
     },
   });
+  const isSaving = useDelayedFlag(checkout.isCompleting, SPINNER_DELAY_MS);
+  const completeBill = useStableCallback(checkout.complete);
+  const cancelPayment = useStableCallback(
+    () => !checkout.isCompleting && setIsPaying(false),
+  );
 
-  function startPayment(): void {
+  const startPayment = useStableCallback(() => {
     const lines = selectCartLinesNewestFirst(getState());
     const invalidLine = lines.find(findLineError);
     editLine(invalidLine?.id ?? null);
     setIsPaying(lines.length > 0 && !invalidLine);
-  }
+  });
 
   function addScannedCode(code: ScannedCode): void {
     if (checkout.isCompleting) {
@@ -97,10 +108,7 @@ export function CounterPage(): ReactElement {
   useKeyboardScanner(addScannedCode, true, {
     isEnterGuarded: isPaying || checkout.shiftPrompt !== null,
   });
-  useShortcuts({
-    [SHORTCUTS.search]: focusSearch,
-    [SHORTCUTS.tiles]: toggleTiles,
-  });
+  useShortcuts({[SHORTCUTS.search]: focusSearch});
 
   return (
     <Page
@@ -108,17 +116,7 @@ export function CounterPage(): ReactElement {
       title={t('title')}
       actions={
         <div className="contents" onMouseDown={preventButtonFocus}>
-          <Button
-            icon={showsTiles ? IoGrid : IoGridOutline}
-            shortcut={SHORTCUTS.tiles}
-            aria-expanded={showsTiles}
-            onClick={toggleTiles}>
-            <span className="max-sm:sr-only">
-              {t('billing:quickPick.title')}
-            </span>
-          </Button>
-          <HeldBillsButton />
-          <CounterLinks />
+          <CounterActions showsTiles={showsTiles} onToggleTiles={toggleTiles} />
         </div>
       }>
       <div
@@ -151,8 +149,13 @@ export function CounterPage(): ReactElement {
         </div>
       </div>
       {editedLine && <LineDialog line={editedLine} onClose={closeEditor} />}
-      {isPaying && (
-        <PaymentDialog checkout={checkout} onClose={() => setIsPaying(false)} />
+      {isPaying && isBillStarted && (
+        <PaymentDialog
+          notice={checkout.notice}
+          isSaving={isSaving}
+          onComplete={completeBill}
+          onClose={cancelPayment}
+        />
       )}
       {checkout.shiftPrompt && <ShiftEntryDialog {...checkout.shiftPrompt} />}
     </Page>

@@ -42,7 +42,7 @@ function DocumentActions({
   useAutomaticPrint(isNew ? stored.id : null, () => print(getContent()));
   return (
     <div className="@container">
-      <div className="grid gap-2 @xs:grid-cols-2 @3xl:auto-cols-fr @3xl:grid-flow-col">
+      <div className="grid gap-2 @xs:grid-cols-[1fr_1fr] @3xl:auto-cols-fr @3xl:grid-flow-col">
         <PrintButton
           shortcut={printShortcut}
           onPrint={paper => print(getContent(), paper)}

@@ -5,11 +5,7 @@ import type {Item} from '@counterfoil/domain/schemas';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {IoAdd, IoBarcodeOutline} from 'react-icons/io5';
-import {
-  CameraScannerDialog,
-  useIsScanInProgress,
-  useKeyboardScanner,
-} from '../../scanner';
+import {CameraScannerDialog, useKeyboardScanner} from '../../scanner';
 import {Banner, Button, Combobox, IconButton, TwoLineCell} from '../../ui';
 import {ItemFormDialog} from './ItemFormDialog';
 import {StockBadge} from './StockBadge';
@@ -35,8 +31,7 @@ export function ItemEntryBar({
   const [openDialog, setOpenDialog] = useState<'camera' | 'itemForm' | null>(
     null,
   );
-  const isScanning = useIsScanInProgress(query);
-  const {rows} = useItemSearch(isScanning ? '' : query, {
+  const {rows} = useItemSearch(query, {
     pageSize: OPTION_COUNT,
   });
   const unknownCode =
@@ -78,7 +73,7 @@ export function ItemEntryBar({
           label={t('searchToAdd')}
           query={query}
           options={query.trim() ? rows : []}
-          isPending={isScanning}
+          data-scan-input
           getOptionKey={item => item.id}
           emptyMessage={t('empty.noMatches.title')}
           onQueryChange={setQuery}

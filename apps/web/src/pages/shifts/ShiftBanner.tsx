@@ -1,12 +1,12 @@
 import {useShiftReminder} from '@counterfoil/client/features/shifts';
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {IoCashOutline} from 'react-icons/io5';
 import {useNavigate} from 'react-router';
 import {Banner, Button} from '../../ui';
 import {ShiftEntryDialog} from './ShiftEntryDialog';
 
 /** Renders nothing unless a shift is due to be opened or closed. */
-export function ShiftBanner(): ReactElement {
+export const ShiftBanner = memo(function ShiftBanner(): ReactElement {
   const navigate = useNavigate();
   const {reminder, entryForm} = useShiftReminder(() =>
     navigate('/shifts/current'),
@@ -27,4 +27,4 @@ export function ShiftBanner(): ReactElement {
       {entryForm && <ShiftEntryDialog {...entryForm} />}
     </>
   );
-}
+});

@@ -5,7 +5,7 @@ import {
   usePlaceOfSupply,
 } from '@counterfoil/client/features/cart';
 import {useAppSelector} from '@counterfoil/client/store';
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Banner, Button, Card, Field, Select} from '../../../ui';
 import {AmountDue} from './AmountDue';
@@ -18,7 +18,11 @@ interface CheckoutPanelProps {
   onPay: () => void;
 }
 
-export function CheckoutPanel({
+function CartSummary(): ReactElement {
+  return <SummaryList rows={useCartSummaryRows()} />;
+}
+
+export const CheckoutPanel = memo(function CheckoutPanel({
   onCustomerSelected,
   onPay,
 }: CheckoutPanelProps): ReactElement {
@@ -26,7 +30,6 @@ export function CheckoutPanel({
   const hasLines = useAppSelector(selectHasCartLines);
   const placeOfSupply = usePlaceOfSupply();
   const addressHint = useAddressHint();
-  const summaryRows = useCartSummaryRows();
   return (
     <>
       <Card className="flex min-h-0 flex-col gap-4 overflow-y-auto lg:grow">
@@ -38,7 +41,7 @@ export function CheckoutPanel({
           </Field>
         )}
         <div className="mt-auto">
-          <SummaryList rows={summaryRows} />
+          <CartSummary />
         </div>
       </Card>
       <CartCommands />
@@ -55,4 +58,4 @@ export function CheckoutPanel({
       </div>
     </>
   );
-}
+});

@@ -5,7 +5,13 @@ import {
 } from '@counterfoil/client/features/cart';
 import {useAppSelector} from '@counterfoil/client/store';
 import clsx from 'clsx';
-import {useId, useRef, type KeyboardEvent, type ReactElement} from 'react';
+import {
+  memo,
+  useId,
+  useRef,
+  type KeyboardEvent,
+  type ReactElement,
+} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   IoBookOutline,
@@ -40,7 +46,9 @@ const MODE_ICONS = {
 };
 
 interface PaymentDialogProps {
-  checkout: Checkout;
+  notice: Checkout['notice'];
+  isSaving: boolean;
+  onComplete: Checkout['complete'];
   onClose: () => void;
 }
 
@@ -51,8 +59,10 @@ function preventRepeatedEnter(event: KeyboardEvent): void {
   }
 }
 
-export function PaymentDialog({
-  checkout: {complete, isCompleting, notice},
+export const PaymentDialog = memo(function PaymentDialog({
+  notice,
+  isSaving,
+  onComplete,
   onClose,
 }: PaymentDialogProps): ReactElement {
   const {t} = useTranslation('billing');
@@ -102,7 +112,7 @@ export function PaymentDialog({
         size="large"
         icon={IoCheckmark}
         shortcut="Enter"
-        isLoading={isCompleting}
+        isLoading={isSaving}
         className="ml-auto">
         {t('complete')}
       </Button>
@@ -111,10 +121,7 @@ export function PaymentDialog({
 
   return (
     <div className="contents" onKeyDown={preventRepeatedEnter}>
-      <Dialog
-        title={t('payment.title')}
-        footer={footer}
-        onClose={() => !isCompleting && onClose()}>
+      <Dialog title={t('payment.title')} footer={footer} onClose={onClose}>
         <div className="flex justify-between gap-4 rounded-card bg-background px-5 py-4">
           <AmountDue />
           {balance && (
@@ -140,7 +147,7 @@ export function PaymentDialog({
           />
         )}
         <div className={clsx(needsPayment && 'sm:min-h-44')}>
-          <Form key={mode} id={formId} onSubmit={complete}>
+          <Form key={mode} id={formId} onSubmit={onComplete}>
             {fields.length > 0 && (
               <FieldGrid>
                 {fields.map((field, index) => (
@@ -166,4 +173,4 @@ export function PaymentDialog({
       </Dialog>
     </div>
   );
-}
+});

@@ -1,4 +1,10 @@
-import {lazy, Suspense, useState, type ReactElement} from 'react';
+import {
+  lazy,
+  Suspense,
+  useState,
+  type ReactElement,
+  type RefObject,
+} from 'react';
 import {useTranslation} from 'react-i18next';
 import {IoCameraOutline} from 'react-icons/io5';
 import {useShortcuts} from '../../../hooks/useShortcuts';
@@ -7,16 +13,22 @@ import {Banner, Button} from '../../../ui';
 import {AmountDue} from '../checkout/AmountDue';
 import {SHORTCUTS} from '../shortcuts';
 import {EntryFailureBanner} from './EntryFailureBanner';
-import {ItemSearch, type ItemSearchProps} from './ItemSearch';
+import {ItemSearch} from './ItemSearch';
+import type {ItemEntry} from './useItemEntry';
 
 const ItemFormDialog = lazy(async () => ({
   default: (await import('../../items/ItemFormDialog')).ItemFormDialog,
 }));
 
+interface ItemEntryBarProps {
+  entry: ItemEntry;
+  searchRef: RefObject<HTMLInputElement | null>;
+}
+
 export function ItemEntryBar({
   entry,
   searchRef,
-}: ItemSearchProps): ReactElement {
+}: ItemEntryBarProps): ReactElement {
   const {t} = useTranslation(['counter', 'common']);
   const [isCameraOpen, setIsCameraOpen] = useState(false);
   const closeCamera = (): void => setIsCameraOpen(false);
@@ -42,7 +54,11 @@ export function ItemEntryBar({
   return (
     <>
       <div className="relative flex gap-2">
-        <ItemSearch entry={entry} searchRef={searchRef} />
+        <ItemSearch
+          searchRef={searchRef}
+          onSelect={entry.addItem}
+          onSubmitQuery={entry.submitQuery}
+        />
         <Button
           icon={IoCameraOutline}
           shortcut={SHORTCUTS.camera}

@@ -4,23 +4,23 @@ import {
 } from '@counterfoil/client/features/cart';
 import type {ScannedItem} from '@counterfoil/domain/scanning';
 import {
+  memo,
   useState,
   type KeyboardEvent,
   type ReactElement,
   type RefObject,
 } from 'react';
 import {useTranslation} from 'react-i18next';
-import {useIsScanInProgress} from '../../../scanner';
 import {Combobox, TwoLineCell} from '../../../ui';
 import {isTouchScreen} from '../isTouchScreen';
 import {SHORTCUTS} from '../shortcuts';
-import type {ItemEntry} from './useItemEntry';
 
-const RESULT_LIMIT = 12;
+const RESULT_LIMIT = 8;
 
-export interface ItemSearchProps {
-  entry: ItemEntry;
+interface ItemSearchProps {
   searchRef: RefObject<HTMLInputElement | null>;
+  onSelect: (option: ScannedItem) => void;
+  onSubmitQuery: (query: string) => void;
 }
 
 function ItemOption({option}: {option: ScannedItem}): ReactElement {
@@ -33,14 +33,17 @@ function ItemOption({option}: {option: ScannedItem}): ReactElement {
   );
 }
 
-export function ItemSearch({entry, searchRef}: ItemSearchProps): ReactElement {
+export const ItemSearch = memo(function ItemSearch({
+  searchRef,
+  onSelect,
+  onSubmitQuery,
+}: ItemSearchProps): ReactElement {
   const {t} = useTranslation(['counter', 'common']);
   const [query, setQuery] = useState('');
-  const isScanning = useIsScanInProgress(query);
-  const options = useItemOptions(isScanning ? '' : query, RESULT_LIMIT);
+  const options = useItemOptions(query, RESULT_LIMIT);
 
   function selectOption(option: ScannedItem): void {
-    entry.addItem(option);
+    onSelect(option);
     setQuery('');
     if (isTouchScreen()) {
       searchRef.current?.blur();
@@ -51,7 +54,7 @@ export function ItemSearch({entry, searchRef}: ItemSearchProps): ReactElement {
   function submitUnmatchedQuery(event: KeyboardEvent): void {
     if (event.key === 'Enter' && query.trim() !== '') {
       event.preventDefault();
-      entry.submitQuery(query.trim());
+      onSubmitQuery(query.trim());
       setQuery('');
     }
   }
@@ -66,7 +69,7 @@ export function ItemSearch({entry, searchRef}: ItemSearchProps): ReactElement {
       shortcut={SHORTCUTS.search}
       query={query}
       options={options}
-      isPending={isScanning}
+      data-scan-input
       getOptionKey={({item}) => item.id}
       renderOption={option => <ItemOption option={option} />}
       emptyMessage={`${t('common:states.noMatches')}. ${t('common:states.noMatchesHint')}`}
@@ -76,4 +79,4 @@ export function ItemSearch({entry, searchRef}: ItemSearchProps): ReactElement {
       onSelect={selectOption}
     />
   );
-}
+});

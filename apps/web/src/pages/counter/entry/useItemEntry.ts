@@ -12,6 +12,7 @@ import {
 } from '@counterfoil/domain/scanning';
 import type {Item} from '@counterfoil/domain/schemas';
 import {useState} from 'react';
+import {useStableCallback} from '../../../hooks/useStableCallback';
 import {playErrorTone} from './playErrorTone';
 
 interface CodeSource {
@@ -68,9 +69,12 @@ export function useItemEntry(): ItemEntry {
     newItemFields:
       unknownCode && isTyped ? classifyQuery(unknownCode) : {code: unknownCode},
     addCode: scannedCode => enterCode({code: scannedCode, isTyped: false}),
-    submitQuery: value =>
+    submitQuery: useStableCallback(value =>
       enterCode({code: {value, symbology: 'unknown'}, isTyped: true}),
-    addItem: scannedItem => reportResult(addItem(scannedItem)),
+    ),
+    addItem: useStableCallback(scannedItem =>
+      reportResult(addItem(scannedItem)),
+    ),
     rejectCode: message => reportResult({status: 'rejected', message}),
     clearResult,
     startItemCreation: () => setIsCreatingItem(true),

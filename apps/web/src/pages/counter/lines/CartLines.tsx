@@ -6,7 +6,7 @@ import {
 import {useAppDispatch, useAppSelector} from '@counterfoil/client/store';
 import type {PricedLine} from '@counterfoil/domain/cart';
 import clsx from 'clsx';
-import {useState, type ReactElement, type RefObject} from 'react';
+import {memo, useState, type ReactElement, type RefObject} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useShortcuts} from '../../../hooks/useShortcuts';
 import {Card} from '../../../ui';
@@ -42,13 +42,45 @@ function useSelectedIndex(
   ];
 }
 
+const ColumnHeadings = memo(function ColumnHeadings(): ReactElement {
+  const {t} = useTranslation(['counter', 'common']);
+  return (
+    <div
+      aria-hidden
+      className={clsx(
+        LINE_GRID_CLASSES,
+        'caption h-10 shrink-0 border-b text-secondary @max-[40rem]:hidden',
+      )}>
+      <span>{t('item')}</span>
+      <span className="text-center">{t('common:fields.qty')}</span>
+      {NUMERIC_COLUMNS.map(column => (
+        <span key={column} className="text-right">
+          {t(`common:fields.${column}`)}
+        </span>
+      ))}
+      <span className="w-8 pointer-coarse:w-11" />
+    </div>
+  );
+});
+
+const LineKeyLegends = memo(function LineKeyLegends(): ReactElement {
+  const {t} = useTranslation(['counter', 'common']);
+  return (
+    <div className="flex flex-wrap gap-x-5 gap-y-1 border-t px-4 py-2 max-sm:hidden">
+      <KeyLegend keys={['↑', '↓']} label={t('keys.select')} />
+      <KeyLegend keys={['←', '→']} label={t('keys.qty')} />
+      <KeyLegend keys={[SHORTCUTS.editLine]} label={t('keys.edit')} />
+      <KeyLegend keys={['Del']} label={t('common:actions.remove')} />
+    </div>
+  );
+});
+
 export function CartLines({
   entry,
   searchRef,
   onEditLine,
   onSubmit,
 }: CartLinesProps): ReactElement {
-  const {t} = useTranslation(['counter', 'common']);
   const dispatch = useAppDispatch();
   const lines = useAppSelector(selectCartLinesNewestFirst);
   const [selectedIndex, setSelectedIndex] = useSelectedIndex(lines, entry);
@@ -79,32 +111,13 @@ export function CartLines({
   }
   return (
     <Card isPadded={false} className="@container flex min-h-0 grow flex-col">
-      <div
-        aria-hidden
-        className={clsx(
-          LINE_GRID_CLASSES,
-          'caption h-10 shrink-0 border-b text-secondary @max-[40rem]:hidden',
-        )}>
-        <span>{t('item')}</span>
-        <span className="text-center">{t('common:fields.qty')}</span>
-        {NUMERIC_COLUMNS.map(column => (
-          <span key={column} className="text-right">
-            {t(`common:fields.${column}`)}
-          </span>
-        ))}
-        <span className="w-8 pointer-coarse:w-11" />
-      </div>
+      <ColumnHeadings />
       <LineList
         lines={lines}
         selectedIndex={selectedIndex}
         onEditLine={onEditLine}
       />
-      <div className="flex flex-wrap gap-x-5 gap-y-1 border-t px-4 py-2 max-sm:hidden">
-        <KeyLegend keys={['↑', '↓']} label={t('keys.select')} />
-        <KeyLegend keys={['←', '→']} label={t('keys.qty')} />
-        <KeyLegend keys={[SHORTCUTS.editLine]} label={t('keys.edit')} />
-        <KeyLegend keys={['Del']} label={t('common:actions.remove')} />
-      </div>
+      <LineKeyLegends />
     </Card>
   );
 }

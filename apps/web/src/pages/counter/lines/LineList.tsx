@@ -1,6 +1,6 @@
 import type {PricedLine} from '@counterfoil/domain/cart';
 import {useVirtualizer} from '@tanstack/react-virtual';
-import {useCallback, useEffect, useRef, type ReactElement} from 'react';
+import {memo, useCallback, useEffect, useRef, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {LineRow} from './LineRow';
 
@@ -13,7 +13,7 @@ interface LineListProps {
 }
 
 /** Renders only the visible lines, so a scan costs the same on a long bill. */
-export function LineList({
+export const LineList = memo(function LineList({
   lines,
   selectedIndex,
   onEditLine,
@@ -28,12 +28,15 @@ export function LineList({
       [lines],
     ),
     estimateSize: () => ESTIMATED_ROW_HEIGHT_PX,
+    // Renders the first line before the list is measured, which saves a second layout.
+    initialRect: {width: 0, height: ESTIMATED_ROW_HEIGHT_PX},
   });
   const selectedLine = lines[selectedIndex]?.cartLine;
   useEffect(
     () => virtualizer.scrollToIndex(selectedIndex),
     [virtualizer, selectedIndex, selectedLine],
   );
+  const virtualItems = virtualizer.getVirtualItems();
 
   return (
     <div
@@ -41,9 +44,11 @@ export function LineList({
       className="min-h-0 grow overflow-y-auto [overflow-anchor:none]">
       <ul
         aria-label={t('lines')}
-        className="relative"
-        style={{height: virtualizer.getTotalSize()}}>
-        {virtualizer.getVirtualItems().map(({key, index, start}) => {
+        style={{
+          height: virtualizer.getTotalSize(),
+          paddingTop: virtualItems[0]?.start,
+        }}>
+        {virtualItems.map(({key, index}) => {
           const line = lines[index];
           const isSelected = index === selectedIndex;
           return (
@@ -53,9 +58,7 @@ export function LineList({
               data-index={index}
               aria-current={isSelected}
               aria-posinset={index + 1}
-              aria-setsize={lines.length}
-              className="absolute w-full"
-              style={{translate: `0 ${start}px`}}>
+              aria-setsize={lines.length}>
               {line && (
                 <LineRow
                   line={line}
@@ -69,4 +72,4 @@ export function LineList({
       </ul>
     </div>
   );
-}
+});

@@ -3,7 +3,7 @@ import {
   useKitchenTicket,
   useQuotation,
 } from '@counterfoil/client/features/cart';
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   IoDownloadOutline,
@@ -77,7 +77,7 @@ const ACTIONS_BY_ORDER_KIND = {
   quotation: <QuotationButtons />,
 };
 
-export function OrderPanel(): ReactElement {
+export const OrderPanel = memo(function OrderPanel(): ReactElement {
   const {t} = useTranslation();
   const {order, exchangeText} = useCartStatus();
   const {cancelExchange} = useCounterActions();
@@ -103,4 +103,4 @@ export function OrderPanel(): ReactElement {
       )}
     </>
   );
-}
+});

@@ -1,12 +1,18 @@
 import {selectHasCashDrawer} from '@counterfoil/client/features/shifts';
 import {useAppSelector} from '@counterfoil/client/store';
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {IconType} from 'react-icons';
-import {IoArrowUndoOutline, IoCashOutline} from 'react-icons/io5';
+import {
+  IoArrowUndoOutline,
+  IoCashOutline,
+  IoGrid,
+  IoGridOutline,
+} from 'react-icons/io5';
 import {useNavigate} from 'react-router';
 import {useShortcuts} from '../../hooks/useShortcuts';
 import {Button} from '../../ui';
+import {HeldBillsButton} from './orders/HeldBillsButton';
 import {SHORTCUTS} from './shortcuts';
 
 interface PageButtonProps {
@@ -27,11 +33,28 @@ function PageButton({path, label, ...props}: PageButtonProps): ReactElement {
   );
 }
 
-export function CounterLinks(): ReactElement {
-  const {t} = useTranslation(['returns', 'shifts']);
+interface CounterActionsProps {
+  showsTiles: boolean;
+  onToggleTiles: () => void;
+}
+
+export const CounterActions = memo(function CounterActions({
+  showsTiles,
+  onToggleTiles,
+}: CounterActionsProps): ReactElement {
+  const {t} = useTranslation(['returns', 'shifts', 'billing']);
   const hasCashDrawer = useAppSelector(selectHasCashDrawer);
+  useShortcuts({[SHORTCUTS.tiles]: onToggleTiles});
   return (
     <>
+      <Button
+        icon={showsTiles ? IoGrid : IoGridOutline}
+        shortcut={SHORTCUTS.tiles}
+        aria-expanded={showsTiles}
+        onClick={onToggleTiles}>
+        <span className="max-sm:sr-only">{t('billing:quickPick.title')}</span>
+      </Button>
+      <HeldBillsButton />
       <PageButton
         path="/returns/new"
         icon={IoArrowUndoOutline}
@@ -49,4 +72,4 @@ export function CounterLinks(): ReactElement {
       )}
     </>
   );
-}
+});

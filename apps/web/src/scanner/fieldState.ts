@@ -1,3 +1,12 @@
+export function setFieldValue(
+  field: HTMLInputElement | HTMLTextAreaElement | HTMLSelectElement,
+  value: string,
+): void {
+  // React ignores a change made through the element's own setter, which it has wrapped.
+  Reflect.set(Object.getPrototypeOf(field), 'value', value, field);
+  field.dispatchEvent(new Event('change', {bubbles: true}));
+}
+
 /** Returns a function that restores the value and selection that a form control has now. */
 export function captureFieldState(
   target: EventTarget | null,
@@ -12,9 +21,10 @@ export function captureFieldState(
     ? target
     : {};
   return () => {
-    // React ignores a change made through the element's own setter, which it has wrapped.
-    Reflect.set(Object.getPrototypeOf(target), 'value', value, target);
-    target.dispatchEvent(new Event('change', {bubbles: true}));
+    if (target.value === value) {
+      return;
+    }
+    setFieldValue(target, value);
     if (isTextControl && selectionStart !== null) {
       target.setSelectionRange(selectionStart, selectionEnd);
     }
