@@ -6,7 +6,7 @@ import fastify, {LogController, type FastifyInstance} from 'fastify';
 import {serializerCompiler, validatorCompiler} from 'fastify-type-provider-zod';
 import {deriveAuthKeys} from './auth/keys';
 import type {Clock, ServerContext, ServerSettings} from './context';
-import {KeyedQueue, type Database} from './database';
+import type {Database} from './database';
 import {JOB_FACTORIES, ROUTE_PLUGINS} from './features';
 import {enforceAccessRules} from './http/access';
 import {checkBodyShape} from './http/bodyShape';
@@ -28,6 +28,7 @@ import {attachJobWorker} from './jobs/worker';
 import {ChangePublisher} from './live/ChangePublisher';
 import {attachSockets} from './live/sockets';
 import type {Mailer} from './mail/Mailer';
+import {KeyedQueue} from './scheduling/KeyedQueue';
 import type {SmsGateway} from './sms/SmsGateway';
 
 // Long enough to upload a full push over a slow mobile connection.

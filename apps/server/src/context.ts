@@ -4,9 +4,10 @@ import type {TaskList} from 'graphile-worker';
 import type {Pool} from 'pg';
 import type {AuthKeys} from './auth/keys';
 import type {AccessTokenCache} from './auth/tokens';
-import type {Db, KeyedQueue} from './database';
+import type {Db} from './database';
 import type {ChangePublisher} from './live/ChangePublisher';
 import type {Mailer} from './mail/Mailer';
+import type {KeyedQueue} from './scheduling/KeyedQueue';
 import type {SmsLimits} from './sms/limits';
 import type {SmsGateway} from './sms/SmsGateway';
 

@@ -60,7 +60,9 @@ async function* generateRows(query: AuditQuery): AsyncGenerator<CsvCell[]> {
   let entries: AuditEntry[] = [];
   do {
     entries = await listAuditEntries(query, entries.at(-1), EXPORT_FETCH_SIZE);
-    yield* entries.flatMap(entry => listEntryRows(entry, query.store.timeZone));
+    for (const entry of entries) {
+      yield* listEntryRows(entry, query.store.timeZone);
+    }
   } while (entries.length === EXPORT_FETCH_SIZE);
 }
 

@@ -13,6 +13,8 @@ import type {Db, Tables} from './tables';
 
 const DEFAULT_POOL_SIZE = 10;
 const CONNECTION_TIMEOUT_MS = 30_000;
+/** A new connection answers its first statements ten times slower, so those of a peak are kept for the next. */
+const IDLE_CONNECTION_TIMEOUT_MS = 600_000;
 /**
  * PostgreSQL keeps a cached plan until its tables are next analyzed, and a plan for an empty table scans it.
  * So a connection plans its statements again after this much use.
@@ -83,6 +85,7 @@ export function createDatabase(
     connectionString: url,
     max: poolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    idleTimeoutMillis: IDLE_CONNECTION_TIMEOUT_MS,
     keepAlive: true,
     types: createTypeParsers(),
     // JIT compiles a statement on every execution, which takes longer than running it.

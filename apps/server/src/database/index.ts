@@ -1,7 +1,6 @@
 export * from './combinedWrite';
 export * from './createDatabase';
 export * from './expressions';
-export * from './KeyedQueue';
 export * from './rows';
 export * from './statements';
 export * from './storeTransaction';

@@ -10,9 +10,9 @@ import {
   createTestStore,
   startTestServer,
 } from '../../../../test/support/server';
+import {KeyedQueue} from '../scheduling/KeyedQueue';
 import {applyParsedPush} from '../sync/push/applyPush';
 import {parsePush} from '../sync/push/parsePush';
-import {KeyedQueue} from './KeyedQueue';
 import {writeToStore} from './storeTransaction';
 
 const server = await startTestServer();

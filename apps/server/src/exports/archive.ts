@@ -38,6 +38,7 @@ const ARCHIVED_TABLES = [
   'gst_filing',
   'gst_filing_item',
   'gst_filing_customer',
+  'gst_hsn_correction',
   'gst_void_number',
 ];
 const INTERNAL_COLUMNS = [

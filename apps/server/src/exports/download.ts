@@ -3,11 +3,16 @@ import {finished} from 'node:stream/promises';
 import {formatCsv, formatCsvRows, type CsvCell} from '@counterfoil/domain/csv';
 import type {FastifyReply} from 'fastify';
 import {ZipFile} from 'yazl';
+import {iterateWithoutBlocking} from '../scheduling/iterateWithoutBlocking';
 
 const IDLE_TIMEOUT_MS = 120_000;
+/** zlib handles each chunk on another thread, which costs more than compressing a short one. */
+const MIN_CHUNK_LENGTH = 32_768;
+/** Enough to spread the cost of a call to the CSV library, and few enough to fit in a time slice. */
+const ROWS_PER_BATCH = 20;
 
 /** A small batch blocks other requests briefly, and is collected before V8 moves it to the old generation. */
-export const EXPORT_FETCH_SIZE = 200;
+export const EXPORT_FETCH_SIZE = 100;
 export const CSV_TYPE = 'text/csv; charset=utf-8';
 export const JSON_TYPE = 'application/json; charset=utf-8';
 export const ZIP_TYPE = 'application/zip';
@@ -20,7 +25,7 @@ async function* generateBatches<Row>(
   let batch: Row[] = [];
   for await (const row of rows) {
     batch.push(row);
-    if (batch.length === EXPORT_FETCH_SIZE) {
+    if (batch.length === ROWS_PER_BATCH) {
       yield batch;
       batch = [];
     }
@@ -57,6 +62,26 @@ export async function* generateJsonRows(
   yield hasRows ? ']}' : '{"rows":[]}';
 }
 
+async function* joinShortChunks(chunks: TextChunks): AsyncGenerator<string> {
+  let text = '';
+  for await (const chunk of chunks) {
+    text += chunk;
+    if (text.length >= MIN_CHUNK_LENGTH) {
+      yield text;
+      text = '';
+    }
+  }
+  yield text;
+}
+
+/** Other requests run between chunks, so each should take little time to produce. */
+function createTextStream(chunks: TextChunks, signal?: AbortSignal): Readable {
+  return Readable.from(joinShortChunks(iterateWithoutBlocking(chunks)), {
+    objectMode: false,
+    signal,
+  });
+}
+
 export type AddZipEntry = (
   fileName: string,
   chunks: TextChunks,
@@ -75,10 +100,7 @@ export function createZipStream(
   output.once('close', () => closeController.abort());
 
   const addEntry: AddZipEntry = (fileName, chunks) => {
-    const input = Readable.from(chunks, {
-      objectMode: false,
-      signal: closeController.signal,
-    });
+    const input = createTextStream(chunks, closeController.signal);
     zip.addReadStream(input, fileName);
     return finished(input);
   };
@@ -98,11 +120,7 @@ export function sendStream(
   reply.raw.setTimeout(IDLE_TIMEOUT_MS, () => reply.raw.destroy());
   return reply
     .type(contentType)
-    .send(
-      content instanceof Readable
-        ? content
-        : Readable.from(content, {objectMode: false}),
-    );
+    .send(content instanceof Readable ? content : createTextStream(content));
 }
 
 /** fileName must not contain text from users. */

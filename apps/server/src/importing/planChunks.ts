@@ -2,10 +2,12 @@ import {
   planRow,
   RecordMatcher,
   type ImportKind,
+  type PlannedRow,
   type SourceRow,
 } from '@counterfoil/domain/importing';
 import {v7 as createId} from 'uuid';
 import type {ServerContext} from '../context';
+import {iterateWithoutBlocking} from '../scheduling/iterateWithoutBlocking';
 import {getStoreRow} from '../stores/repository';
 import {customerImporter} from './customerImporter';
 import type {ChunkChanges, Importer, ImportScope} from './Importer';
@@ -50,9 +52,10 @@ export async function* planChunks(
 
   for (let chunkIndex = 0; chunkIndex < countChunks(file); chunkIndex += 1) {
     const sourceRows = await getChunkRows(db, file, chunkIndex);
-    const rows = sourceRows.map(row =>
-      planRow(row, {file, matcher, parseRow, createId}),
-    );
+    const rows: PlannedRow<unknown>[] = [];
+    for await (const row of iterateWithoutBlocking(sourceRows)) {
+      rows.push(planRow(row, {file, matcher, parseRow, createId}));
+    }
     yield {
       chunkIndex,
       sourceRows,

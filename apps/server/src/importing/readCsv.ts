@@ -8,7 +8,6 @@ import {
   type ImportKind,
 } from '@counterfoil/domain/importing';
 import iconv from 'iconv-lite';
-import {chardet} from 'jschardet';
 import Papa from 'papaparse';
 import {HttpError} from '../http';
 import {createUnreadableFileError} from './errors';
@@ -23,13 +22,16 @@ const ENCODINGS = [
   'windows-1252',
 ];
 const DELIMITERS = [',', ';', '\t', '|'];
-const SLICE_LENGTH = 128 * 1024;
+const HEADER_SEARCH_LENGTH = 128 * 1024;
+const SLICE_LENGTH = 16 * 1024;
 
-function decodeText(bytes: Buffer): string {
+async function decodeText(bytes: Buffer): Promise<string> {
   // Detection takes more than ten times the file's size in memory. UTF-16 and binary files contain NUL.
   if (isUtf8(bytes) && !bytes.includes(0)) {
     return iconv.decode(bytes, 'utf-8');
   }
+  // Loaded on demand, because its models stay in the heap.
+  const {chardet} = await import('jschardet');
   const {encoding} = chardet.detect(bytes, {
     includeEncodings: ENCODINGS,
     maxBytes: bytes.length,
@@ -46,7 +48,7 @@ function chooseDelimiter(
   text: string,
 ): {delimiter: string; firstRows: string[][]} | undefined {
   return DELIMITERS.map(delimiter => {
-    const {data} = Papa.parse<string[]>(text.slice(0, SLICE_LENGTH), {
+    const {data} = Papa.parse<string[]>(text.slice(0, HEADER_SEARCH_LENGTH), {
       delimiter,
       preview: HEADER_SEARCH_ROW_COUNT,
     });
@@ -88,8 +90,8 @@ function parseRows(
   });
 }
 
-export function readCsv(kind: ImportKind, bytes: Buffer): Sheet {
-  const text = decodeText(bytes).replace(/\r\n?/g, '\n');
+export async function readCsv(kind: ImportKind, bytes: Buffer): Promise<Sheet> {
+  const text = (await decodeText(bytes)).replace(/\r\n?/g, '\n');
   const {delimiter, firstRows = []} = chooseDelimiter(kind, text) ?? {};
   return {
     name: null,

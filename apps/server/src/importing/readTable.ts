@@ -44,7 +44,7 @@ async function readSheets(kind: ImportKind, bytes: Buffer): Promise<Sheet[]> {
   if (bytes.subarray(0, ZIP_SIGNATURE.length).equals(ZIP_SIGNATURE)) {
     return readWorkbook(bytes);
   }
-  return bytes.length === 0 ? [] : [readCsv(kind, bytes)];
+  return bytes.length === 0 ? [] : [await readCsv(kind, bytes)];
 }
 
 function encodeChunk(rows: SourceRow[]): Buffer {

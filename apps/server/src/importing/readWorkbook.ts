@@ -1,5 +1,4 @@
 import {once} from 'node:events';
-import {setImmediate} from 'node:timers/promises';
 import {Worker} from 'node:worker_threads';
 import {
   HEADER_SEARCH_ROW_COUNT,
@@ -8,6 +7,7 @@ import {
 import {toDecimal} from '@counterfoil/domain/money';
 import {unzipSync} from 'fflate';
 import {WORKBOOK_WORKER_PATH} from '../paths';
+import {iterateWithoutBlocking} from '../scheduling/iterateWithoutBlocking';
 import {createUnreadableFileError, createWorkbookTooLargeError} from './errors';
 import type {Sheet} from './Sheet';
 
@@ -17,7 +17,6 @@ const WORKER_TIMEOUT_MS = 120_000;
 const MAX_CELL_COUNT = 10_000_000;
 
 const WORKER_YOUNG_GENERATION_MB = 6;
-const ROWS_PER_EVENT_LOOP_TURN = 1000;
 const SPREADSHEET_PRECISION = 15;
 
 interface WorkerSheet {
@@ -101,11 +100,8 @@ export async function readWorkbook(bytes: Buffer): Promise<Sheet[]> {
       .slice(0, HEADER_SEARCH_ROW_COUNT)
       .map(cells => cells.map(formatCell)),
     async readRows(addRow) {
-      for (const [rowIndex, cells] of data.entries()) {
+      for await (const cells of iterateWithoutBlocking(data)) {
         addRow(cells.map(formatCell));
-        if (rowIndex % ROWS_PER_EVENT_LOOP_TURN === 0) {
-          await setImmediate();
-        }
       }
     },
   }));

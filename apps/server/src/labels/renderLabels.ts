@@ -1,4 +1,3 @@
-import {setImmediate as yieldToEventLoop} from 'node:timers/promises';
 import type {LabelFormat} from '@counterfoil/domain/labels';
 import {
   collectPdf,
@@ -7,6 +6,7 @@ import {
   wrapPdfText,
   type TextStyle,
 } from '../pdf';
+import {iterateWithoutBlocking} from '../scheduling/iterateWithoutBlocking';
 import {drawBarcode, type Box} from './drawBarcode';
 
 export interface Label {
@@ -78,10 +78,8 @@ export async function renderLabels(
     size: format.pageSizeMm.map(lengthMm => lengthMm * POINTS_PER_MM),
     autoFirstPage: false,
   });
-  for (const [index, label] of labels.entries()) {
+  for await (const [index, label] of iterateWithoutBlocking(labels.entries())) {
     if (index % labelsPerPage === 0) {
-      // Other requests are served between the pages of a long run.
-      await yieldToEventLoop();
       pdf.addPage();
     }
     drawLabel(pdf, label, getLabelBox(format, index % labelsPerPage));

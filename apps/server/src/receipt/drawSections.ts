@@ -1,4 +1,3 @@
-import {setImmediate} from 'node:timers/promises';
 import {
   getFullPageNotes,
   getTableCells,
@@ -6,6 +5,7 @@ import {
   type DocumentSection,
 } from '@counterfoil/domain/receipt';
 import {measureText, type TextStyle} from '../pdf';
+import {iterateWithoutBlocking} from '../scheduling/iterateWithoutBlocking';
 import {CONTENT_WIDTH, type Cell, type PageWriter} from './PageWriter';
 import {createParagraphs, TEXT_STYLES, TINT_COLOR} from './styles';
 
@@ -30,15 +30,6 @@ interface Grid {
   x: number;
   widths: number[];
   fontScale: number;
-}
-
-/** Lets other requests run between rows, so that a long document delays no sale. */
-async function* iterateWithoutBlocking(
-  rows: GridRow[],
-): AsyncIterable<GridRow> {
-  for (const row of rows) {
-    yield setImmediate(row);
-  }
 }
 
 /** Gives each column after the first the width of its widest text, and shrinks the font if they leave too little for labels. */

@@ -1,7 +1,7 @@
 import type {Readable} from 'node:stream';
 import {countDaysBetween} from '@counterfoil/domain/dates';
 import {createZipStream} from '../exports/download';
-import {escapeXml, XML_CHUNK_LENGTH, XML_DECLARATION} from '../xml/formatXml';
+import {escapeXml, XML_DECLARATION} from '../xml/formatXml';
 import type {CellType, Sheet, SheetColumn} from './Sheet';
 import {
   formatPackageParts,
@@ -67,22 +67,18 @@ export function createXlsxStream<Row>(
     let nextRow = await iterator.next();
 
     async function* generateWorksheet(): AsyncGenerator<string> {
-      let chunk = formatWorksheetStart(columns);
+      yield formatWorksheetStart(columns);
       let rowCount = 1;
       while (!nextRow.done && rowCount < maxRowsPerWorksheet) {
         const row = nextRow.value;
         rowCount += 1;
-        chunk += formatRow(
+        yield formatRow(
           columns.map(([, type, getValue]) => [type, getValue(row)]),
           rowCount,
         );
-        if (chunk.length >= XML_CHUNK_LENGTH) {
-          yield chunk;
-          chunk = '';
-        }
         nextRow = await iterator.next();
       }
-      yield `${chunk}</sheetData></worksheet>`;
+      yield '</sheetData></worksheet>';
     }
 
     const sheetNames: string[] = [];

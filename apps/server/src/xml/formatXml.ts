@@ -1,6 +1,4 @@
 export const XML_DECLARATION = '<?xml version="1.0" encoding="UTF-8"?>\n';
-/** Streamed XML is written in chunks of about this length, since compression is slow on small ones. */
-export const XML_CHUNK_LENGTH = 65_536;
 
 const ENTITIES: Record<string, string> = {
   '&': '&amp;',
@@ -22,9 +20,12 @@ export function escapeXml(text: string): string {
 export function formatElements(
   textsByName: Record<string, string | null | undefined>,
 ): string {
-  return Object.entries(textsByName)
-    .map(([name, text]) =>
-      text ? `<${name}>${escapeXml(text)}</${name}>` : '',
-    )
-    .join('');
+  let xml = '';
+  for (const name in textsByName) {
+    const text = textsByName[name];
+    if (text) {
+      xml += `<${name}>${escapeXml(text)}</${name}>`;
+    }
+  }
+  return xml;
 }

@@ -2,11 +2,13 @@ import {
   calculateItemDays,
   createPostings,
   sumPostings,
+  type ItemDay,
   type ItemMovement,
 } from '@counterfoil/domain/accounting';
 import {sql} from 'kysely';
 import type {ServerContext} from '../../context';
 import {groupBy, type Db} from '../../database';
+import {iterateWithoutBlocking} from '../../scheduling/iterateWithoutBlocking';
 import {
   deleteItemDays,
   dequeueStaleItems,
@@ -46,13 +48,17 @@ async function refreshNextBatch(db: Db, storeId: string): Promise<number> {
     await listMovementRows(db, parameters),
     row => row.itemId,
   );
-  const days = items.flatMap(({itemId, listCost, earlierPosition}) =>
-    calculateItemDays(
-      (rowsByItemId.get(itemId) ?? []).map(createMovement),
-      listCost,
-      earlierPosition,
-    ).map(day => ({itemId, ...day})),
-  );
+  const days: (ItemDay & {itemId: string})[] = [];
+  for await (const {
+    itemId,
+    listCost,
+    earlierPosition,
+  } of iterateWithoutBlocking(items)) {
+    const movements = (rowsByItemId.get(itemId) ?? []).map(createMovement);
+    for (const day of calculateItemDays(movements, listCost, earlierPosition)) {
+      days.push(Object.assign(day, {itemId}));
+    }
+  }
   await deleteItemDays(db, parameters);
   await insertItemDays(db, [storeId, JSON.stringify(days)]);
   return items.length;

@@ -11,12 +11,7 @@ import {
   toMoney,
   type Decimal,
 } from '@counterfoil/domain/money';
-import {
-  escapeXml,
-  formatElements,
-  XML_CHUNK_LENGTH,
-  XML_DECLARATION,
-} from '../../xml/formatXml';
+import {escapeXml, formatElements, XML_DECLARATION} from '../../xml/formatXml';
 
 type Elements = Parameters<typeof formatElements>[0];
 
@@ -159,17 +154,11 @@ export async function* generateEnvelope(
   messages: AsyncIterable<string>,
 ): AsyncGenerator<string> {
   const variables = formatElements({SVCURRENTCOMPANY: companyName});
-  let chunk = `${XML_DECLARATION}<ENVELOPE>
+  yield `${XML_DECLARATION}<ENVELOPE>
 <HEADER><TALLYREQUEST>Import Data</TALLYREQUEST></HEADER>
 <BODY><IMPORTDATA>
 <REQUESTDESC><REPORTNAME>${reportName}</REPORTNAME><STATICVARIABLES>${variables}</STATICVARIABLES></REQUESTDESC>
 <REQUESTDATA>\n`;
-  for await (const message of messages) {
-    chunk += message;
-    if (chunk.length >= XML_CHUNK_LENGTH) {
-      yield chunk;
-      chunk = '';
-    }
-  }
-  yield `${chunk}</REQUESTDATA></IMPORTDATA></BODY></ENVELOPE>\n`;
+  yield* messages;
+  yield '</REQUESTDATA></IMPORTDATA></BODY></ENVELOPE>\n';
 }

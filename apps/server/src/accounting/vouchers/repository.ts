@@ -8,6 +8,7 @@ import {
 } from 'kysely';
 import {z} from 'zod';
 import {CHANGED_AT_FORMAT, type Tables} from '../../database';
+import {EXPORT_FETCH_SIZE} from '../../exports/download';
 import type {RangeQuery, StoreQuery} from '../bookQuery';
 import {AMOUNT_FIELDS, postVoucher, type VoucherAmounts} from './postVoucher';
 import {SUMMARIZED_VOUCHERS, VOUCHERS} from './sources';
@@ -29,9 +30,6 @@ type VoucherRow = VoucherKey &
   VoucherAmounts & {partyTaxId: string | null};
 export type Voucher = VoucherRow & {postings: Posting[]};
 export type VoucherSum<Key> = VoucherAmounts & {key: Key; postings: Posting[]};
-
-/** Small enough for a batch to be collected in V8's young generation, which keeps resident memory flat. */
-const VOUCHER_FETCH_SIZE = 200;
 
 const IS_CANCELLATION = sql`kind = 'cancellation'`;
 const KEY_COLUMNS = sql`date, at, id, ${IS_CANCELLATION}`;
@@ -103,7 +101,7 @@ export async function* generateVouchers(
   condition: Condition = sql`true`,
 ): AsyncGenerator<Voucher> {
   const select = selectVouchers(query, condition);
-  for await (const row of select.stream(VOUCHER_FETCH_SIZE)) {
+  for await (const row of select.stream(EXPORT_FETCH_SIZE)) {
     yield addPostings(query, row);
   }
 }
