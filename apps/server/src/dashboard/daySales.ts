@@ -6,7 +6,7 @@ import {
   toMoney,
   type Decimal,
 } from '@counterfoil/domain/money';
-import {formatInTimeZone} from 'date-fns-tz';
+import {formatInTimeZone} from 'date-fns-tz/formatInTimeZone';
 import {sql} from 'kysely';
 import type {ReportQuery} from '../reports/reportQuery';
 

@@ -8,8 +8,8 @@ import {CHANGED_AT_FORMAT, getFieldNames, type Db} from '../../database';
 const EARLIEST_SINCE = '1970-01-01T00:00:00Z';
 
 export const PAGE_SIZES = {
-  items: 2500,
-  customers: 2500,
+  items: 1000,
+  customers: 1000,
   bills: 500,
   creditNotes: 500,
 };

@@ -13,6 +13,7 @@ import {
 } from '../../../../../test/support/server';
 
 const DAY_MS = 86_400_000;
+import {PAGE_SIZES} from './positions';
 
 const server = await startTestServer({poolSize: 6});
 afterAll(() => server.close());
@@ -88,7 +89,7 @@ it('pages through rows that share one changed_at', async () => {
 });
 
 it('fixes nextSince on the first page and loses no row that changes between pages', async () => {
-  const items = Array.from({length: 2600}, () =>
+  const items = Array.from({length: PAGE_SIZES.items + 100}, () =>
     buildItem({taxRateId: shop.taxRate.id}),
   );
   await shop.owner.push({items});
@@ -110,7 +111,7 @@ it('fixes nextSince on the first page and loses no row that changes between page
     nextCursor: null,
     nextSince: firstPage.nextSince,
   });
-  expect(pulledIds.size + lastPage.items.length).toBe(2601);
+  expect(pulledIds.size + lastPage.items.length).toBe(items.length + 1);
 });
 
 it('misses no bill while pushes commit during pulls', async () => {

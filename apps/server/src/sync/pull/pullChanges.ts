@@ -7,7 +7,6 @@ import {attachBatches} from '../../items/repository';
 import {toBill} from '../../sales/billRepository';
 import {attachCreditNoteLines} from '../../sales/creditNoteRepository';
 import {toStore} from '../../stores/repository';
-import {omitNullFields} from '../omitNullFields';
 import {
   findFirstPositions,
   findNextPositions,
@@ -19,6 +18,25 @@ const cursorSchema = z.object({
   nextSince: z.iso.datetime(),
   positions: positionsSchema,
 });
+
+/**
+ * Sets a row's changedAt, and its null fields apart from keptFields, to undefined, which JSON omits.
+ * It changes row, because copying each row takes as long as parsing it.
+ */
+function trimRow<Row extends object>(
+  row: Row,
+  keptFields: readonly (keyof Row)[] = [],
+): Row {
+  for (const field in row) {
+    if (
+      field === 'changedAt' ||
+      (row[field] === null && !keptFields.includes(field))
+    ) {
+      (row as Partial<Row>)[field] = undefined;
+    }
+  }
+  return row;
+}
 
 export async function pullChanges(
   context: ServerContext,
@@ -44,6 +62,9 @@ export async function pullChanges(
   // The first page fixes nextSince, so every change up to it is in this pull.
   const nextSince = cursor?.nextSince ?? page.changedAt;
   const nextPositions = findNextPositions(positions, page);
+  if (role === 'biller') {
+    items.forEach(item => (item.cost = null));
+  }
 
   return {
     store: toStore(context, page.store),
@@ -53,19 +74,13 @@ export async function pullChanges(
     items: await attachBatches(
       db,
       storeId,
-      items.map(({changedAt, ...item}) =>
-        omitNullFields(role === 'biller' ? {...item, cost: null} : item, [
-          'code',
-        ]),
-      ),
+      items.map(item => trimRow(item, ['code'])),
     ),
-    customers: customers.map(({changedAt, ...customer}) =>
-      omitNullFields(customer, ['phone', 'lastVisitAt']),
+    customers: customers.map(customer =>
+      trimRow(customer, ['phone', 'lastVisitAt']),
     ),
     bills: bills.map(({changedAt, lines, ...bill}) => toBill(bill)),
-    billLines: bills.flatMap(bill =>
-      bill.lines.map(line => omitNullFields(line)),
-    ),
+    billLines: bills.flatMap(bill => bill.lines).map(line => trimRow(line)),
     creditNotes: await attachCreditNoteLines(
       db,
       storeId,
