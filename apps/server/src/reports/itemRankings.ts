@@ -19,7 +19,7 @@ function selectPeriods({
   return sql`
     SELECT period.*
     FROM jsonb_to_recordset(${toJsonb(splitIntoPeriods({from, to}, today))})
-      AS period (grain text, start date, sign numeric),
+      AS period (grain text, start date, sign integer),
     LATERAL (
       SELECT FROM item_summary
       WHERE store_id = ${storeId} AND grain = period.grain AND period_start = period.start
@@ -27,14 +27,16 @@ function selectPeriods({
     ) AS first_row`;
 }
 
-/** Selects the summary rows of each period. A row's sign says whether it is added or subtracted. */
+/** Selects the summary rows of each period. The figures of a row to subtract are negated. */
 function selectEntries(
   {storeId}: ReportQuery,
   condition = sql`true`,
 ): RawBuilder<unknown> {
   // OFFSET 0 keeps one index range scan per period, whatever the planner's statistics say.
   return sql`
-    SELECT item_id, is_return, qty, line_total, CASE WHEN is_return THEN -sign ELSE sign END AS sign
+    SELECT item_id, is_return,
+      CASE WHEN is_return = (sign < 0) THEN qty ELSE -qty END AS qty,
+      CASE WHEN is_return = (sign < 0) THEN line_total ELSE -line_total END AS line_total
     FROM period, LATERAL (
       SELECT item_id, is_return, qty, line_total FROM item_summary
       WHERE store_id = ${storeId} AND grain = period.grain AND period_start = period.start AND ${condition}
@@ -42,18 +44,17 @@ function selectEntries(
     ) AS summary`;
 }
 
-/** Adds each item's details and figures to ranking, which selects item_id, net_qty and tie_breaker. */
+/** Adds each item's details and figures to ranking, which selects item_id and net_qty. */
 function selectRankedItems(
   query: ReportQuery,
   ranking: RawBuilder<unknown>,
-  direction: 'ASC' | 'DESC',
+  order: RawBuilder<unknown>,
 ): RankingQuery {
-  const order = sql`net_qty ${sql.raw(direction)}, tie_breaker DESC, item_id`;
   // The subquery around storeId keeps one key lookup per item; see STORE_ID.
   const rows = sql<ItemSalesRow>`
     WITH period AS MATERIALIZED (${selectPeriods(query)})
     SELECT item_id, trim_scale(net_qty) AS net_qty, details.*, figures.*
-    FROM (${ranking} ORDER BY ${order} LIMIT ${query.limit}) AS ranked,
+    FROM (${ranking}) AS ranked,
     LATERAL (
       SELECT name, code, unit,
         CASE WHEN stock_tracking IS DISTINCT FROM 'none' THEN trim_scale(stock_qty) END AS stock_qty
@@ -61,25 +62,31 @@ function selectRankedItems(
       OFFSET 0
     ) AS details,
     LATERAL (
-      SELECT trim_scale(coalesce(sum(sign * qty) FILTER (WHERE NOT is_return), 0)) AS qty,
-        trim_scale(coalesce(-sum(sign * qty) FILTER (WHERE is_return), 0)) AS returned_qty,
-        coalesce(sum(sign * line_total), 0.00) AS net_total
+      SELECT trim_scale(coalesce(sum(qty) FILTER (WHERE NOT is_return), 0)) AS qty,
+        trim_scale(coalesce(-sum(qty) FILTER (WHERE is_return), 0)) AS returned_qty,
+        coalesce(sum(line_total), 0.00) AS net_total
       FROM (${selectEntries(query, sql`item_id = ranked.item_id`)}) AS entry
     ) AS figures
-    ORDER BY ${order}`;
+    ORDER BY ${order} LIMIT ${query.limit}`;
   return query.db
     .selectFrom(sql<ItemSalesRow>`(${rows})`.as('ranking'))
     .selectAll();
 }
 
-/** Ranks the items that sold more than was returned. */
+/** Ranks the items that sold more than was returned. Among equal quantities, the largest total comes first. */
 export function selectTopItems(query: ReportQuery): RankingQuery {
+  // A second sum for every item costs a quarter more, so ties are broken afterwards.
   const ranking = sql`
-    SELECT item_id, sum(sign * qty) AS net_qty, sum(sign * line_total) AS tie_breaker
+    SELECT item_id, sum(qty) AS net_qty
     FROM (${selectEntries(query)}) AS entry
     GROUP BY item_id
-    HAVING sum(sign * qty) > 0`;
-  return selectRankedItems(query, ranking, 'DESC');
+    HAVING sum(qty) > 0
+    ORDER BY net_qty DESC FETCH FIRST (${query.limit}) ROWS WITH TIES`;
+  return selectRankedItems(
+    query,
+    ranking,
+    sql`net_qty DESC, net_total DESC, item_id`,
+  );
 }
 
 export function listTopItems(query: ReportQuery): Promise<ItemSalesRow[]> {
@@ -88,14 +95,16 @@ export function listTopItems(query: ReportQuery): Promise<ItemSalesRow[]> {
 
 /** Ranks all active items. Among equal quantities, the largest stock comes first. */
 export function selectSlowItems(query: ReportQuery): RankingQuery {
+  const order = sql`net_qty, tie_breaker DESC, item_id`;
   const ranking = sql`
     SELECT item_id, sum(qty) AS net_qty, max(stock_qty) AS tie_breaker
     FROM (
       SELECT id AS item_id, 0::numeric AS qty, stock_qty FROM item WHERE store_id = ${query.storeId} AND active
       UNION ALL
-      SELECT item_id, sign * qty, NULL FROM (${selectEntries(query)}) AS entry
+      SELECT item_id, qty, NULL FROM (${selectEntries(query)}) AS entry
     ) AS candidate
     GROUP BY item_id
-    HAVING max(stock_qty) IS NOT NULL`;
-  return selectRankedItems(query, ranking, 'ASC');
+    HAVING max(stock_qty) IS NOT NULL
+    ORDER BY ${order} LIMIT ${query.limit}`;
+  return selectRankedItems(query, ranking, order);
 }
