@@ -12,7 +12,7 @@ import {
   readZipTexts,
 } from '../support/gstReturns';
 import {createGstin, seedWorkedMonth} from '../support/months';
-import {signInAsMember} from '../support/server';
+import {pullRow, signInAsMember} from '../support/server';
 
 const DATE = '2025-11-10';
 const PATH = `/gst?period=${NOVEMBER}`;
@@ -140,6 +140,43 @@ it('locks the version that was filed, and lists the later bill as not yet filed'
   await page.getByRole('tab', {name: 'Late bills'}).click();
 
   expect(await readRow(page, 'INV-A-00002')).toContain('Not yet filed');
+});
+
+it('warns in the lock dialog about a bill that was cancelled after the download', async () => {
+  const shop = await createGstShop(server);
+  const sale = await shop.sellTea(DATE);
+  await shop.sellTea(DATE);
+  const page = await openPage({user: shop.owner, path: PATH});
+  await downloadFile(page, 'Portal JSON');
+
+  await shop.recorder.cancelSale(sale);
+  await page.getByText('GSTR-1 differs from the download').waitFor();
+  await clickButton(page, 'Lock period');
+
+  await page
+    .getByRole('dialog')
+    .getByRole('link', {name: sale.bill.billNo})
+    .waitFor();
+  expect(await findAccessibilityViolations(page)).toEqual([]);
+});
+
+it('corrects the HSN code of an old bill and of its item', async () => {
+  const shop = await createGstShop(server);
+  await shop.sellTea(DATE);
+  const page = await openPage({
+    user: shop.owner,
+    path: `${PATH}&section=hsnB2c`,
+  });
+
+  await page.getByRole('combobox', {name: 'Item to correct'}).fill('Tea');
+  await page.getByRole('option', {name: /Tea/}).click();
+  await page.getByRole('textbox', {name: 'HSN code'}).fill('2101');
+  await page.keyboard.press('Enter');
+
+  expect(await readRow(page, '2101')).toContain('100.00');
+  await expect
+    .poll(() => pullRow(shop, 'items', shop.tea), {timeout: 30_000})
+    .toMatchObject({hsn: '2101'});
 });
 
 it('offers no cancellation of a filed bill until its period is unlocked', async () => {

@@ -21,6 +21,7 @@ import {
 } from '../exports/download';
 import {HttpError} from '../http';
 import {generateSectionDocuments} from './documentLists';
+import {readDownloadSnapshot, type DownloadSnapshot} from './downloads';
 import {hasRegistration, loadReturnScope, type ReturnScope} from './parties';
 import type {PeriodScope} from './periodScope';
 import {readSalesTotals} from './readReturn';
@@ -175,11 +176,10 @@ function sendZip(
 }
 
 /** Sends one JSON file, or a ZIP archive of several when the return is too large for one. */
-export async function sendPortalJson(
+async function sendPortalJson(
   reply: FastifyReply,
-  periodScope: PeriodScope,
+  source: Export,
 ): Promise<void> {
-  const source = await prepareExport(periodScope);
   const {scope, gstin, baseName, summary, isSplit} = source;
   if (isSplit) {
     return sendZip(reply, baseName, 'json', generateJsonFiles(source));
@@ -196,10 +196,15 @@ export async function sendPortalJson(
   sendDownload(reply, `${baseName}.json`, JSON_TYPE, [await readText(chunks)]);
 }
 
-export async function sendOfflineToolCsv(
+export async function sendGstr1(
   reply: FastifyReply,
   periodScope: PeriodScope,
-): Promise<void> {
+  format: 'json' | 'csv',
+): Promise<DownloadSnapshot> {
   const source = await prepareExport(periodScope);
-  return sendZip(reply, source.baseName, 'csv', generateCsvFiles(source));
+  const snapshot = await readDownloadSnapshot(source.scope, source.summary);
+  await (format === 'json'
+    ? sendPortalJson(reply, source)
+    : sendZip(reply, source.baseName, 'csv', generateCsvFiles(source)));
+  return snapshot;
 }

@@ -181,6 +181,22 @@ describe('a bill that syncs after the lock', () => {
     }
   });
 
+  it('is listed under Needs attention, as is a late credit note', async () => {
+    await shop.recorder.addCreditNote('2025-11-30', filedSale);
+    await shop.recorder.addCreditNote(
+      '2025-12-01',
+      await shop.sellTea('2025-12-01'),
+    );
+    const {rows} = await shop.owner.get('/notices');
+
+    expect(
+      rows.map(row => row.details).filter(({kind}) => kind.startsWith('late')),
+    ).toMatchObject([
+      {kind: 'lateCreditNote', noteNo: 'CN-A-00001'},
+      {kind: 'lateBill', billNo: 'INV-A-00002'},
+    ]);
+  });
+
   it('goes into the next return with its own date', async () => {
     expect((await getPortalJson(shop, DECEMBER)).b2b[0].inv).toMatchObject([
       {inum: 'INV-A-00002', idt: '29-11-2025'},

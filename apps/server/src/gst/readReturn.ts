@@ -6,6 +6,7 @@ import {
   type GstReturn,
 } from '@counterfoil/domain/gstReturns';
 import {countLateDocuments} from './documentLists';
+import {findOutdatedDownload} from './downloads';
 import {checkRegularReturn, findUnsyncedCounters} from './findings';
 import {listNumberRuns, type NumberRun} from './numberSeries';
 import {hasRegistration, loadReturnScope, type ReturnScope} from './parties';
@@ -58,6 +59,7 @@ export async function readReturn(
   const sales = hasRegistration(scope, 'regular')
     ? await readSalesTotals(scope)
     : null;
+  const regular = sales && (await buildRegularReturns(scope, sales));
   return {
     period,
     status,
@@ -65,7 +67,9 @@ export async function readReturn(
     lockedThrough,
     filing,
     lateDocumentCount: await countLateDocuments(scope),
-    regular: sales && (await buildRegularReturns(scope, sales)),
+    regular,
+    outdatedDownload:
+      regular && (await findOutdatedDownload(scope, regular.gstr1)),
     composition: hasRegistration(scope, 'composition')
       ? await readCompositionTurnover(scope)
       : null,

@@ -1,6 +1,7 @@
 import {
   DOCUMENT_SECTIONS,
   gstReturnSchema,
+  hsnCorrectionSchema,
   lateDocumentSchema,
   lockPeriodSchema,
   periodQuerySchema,
@@ -14,8 +15,10 @@ import type {RoutePlugin} from '../context';
 import {writeToStore} from '../database';
 import {NO_CONTENT} from '../http';
 import {readLateDocumentPage, readSectionPage} from './documentLists';
-import {sendOfflineToolCsv, sendPortalJson} from './exportGstr1';
+import {saveDownload} from './downloads';
+import {sendGstr1} from './exportGstr1';
 import {listReturnVersions, lockPeriod, unlockPeriod} from './filings';
+import {correctHsn} from './hsnCorrections';
 import {voidNumberGap} from './numberSeries';
 import {loadReturnScope} from './parties';
 import {readPeriod} from './periodScope';
@@ -90,10 +93,11 @@ export const gstRoutes: RoutePlugin = async (app, {context}) => {
       },
     },
     async ({actor, query: {period, format}}, reply) => {
-      const sendExport =
-        format === 'json' ? sendPortalJson : sendOfflineToolCsv;
-      await readPeriod(db, actor.storeId, period, scope =>
-        sendExport(reply, scope),
+      const snapshot = await readPeriod(db, actor.storeId, period, scope =>
+        sendGstr1(reply, scope, format),
+      );
+      await writeToStore(context, actor, transaction =>
+        saveDownload(transaction, snapshot),
       );
       return reply;
     },
@@ -150,6 +154,25 @@ export const gstRoutes: RoutePlugin = async (app, {context}) => {
     async ({actor, body}, reply) => {
       await writeToStore(context, actor, transaction =>
         unlockPeriod(transaction, body.period),
+      );
+      return reply.code(204).send();
+    },
+  );
+
+  app.post(
+    '/gst/hsn-corrections',
+    {
+      config: {access: 'owner'},
+      schema: {
+        summary:
+          "Report an item's lines of an open period under another HSN code",
+        body: hsnCorrectionSchema,
+        response: NO_CONTENT,
+      },
+    },
+    async ({actor, body}, reply) => {
+      await writeToStore(context, actor, transaction =>
+        correctHsn(transaction, body),
       );
       return reply.code(204).send();
     },

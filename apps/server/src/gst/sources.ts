@@ -38,18 +38,21 @@ function matchInterState({sellerVersions}: ReturnScope): RawBuilder<boolean> {
     place_of_supply <> ${toJsonb(stateCodes)}->>concat(seller->>'state', '|', seller->>'taxId'), false)`;
 }
 
-/** The bill's GSTIN if it is valid. If it is not, the customer's if that is valid, else null. */
-function getBuyerGstin({
-  invalidTaxIds,
+/** Returns, by customer id, the valid GSTINs that replace the invalid ones on bills. */
+export function getCorrectedGstins({
   corrections,
-}: ReturnScope): RawBuilder<string | null> {
-  const gstinsByCustomerId = Object.fromEntries(
+}: ReturnScope): Record<string, string> {
+  return Object.fromEntries(
     corrections
       .filter(({taxId}) => isValidGstin(taxId))
       .map(({customerId, taxId}) => [customerId, taxId]),
   );
+}
+
+/** The bill's GSTIN if it is valid. If it is not, the customer's if that is valid, else null. */
+function getBuyerGstin(scope: ReturnScope): RawBuilder<string | null> {
   return sql`CASE
-    WHEN buyer->>'taxId' = ANY(${invalidTaxIds}) THEN ${toJsonb(gstinsByCustomerId)}->>customer_id::text
+    WHEN buyer->>'taxId' = ANY(${scope.invalidTaxIds}) THEN ${toJsonb(getCorrectedGstins(scope))}->>customer_id::text
     ELSE nullif(buyer->>'taxId', '') END`;
 }
 

@@ -17,8 +17,19 @@ export interface FilingRow extends FilingKey {
   lockedBy: string;
 }
 
+export interface DownloadRow {
+  storeId: string;
+  period: ReturnPeriod;
+  downloadedAt: string;
+  contentHash: string;
+  lastAuditId: number;
+  receivedThrough: string;
+}
+
 declare module '../database/tables' {
   interface Tables {
+    gstDownload: DownloadRow;
+    gstHsnCorrection: FilingKey & {itemId: string; hsn: string};
     gstFiling: FilingRow;
     gstFilingItem: FilingKey & {
       itemId: string;

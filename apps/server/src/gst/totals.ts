@@ -8,6 +8,7 @@ import type {
 } from '@counterfoil/domain/gstReturns';
 import {sql, type RawBuilder} from 'kysely';
 import type {Db} from '../database';
+import {selectHsnCorrections} from './hsnCorrections';
 import type {ReturnScope} from './parties';
 import {matchPeriod, selectItemDetails, type PeriodScope} from './periodScope';
 import {
@@ -52,10 +53,11 @@ function readSingleRow<Row>(db: Db, query: RawBuilder<Row>): Promise<Row> {
 
 /** Sums the lines by every column that a section groups by. OFFSET 0 classifies a document once, not once per line. */
 function selectLineGroups(scope: ReturnScope): RawBuilder<unknown> {
+  const correctedItemIds = sql`ARRAY(SELECT item_id FROM (${selectHsnCorrections(scope)}) AS correction)`;
   return sql`
     SELECT section, is_registered, is_inter_state, place_of_supply, tax_percent, zero_tax_kind,
       hsn AS line_hsn, CASE WHEN pack_size IS NULL THEN unit END AS line_unit,
-      CASE WHEN hsn IS NULL OR pack_size IS NOT NULL THEN item_id END AS item_id,
+      CASE WHEN hsn IS NULL OR pack_size IS NOT NULL OR item_id = ANY(${correctedItemIds}) THEN item_id END AS item_id,
       sign * sum(qty * coalesce(pack_size, 1)) AS qty,
       sign * sum(taxable_amount) AS taxable_amount, sign * sum(tax_amount) AS tax_amount
     FROM (
@@ -85,9 +87,11 @@ export async function readLineTotals(scope: ReturnScope): Promise<LineTotals> {
     scope.db,
     sql<LineTotals>`
       WITH total AS (
-        SELECT line_group.*, coalesce(line_hsn, details.hsn) AS hsn, coalesce(line_unit, details.unit) AS unit
+        SELECT line_group.*, coalesce(correction.hsn, line_hsn, details.hsn) AS hsn,
+          coalesce(line_unit, details.unit) AS unit
         FROM (${selectLineGroups(scope)}) AS line_group
         LEFT JOIN (${selectItemDetails(scope)}) AS details USING (item_id)
+        LEFT JOIN (${selectHsnCorrections(scope)}) AS correction USING (item_id)
       )
       SELECT ${toJsonArray(supplies)} AS supplies, ${toJsonArray(hsnTotals)} AS hsn_totals,
         json_build_object(

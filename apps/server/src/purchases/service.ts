@@ -13,6 +13,7 @@ import type {Item} from '@counterfoil/domain/schemas';
 import {v7 as createId} from 'uuid';
 import {recordAudit} from '../audit/recordAudit';
 import type {Db, StoreTransaction} from '../database';
+import {requireUnlockedDate} from '../gst/requireUnlockedDate';
 import {HttpError, requireFound} from '../http';
 import {loadItems} from '../stock/loadItems';
 import {
@@ -47,19 +48,12 @@ function validateRequest(
   transaction: StoreTransaction,
   {date, lines}: CreatePurchaseRequest,
 ): void {
-  const {store} = transaction;
   requirePastDate(transaction, date);
   const violation = findPurchaseViolation(lines);
   if (violation) {
     throw new HttpError(400, 'INVALID_REQUEST', violation);
   }
-  if (store.lockedThrough && date <= store.lockedThrough) {
-    throw new HttpError(
-      409,
-      'PERIOD_LOCKED',
-      `date must be after lockedThrough ${store.lockedThrough}; received ${date}`,
-    );
-  }
+  requireUnlockedDate(transaction.store, date);
 }
 
 function createStockMove(

@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import type {IsoDate} from '../dates';
 import {billInputSchema, type Bill, type Store} from '../schemas';
 
 /** The apps require a reason. POST /sync/push also accepts a cancellation without one. */
@@ -9,16 +10,21 @@ export type Cancellation = z.infer<typeof cancellationSchema>;
 
 export type CancellationBlocker = 'hasReturn' | 'periodLocked';
 
+export function isDateLocked(
+  date: IsoDate,
+  {lockedThrough}: Pick<Store, 'lockedThrough'>,
+): boolean {
+  return lockedThrough != null && date <= lockedThrough;
+}
+
 /** Returns the reason why a completed bill cannot be cancelled, or null when it can. */
 export function findCancellationBlocker(
   bill: Pick<Bill, 'businessDate'>,
   creditNoteCount: number,
-  {lockedThrough}: Pick<Store, 'lockedThrough'>,
+  store: Pick<Store, 'lockedThrough'>,
 ): CancellationBlocker | null {
   if (creditNoteCount > 0) {
     return 'hasReturn';
   }
-  return lockedThrough && bill.businessDate <= lockedThrough
-    ? 'periodLocked'
-    : null;
+  return isDateLocked(bill.businessDate, store) ? 'periodLocked' : null;
 }

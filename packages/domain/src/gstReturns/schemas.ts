@@ -1,6 +1,6 @@
 import {z} from 'zod';
-import {documentNumberSchema} from '../schemas';
-import {createTextSchema} from '../validation';
+import {documentNumberSchema, hsnSchema} from '../schemas';
+import {createTextSchema, idSchema} from '../validation';
 import {PERIOD_STATUSES, returnPeriodSchema} from './period';
 
 /** The sections of GSTR-1 that list each document, under the portal's keys. */
@@ -209,6 +209,15 @@ export type FindingKind = keyof Findings;
 export type FindingRow<Kind extends FindingKind> =
   Findings[Kind]['rows'][number];
 
+const outdatedDownloadSchema = z.object({
+  downloadedAt: z.string(),
+  /** The bills that the download has as sales. */
+  cancelledBills: createFindingSchema(
+    documentSchema.pick({id: true, number: true}),
+  ),
+});
+export type OutdatedDownload = z.infer<typeof outdatedDownloadSchema>;
+
 export const gstReturnSchema = z.object({
   period: z.string(),
   status: z.enum(PERIOD_STATUSES),
@@ -226,6 +235,8 @@ export const gstReturnSchema = z.object({
     .nullable(),
   /** Likewise, for the composition scheme. */
   composition: turnoverSchema.nullable(),
+  /** Set while GSTR-1 differs from its last download, also after the lock. */
+  outdatedDownload: outdatedDownloadSchema.nullable(),
   /** Null once the period is locked. */
   findings: findingsSchema.partial().nullable(),
 });
@@ -253,6 +264,12 @@ export const lockPeriodSchema = periodQuerySchema.extend({
     }),
 });
 export type LockPeriodRequest = z.infer<typeof lockPeriodSchema>;
+
+export const hsnCorrectionSchema = periodQuerySchema.extend({
+  itemId: idSchema,
+  hsn: hsnSchema,
+});
+export type HsnCorrection = z.infer<typeof hsnCorrectionSchema>;
 
 export const voidGapSchema = numberRangeSchema.extend({
   period: returnPeriodSchema,

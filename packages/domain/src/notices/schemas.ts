@@ -72,6 +72,9 @@ const noticeDetailsSchema = z.discriminatedUnion('kind', [
     itemName: z.string(),
   }),
   z.object({kind: z.literal('returnOfCancelledBill'), ...creditNoteFields}),
+  // These two arrived after the period of their date was locked.
+  z.object({kind: z.literal('lateBill'), ...billFields}),
+  z.object({kind: z.literal('lateCreditNote'), ...creditNoteFields}),
 ]);
 export type NoticeDetails = z.infer<typeof noticeDetailsSchema>;
 export type NoticeKind = NoticeDetails['kind'];

@@ -143,6 +143,7 @@ export function* flagCreditNote(
   bill: BillWithLines,
   earlierNotes: CreditNoteInput[],
   usedNumbers: ReadonlySet<string>,
+  isLate: boolean,
 ): Generator<NoticeDetails> {
   const subject = {
     creditNoteId: note.id,
@@ -152,6 +153,9 @@ export function* flagCreditNote(
   };
   if (usedNumbers.has(note.noteNo)) {
     yield {kind: 'duplicateCreditNoteNumber', ...subject};
+  }
+  if (isLate) {
+    yield {kind: 'lateCreditNote', ...subject};
   }
   if (bill.status === 'cancelled') {
     yield {kind: 'returnOfCancelledBill', ...subject};

@@ -1,4 +1,5 @@
 import {calculateLineDiscount} from '@counterfoil/domain/billing';
+import {isDateLocked} from '@counterfoil/domain/bills';
 import {DAY_MS} from '@counterfoil/domain/dates';
 import {
   calculatePercentage,
@@ -41,6 +42,10 @@ function* flagBill(
   const ageMs = Date.parse(now) - Date.parse(bill.createdAt);
   if (ageMs < -MAX_CLOCK_LEAD_MS || ageMs > MAX_BILL_AGE_MS) {
     yield {kind: 'wrongClock', ...subject, billCreatedAt: bill.createdAt};
+  }
+
+  if (isDateLocked(bill.businessDate, store)) {
+    yield {kind: 'lateBill', ...subject};
   }
 
   const counter = references.counters.get(bill.counterId);

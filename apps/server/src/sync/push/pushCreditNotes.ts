@@ -1,4 +1,5 @@
 import {sumPaymentsByMode} from '@counterfoil/domain/billing';
+import {isDateLocked} from '@counterfoil/domain/bills';
 import {negateDecimal} from '@counterfoil/domain/money';
 import type {NoticeDetails} from '@counterfoil/domain/notices';
 import {
@@ -108,13 +109,16 @@ export async function pushCreditNotes(
       );
       checkNewCreditNote(pushed, bill, earlierNotes.length);
       claimReferences(references, pushed);
-      notices.push(...flagCreditNote(pushed, bill, earlierNotes, usedNumbers));
 
       const note = {
         ...pushed,
         customerId,
         ...describeArrival(transaction, references, pushed),
       };
+      const isLate = isDateLocked(note.businessDate, transaction.store);
+      notices.push(
+        ...flagCreditNote(note, bill, earlierNotes, usedNumbers, isLate),
+      );
       storedNotes.set(note.id, note);
       usedNumbers.add(note.noteNo);
       return note;

@@ -1,4 +1,6 @@
 import {useFormatters} from '@counterfoil/client/features/formatting';
+import {selectIsOwner} from '@counterfoil/client/features/session';
+import {useAppSelector} from '@counterfoil/client/store';
 import {
   sumTaxAmounts,
   SUPPLY_SECTIONS,
@@ -12,6 +14,7 @@ import {useTranslation} from 'react-i18next';
 import {IoArrowBack} from 'react-icons/io5';
 import {useUrlChoice} from '../../hooks/urlState';
 import {Button, Card, DataTable} from '../../ui';
+import {HsnCorrectionCard} from './HsnCorrectionCard';
 import {SectionTable, type Section} from './SectionTable';
 import {useAmountColumns} from './useAmountColumns';
 
@@ -78,27 +81,36 @@ function SectionList({
 export function Gstr1Tab({
   period,
   gstr1,
+  isLocked,
 }: {
   period: ReturnPeriod;
   gstr1: Gstr1;
+  isLocked: boolean;
 }): ReactElement {
   const {t} = useTranslation('gst');
   const {formatMoney} = useFormatters();
   const [section, setSection] = useUrlChoice('section', SECTION_CHOICES);
+  const canCorrectHsn =
+    useAppSelector(selectIsOwner) &&
+    !isLocked &&
+    HSN_SECTIONS.some(name => name === section);
 
   if (section !== 'all') {
     return (
-      <Card
-        isPadded={false}
-        title={t(`sections.${section}.title`)}
-        description={t(`sections.${section}.description`)}
-        actions={
-          <Button icon={IoArrowBack} onClick={() => setSection('all')}>
-            {t('gstr1.allSections')}
-          </Button>
-        }>
-        <SectionTable period={period} section={section} gstr1={gstr1} />
-      </Card>
+      <>
+        {canCorrectHsn && <HsnCorrectionCard period={period} />}
+        <Card
+          isPadded={false}
+          title={t(`sections.${section}.title`)}
+          description={t(`sections.${section}.description`)}
+          actions={
+            <Button icon={IoArrowBack} onClick={() => setSection('all')}>
+              {t('gstr1.allSections')}
+            </Button>
+          }>
+          <SectionTable period={period} section={section} gstr1={gstr1} />
+        </Card>
+      </>
     );
   }
   return (

@@ -9,6 +9,7 @@ import {CompositionTab} from './CompositionTab';
 import {Gstr1Tab} from './Gstr1Tab';
 import {Gstr3bTab} from './Gstr3bTab';
 import {LateDocumentsTab} from './LateDocumentsTab';
+import {OutdatedDownloadBanner} from './OutdatedDownloadBanner';
 import {CheckStep} from './steps/CheckStep';
 import {DownloadStep} from './steps/DownloadStep';
 import {LockStep} from './steps/LockStep';
@@ -24,7 +25,13 @@ function listTabs(gstReturn: GstReturn): Tab[] {
   const tabs: (Tab | null)[] = [
     regular && {
       value: 'gstr1',
-      content: <Gstr1Tab period={period} gstr1={regular.gstr1} />,
+      content: (
+        <Gstr1Tab
+          period={period}
+          gstr1={regular.gstr1}
+          isLocked={gstReturn.status === 'locked'}
+        />
+      ),
     },
     regular && {
       value: 'gstr3b',
@@ -76,6 +83,7 @@ export function ReturnView({gstReturn}: {gstReturn: GstReturn}): ReactElement {
         )}
         <LockStep gstReturn={gstReturn} />
       </div>
+      <OutdatedDownloadBanner gstReturn={gstReturn} />
       {activeTab && (
         <div ref={tabsRef} className="scroll-mt-20">
           <Tabs

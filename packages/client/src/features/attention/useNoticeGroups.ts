@@ -23,6 +23,8 @@ const TOPICS_BY_KIND: Record<NoticeKind, AttentionTopic> = {
   duplicateCustomerPhone: 'customer',
   duplicateBillNumber: 'bill',
   duplicateCreditNoteNumber: 'return',
+  lateBill: 'bill',
+  lateCreditNote: 'return',
   wrongClock: 'clock',
   inactiveItem: 'item',
   inactiveCounter: 'counter',

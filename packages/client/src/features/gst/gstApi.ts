@@ -1,6 +1,7 @@
 import type {
   DocumentSection,
   GstReturn,
+  HsnCorrection,
   LateDocument,
   LockPeriodRequest,
   ReturnPeriod,
@@ -63,6 +64,10 @@ export const gstApi = api.injectEndpoints({
       query: period => ({url: '/gst/unlock', method: 'POST', data: {period}}),
       invalidatesTags: [LIVE_TAG],
       extraOptions: {awaitsSync: true},
+    }),
+    correctHsn: build.mutation<void, HsnCorrection>({
+      query: data => ({url: '/gst/hsn-corrections', method: 'POST', data}),
+      invalidatesTags: [LIVE_TAG],
     }),
     voidNumberGap: build.mutation<unknown, VoidGapRequest>({
       query: data => ({url: '/gst/void-numbers', method: 'POST', data}),

@@ -12,14 +12,26 @@ import {useSubmitForm, type SubmitForm} from '../forms';
 import {saveCustomer, saveItem} from '../outbox';
 import {gstApi} from './gstApi';
 
-/** A finding that one typed value fixes. */
+/** A fault of the return that one typed value fixes. */
 export type Fix =
   | {kind: 'missingHsn'; item: Item}
+  | {kind: 'wrongHsn'; item: Item; period: ReturnPeriod}
   | {kind: 'buyerGstin'; customer: Customer}
   | {kind: 'numberGap'; gap: NumberGap; period: ReturnPeriod};
 
 interface FixValues {
   value?: string | null;
+}
+
+function getDefaultValue(fix: Fix): FixValues['value'] {
+  switch (fix.kind) {
+    case 'wrongHsn':
+      return fix.item.hsn;
+    case 'buyerGstin':
+      return fix.customer.taxId;
+    default:
+      return '';
+  }
 }
 
 export function useFixForm(
@@ -28,15 +40,24 @@ export function useFixForm(
 ): SubmitForm<FixValues> {
   const dispatch = useAppDispatch();
   const [voidNumberGap] = gstApi.useVoidNumberGapMutation();
+  const [correctHsn] = gstApi.useCorrectHsnMutation();
   const valueSchemas = {
     missingHsn: hsnSchema,
+    wrongHsn: hsnSchema,
     buyerGstin: createCustomerFieldSchemas(useCurrentStore()).taxId,
     numberGap: voidGapSchema.shape.reason,
   };
 
-  function saveValue(value: string): Promise<unknown> {
+  async function saveValue(value: string): Promise<unknown> {
     switch (fix.kind) {
       case 'missingHsn':
+        return dispatch(saveItem({...fix.item, hsn: value}));
+      case 'wrongHsn':
+        await correctHsn({
+          period: fix.period,
+          itemId: fix.item.id,
+          hsn: value,
+        }).unwrap();
         return dispatch(saveItem({...fix.item, hsn: value}));
       case 'buyerGstin':
         return dispatch(saveCustomer({...fix.customer, taxId: value || null}));
@@ -51,7 +72,7 @@ export function useFixForm(
 
   return useSubmitForm<FixValues>({
     schema: z.object({value: valueSchemas[fix.kind]}),
-    defaultValues: {value: fix.kind === 'buyerGstin' ? fix.customer.taxId : ''},
+    defaultValues: {value: getDefaultValue(fix)},
     async onSubmit({value}) {
       await saveValue(value ?? '');
       onSaved();

@@ -1,6 +1,6 @@
 import {useFormatters} from '@counterfoil/client/features/formatting';
 import {useFormatPeriod, useLockForm} from '@counterfoil/client/features/gst';
-import type {ReturnPeriod} from '@counterfoil/domain/gstReturns';
+import type {GstReturn} from '@counterfoil/domain/gstReturns';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
@@ -11,17 +11,19 @@ import {
   SelectField,
   SkeletonRows,
 } from '../../../ui';
+import {OutdatedDownloadBanner} from '../OutdatedDownloadBanner';
 
 export function LockDialog({
-  period,
+  gstReturn,
   onClose,
 }: {
-  period: ReturnPeriod;
+  gstReturn: GstReturn;
   onClose: () => void;
 }): ReactElement {
   const {t} = useTranslation('gst');
   const {formatCount, formatMoney} = useFormatters();
   const formatPeriod = useFormatPeriod();
+  const {period} = gstReturn;
   const lockForm = useLockForm(period, onClose);
   const version = lockForm.selectedVersion;
   return (
@@ -33,6 +35,7 @@ export function LockDialog({
       errorMessage={lockForm.errorMessage}
       onSubmit={lockForm.submit}
       onClose={onClose}>
+      <OutdatedDownloadBanner gstReturn={gstReturn} />
       {lockForm.isLoadingVersions && <SkeletonRows rowCount={3} />}
       <ErrorBanner
         error={lockForm.versionsError}

@@ -20,7 +20,7 @@ import {Button, ButtonLink, ErrorBanner, useConfirm} from '../../../ui';
 import {LockDialog} from './LockDialog';
 import {StepCard} from './StepCard';
 
-function LockButton({period}: {period: ReturnPeriod}): ReactElement {
+function LockButton({gstReturn}: {gstReturn: GstReturn}): ReactElement {
   const {t} = useTranslation('gst');
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   return (
@@ -29,7 +29,10 @@ function LockButton({period}: {period: ReturnPeriod}): ReactElement {
         {t('lock.action')}
       </Button>
       {isDialogOpen && (
-        <LockDialog period={period} onClose={() => setIsDialogOpen(false)} />
+        <LockDialog
+          gstReturn={gstReturn}
+          onClose={() => setIsDialogOpen(false)}
+        />
       )}
     </>
   );
@@ -120,7 +123,7 @@ export function LockStep({gstReturn}: {gstReturn: GstReturn}): ReactElement {
     <StepCard
       {...openProps}
       message={t(isOwner ? 'lock.hint' : 'lock.ownerOnly')}>
-      {isOwner && <LockButton period={period} />}
+      {isOwner && <LockButton gstReturn={gstReturn} />}
     </StepCard>
   );
 }
