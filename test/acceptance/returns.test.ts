@@ -252,12 +252,16 @@ describe('offline', () => {
 
 describe('exchanges', () => {
   it.each([
-    ['250', 'To pay: ₹50', [{mode: 'cash', amount: '200.00'}]],
+    [
+      '250',
+      'To pay: ₹50',
+      [{mode: 'cash', amount: '200.00', exchangeAmount: '200.00'}],
+    ],
     [
       '120',
       'Refund (UPI): ₹80',
       [
-        {mode: 'cash', amount: '120.00'},
+        {mode: 'cash', amount: '120.00', exchangeAmount: '120.00'},
         {mode: 'upi', amount: '80.00'},
       ],
     ],

@@ -77,6 +77,7 @@ it.each([
     await page.getByRole('link', {name: 'Credit note CN-A-00001'}).click();
 
     await page.getByText('Wrong brand').waitFor();
+    await page.getByText('Used in exchange').waitFor();
     await page.getByRole('main').getByText('Synced', {exact: true}).waitFor();
     expect(await getStockQty(shop, tea)).toBe('10');
   },

@@ -95,21 +95,33 @@ export function calculateSettlement(
 }
 
 /** offsetAmount is recorded as cash on both documents of an exchange, so it cancels out in the drawer. */
+function addOffset(
+  payments: readonly Payment[],
+  offsetAmount: Decimal,
+): Payment[] {
+  return mergePayments([...payments, {mode: 'cash', amount: offsetAmount}]).map(
+    payment =>
+      payment.mode === 'cash' && isPositive(offsetAmount)
+        ? {...payment, exchangeAmount: offsetAmount}
+        : payment,
+  );
+}
+
 export function getBillPaymentFields({
   payments,
   offsetAmount,
   cashTendered,
 }: Settlement): Pick<BillInput, 'paymentMode' | 'payments' | 'cashTendered'> {
-  const billPayments = mergePayments([
-    ...payments,
-    {mode: 'cash', amount: offsetAmount},
-  ]);
+  const billPayments = addOffset(payments, offsetAmount);
   const [largestPayment] = [...billPayments].sort((left, right) =>
     compareDecimals(right.amount, left.amount),
   );
   return {
     paymentMode: largestPayment?.mode ?? 'cash',
-    payments: billPayments.length > 1 ? billPayments : undefined,
+    payments:
+      billPayments.length > 1 || isPositive(offsetAmount)
+        ? billPayments
+        : undefined,
     cashTendered:
       cashTendered === null
         ? undefined
@@ -137,10 +149,7 @@ export function getExchangeRefunds(
   refunds: readonly Payment[],
   {offsetAmount, refundDue}: Settlement,
 ): Payment[] {
-  return mergePayments([
-    ...limitRefunds(refunds, refundDue),
-    {mode: 'cash', amount: offsetAmount},
-  ]);
+  return addOffset(limitRefunds(refunds, refundDue), offsetAmount);
 }
 
 /** Returns the round amounts above cashDue that a customer is likely to hand over. */

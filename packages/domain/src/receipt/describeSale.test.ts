@@ -6,10 +6,16 @@ import {
   buildStore,
 } from '../../../../test/support/builders';
 import {
+  calculateSettlement,
+  getBillPaymentFields,
+  getExchangeRefunds,
+} from '../cart';
+import {
   describeBill,
   describeCreditNote,
   describeQuotation,
 } from './describeSale';
+import {describeRefunds, describeSettlement} from './describeTotals';
 import {documentContentSchema} from './documentContent';
 import {formatDocumentText} from './layoutNarrow';
 
@@ -228,4 +234,43 @@ it('gives a quotation no bill number or payment', () => {
   expect(text).toContain('Quotation\n\nReference: Wedding order');
   expect(text).toContain('Total: ₹118.00\n\nThis is not a bill.');
   expect(text).not.toContain('INV-A-00042');
+});
+
+describe('an exchange for a bill of 100', () => {
+  const formatRows = rows =>
+    rows.map(({label, value}) => `${label} ${value}`).join(', ');
+
+  it.each([
+    ['100', 'cash', {}, 'Paid by exchange 100.00'],
+    ['70', 'upi', {}, 'Paid by exchange 70.00, Paid by UPI 30.00'],
+    [
+      '70',
+      'cash',
+      {cash: '50'},
+      'Paid by exchange 70.00, Paid in cash 30.00, Cash received 50.00, Change 20.00',
+    ],
+  ])(
+    'prints a return of %s and a payment by %s %j',
+    (returnTotal, mode, amounts, expected) => {
+      const bill = {
+        ...buildBill({lines: [{unitPrice: '100'}]}),
+        ...getBillPaymentFields(
+          calculateSettlement('100', returnTotal, {mode, amounts}),
+        ),
+      };
+
+      expect(formatRows(describeSettlement(bill))).toBe(expected);
+    },
+  );
+
+  it('prints only the difference as a cash refund', () => {
+    const refunds = getExchangeRefunds(
+      [{mode: 'cash', amount: '130'}],
+      calculateSettlement('100', '130', {mode: 'cash', amounts: {}}),
+    );
+
+    expect(formatRows(describeRefunds(refunds, 'INR'))).toBe(
+      'Used in exchange 100.00, Refunded in cash 30.00',
+    );
+  });
 });

@@ -1,9 +1,12 @@
 import {
+  calculateCashReceived,
   calculateChange,
   calculateSavings,
   calculateTaxSplit,
   getBillPayments,
+  listPaymentParts,
   type BillParties,
+  type PaymentPart,
 } from '../billing';
 import {
   formatMoney,
@@ -12,12 +15,7 @@ import {
   sumMoney,
   type Decimal,
 } from '../money';
-import type {
-  BillWithLines,
-  DocumentTotals,
-  Payment,
-  PaymentMode,
-} from '../schemas';
+import type {BillWithLines, DocumentTotals, Payment} from '../schemas';
 import {getLineDiscount, type SaleLine} from './describeLines';
 import type {DocumentRow} from './documentContent';
 import {formatFigure} from './format';
@@ -28,19 +26,22 @@ export interface Sale extends BillParties, DocumentTotals {
 }
 
 type Figure = [label: string, amount: Decimal];
+type PaymentLabels = Record<PaymentPart['mode'], string>;
 
-const PAYMENT_LABELS: Record<PaymentMode, string> = {
+const PAYMENT_LABELS: PaymentLabels = {
   cash: 'Paid in cash',
   card: 'Paid by card',
   upi: 'Paid by UPI',
   credit: 'Due on credit',
+  exchange: 'Paid by exchange',
 };
 
-const REFUND_LABELS: Record<PaymentMode, string> = {
+const REFUND_LABELS: PaymentLabels = {
   cash: 'Refunded in cash',
   card: 'Refunded to card',
   upi: 'Refunded by UPI',
   credit: 'Credited to account',
+  exchange: 'Used in exchange',
 };
 
 function describeNonZeroFigures(
@@ -89,19 +90,22 @@ export function describeTotals(sale: Sale): DocumentRow[] {
 
 function listPaymentFigures(
   payments: readonly Payment[],
-  labels: Record<PaymentMode, string>,
+  labels: PaymentLabels,
 ): Figure[] {
-  return payments.map(({mode, amount}) => [labels[mode], amount]);
+  return listPaymentParts(payments).map(({mode, amount}) => [
+    labels[mode],
+    amount,
+  ]);
 }
 
 /** Describes how a bill was paid, and what the customer saved. */
 export function describeSettlement(bill: BillWithLines): DocumentRow[] {
   const change = calculateChange(bill);
-  const cashReceived = isPositive(change) ? bill.cashTendered : null;
+  const cashReceived = isPositive(change) ? calculateCashReceived(bill) : '0';
   return describeNonZeroFigures(
     [
       ...listPaymentFigures(getBillPayments(bill), PAYMENT_LABELS),
-      ['Cash received', cashReceived ?? '0'],
+      ['Cash received', cashReceived],
       ['Change', change],
       ['Total discount', sumMoney(bill.lines.map(getLineDiscount))],
       ['You saved', calculateSavings(bill.lines)],

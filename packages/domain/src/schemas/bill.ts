@@ -25,6 +25,8 @@ export type SmsState = (typeof SMS_STATES)[number];
 export const paymentSchema = z.object({
   mode: z.enum(PAYMENT_MODES),
   amount: amountSchema,
+  /** The part of a cash amount that the other document of an exchange offsets. It changes only what is shown and printed. */
+  exchangeAmount: amountSchema.optional(),
 });
 export type Payment = z.infer<typeof paymentSchema>;
 
@@ -79,7 +81,7 @@ export const billInputSchema = counterRecordSchema.extend({
   cancelReason: createTextSchema(200).nullish(),
   /** With a split payment, the mode of the largest part. */
   paymentMode: z.enum(PAYMENT_MODES),
-  /** Present only for a split payment. Read it through getBillPayments. */
+  /** Present only for a split payment or an exchange. Read it through getBillPayments. */
   payments: z.array(paymentSchema).max(PAYMENT_MODES.length).nullish(),
   cashTendered: amountSchema.nullish(),
   seller: sellerSchema.nullish(),

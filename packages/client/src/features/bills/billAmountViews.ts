@@ -1,9 +1,11 @@
 import {
+  calculateCashReceived,
   calculateChange,
   calculateLineDiscount,
   calculateSavings,
   calculateTaxSplit,
   getBillPayments,
+  listPaymentParts,
 } from '@counterfoil/domain/billing';
 import type {BillDetail} from '@counterfoil/domain/bills';
 import {
@@ -47,17 +49,14 @@ export function listPayments(
   const savings = calculateSavings(bill.lines);
   const refundTotal = sumMoney(bill.creditNotes.map(note => note.grandTotal));
   return [
-    ...getBillPayments(bill).map(({mode, amount}) => ({
+    ...listPaymentParts(getBillPayments(bill)).map(({mode, amount}) => ({
       label: t(`common:paymentModes.${mode}`),
       value: formatAmount(amount),
     })),
     ...listLabeledValues([
       {
         label: t('amounts.cashTendered'),
-        value:
-          isPositive(change) &&
-          bill.cashTendered &&
-          formatAmount(bill.cashTendered),
+        value: isPositive(change) && formatAmount(calculateCashReceived(bill)),
       },
       {
         label: t('amounts.change'),

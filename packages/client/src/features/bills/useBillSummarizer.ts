@@ -1,4 +1,4 @@
-import {getBillPayments} from '@counterfoil/domain/billing';
+import {getBillPayments, listPaymentParts} from '@counterfoil/domain/billing';
 import type {Bill} from '@counterfoil/domain/schemas';
 import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -19,7 +19,7 @@ export function useBillSummarizer(): (bill: Bill) => BillSummary {
     bill => ({
       customerName: bill.buyer?.name ?? t('walkIn'),
       counterName: counters.find(({id}) => id === bill.counterId)?.name ?? '',
-      paymentModes: getBillPayments(bill)
+      paymentModes: listPaymentParts(getBillPayments(bill))
         .map(({mode}) => t(`common:paymentModes.${mode}`))
         .join(' + '),
     }),

@@ -1,3 +1,4 @@
+import {listPaymentParts} from '@counterfoil/domain/billing';
 import {
   findCancellationBlocker,
   type BillDetail,
@@ -80,7 +81,7 @@ function createCreditNoteView(
         label: `${name} × ${formatQty(qty, unit)}`,
         value: formatAmount(lineTotal),
       })),
-      ...creditNote.refunds.map(({mode, amount}) => ({
+      ...listPaymentParts(creditNote.refunds).map(({mode, amount}) => ({
         label: t('amounts.refund', {mode: t(`common:paymentModes.${mode}`)}),
         value: formatAmount(amount),
       })),

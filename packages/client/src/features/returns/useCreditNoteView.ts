@@ -1,3 +1,4 @@
+import {listPaymentParts} from '@counterfoil/domain/billing';
 import {formatMoney} from '@counterfoil/domain/money';
 import type {Payment} from '@counterfoil/domain/schemas';
 import {useTranslation} from 'react-i18next';
@@ -27,7 +28,9 @@ interface CreditNoteView {
 export function useRefundModesFormatter(): (refunds: Payment[]) => string {
   const {t} = useTranslation('common');
   return refunds =>
-    refunds.map(({mode}) => t(`paymentModes.${mode}`)).join(' + ');
+    listPaymentParts(refunds)
+      .map(({mode}) => t(`paymentModes.${mode}`))
+      .join(' + ');
 }
 
 /** Returns the translated and formatted content of a credit note's screen. */
@@ -50,7 +53,7 @@ export function useCreditNoteView({
       ? {label: t('billing:done.local'), tone: 'accent'}
       : {label: t('billing:done.synced'), tone: 'success'},
     rejectionMessage: useRejectionMessage(creditNote.id),
-    refunds: creditNote.refunds.map(({mode, amount}) => ({
+    refunds: listPaymentParts(creditNote.refunds).map(({mode, amount}) => ({
       label: t(`refunds.${mode}`),
       value: formatAmount(amount),
     })),
