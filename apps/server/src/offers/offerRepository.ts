@@ -1,14 +1,13 @@
-import type {OfferPage, OfferSummary} from '@counterfoil/domain/offers';
+import type {OfferSummary} from '@counterfoil/domain/offers';
 import {sql, type RawBuilder} from 'kysely';
 import type {Db} from '../database';
 import type {OfferKey, OfferRow} from './tables';
-
-const PAGE_SIZE = 30;
 
 async function selectSummaries(
   db: Db,
   storeId: string,
   condition: RawBuilder<unknown>,
+  limit: number,
 ): Promise<OfferSummary[]> {
   const {rows} = await sql<OfferSummary>`
     SELECT id, text, message, created_at, pause_reason, totals.sent_at,
@@ -26,7 +25,7 @@ async function selectSummaries(
     ) AS totals
     WHERE store_id = ${storeId} AND ${condition}
     ORDER BY created_at DESC, id DESC
-    LIMIT ${PAGE_SIZE + 1}`.execute(db);
+    LIMIT ${limit}`.execute(db);
   return rows;
 }
 
@@ -34,23 +33,21 @@ export async function findOfferSummary(
   db: Db,
   {storeId, offerId}: OfferKey,
 ): Promise<OfferSummary | undefined> {
-  const [summary] = await selectSummaries(db, storeId, sql`id = ${offerId}`);
+  const [summary] = await selectSummaries(db, storeId, sql`id = ${offerId}`, 1);
   return summary;
 }
 
-/** Lists the newest offers first. cursor is the id of the previous page's last offer. */
-export async function listOffers(
+/** Lists the newest offers first, starting after the one with afterId. */
+export function listOffers(
   db: Db,
   storeId: string,
-  cursor?: string,
-): Promise<OfferPage> {
-  const condition = cursor
-    ? sql`(created_at, id) < (SELECT created_at, id FROM offer WHERE store_id = ${storeId} AND id = ${cursor})`
+  afterId: string | undefined,
+  limit: number,
+): Promise<OfferSummary[]> {
+  const condition = afterId
+    ? sql`(created_at, id) < (SELECT created_at, id FROM offer WHERE store_id = ${storeId} AND id = ${afterId})`
     : sql`true`;
-  const summaries = await selectSummaries(db, storeId, condition);
-  const rows = summaries.slice(0, PAGE_SIZE);
-  const lastRow = summaries.length > PAGE_SIZE ? rows.at(-1) : undefined;
-  return {rows, nextCursor: lastRow?.id ?? null};
+  return selectSummaries(db, storeId, condition, limit);
 }
 
 /** Returns false when the id is taken. */

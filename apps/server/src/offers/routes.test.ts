@@ -259,7 +259,7 @@ it('skips the queued recipients of a stopped offer', async () => {
 
 it('lists past offers in pages, newest first', async () => {
   const {owner, offer} = await prepareOffer([{phone: PHONES[0]}]);
-  const ids = Array.from({length: 31}, () => randomUUID());
+  const ids = Array.from({length: 51}, () => randomUUID());
   gateway.isFailing = true;
   for (const id of ids) {
     await owner.request('POST', '/offers', {...offer, id});

@@ -3,16 +3,18 @@ import {
   offerMessageSchema,
   offerPageSchema,
 } from '@counterfoil/domain/offers';
-import {idSchema} from '@counterfoil/domain/validation';
-import {z} from 'zod';
+import {pageQuerySchema} from '@counterfoil/domain/paging';
 import type {RoutePlugin} from '../context';
 import {idParamsSchema} from '../http';
+import {readPage} from '../http/readPage';
 import {runPeriodically} from '../jobs/runPeriodically';
 import {resumeDueOffers} from './jobs';
 import {listOffers} from './offerRepository';
 import {createOffer, getOffer, retryOffer, stopOffer} from './service';
 
 const RESUME_INTERVAL_MS = 3000;
+
+const offerKeySchema = offerMessageSchema.pick({id: true});
 
 const offerByIdSchema = {
   params: idParamsSchema,
@@ -41,11 +43,14 @@ export const offerRoutes: RoutePlugin = async (app, {context}) => {
       config: {access: 'owner'},
       schema: {
         summary: 'List offers, newest first',
-        querystring: z.object({cursor: idSchema.optional()}),
+        querystring: pageQuerySchema,
         response: {200: offerPageSchema},
       },
     },
-    ({actor, query}) => listOffers(context.db, actor.storeId, query.cursor),
+    ({actor, query}) =>
+      readPage(query.cursor, offerKeySchema, (lastKey, limit) =>
+        listOffers(context.db, actor.storeId, lastKey?.id, limit),
+      ),
   );
 
   app.get(

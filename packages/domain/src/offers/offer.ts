@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {createPageSchema} from '../paging';
 import type {Customer} from '../schemas';
 import {SMS_ERROR_CODES, type SmsErrorCode} from '../sms';
 import {createTextSchema, idSchema, timestampSchema} from '../validation';
@@ -60,10 +61,7 @@ export const offerMessageSchema = offerSummarySchema.extend({
 });
 export type OfferMessage = z.infer<typeof offerMessageSchema>;
 
-export const offerPageSchema = z.object({
-  rows: z.array(offerSummarySchema),
-  nextCursor: idSchema.nullable(),
-});
+export const offerPageSchema = createPageSchema(offerSummarySchema);
 export type OfferPage = z.infer<typeof offerPageSchema>;
 
 /** Returns why the customer may not be sent offers, or null. */
