@@ -28,6 +28,7 @@ export {
 export {IconBox} from './IconBox';
 export {KeyHint} from './KeyHint';
 export {Menu} from './Menu';
+export {NoMatchesState} from './NoMatchesState';
 export type {Option} from './option';
 export {Page, Toolbar} from './Page';
 export {Progress, Spinner} from './Progress';

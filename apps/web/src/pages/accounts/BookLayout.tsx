@@ -10,11 +10,7 @@ import {
   type ReactNode,
 } from 'react';
 import {useTranslation} from 'react-i18next';
-import {
-  IoBookOutline,
-  IoDownloadOutline,
-  IoSearchOutline,
-} from 'react-icons/io5';
+import {IoBookOutline, IoDownloadOutline} from 'react-icons/io5';
 import {useDownload} from '../../hooks/useDownload';
 import {
   Button,
@@ -22,6 +18,7 @@ import {
   DateRangeControl,
   EmptyState,
   Menu,
+  NoMatchesState,
   Page,
   TabLinks,
 } from '../../ui';
@@ -82,11 +79,7 @@ export function BookLayout<Row>({
   const {t} = useTranslation(['accounting', 'common']);
   const {range, setRange, getTabPath} = useBookRange();
   const empty = filter.search ? (
-    <EmptyState
-      icon={IoSearchOutline}
-      title={t('common:states.noMatches')}
-      message={t('common:states.noMatchesHint')}
-    />
+    <NoMatchesState />
   ) : (
     <EmptyState
       icon={IoBookOutline}

@@ -3,11 +3,7 @@ import {useDebouncedSearch} from '@counterfoil/client/features/bills';
 import type {AuditEntry} from '@counterfoil/domain/audit';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {
-  IoDownloadOutline,
-  IoSearchOutline,
-  IoShieldCheckmarkOutline,
-} from 'react-icons/io5';
+import {IoDownloadOutline, IoShieldCheckmarkOutline} from 'react-icons/io5';
 import {
   useUrlDateRange,
   useUrlFilters,
@@ -19,6 +15,7 @@ import {
   DataTable,
   DateRangeControl,
   EmptyState,
+  NoMatchesState,
   Page,
   SearchInput,
   Select,
@@ -46,15 +43,9 @@ export function AuditPage(): ReactElement {
   const [openEntry, setOpenEntry] = useState<AuditEntry | null>(null);
 
   const empty = Object.values(urlFilters).some(Boolean) ? (
-    <EmptyState
-      icon={IoSearchOutline}
-      title={t('common:states.noMatches')}
+    <NoMatchesState
       message={t('noMatches')}
-      action={
-        <Button onClick={() => setUrlFilters(EMPTY_FILTERS)}>
-          {t('filters.clear')}
-        </Button>
-      }
+      onClearFilters={() => setUrlFilters(EMPTY_FILTERS)}
     />
   ) : (
     <EmptyState

@@ -7,7 +7,7 @@ import {useAppSelector} from '@counterfoil/client/store';
 import {billFilterSchema, type BillFilter} from '@counterfoil/domain/bills';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {IoClose, IoReceiptOutline, IoSearchOutline} from 'react-icons/io5';
+import {IoClose, IoReceiptOutline} from 'react-icons/io5';
 import {
   useUrlDateRange,
   useUrlFilters,
@@ -17,6 +17,7 @@ import {
   Button,
   DateRangeControl,
   EmptyState,
+  NoMatchesState,
   Page,
   SearchInput,
   Select,
@@ -57,15 +58,10 @@ export function BillsPage(): ReactElement {
   );
 
   const empty = Object.values(urlFilters).some(Boolean) ? (
-    <EmptyState
-      icon={IoSearchOutline}
+    <NoMatchesState
       title={t('noMatches.title')}
       message={t('noMatches.message')}
-      action={
-        <Button onClick={() => setUrlFilters(EMPTY_FILTERS)}>
-          {t('filters.clear')}
-        </Button>
-      }
+      onClearFilters={() => setUrlFilters(EMPTY_FILTERS)}
     />
   ) : (
     <EmptyState
