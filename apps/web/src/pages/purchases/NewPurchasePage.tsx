@@ -101,6 +101,8 @@ export function NewPurchasePage(): ReactElement {
       {form.duplicateWarning && (
         <Banner tone="warning">{form.duplicateWarning}</Banner>
       )}
+      {form.gstinWarning && <Banner tone="warning">{form.gstinWarning}</Banner>}
+      {form.countQuestion && <CountQuestionBanner {...form.countQuestion} />}
       <div className="grid items-start gap-4 lg:grid-cols-[1fr_20rem]">
         <Card
           title={hasLines ? summary.label : t('items:title')}
@@ -140,12 +142,6 @@ export function NewPurchasePage(): ReactElement {
               label={t('form.paymentMode')}
               options={form.paymentModeOptions}
             />
-            {form.gstinWarning && (
-              <Banner tone="warning">{form.gstinWarning}</Banner>
-            )}
-            {form.countQuestion && (
-              <CountQuestionBanner {...form.countQuestion} />
-            )}
             {form.errorMessage && (
               <Banner tone="danger">{form.errorMessage}</Banner>
             )}
