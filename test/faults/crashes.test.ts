@@ -165,7 +165,8 @@ it('keeps running jobs after it loses the connection that was completing one', a
       resolve(
         await holdLock(
           server,
-          'SELECT FROM graphile_worker._private_jobs FOR UPDATE',
+          // Holds the running job's row lock. The update itself is rolled back.
+          'SELECT graphile_worker.force_unlock_workers(ARRAY(SELECT locked_by FROM graphile_worker.jobs))',
         ),
       ),
     );

@@ -1,31 +1,16 @@
-import {execFile} from 'node:child_process';
 import {mkdtemp, rm} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
-import {promisify} from 'node:util';
 import type {Browser} from 'playwright-core';
 import {startPhonePreview} from '../../dev/phone/startPhonePreview';
+import {runViteBuild} from './runViteBuild';
 
 const FIRST_PORT = 15_273;
 const ACTION_TIMEOUT_MS = 60_000;
 
-/** Builds in a child process, because vitest sets NODE_ENV to "test". */
 export async function buildPhonePreview() {
   const outputDirectory = await mkdtemp(join(tmpdir(), 'counterfoil-phone-'));
-  await promisify(execFile)(
-    'npx',
-    [
-      'vite',
-      'build',
-      '--config',
-      'dev/phone/vite.config.ts',
-      '--outDir',
-      outputDirectory,
-      '--logLevel',
-      'error',
-    ],
-    {env: {...process.env, NODE_ENV: 'production'}},
-  );
+  await runViteBuild('dev/phone', outputDirectory);
   return outputDirectory;
 }
 

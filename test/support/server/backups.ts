@@ -24,3 +24,13 @@ export async function restoreDatabase(url: string, archive: Buffer) {
   restoring.child.stdin!.end(archive);
   await restoring;
 }
+
+/** Returns the rows of every table in the schema, as text. */
+export async function dumpSchemaRows(url: string, schemaName: string) {
+  const {stdout} = await runProgram('pg_dump', [
+    '--data-only',
+    `--schema=${schemaName}`,
+    url,
+  ]);
+  return stdout;
+}

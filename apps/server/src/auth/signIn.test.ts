@@ -1,4 +1,3 @@
-import {sql} from 'kysely';
 import {afterAll, expect, it} from 'vitest';
 import {
   createEmail,
@@ -6,6 +5,7 @@ import {
   startTestServer,
   waitUntil,
 } from '../../../../test/support/server';
+import {dumpSchemaRows} from '../../../../test/support/server/backups';
 
 const server = await startTestServer();
 afterAll(() => server.close());
@@ -111,14 +111,13 @@ it('keeps the code unreadable in the database while SMTP is down, and sends it o
     (await server.client.request('POST', '/auth/code', {email})).status,
   ).toBe(204);
   await waitUntil(() => server.mailer.failureCount > 0);
-  const jobs =
-    await sql`SELECT payload FROM graphile_worker._private_jobs`.execute(
-      server.db,
-    );
-  const stored = JSON.stringify([jobs.rows, await readAuthCode(email)]);
+  const jobs = await dumpSchemaRows(server.databaseUrl, 'graphile_worker');
+  const stored = jobs + JSON.stringify(await readAuthCode(email));
 
   server.mailer.isFailing = false;
   const code = await server.mailer.waitForCode(email);
-  expect(stored).not.toMatch(new RegExp(`\\b${code}\\b`));
+  expect(jobs, 'the dump must hold a JSON payload').toMatch(/\t\{.+\}\t/);
+  // The lookbehind skips the microseconds of a timestamp.
+  expect(stored).not.toMatch(new RegExp(`(?<!\\.)\\b${code}\\b`));
   expect(await getVerifyStatus({email, code})).toBe(200);
 });
