@@ -14,12 +14,12 @@ import {
 } from '@counterfoil/domain/validation';
 import {sql, type RawBuilder, type SelectQueryBuilder} from 'kysely';
 import {z} from 'zod';
+import {EXPORT_FETCH_SIZE} from '../exports/download';
 import {readPage} from '../http/readPage';
 import type {ReturnScope} from './parties';
 import {COVERING_FILINGS, matchPeriod, type PeriodScope} from './periodScope';
 import {DOCUMENT_LINES, selectDocuments} from './sources';
 
-const FETCH_SIZE = 200;
 const KEY_COLUMNS = sql`business_date, created_at, id`;
 
 const documentKeySchema = z.object({
@@ -97,7 +97,7 @@ export async function* generateSectionDocuments(
   const rows = selectSectionRows(scope, section)
     .clearOrderBy()
     .orderBy(sql`coalesce(buyer_gstin, place_of_supply), ${KEY_COLUMNS}`)
-    .stream(FETCH_SIZE);
+    .stream(EXPORT_FETCH_SIZE);
   for await (const row of rows) {
     yield toSectionDocument(row);
   }

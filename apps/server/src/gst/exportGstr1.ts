@@ -17,7 +17,6 @@ import {
   JSON_TYPE,
   sendDownload,
   ZIP_TYPE,
-  type TextChunks,
 } from '../exports/download';
 import {HttpError} from '../http';
 import {generateSectionDocuments} from './documentLists';
@@ -31,7 +30,6 @@ import {readSalesTotals} from './readReturn';
  * summary sections in the portal's limit of 5 MB. The offline tool imports 19,000 rows.
  */
 const ROWS_PER_PART = 10_000;
-const MIN_CHUNK_LENGTH = 16_384;
 
 interface Export {
   scope: ReturnScope;
@@ -141,19 +139,6 @@ async function* generateCsvFiles(source: Export): AsyncGenerator<ReturnFile> {
   yield* formatSummaryCsv(source.summary);
 }
 
-/** zlib handles each chunk on another thread, which costs more than compressing a short one. */
-async function* joinShortChunks(chunks: TextChunks): AsyncGenerator<string> {
-  let text = '';
-  for await (const chunk of chunks) {
-    text += chunk;
-    if (text.length >= MIN_CHUNK_LENGTH) {
-      yield text;
-      text = '';
-    }
-  }
-  yield text;
-}
-
 /** Resolves when files has ended or was aborted, so that the caller's transaction outlives its queries. */
 function sendZip(
   reply: FastifyReply,
@@ -165,7 +150,7 @@ function sendZip(
     const zip = createZipStream(async addEntry => {
       try {
         for await (const {name, chunks} of files) {
-          await addEntry(`${name}.${extension}`, joinShortChunks(chunks));
+          await addEntry(`${name}.${extension}`, chunks);
         }
       } finally {
         resolve();
