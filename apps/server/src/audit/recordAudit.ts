@@ -62,11 +62,11 @@ export function recordAudit(
   return insertAuditEntries(
     transaction,
     events.flatMap(filterChangedValues).map(event => ({
-      ...event,
       at: transaction.now,
       userId,
       userEmail,
       installationId,
+      ...event,
     })),
   );
 }

@@ -4,7 +4,7 @@ import type {ItemInput} from '@counterfoil/domain/schemas';
 import type {CodeHolder} from './repository';
 
 interface CodeAssignment {
-  /** The items, without the codes that other items hold. */
+  /** The items, without the codes that other items hold. An item that lost none is the same object. */
   items: ItemInput[];
   newHolders: CodeHolder[];
   notices: NoticeDetails[];

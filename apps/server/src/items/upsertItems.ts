@@ -1,4 +1,5 @@
 import type {ItemInput, Rejection} from '@counterfoil/domain/schemas';
+import {pickFields} from '../audit/compareValues';
 import {recordAudit} from '../audit/recordAudit';
 import {indexById, type StoreTransaction} from '../database';
 import {addNotices} from '../notices/repository';
@@ -75,17 +76,21 @@ export async function upsertItems(
     items.map(item => ({...item, changedAt})),
   );
   await insertItemCodes(transaction, newHolders);
-  // Logs only the codes that an item lost, since recordAudit drops what did not change.
+  // Logs the codes that an item lost.
   await recordAudit(
     transaction,
-    items.map(({id, name, code, extraCodes, packs}, index) => ({
-      entity: 'item',
-      entityId: id,
-      entityName: name,
-      action: 'update',
-      oldValues: winners[index],
-      newValues: {code, extraCodes, packs},
-    })),
+    items.flatMap((item, index) =>
+      item === winners[index]
+        ? []
+        : {
+            entity: 'item',
+            entityId: item.id,
+            entityName: item.name,
+            action: 'update',
+            oldValues: winners[index],
+            newValues: pickFields(item, ['code', 'extraCodes', 'packs']),
+          },
+    ),
   );
   await addNotices(transaction, notices);
   return rejections;

@@ -5,7 +5,6 @@ import {
 import {findChangedFields, pickFields} from '../audit/compareValues';
 import {recordAudit, type AuditEvent} from '../audit/recordAudit';
 import {matchAny, type StoreTransaction} from '../database';
-import {omitNullFields} from './omitNullFields';
 
 interface Edit {
   id: string;
@@ -48,14 +47,16 @@ function describeEdit(
   edit: Edit,
   current?: Edit,
 ): AuditEvent {
-  const values = pickFields(edit, AUDITED_FIELDS[table]);
+  const fields = AUDITED_FIELDS[table].filter(
+    field => current || Reflect.get(edit, field) != null,
+  );
   return {
     entity: table,
     entityId: edit.id,
     entityName: edit.name,
     action,
     oldValues: current,
-    newValues: current ? values : omitNullFields(values),
+    newValues: pickFields(edit, fields),
     editedAt: edit.updatedAt,
   };
 }

@@ -1,6 +1,5 @@
 import Big from 'big.js';
 import {
-  addDecimals,
   isZero,
   negateDecimal,
   subtractDecimals,
@@ -79,22 +78,19 @@ export function findStockMoveMismatch(
   moves: readonly StockChange[],
   reason: LineMoveReason,
 ): string | null {
-  const differences = new Map<string, Decimal>();
-  const addDifference = (
-    {itemId, batchNo}: StockChange,
-    delta: Decimal,
-  ): void => {
+  const differences = new Map<string, Big>();
+  const addDifference = ({itemId, batchNo}: StockChange, delta: Big): void => {
     const key = batchNo ? `${itemId}, batchNo ${batchNo}` : itemId;
-    differences.set(key, addDecimals(differences.get(key) ?? '0', delta));
+    differences.set(key, differences.get(key)?.plus(delta) ?? delta);
   };
-  moves.forEach(move => addDifference(move, move.delta));
+  moves.forEach(move => addDifference(move, new Big(move.delta)));
   calculateStockChanges(lines, reason).forEach(change =>
-    addDifference(change, negateDecimal(change.delta)),
+    addDifference(change, new Big(change.delta).neg()),
   );
   const mismatch = [...differences].find(
     ([, difference]) => !isZero(difference),
   );
   return mismatch
-    ? `"${reason}" moves differ from the lines by ${mismatch[1]} for itemId ${mismatch[0]}`
+    ? `"${reason}" moves differ from the lines by ${toDecimal(mismatch[1])} for itemId ${mismatch[0]}`
     : null;
 }

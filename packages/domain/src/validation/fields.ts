@@ -182,7 +182,8 @@ export const timestampSchema = z.codec(
   z.iso.datetime({offset: true}).refine(hasSupportedYear, {...YEAR_RULE}),
   z.string(),
   {
-    decode: text => new Date(text).toISOString(),
+    decode: text =>
+      /\.\d{3}Z$/.test(text) ? text : new Date(text).toISOString(),
     encode: text => text,
   },
 );

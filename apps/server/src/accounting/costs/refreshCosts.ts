@@ -85,7 +85,7 @@ export async function refreshCosts(
     const itemCount = await db
       .transaction()
       .execute(transaction => refreshNextBatch(transaction, storeId));
-    hasMore = itemCount === ITEMS_PER_BATCH;
+    hasMore = itemCount >= ITEMS_PER_BATCH;
   }
 }
 

@@ -34,12 +34,18 @@ export interface MovementRow extends ItemMovement {
   } | null;
 }
 
-/** Removes up to $2 items from the queue of store $1. An estimated cost is not kept when it may have changed. */
+/** An item whose changes are recent needs so few rows that a batch counts it as a tenth. */
+const ITEM_WEIGHT = `CASE WHEN bool_or(changes_cost) OR min(from_date) < current_date - 7 THEN 1 ELSE 0.1 END`;
+
+/** Removes items with a total weight of $2 from the queue of store $1. An estimated cost is not kept when it may have changed. */
 export const dequeueStaleItems = prepareStatement<StaleItem>(`
-  WITH entry AS (
+  WITH candidate AS (
+    SELECT item_id, sum(${ITEM_WEIGHT}) OVER (ORDER BY item_id) AS total_weight
+    FROM cost_summary_queue WHERE store_id = ${STORE_ID}
+    GROUP BY item_id ORDER BY item_id LIMIT 10 * $2::integer
+  ), entry AS (
     DELETE FROM cost_summary_queue
-    WHERE store_id = ${STORE_ID} AND item_id = ANY(ARRAY(
-      SELECT DISTINCT item_id FROM cost_summary_queue WHERE store_id = ${STORE_ID} ORDER BY item_id LIMIT $2))
+    WHERE store_id = ${STORE_ID} AND item_id = ANY(ARRAY(SELECT item_id FROM candidate WHERE total_weight <= $2))
     RETURNING *
   ), stale AS (
     SELECT item_id, min(from_date) AS from_date, bool_or(changes_cost) AS changes_cost FROM entry GROUP BY item_id

@@ -61,19 +61,18 @@ export function checkNewBill(
     findStockMoveMismatch(pushed.lines, moves, 'sale'),
   );
   const {seller, customerId} = pushed;
-  const bill: NewBill = {
-    ...pushed,
-    ...(seller
-      ? {seller}
-      : createBillParties(
-          transaction.store,
-          references.customers.get(customerId ?? ''),
-        )),
-    ...describeArrival(transaction, references, pushed),
-    status: 'completed',
-    cancelReason: null,
-    moves,
-  };
+  const parties = seller
+    ? {seller}
+    : createBillParties(
+        transaction.store,
+        references.customers.get(customerId ?? ''),
+      );
+  const bill: NewBill = Object.assign(
+    {...pushed},
+    parties,
+    describeArrival(transaction, references, pushed),
+    {status: 'completed' as const, cancelReason: null, moves},
+  );
   claimReferences(references, bill);
   return bill;
 }

@@ -106,7 +106,7 @@ function parseBill(
     moveRows,
     bill.status === 'cancelled' ? ['sale', 'cancel'] : ['sale'],
   );
-  return {lines, moves, ...bill};
+  return Object.assign(bill, {lines, moves});
 }
 
 function requireOwner(role: Role, subject: string): void {
