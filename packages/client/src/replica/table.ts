@@ -1,3 +1,5 @@
+import {findLowerBound} from '@counterfoil/domain/search';
+
 export const PARTITION_COUNT = 256;
 
 export interface TableRow {
@@ -11,6 +13,7 @@ export interface TableRow {
 export interface Table<Row extends TableRow> {
   /** Shared by every version of one table. Indexes are cached under it. */
   readonly cacheKey: object;
+  /** Each is sorted by id. */
   readonly partitions: readonly (readonly Row[])[];
 }
 
@@ -21,25 +24,19 @@ export type RowChangeListener<Row> = (
 ) => void;
 
 const EMPTY_PARTITION: readonly never[] = [];
-const rowMaps = new WeakMap<readonly TableRow[], Map<string, TableRow>>();
 
 /** The last two hexadecimal digits are evenly distributed in every uuid version. */
 function getPartitionIndex(id: string): number {
   return Math.abs(parseInt(id.slice(-2), 16)) || 0;
 }
 
-function getRowMap<Row extends TableRow>(
-  partition: readonly Row[],
-): ReadonlyMap<string, Row> {
-  let rowMap = rowMaps.get(partition);
-  if (!rowMap) {
-    rowMap = new Map();
-    for (const row of partition) {
-      rowMap.set(row.id, row);
-    }
-    rowMaps.set(partition, rowMap);
-  }
-  return rowMap as Map<string, Row>;
+/** Returns the index of the row with id or, if there is none, the index at which to insert it. */
+function findRowIndex(rows: readonly TableRow[], id: string): number {
+  return findLowerBound(rows, 'id', id);
+}
+
+function compareIds(left: TableRow, right: TableRow): number {
+  return left.id < right.id ? -1 : 1;
 }
 
 export function getPartition<Row extends TableRow>(
@@ -49,6 +46,7 @@ export function getPartition<Row extends TableRow>(
   return table?.partitions[partitionIndex] ?? EMPTY_PARTITION;
 }
 
+/** getRows may return its rows in any order. */
 export function createTableFromPartitions<Row extends TableRow>(
   getRows: (partitionIndex: number) => readonly Row[] | undefined,
 ): Table<Row> {
@@ -56,7 +54,8 @@ export function createTableFromPartitions<Row extends TableRow>(
     cacheKey: {},
     partitions: Array.from(
       {length: PARTITION_COUNT},
-      (_value, index) => getRows(index) ?? EMPTY_PARTITION,
+      (_value, index) =>
+        getRows(index)?.slice().sort(compareIds) ?? EMPTY_PARTITION,
     ),
   };
 }
@@ -74,7 +73,9 @@ export function getRow<Row extends TableRow>(
   table: Table<Row>,
   id: string,
 ): Row | undefined {
-  return getRowMap(getPartition(table, getPartitionIndex(id))).get(id);
+  const rows = getPartition(table, getPartitionIndex(id));
+  const row = rows[findRowIndex(rows, id)];
+  return row?.id === id ? row : undefined;
 }
 
 export function getAllRows<Row extends TableRow>(table: Table<Row>): Row[] {
@@ -91,30 +92,38 @@ export function updateTable<Row extends TableRow>(
   upsertedRows: Iterable<Row>,
   removedIds: Iterable<string> = [],
 ): Table<Row> {
-  const drafts = new Map<number, Map<string, Row>>();
-  const getDraft = (id: string): Map<string, Row> => {
+  const drafts = new Map<number, Row[]>();
+  const getDraft = (id: string): Row[] => {
     const index = getPartitionIndex(id);
     let draft = drafts.get(index);
     if (!draft) {
-      draft = new Map(getRowMap(getPartition(table, index)));
+      draft = getPartition(table, index).slice();
       drafts.set(index, draft);
     }
     return draft;
   };
   for (const row of upsertedRows) {
-    getDraft(row.id).set(row.id, row);
+    const draft = getDraft(row.id);
+    const index = findRowIndex(draft, row.id);
+    if (draft[index]?.id === row.id) {
+      draft[index] = row;
+    } else {
+      draft.splice(index, 0, row);
+    }
   }
   for (const id of removedIds) {
-    getDraft(id).delete(id);
+    const draft = getDraft(id);
+    const index = findRowIndex(draft, id);
+    if (draft[index]?.id === id) {
+      draft.splice(index, 1);
+    }
   }
   if (drafts.size === 0) {
     return table;
   }
   const partitions = table.partitions.slice();
   drafts.forEach((draft, index) => {
-    const partition = Array.from(draft.values());
-    rowMaps.set(partition, draft);
-    partitions[index] = partition;
+    partitions[index] = draft;
   });
   return {cacheKey: table.cacheKey, partitions};
 }
@@ -127,16 +136,23 @@ export function diffPartitions<Row extends TableRow>(
   if (previousRows === nextRows) {
     return;
   }
-  const previousById = getRowMap(previousRows);
-  for (const next of nextRows) {
-    const previous = previousById.get(next.id);
-    if (previous !== next) {
-      onChange(previous, next);
-    }
-  }
-  for (const previous of previousRows) {
-    if (!getRowMap(nextRows).has(previous.id)) {
+  let previousIndex = 0;
+  let nextIndex = 0;
+  while (previousIndex < previousRows.length || nextIndex < nextRows.length) {
+    const previous = previousRows[previousIndex];
+    const next = nextRows[nextIndex];
+    if (previous === next || previous?.id === next?.id) {
+      if (previous !== next) {
+        onChange(previous, next);
+      }
+      previousIndex += 1;
+      nextIndex += 1;
+    } else if (previous && (!next || previous.id < next.id)) {
       onChange(previous, undefined);
+      previousIndex += 1;
+    } else {
+      onChange(undefined, next);
+      nextIndex += 1;
     }
   }
 }

@@ -2,8 +2,8 @@ import type {KeyValueStorage} from '../platform';
 
 /** A UTF-16 code unit takes at most 3 bytes in UTF-8, so a chunk stays below 1 MB. */
 const MAX_CHUNK_LENGTH = 330_000;
-/** Android's SQLite binds at most 999 keys per query. */
-const MAX_KEYS_PER_CALL = 500;
+/** Android's SQLite binds at most 999 keys per query. Small batches also bound the text that a read holds at once. */
+const KEYS_PER_BATCH = 64;
 const CHUNK_SEPARATOR = '#';
 /** removeMany is a separate transaction, so a deletion is first written as this value. */
 const TOMBSTONE = '';
@@ -14,10 +14,15 @@ export type JsonEntries = Map<string, unknown>;
 
 function splitKeys(keys: string[]): string[][] {
   return Array.from(
-    {length: Math.ceil(keys.length / MAX_KEYS_PER_CALL)},
+    {length: Math.ceil(keys.length / KEYS_PER_BATCH)},
     (_value, index) =>
-      keys.slice(index * MAX_KEYS_PER_CALL, (index + 1) * MAX_KEYS_PER_CALL),
+      keys.slice(index * KEYS_PER_BATCH, (index + 1) * KEYS_PER_BATCH),
   );
+}
+
+/** True for the keys of a value's chunks after the first. */
+function isChunkKey(storageKey: string): boolean {
+  return storageKey.includes(CHUNK_SEPARATOR);
 }
 
 /** Never splits a surrogate pair, because UTF-8 storage would replace each half. */
@@ -45,18 +50,13 @@ export class JsonNamespace {
     const storageKeys = (await this.storage.getAllKeys()).filter(storageKey =>
       storageKey.startsWith(this.prefix),
     );
+    const chunkKeys = storageKeys.filter(isChunkKey);
     const batches = await Promise.all(
-      splitKeys(storageKeys).map(keys => this.storage.getMany(keys)),
+      splitKeys(storageKeys.filter(key => !isChunkKey(key))).map(keys =>
+        this.readBatch(keys, chunkKeys),
+      ),
     );
-    const texts = new Map(batches.flatMap(batch => Object.entries(batch)));
-    const entries: JsonEntries = new Map();
-    for (const storageKey of storageKeys) {
-      if (texts.get(storageKey) && !storageKey.includes(CHUNK_SEPARATOR)) {
-        const key = storageKey.slice(this.prefix.length);
-        entries.set(key, JSON.parse(this.joinChunks(key, texts)));
-      }
-    }
-    return entries;
+    return new Map(batches.flat());
   }
 
   /** Writes all of the entries or none. */
@@ -84,12 +84,34 @@ export class JsonNamespace {
     );
   }
 
-  private joinChunks(key: string, texts: Map<string, string | null>): string {
+  /** Parses its values as soon as they arrive, while storage reads the later batches. */
+  private async readBatch(
+    storageKeys: string[],
+    chunkKeys: string[],
+  ): Promise<[key: string, value: unknown][]> {
+    const texts = await this.storage.getMany(
+      storageKeys.flatMap(storageKey => [
+        storageKey,
+        ...chunkKeys.filter(chunkKey =>
+          chunkKey.startsWith(`${storageKey}${CHUNK_SEPARATOR}`),
+        ),
+      ]),
+    );
+    return storageKeys
+      .filter(storageKey => texts[storageKey])
+      .map(storageKey => storageKey.slice(this.prefix.length))
+      .map(key => [key, JSON.parse(this.joinChunks(key, texts))]);
+  }
+
+  private joinChunks(
+    key: string,
+    texts: Record<string, string | null>,
+  ): string {
     const chunks = [];
-    let chunk = texts.get(this.getStorageKey(key, 0));
+    let chunk = texts[this.getStorageKey(key, 0)];
     while (chunk) {
       chunks.push(chunk);
-      chunk = texts.get(this.getStorageKey(key, chunks.length));
+      chunk = texts[this.getStorageKey(key, chunks.length)];
     }
     this.trackChunkCount(key, chunks.length);
     return chunks.join('');

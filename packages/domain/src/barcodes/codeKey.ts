@@ -43,6 +43,10 @@ export function getLookupKeys({value, symbology}: ScannedCode): string[] {
 export function getItemCodes(
   item: Pick<ItemInput, 'code' | 'extraCodes' | 'packs'>,
 ): string[] {
+  // Most items have one code, and each index calls this for the whole catalog.
+  if (item.code && !item.extraCodes && !item.packs) {
+    return [item.code];
+  }
   const packCodes = item.packs?.map(pack => pack.code) ?? [];
   return [item.code, ...(item.extraCodes ?? []), ...packCodes].filter(
     code => code != null,

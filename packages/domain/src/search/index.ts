@@ -1,3 +1,4 @@
+export * from './findLowerBound';
 export * from './SearchIndex';
 export * from './searchIndexes';
 export * from './tokenizeText';
