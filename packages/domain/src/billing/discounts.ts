@@ -4,6 +4,7 @@ import {
   getMaxDecimal,
   getMinDecimal,
   multiplyDecimals,
+  multiplyMoney,
   roundMoney,
   subtractDecimals,
   sumMoney,
@@ -62,7 +63,7 @@ export function calculateSavings(
     lines.map(
       ({unitPrice, qty, taxPercent, priceIncludesTax, mrp, lineTotal}) => {
         const listTotal = mrp
-          ? toMoney(multiplyDecimals(mrp, qty))
+          ? multiplyMoney(mrp, qty)
           : calculateLineTotals({unitPrice, qty, taxPercent, priceIncludesTax})
               .lineTotal;
         return getMaxDecimal(subtractDecimals(listTotal, lineTotal), '0');

@@ -13,10 +13,10 @@ import {
   isEqualDecimal,
   isPositive,
   multiplyDecimals,
+  multiplyMoney,
   roundMoney,
   subtractDecimals,
   sumMoney,
-  toMoney,
   type Decimal,
 } from '../money';
 import type {Customer} from '../schemas';
@@ -63,7 +63,7 @@ export function findLinePriceError(line: PricedLine): LineError | null {
   if (line.mrp && isPriceAboveMrp(line, line.mrp)) {
     return {code: 'priceAboveMrp', line, amount: line.mrp};
   }
-  const amount = toMoney(multiplyDecimals(line.unitPrice, line.qty));
+  const amount = multiplyMoney(line.unitPrice, line.qty);
   return compareDecimals(line.discountAmount ?? '0', amount) > 0
     ? {code: 'lineDiscountTooLarge', line, amount}
     : null;

@@ -10,6 +10,14 @@ MoneyBig.DP = 2;
 MoneyBig.RM = Big.roundHalfUp;
 
 const ZERO = new Big(0);
+/** The form that toDecimal returns. */
+const CANONICAL_DECIMAL = /^(?!-0$)-?(0|[1-9]\d*)(\.\d*[1-9])?$/;
+/** The sum of two such integers is exact as a number. */
+const SMALL_INTEGER = /^-?\d{1,15}$/;
+
+function matchesText(value: DecimalSource, pattern: RegExp): boolean {
+  return typeof value === 'string' && pattern.test(value);
+}
 
 /** Rounds to 2 decimal places, ties away from zero. */
 export function roundMoney(value: DecimalSource): Big {
@@ -36,7 +44,9 @@ export function toMoney(value: DecimalSource): Decimal {
 
 /** Returns the value without trailing zeros or an exponent. */
 export function toDecimal(value: DecimalSource): Decimal {
-  return new Big(value).toFixed();
+  return matchesText(value, CANONICAL_DECIMAL)
+    ? String(value)
+    : new Big(value).toFixed();
 }
 
 export function sumDecimals(values: readonly DecimalSource[]): Decimal {
@@ -51,7 +61,9 @@ export function addDecimals(
   left: DecimalSource,
   right: DecimalSource,
 ): Decimal {
-  return new Big(left).plus(right).toFixed();
+  return matchesText(left, SMALL_INTEGER) && matchesText(right, SMALL_INTEGER)
+    ? String(Number(left) + Number(right))
+    : new Big(left).plus(right).toFixed();
 }
 
 export function subtractDecimals(
@@ -66,6 +78,14 @@ export function multiplyDecimals(
   right: DecimalSource,
 ): Decimal {
   return new Big(left).times(right).toFixed();
+}
+
+/** Returns the product with exactly 2 decimal places. */
+export function multiplyMoney(
+  left: DecimalSource,
+  right: DecimalSource,
+): Decimal {
+  return toMoney(new Big(left).times(right));
 }
 
 export function getAbsoluteDecimal(value: DecimalSource): Decimal {
@@ -88,26 +108,38 @@ export function compareDecimals(
   left: DecimalSource,
   right: DecimalSource,
 ): -1 | 0 | 1 {
-  return new Big(left).cmp(right);
+  if (left === right) {
+    return 0;
+  }
+  // Rounding to a float never reverses an order, so only decimals with the same float need their digits compared.
+  const difference =
+    typeof left === 'string' && typeof right === 'string'
+      ? Number(left) - Number(right)
+      : 0;
+  return (Math.sign(difference) as -1 | 0 | 1) || new Big(left).cmp(right);
 }
 
 export function isEqualDecimal(
   left: DecimalSource,
   right: DecimalSource,
 ): boolean {
-  return left === right || compareDecimals(left, right) === 0;
+  return compareDecimals(left, right) === 0;
+}
+
+function getSign(value: DecimalSource): number {
+  return compareDecimals(value, typeof value === 'string' ? '0' : ZERO);
 }
 
 export function isPositive(value: DecimalSource): boolean {
-  return ZERO.lt(value);
+  return getSign(value) > 0;
 }
 
 export function isNegative(value: DecimalSource): boolean {
-  return ZERO.gt(value);
+  return getSign(value) < 0;
 }
 
 export function isZero(value: DecimalSource): boolean {
-  return value === '0' || ZERO.eq(value);
+  return getSign(value) === 0;
 }
 
 export function getMinDecimal(

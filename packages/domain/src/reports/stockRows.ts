@@ -1,4 +1,4 @@
-import {isPositive, multiplyDecimals, toDecimal, toMoney} from '../money';
+import {isPositive, multiplyMoney, toDecimal} from '../money';
 import type {Item} from '../schemas';
 import {getStockStatus} from '../stock';
 import {STOCK_REPORT_STATUSES, type ReportRow} from './schemas';
@@ -32,9 +32,7 @@ export function createStockRow(item: StockedItem): StockRow | null {
     stockQty: toDecimal(stockQty),
     reorderLevel: toDecimal(reorderLevel),
     stockValue:
-      cost && isPositive(stockQty)
-        ? toMoney(multiplyDecimals(stockQty, cost))
-        : null,
+      cost && isPositive(stockQty) ? multiplyMoney(stockQty, cost) : null,
     status,
     isNegative: status === 'negative',
     isBelowReorderLevel: status !== 'available',
