@@ -1,8 +1,12 @@
+import {findLowerBound} from './findLowerBound';
 import {tokenizeText} from './tokenizeText';
 
 /** Bounds the memory of the cached match lists, as a multiple of the row count. */
 const MAX_CACHED_MATCHES_PER_ROW = 40;
 const MAX_QUERY_LENGTH = 200;
+/** A shorter word would often span words by chance, as "go" does in "500 g Oats". */
+const MIN_SPANNING_LENGTH = 4;
+const SPACE_BETWEEN_WORDS = /([^\d ]) (?=[^\d ])/g;
 
 interface NamedRow {
   id: string;
@@ -38,32 +42,19 @@ function compareDocuments<Row>(
   return left.text < right.text ? -1 : 1;
 }
 
-/** Returns the index of the first document whose text does not sort before text. */
-function findLowerBound<Row>(
-  documents: readonly SearchDocument<Row>[],
-  text: string,
-): number {
-  let low = 0;
-  let high = documents.length;
-  while (low < high) {
-    const middle = Math.floor((low + high) / 2);
-    if ((documents[middle]?.text ?? '') < text) {
-      low = middle + 1;
-    } else {
-      high = middle;
-    }
-  }
-  return low;
-}
-
 function findPrefixRange<Row>(
   documents: readonly SearchDocument<Row>[],
   prefix: string,
 ): [start: number, end: number] {
   return [
-    findLowerBound(documents, prefix),
-    findLowerBound(documents, `${prefix}\uffff`),
+    findLowerBound(documents, 'text', prefix),
+    findLowerBound(documents, 'text', `${prefix}\uffff`),
   ];
+}
+
+/** Lets the letters of term span words, so that " cocacola" matches " coca cola". A token has no character that needs escaping. */
+function createSpanningPattern(term: string): RegExp {
+  return new RegExp(term.replace(/[^ \d](?=.)/g, '$& ?'));
 }
 
 /** Both lists must be sorted. The removed documents of left are omitted. */
@@ -143,7 +134,10 @@ export class SearchIndex<Row extends NamedRow> {
     }
   }
 
-  /** Returns matches in name order, those that start with the first word first. A blank query matches every row. */
+  /**
+   * Returns matches in name order, those that start with the first word first and
+   * those in which a word spans several last. A blank query matches every row.
+   */
   search(
     query: string,
     {limit = Infinity, filter}: SearchOptions<Row> = {},
@@ -165,18 +159,19 @@ export class SearchIndex<Row extends NamedRow> {
         : ` ${token}`,
     );
 
+    const containsTerms = (text: string): boolean =>
+      terms.every(term => text.includes(term));
+
     const rows: Row[] = [];
     const collectRows = (
       documents: SearchDocument<Row>[],
       start: number,
       end: number,
+      isMatch = containsTerms,
     ): void => {
       for (let index = start; index < end && rows.length < limit; index += 1) {
         const {row, text} = documents[index] as SearchDocument<Row>;
-        if (
-          terms.every(term => text.includes(term)) &&
-          (filter?.(row) ?? true)
-        ) {
+        if (isMatch(text) && (filter?.(row) ?? true)) {
           rows.push(row);
         }
       }
@@ -196,8 +191,23 @@ export class SearchIndex<Row extends NamedRow> {
       const [prefixStart, prefixEnd] = findPrefixRange(candidates, namePrefix);
       collectRows(candidates, 0, prefixStart);
       collectRows(candidates, prefixEnd, candidates.length);
+      if (tokens.some(token => token.length >= MIN_SPANNING_LENGTH)) {
+        const patterns = terms.map(createSpanningPattern);
+        collectRows(
+          candidates,
+          0,
+          candidates.length,
+          text =>
+            patterns.every(pattern => pattern.test(text)) &&
+            !containsTerms(text),
+        );
+      }
     }
-    return rows;
+    // "kit kat" finds "Kitkat".
+    const joinedQuery = query.replace(SPACE_BETWEEN_WORDS, '$1');
+    return rows.length === 0 && joinedQuery !== query
+      ? this.search(joinedQuery, {limit, filter})
+      : rows;
   }
 
   private clearCache(): void {
@@ -211,8 +221,9 @@ export class SearchIndex<Row extends NamedRow> {
     }
     let matches = this.matchesByTerm.get(term);
     if (!matches) {
+      const pattern = createSpanningPattern(term);
       matches = this.getMatches(term.slice(0, -1)).filter(({text}) =>
-        text.includes(term),
+        pattern.test(text),
       );
       this.matchesByTerm.set(term, matches);
       this.cachedMatchCount += matches.length + term.length;
