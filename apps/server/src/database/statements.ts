@@ -101,11 +101,22 @@ export function formatBulkInsert(
     SELECT $1::uuid, * FROM jsonb_to_recordset(${rowsParameter}) AS source (${definitions.join(', ')})`;
 }
 
+/** Reads the result of encodeJsonArray. pg sends a Buffer in binary format, which for text is UTF-8. */
+const ENCODED_ROWS = '$2::text::jsonb';
+
+/** Encodes each row alone, because V8 would keep one string of thousands of rows in its old generation. */
+function encodeJsonArray(rows: readonly object[]): Buffer {
+  const elements = rows.map((row, index) =>
+    Buffer.from((index === 0 ? '' : ',') + JSON.stringify(row)),
+  );
+  return Buffer.concat([Buffer.from('['), ...elements, Buffer.from(']')]);
+}
+
 function prepareBulkWrite(text: string): BulkInsert {
   const execute = prepareStatement(text);
   return async ({db, storeId}, rows) => {
     if (rows.length > 0) {
-      await execute(db, [storeId, JSON.stringify(rows)]);
+      await execute(db, [storeId, encodeJsonArray(rows)]);
     }
   };
 }
@@ -115,7 +126,7 @@ export function prepareBulkInsert(
   table: string,
   columnTypes: ColumnTypes,
 ): BulkInsert {
-  return prepareBulkWrite(formatBulkInsert(table, columnTypes));
+  return prepareBulkWrite(formatBulkInsert(table, columnTypes, ENCODED_ROWS));
 }
 
 /** Like prepareBulkInsert, but overwrites the columns in columnTypes when the id exists. */
@@ -127,6 +138,6 @@ export function prepareBulkUpsert(
     .filter(field => field !== 'id')
     .map(toColumnName)
     .map(column => `${column} = excluded.${column}`);
-  return prepareBulkWrite(`${formatBulkInsert(table, columnTypes)}
+  return prepareBulkWrite(`${formatBulkInsert(table, columnTypes, ENCODED_ROWS)}
     ON CONFLICT (store_id, id) DO UPDATE SET ${assignments.join(', ')}`);
 }
