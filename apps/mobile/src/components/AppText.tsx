@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, Text, type TextProps} from 'react-native';
-import {useTheme, type ColorName} from '../context/ThemeContext';
+import {createThemedStyles, type ColorName} from '../context/ThemeContext';
 
 const variants = StyleSheet.create({
   display: {fontSize: 32, fontWeight: '900', letterSpacing: -0.5},
@@ -27,14 +27,15 @@ export function AppText({
   style,
   ...textProps
 }: AppTextProps): ReactElement {
-  const {colors} = useTheme();
+  const colorStyles = useColorStyles();
   return (
     <Text
       {...textProps}
       style={[
         styles.text,
         variants[variant],
-        {color: colors[color], textAlign: align},
+        colorStyles[color],
+        align && styles[align],
         style,
       ]}
     />
@@ -43,4 +44,13 @@ export function AppText({
 
 const styles = StyleSheet.create({
   text: {flexShrink: 1, fontVariant: ['tabular-nums']},
+  left: {textAlign: 'left'},
+  center: {textAlign: 'center'},
+  right: {textAlign: 'right'},
 });
+
+const useColorStyles = createThemedStyles(colors =>
+  Object.fromEntries(
+    Object.entries(colors).map(([name, color]) => [name, {color}]),
+  ),
+);

@@ -30,6 +30,10 @@ export function Card({children, onPress, style}: CardProps): ReactElement {
   );
 }
 
+export function useCardStyle(): ViewStyle {
+  return useStyles().card;
+}
+
 /** A card without padding that draws a divider between its ListRow children. */
 export function RowGroup({children}: {children: ReactNode}): ReactElement {
   const styles = useStyles();

@@ -1,5 +1,5 @@
 import {spacing} from '@counterfoil/client/theme';
-import type {ReactElement, ReactNode} from 'react';
+import {memo, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {createThemedStyles} from '../context/ThemeContext';
@@ -15,7 +15,7 @@ export interface HeaderProps {
   onBack?: () => void;
 }
 
-export function Header({
+export const Header = memo(function Header({
   title,
   subtitle,
   actions,
@@ -50,7 +50,7 @@ export function Header({
       {actions}
     </Row>
   );
-}
+});
 
 const useStyles = createThemedStyles(colors => ({
   header: {

@@ -1,5 +1,5 @@
 import {spacing} from '@counterfoil/client/theme';
-import type {ReactElement, Ref} from 'react';
+import {useState, type ReactElement, type Ref} from 'react';
 import {
   FlatList,
   ScrollView,
@@ -17,7 +17,7 @@ const BOTTOM_PADDING = 96;
 /** The rendered rows span this many screens. */
 const WINDOW_SIZE = 7;
 const TYPE_AHEAD_PROPS = {
-  windowSize: 2,
+  initialNumToRender: 5,
   keyExtractor: (_row: unknown, index: number) => String(index),
 };
 
@@ -36,7 +36,7 @@ interface ListProps<Row> extends Pick<
   /** Scrolls with the rows. It remounts when the list becomes empty, so put text inputs in Screen's toolbar. */
   header?: ReactElement | null;
   footer?: ReactElement | null;
-  /** For stateless rows that each keystroke replaces: few are rendered, and they are updated in place. */
+  /** For stateless rows that each keystroke replaces: they are updated in place and, until the list is scrolled, only the visible ones are rendered. */
   isTypeAhead?: boolean;
   isLoading?: boolean;
   isLoadingMore?: boolean;
@@ -61,6 +61,7 @@ export function List<Row>({
   onRetry,
   ...listProps
 }: ListProps<Row>): ReactElement {
+  const [isScrolled, setIsScrolled] = useState(false);
   const headerElement = header ? (
     <Column style={styles.header}>{header}</Column>
   ) : null;
@@ -82,7 +83,12 @@ export function List<Row>({
   }
   return (
     <FlatList
-      windowSize={WINDOW_SIZE}
+      windowSize={isTypeAhead && !isScrolled ? 1 : WINDOW_SIZE}
+      onScroll={
+        isTypeAhead
+          ? ({nativeEvent}) => setIsScrolled(nativeEvent.contentOffset.y > 0)
+          : undefined
+      }
       {...listProps}
       {...(isTypeAhead && TYPE_AHEAD_PROPS)}
       data={data}

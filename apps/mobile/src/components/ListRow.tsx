@@ -1,11 +1,11 @@
 import {sizes, spacing} from '@counterfoil/client/theme';
 import type {ReactElement, ReactNode} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View, type ViewStyle} from 'react-native';
 import type {Tone} from '../context/ThemeContext';
 import {AppText} from './AppText';
-import {RowGroup} from './Card';
+import {useCardStyle} from './Card';
 import {Icon, IconBox, type IconName} from './Icon';
-import {Column, Row} from './layout';
+import {Column} from './layout';
 import {Touchable} from './Touchable';
 
 interface ListRowProps {
@@ -46,19 +46,20 @@ export function ListRow({
   selectionRole = 'radio',
   disabled,
   onPress,
-}: ListRowProps): ReactElement {
+  style,
+}: ListRowProps & {style?: ViewStyle}): ReactElement {
   const isOption = isSelected !== undefined;
   const hasTrailing = Boolean(value || trailing);
   const content = (
-    <Row style={styles.row}>
+    <>
       {leading ?? (icon && <IconBox name={icon} tone={tone} />)}
-      <Column flex style={styles.text}>
+      <View style={styles.text}>
         <AppText variant="strong" numberOfLines={2}>
           {title}
         </AppText>
         {subtitle ? <AppText variant="caption">{subtitle}</AppText> : null}
         {children}
-      </Column>
+      </View>
       {hasTrailing && (
         <Column gap="xs" align="flex-end" style={styles.trailing}>
           {value ? (
@@ -83,17 +84,18 @@ export function ListRow({
       {onPress && !hasTrailing && !isOption && (
         <Icon name="chevron-forward" size={18} color="secondaryText" />
       )}
-    </Row>
+    </>
   );
   if (!onPress) {
-    return content;
+    return <View style={[styles.row, style]}>{content}</View>;
   }
   return (
     <Touchable
       role={isOption ? selectionRole : 'button'}
       aria-checked={isSelected}
       disabled={disabled}
-      onPress={onPress}>
+      onPress={onPress}
+      style={[styles.row, style]}>
       {content}
     </Touchable>
   );
@@ -101,19 +103,18 @@ export function ListRow({
 
 /** A ListRow in a card of its own, for the rows of a List. */
 export function ListCard(props: ListRowProps): ReactElement {
-  return (
-    <RowGroup>
-      <ListRow {...props} />
-    </RowGroup>
-  );
+  return <ListRow {...props} style={useCardStyle()} />;
 }
 
 const styles = StyleSheet.create({
   row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
     minHeight: sizes.field,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  text: {gap: 2},
+  text: {flex: 1, gap: 2},
   trailing: {maxWidth: '55%'},
 });

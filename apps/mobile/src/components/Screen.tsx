@@ -1,11 +1,10 @@
 import {spacing} from '@counterfoil/client/theme';
-import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
 import {
   useNavigation,
   useNavigationState,
   useRoute,
 } from '@react-navigation/native';
-import {useContext, type ReactElement, type ReactNode} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createThemedStyles} from '../context/ThemeContext';
@@ -38,7 +37,7 @@ export function Screen({
   const isStackRoot = useNavigationState(
     state => state.routes[0]?.key === route.key,
   );
-  const isInTab = useContext(BottomTabBarHeightContext) !== undefined;
+  const isInTab = navigation.getParent() !== undefined;
   const bottomInset = isInTab && isStackRoot ? 0 : insets.bottom;
   const safeAreaPadding = {
     paddingTop: insets.top,

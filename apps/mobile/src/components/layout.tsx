@@ -3,33 +3,46 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View, type ViewProps, type ViewStyle} from 'react-native';
 import {useTheme} from '../context/ThemeContext';
 
+const gapStyles = StyleSheet.create({
+  none: {gap: 0},
+  xs: {gap: spacing.xs},
+  sm: {gap: spacing.sm},
+  md: {gap: spacing.md},
+  lg: {gap: spacing.lg},
+  xl: {gap: spacing.xl},
+});
+const alignStyles = StyleSheet.create({
+  'flex-start': {alignItems: 'flex-start'},
+  center: {alignItems: 'center'},
+  'flex-end': {alignItems: 'flex-end'},
+  stretch: {alignItems: 'stretch'},
+});
+const justifyStyles = StyleSheet.create({
+  center: {justifyContent: 'center'},
+  'space-between': {justifyContent: 'space-between'},
+});
+
 interface FlexProps extends ViewProps {
-  gap?: keyof typeof spacing | 'none';
-  align?: ViewStyle['alignItems'];
-  justify?: ViewStyle['justifyContent'];
+  gap?: keyof typeof gapStyles;
+  align?: keyof typeof alignStyles;
+  justify?: keyof typeof justifyStyles;
   /** Takes the remaining space of the parent. */
   flex?: boolean;
   wrap?: boolean;
 }
 
-export function Column({
-  gap = 'md',
-  align,
-  justify,
-  flex,
-  wrap,
-  style,
-  ...viewProps
-}: FlexProps): ReactElement {
+function renderFlexView(
+  {gap = 'md', align, justify, flex, wrap, style, ...viewProps}: FlexProps,
+  baseStyle?: ViewStyle,
+): ReactElement {
   return (
     <View
       {...viewProps}
       style={[
-        {
-          gap: gap === 'none' ? 0 : spacing[gap],
-          alignItems: align,
-          justifyContent: justify,
-        },
+        baseStyle,
+        gapStyles[gap],
+        align && alignStyles[align],
+        justify && justifyStyles[justify],
         flex && styles.flex,
         wrap && styles.wrap,
         style,
@@ -38,12 +51,12 @@ export function Column({
   );
 }
 
-export function Row({
-  align = 'center',
-  style,
-  ...props
-}: FlexProps): ReactElement {
-  return <Column {...props} align={align} style={[styles.row, style]} />;
+export function Column(props: FlexProps): ReactElement {
+  return renderFlexView(props);
+}
+
+export function Row(props: FlexProps): ReactElement {
+  return renderFlexView(props, styles.row);
 }
 
 export function Divider(): ReactElement {
@@ -52,7 +65,7 @@ export function Divider(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row'},
+  row: {flexDirection: 'row', alignItems: 'center'},
   flex: {flex: 1},
   wrap: {flexWrap: 'wrap'},
   divider: {height: 1},
