@@ -2,16 +2,21 @@ import {selectAttentionCount} from '@counterfoil/client/features/attention';
 import {selectIsOwner} from '@counterfoil/client/features/session';
 import {useAppSelector} from '@counterfoil/client/store';
 import {radii} from '@counterfoil/client/theme';
-import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
+import {
+  BottomTabBar,
+  createBottomTabNavigator,
+  type BottomTabBarProps,
+} from '@react-navigation/bottom-tabs';
 import {getFocusedRouteNameFromRoute} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
-import type {ComponentType, ReactElement} from 'react';
+import {memo, type ComponentType, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Icon} from '../components';
 import {createThemedStyles, getTint, useTheme} from '../context/ThemeContext';
 import {screens} from './screens';
+import {ScreenStoreProvider} from './ScreenStoreProvider';
 import type {TabScreenName} from './useAppNavigation';
 
 const TAB_BAR_HEIGHT = 62;
@@ -32,7 +37,12 @@ function TabStack({firstScreen}: {firstScreen: TabScreenName}): ReactElement {
   return (
     <Stack.Navigator
       initialRouteName={firstScreen}
-      screenOptions={{headerShown: false}}>
+      screenOptions={{headerShown: false}}
+      screenLayout={({navigation, children}) => (
+        <ScreenStoreProvider navigation={navigation}>
+          {children}
+        </ScreenStoreProvider>
+      )}>
       {Object.entries(screens).map(([name, component]) => (
         <Stack.Screen
           key={name}
@@ -44,6 +54,18 @@ function TabStack({firstScreen}: {firstScreen: TabScreenName}): ReactElement {
   );
 }
 
+/** The tab bar shows only on the first screen of each tab. */
+function isTabBarHidden({state}: BottomTabBarProps): boolean {
+  const route = state.routes[state.index];
+  const screen = route && getFocusedRouteNameFromRoute(route);
+  return screen !== undefined && `${screen}Tab` !== route?.name;
+}
+
+/** It is not rendered again while it is hidden, which would delay every screen that opens. */
+const TabBar = memo(BottomTabBar, (_previousProps, props) =>
+  isTabBarHidden(props),
+);
+
 export function HomeTabs(): ReactElement {
   const {t} = useTranslation('common');
   const {colors} = useTheme();
@@ -54,6 +76,11 @@ export function HomeTabs(): ReactElement {
 
   return (
     <Tab.Navigator
+      tabBar={props => (
+        <View style={isTabBarHidden(props) && styles.hidden}>
+          <TabBar {...props} />
+        </View>
+      )}
       screenOptions={{
         headerShown: false,
         tabBarHideOnKeyboard: true,
@@ -62,13 +89,14 @@ export function HomeTabs(): ReactElement {
         tabBarLabelPosition: 'below-icon',
         tabBarAllowFontScaling: false,
         tabBarLabelStyle: styles.label,
+        tabBarStyle: {height: TAB_BAR_HEIGHT + insets.bottom},
       }}>
       {TABS.filter(({screen}) => isOwner || screen !== 'Reports').map(
         ({screen, labelKey, icon}) => (
           <Tab.Screen
             key={screen}
             name={`${screen}Tab`}
-            options={({route}) => ({
+            options={{
               title: t(labelKey),
               tabBarAccessibilityLabel: t(labelKey),
               tabBarBadge:
@@ -81,10 +109,6 @@ export function HomeTabs(): ReactElement {
                 backgroundColor: colors.warningText,
                 fontWeight: '800',
               },
-              tabBarStyle:
-                (getFocusedRouteNameFromRoute(route) ?? screen) === screen
-                  ? {height: TAB_BAR_HEIGHT + insets.bottom}
-                  : styles.hidden,
               tabBarIcon: ({focused}) => (
                 <View style={[styles.pill, focused && styles.activePill]}>
                   <Icon
@@ -93,7 +117,7 @@ export function HomeTabs(): ReactElement {
                   />
                 </View>
               ),
-            })}>
+            }}>
             {() => <TabStack firstScreen={screen} />}
           </Tab.Screen>
         ),

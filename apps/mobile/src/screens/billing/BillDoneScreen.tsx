@@ -1,5 +1,5 @@
 import {useCompletedSale} from '@counterfoil/client/features/cart';
-import type {ReactElement} from 'react';
+import {useDeferredValue, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   AppText,
@@ -25,6 +25,8 @@ export function BillDoneScreen({
   const {t} = useTranslation('billing');
   const sale = useCompletedSale(route.params);
   const {exchange} = route.params;
+  // The total and the change are rendered first, and the rest while the screen slides in.
+  const showsDetails = useDeferredValue(true, false);
   return (
     <Screen
       title={t('done.title')}
@@ -36,37 +38,32 @@ export function BillDoneScreen({
         />
       }>
       {sale && (
+        <Card>
+          <Row gap="lg">
+            <IconBox name="checkmark-circle" tone="success" size={72} />
+            <Column flex gap="xs">
+              <AppText variant="strong" color="secondaryText" selectable>
+                {sale.bill.billNo}
+              </AppText>
+              <AppText variant="display" numberOfLines={1} adjustsFontSizeToFit>
+                {sale.total}
+              </AppText>
+              <Badge
+                label={sale.syncLabel}
+                tone={sale.bill.syncState === 'synced' ? 'success' : 'accent'}
+              />
+            </Column>
+          </Row>
+          {sale.payout && (
+            <>
+              <Divider />
+              <KeyValueRow isTotal {...sale.payout} valueColor="successText" />
+            </>
+          )}
+        </Card>
+      )}
+      {sale && showsDetails && (
         <>
-          <Card>
-            <Row gap="lg">
-              <IconBox name="checkmark-circle" tone="success" size={72} />
-              <Column flex gap="xs">
-                <AppText variant="strong" color="secondaryText" selectable>
-                  {sale.bill.billNo}
-                </AppText>
-                <AppText
-                  variant="display"
-                  numberOfLines={1}
-                  adjustsFontSizeToFit>
-                  {sale.total}
-                </AppText>
-                <Badge
-                  label={sale.syncLabel}
-                  tone={sale.bill.syncState === 'synced' ? 'success' : 'accent'}
-                />
-              </Column>
-            </Row>
-            {sale.payout && (
-              <>
-                <Divider />
-                <KeyValueRow
-                  isTotal
-                  {...sale.payout}
-                  valueColor="successText"
-                />
-              </>
-            )}
-          </Card>
           <BillActions isNewBill bill={sale.bill} />
           <SummaryCard rows={sale.rows} />
           {exchange && (

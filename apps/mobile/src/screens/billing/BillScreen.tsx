@@ -3,7 +3,6 @@ import {
   selectHasQuickPickItems,
   useCartEntry,
   useCartStatus,
-  useCheckout,
   useLineEditor,
   useItemOptions,
 } from '@counterfoil/client/features/cart';
@@ -28,7 +27,7 @@ import {
   useToast,
 } from '../../components';
 import type {ScreenProps} from '../../navigation';
-import {ShiftBanner, ShiftEntrySheet} from '../shifts';
+import {ShiftBanner} from '../shifts';
 import {BillHeaderActions} from './components/BillHeaderActions';
 import {CartLines} from './components/CartLines';
 import {CheckoutBar} from './components/CheckoutBar';
@@ -36,14 +35,14 @@ import {LineSheet} from './components/LineSheet';
 import {OrderPanel} from './components/OrderPanel';
 import {QuickPickTiles} from './components/QuickPickTiles';
 import {SearchResults} from './components/SearchResults';
-import {useCustomerChooser} from './useCustomerChooser';
 
 const SEARCH_RESULT_LIMIT = 40;
+/** One element for every render, so that Header is not rendered again. */
+const HEADER_ACTIONS = <BillHeaderActions />;
 
 export function BillScreen({navigation}: ScreenProps<'Bill'>): ReactElement {
   const {t} = useTranslation(['billing', 'common']);
   const showToast = useToast();
-  const chooseCustomer = useCustomerChooser();
   const {addItem, addCode, pickItem} = useCartEntry();
   const {order, exchangeText, hasOpenBill} = useCartStatus();
   const counter = useAppSelector(selectCurrentCounter);
@@ -67,19 +66,6 @@ export function BillScreen({navigation}: ScreenProps<'Bill'>): ReactElement {
     () => navigation.addListener('blur', () => setChosenView(null)),
     [navigation],
   );
-
-  const checkout = useCheckout({
-    onCompleted: sale => navigation.navigate('BillDone', sale),
-    onRefused(error) {
-      if ('line' in error) {
-        editLine(error.line.id);
-      } else if (error.code === 'creditNeedsCustomer') {
-        chooseCustomer();
-      } else if (error.code === 'shortfall' || error.code === 'excess') {
-        navigation.navigate('Payment');
-      }
-    },
-  });
 
   function finishEntry(
     result: ScanResult | null,
@@ -145,7 +131,7 @@ export function BillScreen({navigation}: ScreenProps<'Bill'>): ReactElement {
       scroll={false}
       title={t('common:tabs.bill')}
       subtitle={counter?.name}
-      actions={<BillHeaderActions />}
+      actions={HEADER_ACTIONS}
       toolbar={
         <>
           {toolbar}
@@ -160,20 +146,21 @@ export function BillScreen({navigation}: ScreenProps<'Bill'>): ReactElement {
           onSelect={option => finishEntry(addItem(option))}
         />
       ) : (
-        <>
-          <Column flex gap="none">
-            {(order !== null || exchangeText !== null) && <OrderPanel />}
-            {showsTiles ? (
-              <QuickPickTiles onSelect={addTileItem} />
-            ) : (
-              <CartLines onEditLine={editLine} />
-            )}
-          </Column>
-          {hasItems && <CheckoutBar checkout={checkout} onScan={openScanner} />}
-        </>
+        <Column flex gap="none">
+          {(order !== null || exchangeText !== null) && <OrderPanel />}
+          {showsTiles ? (
+            <QuickPickTiles onSelect={addTileItem} />
+          ) : (
+            <CartLines onEditLine={editLine} />
+          )}
+        </Column>
       )}
+      <CheckoutBar
+        isVisible={hasItems && !isSearching}
+        onEditLine={editLine}
+        onScan={openScanner}
+      />
       {editedLine && <LineSheet line={editedLine} onClose={closeEditor} />}
-      {checkout.shiftPrompt && <ShiftEntrySheet {...checkout.shiftPrompt} />}
     </Screen>
   );
 }

@@ -1,21 +1,26 @@
 import {
   selectHasCartLines,
+  useCheckout,
   usePayment,
   type Checkout,
 } from '@counterfoil/client/features/cart';
 import {useAppSelector} from '@counterfoil/client/store';
 import {spacing} from '@counterfoil/client/theme';
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Banner, Column, IconButton, Row, Select} from '../../../components';
 import {useAppNavigation} from '../../../navigation';
+import {ShiftEntrySheet} from '../../shifts';
+import {useCustomerChooser} from '../useCustomerChooser';
 import {CustomerButton} from './CustomerButton';
 import {CustomerDues} from './CustomerDues';
 import {SalePill} from './SalePill';
 
 interface CheckoutBarProps {
-  checkout: Checkout;
+  /** A hidden bar keeps its notice and its pending sale. */
+  isVisible: boolean;
+  onEditLine: (lineId: string) => void;
   onScan: () => void;
 }
 
@@ -70,30 +75,62 @@ function CompletePill({checkout}: {checkout: Checkout}): ReactElement {
   );
 }
 
-export function CheckoutBar({
-  checkout,
-  onScan,
-}: CheckoutBarProps): ReactElement {
-  const {t} = useTranslation('billing');
-  const hasLines = useAppSelector(selectHasCartLines);
+const SaleOptions = memo(function SaleOptions({
+  hasLines,
+}: {
+  hasLines: boolean;
+}): ReactElement {
   return (
-    <Column gap="sm" style={styles.bar}>
-      {checkout.notice && hasLines && <Banner {...checkout.notice} />}
+    <>
       <CustomerDues />
       <Row wrap gap="sm">
         <CustomerButton />
         {hasLines && <PaymentControls />}
       </Row>
-      {hasLines ? (
-        <CompletePill checkout={checkout} />
-      ) : (
-        <SalePill
-          icon="barcode-outline"
-          label={t('scan.title')}
-          onPress={onScan}
-        />
+    </>
+  );
+});
+
+export function CheckoutBar({
+  isVisible,
+  onEditLine,
+  onScan,
+}: CheckoutBarProps): ReactElement {
+  const {t} = useTranslation('billing');
+  const navigation = useAppNavigation();
+  const chooseCustomer = useCustomerChooser();
+  const hasLines = useAppSelector(selectHasCartLines);
+  const checkout = useCheckout({
+    onCompleted: sale => navigation.navigate('BillDone', sale),
+    onRefused(error) {
+      if ('line' in error) {
+        onEditLine(error.line.id);
+      } else if (error.code === 'creditNeedsCustomer') {
+        chooseCustomer();
+      } else if (error.code === 'shortfall' || error.code === 'excess') {
+        navigation.navigate('Payment');
+      }
+    },
+  });
+  return (
+    <>
+      {isVisible && (
+        <Column gap="sm" style={styles.bar}>
+          {checkout.notice && hasLines && <Banner {...checkout.notice} />}
+          <SaleOptions hasLines={hasLines} />
+          {hasLines ? (
+            <CompletePill checkout={checkout} />
+          ) : (
+            <SalePill
+              icon="barcode-outline"
+              label={t('scan.title')}
+              onPress={onScan}
+            />
+          )}
+        </Column>
       )}
-    </Column>
+      {checkout.shiftPrompt && <ShiftEntrySheet {...checkout.shiftPrompt} />}
+    </>
   );
 }
 

@@ -1,0 +1,61 @@
+import {useAppStore, type AppStore} from '@counterfoil/client/store';
+import {useMemo, type ReactElement, type ReactNode} from 'react';
+import {Provider} from 'react-redux';
+
+/** Returns a view of store that, while isFocused returns false, calls its listeners only after the next frame. */
+export function deferUnfocusedUpdates<
+  Store extends Pick<AppStore, 'subscribe'>,
+>(store: Store, isFocused: () => boolean): Store {
+  return {
+    ...store,
+    subscribe(listener: () => void) {
+      let frame: number | undefined;
+      let timer: ReturnType<typeof setTimeout> | undefined;
+      const cancelDeferredCall = (): void => {
+        if (frame !== undefined) {
+          cancelAnimationFrame(frame);
+          clearTimeout(timer);
+          frame = undefined;
+        }
+      };
+      const callListener = (): void => {
+        cancelDeferredCall();
+        listener();
+      };
+      const unsubscribe = store.subscribe(() => {
+        if (isFocused()) {
+          callListener();
+        } else {
+          frame ??= requestAnimationFrame(() => {
+            timer = setTimeout(callListener, 0);
+          });
+        }
+      });
+      return () => {
+        cancelDeferredCall();
+        unsubscribe();
+      };
+    },
+  };
+}
+
+interface ScreenStoreProviderProps {
+  navigation: {isFocused(): boolean};
+  children: ReactNode;
+}
+
+/**
+ * Keeps covered screens and other tabs from delaying the focused screen's frame.
+ * freezeOnBlur does not apply to the screen directly below, which a back gesture reveals.
+ */
+export function ScreenStoreProvider({
+  navigation,
+  children,
+}: ScreenStoreProviderProps): ReactElement {
+  const store = useAppStore();
+  const screenStore = useMemo(
+    () => deferUnfocusedUpdates(store, () => navigation.isFocused()),
+    [store, navigation],
+  );
+  return <Provider store={screenStore}>{children}</Provider>;
+}
