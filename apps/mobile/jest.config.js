@@ -21,6 +21,8 @@ module.exports = {
   resolver: 'react-native-reanimated/jest/resolver',
   setupFilesAfterEnv: ['<rootDir>/test/support/phone/jestSetup.ts'],
   testTimeout: 180_000,
+  // A worker with a larger heap can take longer to exit than the 500 ms that Jest allows.
+  workerIdleMemoryLimit: '400MB',
   transform: {
     '^.+\\.(js|ts|tsx)$': [
       'babel-jest',
