@@ -6,7 +6,11 @@ import {
   size,
   useFloating,
 } from '@floating-ui/react-dom';
-import type {ComponentPropsWithoutRef, ReactElement} from 'react';
+import {
+  useState,
+  type ComponentPropsWithoutRef,
+  type ReactElement,
+} from 'react';
 
 /** A fixed element is clipped by the viewport alone, so no ancestor needs measuring. */
 const OVERFLOW_OPTIONS = {padding: 8, boundary: []};
@@ -32,10 +36,14 @@ export function AnchoredPopup({
   anchor,
   ...divProps
 }: AnchoredPopupProps): ReactElement {
+  // Starting at the final width saves a second layout and positioning pass.
+  const [initialWidth] = useState(() => anchor?.getBoundingClientRect().width);
   const {refs, floatingStyles} = useFloating({
     elements: {reference: anchor},
     placement: 'bottom-start',
     strategy: 'fixed',
+    // The popup's animation uses transform.
+    transform: false,
     middleware: MIDDLEWARE,
     whileElementsMounted: autoUpdate,
   });
@@ -44,7 +52,7 @@ export function AnchoredPopup({
       {...divProps}
       ref={refs.setFloating}
       tabIndex={-1}
-      style={floatingStyles}
+      style={{...floatingStyles, width: initialWidth}}
       className="popup max-h-100 min-w-64 overflow-y-auto"
     />
   );

@@ -6,7 +6,7 @@ import {Spinner} from './Progress';
 import {TONE_CLASSES} from './tones';
 
 const BASE_CLASSES =
-  'inline-flex items-center justify-center gap-2 rounded-control font-bold transition select-none active:scale-[0.97] disabled:pointer-events-none disabled:opacity-50';
+  'inline-flex items-center justify-center gap-2 rounded-control font-bold transition-[color,background-color,border-color,filter,scale] select-none active:scale-[0.97] disabled:pointer-events-none disabled:opacity-50';
 
 const VARIANT_CLASSES = {
   primary:

@@ -82,6 +82,8 @@ export function CounterPage(): ReactElement {
       });
     },
   });
+  // The store empties the cart one render before onCompleted runs.
+  const isBillStored = checkout.isCompleting && !isBillStarted;
   const isSaving = useDelayedFlag(checkout.isCompleting, SPINNER_DELAY_MS);
   const completeBill = useStableCallback(checkout.complete);
   const cancelPayment = useStableCallback(
@@ -141,15 +143,17 @@ export function CounterPage(): ReactElement {
               onClose={() => setCompletedSale(null)}
             />
           ) : (
-            <CheckoutPanel
-              onCustomerSelected={focusSearch}
-              onPay={startPayment}
-            />
+            !isBillStored && (
+              <CheckoutPanel
+                onCustomerSelected={focusSearch}
+                onPay={startPayment}
+              />
+            )
           )}
         </div>
       </div>
       {editedLine && <LineDialog line={editedLine} onClose={closeEditor} />}
-      {isPaying && isBillStarted && (
+      {isPaying && !isBillStored && (
         <PaymentDialog
           notice={checkout.notice}
           isSaving={isSaving}

@@ -66,16 +66,14 @@ function DocumentActions({
 
 export function BillActions({
   bill,
-  isNewBill,
   printShortcut,
-}: BillActionsProps & ShortcutProps): ReactElement {
+}: Pick<BillActionsProps, 'bill'> & ShortcutProps): ReactElement {
   const saleDocument = useBillDocument(bill);
   const sms = useBillSms(bill, useConfirm());
   return (
     <div className="flex w-full flex-col gap-2">
       <DocumentActions
         {...saleDocument}
-        isNew={isNewBill}
         printShortcut={printShortcut}
         smsButton={
           <Button

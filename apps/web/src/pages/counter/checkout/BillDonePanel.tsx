@@ -2,7 +2,8 @@ import {
   useCompletedSale,
   type CompletedSale,
 } from '@counterfoil/client/features/cart';
-import type {ReactElement} from 'react';
+import {useAutomaticPrint} from '@counterfoil/client/features/delivery';
+import {useDeferredValue, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {IoAdd, IoArrowUndoOutline, IoCheckmarkCircle} from 'react-icons/io5';
 import {useShortcuts} from '../../../hooks/useShortcuts';
@@ -29,9 +30,13 @@ export function BillDonePanel({
   const {t} = useTranslation(['billing', 'common']);
   const printBill = usePrintBill();
   const view = useCompletedSale(sale);
+  const print = (): unknown => view && printBill(view.bill);
+  useAutomaticPrint(sale.billId, print);
+  // The total and the change show first; the buttons and the summary take longer to render.
+  const showsDetails = useDeferredValue(true, false);
   useShortcuts({
     Escape: onClose,
-    [SHORTCUTS.print]: () => view && printBill(view.bill),
+    [SHORTCUTS.print]: print,
   });
 
   return (
@@ -61,22 +66,22 @@ export function BillDonePanel({
               <Figure {...view.payout} className="text-success" />
             )}
           </div>
-          <BillActions
-            isNewBill
-            bill={view.bill}
-            printShortcut={SHORTCUTS.print}
-          />
-          {sale.exchange && (
-            <ButtonLink
-              to={`/returns/${sale.exchange.creditNoteId}`}
-              icon={IoArrowUndoOutline}
-              className="w-full">
-              {t('done.creditNote', {noteNo: sale.exchange.noteNo})}
-            </ButtonLink>
+          {showsDetails && (
+            <>
+              <BillActions bill={view.bill} printShortcut={SHORTCUTS.print} />
+              {sale.exchange && (
+                <ButtonLink
+                  to={`/returns/${sale.exchange.creditNoteId}`}
+                  icon={IoArrowUndoOutline}
+                  className="w-full">
+                  {t('done.creditNote', {noteNo: sale.exchange.noteNo})}
+                </ButtonLink>
+              )}
+              <div className="max-lg:hidden">
+                <SummaryList rows={view.rows} />
+              </div>
+            </>
           )}
-          <div className="max-lg:hidden">
-            <SummaryList rows={view.rows} />
-          </div>
         </Card>
       )}
       <Button

@@ -102,22 +102,22 @@ export function CartLines({
   });
   useShortcuts({[SHORTCUTS.editLine]: () => lineId && onEditLine(lineId)});
 
-  if (lines.length === 0) {
-    return (
-      <Card isPadded={false} className="flex min-h-0 grow">
-        <EmptyCart onCreateItem={entry.startItemCreation} />
-      </Card>
-    );
-  }
+  const isEmpty = lines.length === 0;
   return (
-    <Card isPadded={false} className="@container flex min-h-0 grow flex-col">
-      <ColumnHeadings />
-      <LineList
-        lines={lines}
-        selectedIndex={selectedIndex}
-        onEditLine={onEditLine}
-      />
-      <LineKeyLegends />
+    <Card
+      isPadded={false}
+      className="grid min-h-0 grow grid-cols-1 grid-rows-1 *:col-1 *:row-1">
+      {/* It stays laid out while the cart is empty, so that the first scan costs no more than the others. */}
+      <div className={clsx('@container flex flex-col', isEmpty && 'invisible')}>
+        <ColumnHeadings />
+        <LineList
+          lines={lines}
+          selectedIndex={selectedIndex}
+          onEditLine={onEditLine}
+        />
+        <LineKeyLegends />
+      </div>
+      {isEmpty && <EmptyCart onCreateItem={entry.startItemCreation} />}
     </Card>
   );
 }

@@ -28,8 +28,6 @@ export const LineList = memo(function LineList({
       [lines],
     ),
     estimateSize: () => ESTIMATED_ROW_HEIGHT_PX,
-    // Renders the first line before the list is measured, which saves a second layout.
-    initialRect: {width: 0, height: ESTIMATED_ROW_HEIGHT_PX},
   });
   const selectedLine = lines[selectedIndex]?.cartLine;
   useEffect(
@@ -50,19 +48,19 @@ export const LineList = memo(function LineList({
         }}>
         {virtualItems.map(({key, index}) => {
           const line = lines[index];
-          const isSelected = index === selectedIndex;
           return (
             <li
               key={key}
               ref={virtualizer.measureElement}
               data-index={index}
-              aria-current={isSelected}
+              aria-current={index === selectedIndex}
               aria-posinset={index + 1}
-              aria-setsize={lines.length}>
+              aria-setsize={lines.length}
+              className="grid min-h-13 grid-cols-1 border-b border-secondary/15 inset-ring-accent/60 sm:aria-[current=true]:bg-background/60 sm:aria-[current=true]:shadow-[inset_3px_0_var(--color-accent)] sm:aria-[current=true]:inset-ring">
               {line && (
                 <LineRow
                   line={line}
-                  isSelected={isSelected}
+
                   onEdit={onEditLine}
                 />
               )}

@@ -18,13 +18,11 @@ export const LINE_GRID_CLASSES =
 
 interface LineRowProps {
   line: PricedLine;
-  isSelected: boolean;
   onEdit: (lineId: string) => void;
 }
 
 export const LineRow = memo(function LineRow({
   line,
-  isSelected,
   onEdit,
 }: LineRowProps): ReactElement {
   const {t} = useTranslation(['billing', 'common']);
@@ -32,13 +30,7 @@ export const LineRow = memo(function LineRow({
   const {pricing, unitPrice, tax, total, notes, flags} = useLineText(line);
   const {id: lineId, name} = line;
   return (
-    <div
-      className={clsx(
-        LINE_GRID_CLASSES,
-        'min-h-13 border-b border-secondary/15 py-1.5 tabular-nums',
-        isSelected &&
-          'inset-ring-accent/60 sm:bg-background/60 sm:shadow-[inset_3px_0_var(--color-accent)] sm:inset-ring',
-      )}>
+    <div className={clsx(LINE_GRID_CLASSES, 'py-1.5 tabular-nums')}>
       <button
         type="button"
         title={t('line.edit', {name})}
