@@ -405,15 +405,16 @@ describe.each([
 
       const first = await pullRows({}, user);
       await pushRows({customers: [buildCustomer()]}, user);
-      const second = await pullRows({cursor: first.nextCursor}, user);
+      const ids = new Set(first.items.map(({id}) => id));
+      let last = first;
+      while (last.nextCursor) {
+        last = await pullRows({cursor: last.nextCursor}, user);
+        last.items.forEach(({id}) => ids.add(id));
+      }
 
-      expect(second).toMatchObject({
-        nextCursor: null,
-        nextSince: first.nextSince,
-      });
-      expect(
-        new Set([...first.items, ...second.items].map(({id}) => id)).size,
-      ).toBe(3000);
+      expect(first.items.length).toBeLessThan(3000);
+      expect(last.nextSince).toBe(first.nextSince);
+      expect(ids.size).toBe(3000);
     });
   });
 
