@@ -1,9 +1,29 @@
 import tailwindcss from '@tailwindcss/vite';
 import react from '@vitejs/plugin-react';
-import {defineConfig} from 'vite';
+import {defineConfig, type Rolldown} from 'vite';
 import {VitePWA} from 'vite-plugin-pwa';
 // Vite compiles only relative imports of its configuration, and the theme is TypeScript.
 import {darkColors} from '../../packages/client/src/theme/index.ts';
+
+/**
+ * Automatic splitting gives the counter 60 files, and each request delays its start.
+ * A group takes the matching modules and those of their imports that no earlier group has taken.
+ */
+const CHUNK_GROUPS: Rolldown.CodeSplittingGroup[] = [
+  {name: 'main', tags: ['$initial']},
+  {
+    name: 'controls',
+    test: /\b(Badge|Banner|Card|DetailList|ErrorState|Field|Form|SearchInput|SegmentedControl|Select|Switch|TwoLineCell)\.tsx$/,
+  },
+  {
+    name: 'forms',
+    test: /\b(formFields|useSubmitForm|useSchemaResolver)\.tsx?$/,
+  },
+  {name: 'signIn', test: /\bSignInPage\.tsx$/, entriesAware: true},
+  {name: 'shell', test: /\b(AppRouter|useFormatters|recordSelectors)\.tsx?$/},
+  {name: 'dashboard', test: /\bDashboardPage\.tsx$/, entriesAware: true},
+  {name: 'counter', test: /\bCounter(Guard|Page)\.tsx$/},
+];
 
 export default defineConfig({
   root: import.meta.dirname,
@@ -39,5 +59,8 @@ export default defineConfig({
       },
     }),
   ],
-  build: {reportCompressedSize: false},
+  build: {
+    reportCompressedSize: false,
+    rolldownOptions: {output: {codeSplitting: {groups: CHUNK_GROUPS}}},
+  },
 });

@@ -10,8 +10,16 @@ import {
 import {createTestStore} from '../support/server';
 
 const FIRST_PAGE_BUDGET_BYTES = 300_000;
+const MAX_COUNTER_SCRIPT_COUNT = 16;
 
 const {server, openPage} = await setUpWebApp();
+
+async function listScriptUrls(page) {
+  const urls = await page.evaluate(() =>
+    performance.getEntriesByType('resource').map(entry => entry.name),
+  );
+  return [...new Set(urls.filter(url => url.endsWith('.js')))];
+}
 
 it.each(['en', 'hi', 'ta'])(
   'loads at most 300 kB of gzipped JavaScript for the first page in %s',
@@ -19,11 +27,8 @@ it.each(['en', 'hi', 'ta'])(
     const page = await openPage({path: '/', language});
     await page.locator(`html[lang=${language}] [name=email]`).waitFor();
 
-    const urls = await page.evaluate(() =>
-      performance.getEntriesByType('resource').map(entry => entry.name),
-    );
     let byteCount = 0;
-    for (const url of new Set(urls.filter(url => url.endsWith('.js')))) {
+    for (const url of await listScriptUrls(page)) {
       byteCount += gzipSync(await (await fetch(url)).text()).length;
     }
 
@@ -31,6 +36,18 @@ it.each(['en', 'hi', 'ta'])(
     expect(byteCount).toBeLessThanOrEqual(FIRST_PAGE_BUDGET_BYTES);
   },
 );
+
+it("loads the counter in a few files, and the dashboard without the counter's chunk", async () => {
+  const {owner} = await createTestStore(server);
+  const page = await openPage({user: owner});
+  await openPath(page, '/dashboard');
+  expect((await listScriptUrls(page)).join()).not.toContain('/counter-');
+
+  await openPath(page, '/counter');
+  const urls = await listScriptUrls(page);
+  expect(urls.join()).toContain('/counter-');
+  expect(urls.length).toBeLessThanOrEqual(MAX_COUNTER_SCRIPT_COUNT);
+});
 
 it('translates the pages behind the sign-in into a language chosen before it', async () => {
   const {owner} = await createTestStore(server);
