@@ -56,7 +56,7 @@ export const LineList = memo(function LineList({
               aria-current={index === selectedIndex}
               aria-posinset={index + 1}
               aria-setsize={lines.length}
-              className="grid min-h-13 grid-cols-1 border-b border-secondary/15 inset-ring-accent/60 sm:aria-[current=true]:bg-background/60 sm:aria-[current=true]:shadow-[inset_3px_0_var(--color-accent)] sm:aria-[current=true]:inset-ring">
+              className="contain-content grid min-h-13 grid-cols-1 border-b border-secondary/15 inset-ring-accent/60 sm:aria-[current=true]:bg-background/60 sm:aria-[current=true]:shadow-[inset_3px_0_var(--color-accent)] sm:aria-[current=true]:inset-ring">
               {line && (
                 <LineRow
                   line={line}
