@@ -46,6 +46,6 @@ export default defineConfig(({mode}) => {
         plugins: [workletsPlugin],
       },
     },
-    build: {minify: false, reportCompressedSize: false},
+    build: {reportCompressedSize: false},
   };
 });
