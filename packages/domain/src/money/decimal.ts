@@ -14,26 +14,9 @@ const ZERO = new Big(0);
 const CANONICAL_DECIMAL = /^(?!-0$)-?(0|[1-9]\d*)(\.\d*[1-9])?$/;
 /** The sum of two such integers is exact as a number. */
 const SMALL_INTEGER = /^-?\d{1,15}$/;
-const UNSIGNED_MONEY = /^\d{1,13}\.\d\d$/;
 
 function matchesText(value: DecimalSource, pattern: RegExp): boolean {
   return typeof value === 'string' && pattern.test(value);
-}
-
-/** Returns NaN unless value is unsigned text with exactly 2 decimal places. */
-function toMinorUnits(value: DecimalSource): number {
-  return matchesText(value, UNSIGNED_MONEY)
-    ? Number(String(value).replace('.', ''))
-    : NaN;
-}
-
-/** Returns null when minorUnits is NaN, not positive or too large to be exact. The caller then uses big.js. */
-function fromMinorUnits(minorUnits: number): Decimal | null {
-  if (!Number.isSafeInteger(minorUnits) || minorUnits <= 0) {
-    return null;
-  }
-  const digits = String(minorUnits).padStart(3, '0');
-  return `${digits.slice(0, -2)}.${digits.slice(-2)}`;
 }
 
 /** Rounds to 2 decimal places, ties away from zero. */
@@ -67,14 +50,7 @@ export function toDecimal(value: DecimalSource): Decimal {
 }
 
 export function sumDecimals(values: readonly DecimalSource[]): Decimal {
-  const minorUnits = values.reduce<number>(
-    (sum, value) => sum + toMinorUnits(value),
-    0,
-  );
-  return toDecimal(
-    fromMinorUnits(minorUnits) ??
-      values.reduce<Big>((sum, value) => sum.plus(value), ZERO),
-  );
+  return values.reduce<Big>((sum, value) => sum.plus(value), ZERO).toFixed();
 }
 
 export function sumMoney(values: readonly DecimalSource[]): Decimal {
@@ -106,13 +82,10 @@ export function multiplyDecimals(
 
 /** Returns the product with exactly 2 decimal places. */
 export function multiplyMoney(
-  amount: DecimalSource,
-  factor: DecimalSource,
+  left: DecimalSource,
+  right: DecimalSource,
 ): Decimal {
-  const minorUnits = matchesText(factor, SMALL_INTEGER)
-    ? toMinorUnits(amount) * Number(factor)
-    : NaN;
-  return fromMinorUnits(minorUnits) ?? toMoney(new Big(amount).times(factor));
+  return toMoney(new Big(left).times(right));
 }
 
 export function getAbsoluteDecimal(value: DecimalSource): Decimal {

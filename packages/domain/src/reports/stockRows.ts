@@ -32,7 +32,7 @@ export function createStockRow(item: StockedItem): StockRow | null {
     stockQty: toDecimal(stockQty),
     reorderLevel: toDecimal(reorderLevel),
     stockValue:
-      cost && isPositive(stockQty) ? multiplyMoney(cost, stockQty) : null,
+      cost && isPositive(stockQty) ? multiplyMoney(stockQty, cost) : null,
     status,
     isNegative: status === 'negative',
     isBelowReorderLevel: status !== 'available',
