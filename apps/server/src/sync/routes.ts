@@ -7,6 +7,7 @@ import {
 } from '@counterfoil/domain/schemas';
 import type {RoutePlugin} from '../context';
 import {writeToStore} from '../database';
+import {KeyedQueue} from '../scheduling/KeyedQueue';
 import {pullChanges} from './pull/pullChanges';
 import {applyParsedPush} from './push/applyPush';
 import {checkPushLimits} from './push/checkPushLimits';
@@ -16,6 +17,8 @@ import {findSingleSale, pushSingleSale} from './push/pushSingleSale';
 export const syncRoutes: RoutePlugin = async (app, {context}) => {
   // The queries select exactly the documented fields, so thousands of rows need not be validated again.
   app.setSerializerCompiler(() => JSON.stringify);
+  // A store's devices all pull after the same event. One at a time, they leave room for pushes.
+  const pullQueue = new KeyedQueue();
 
   app.post(
     '/sync/push',
@@ -52,6 +55,9 @@ export const syncRoutes: RoutePlugin = async (app, {context}) => {
         response: {200: pullResponseSchema},
       },
     },
-    ({actor, query}) => pullChanges(context, actor, query),
+    ({actor, query}) =>
+      pullQueue.runTask(actor.storeId, () =>
+        pullChanges(context, actor, query),
+      ),
   );
 };

@@ -114,6 +114,23 @@ describe('a sync starts', () => {
     expect(getLocalStockQty(device, item)).toBe('-3');
   });
 
+  it('once for a delayed store:changed and a sync that starts sooner', async () => {
+    const device = await createOnlineClient();
+    const [item] = device.items;
+    const otherDevice = await addReadyClient(device, {
+      services: {clock: new VirtualClock()},
+    });
+    for (let count = 0; count < 13; count += 1) {
+      await otherDevice.dispatch(sellItem(item, '1'));
+      await waitForMicrotasks();
+    }
+
+    await device.client.syncOnce();
+
+    expect(getLocalStockQty(device, item)).toBe('-3');
+    expect(await countPullsDuring(device, 2000)).toBe(0);
+  });
+
   it('from the background task, without timers or a socket', async () => {
     const device = await createOfflineClient();
     const bill = await device.dispatch(sellItem(device.items[0]));

@@ -3,7 +3,7 @@ import type {Clock, CrashReporter, Unsubscribe} from '../platform';
 import {redactError, toApiError} from '../services';
 import {selectIsWriter, type AppStore, type AppThunk} from '../store';
 import {createLiveQueryRefresher} from './createLiveQueryRefresher';
-import {limitEventSyncs} from './limitEventSyncs';
+import {limitEventSyncs, type EventSyncLimiter} from './limitEventSyncs';
 import {synchronize} from './synchronize';
 import {syncCompleted, syncFailed, syncStarted} from './syncSlice';
 
@@ -22,7 +22,7 @@ interface SyncLoopOptions {
 /** Runs one sync at a time and schedules the next. */
 export class SyncLoop {
   private readonly refreshLiveQueries: () => Promise<void>;
-  private readonly requestEventSync: () => void;
+  private readonly eventSyncLimiter: EventSyncLimiter;
   private isStarted = false;
   private failureCount = 0;
   private hasRefreshedSinceSync = false;
@@ -34,7 +34,7 @@ export class SyncLoop {
       options.store.dispatch,
       options.clock,
     );
-    this.requestEventSync = limitEventSyncs(() => {
+    this.eventSyncLimiter = limitEventSyncs(() => {
       if (this.isStarted && this.failureCount === 0) {
         void this.queueSync();
       }
@@ -61,7 +61,7 @@ export class SyncLoop {
   handleStoreChanged(): void {
     this.hasRefreshedSinceSync = true;
     void this.refreshLiveQueries();
-    this.requestEventSync();
+    this.eventSyncLimiter.requestSync();
   }
 
   start(): void {
@@ -79,6 +79,7 @@ export class SyncLoop {
       return false;
     }
     this.cancelTimer?.();
+    this.eventSyncLimiter.cancelDelayedSync();
     const isSuccessful = await this.attemptSync();
     this.failureCount = isSuccessful ? 0 : this.failureCount + 1;
     this.scheduleNextSync();

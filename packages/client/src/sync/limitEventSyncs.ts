@@ -1,19 +1,28 @@
-import type {Clock} from '../platform';
+import type {Clock, Unsubscribe} from '../platform';
 
 const BURST_SYNC_COUNT = 10;
 const SUSTAINED_SYNC_INTERVAL_MS = 2000;
+
+export interface EventSyncLimiter {
+  requestSync(): void;
+  /** Call it when any sync starts, since that sync covers the earlier events. */
+  cancelDelayedSync(): void;
+}
 
 /**
  * Limits the syncs that store:changed starts, with a token bucket. Otherwise a store's pulls grow with
  * the square of its counters. The calls that find the bucket empty share one delayed sync.
  */
-export function limitEventSyncs(sync: () => void, clock: Clock): () => void {
+export function limitEventSyncs(
+  sync: () => void,
+  clock: Clock,
+): EventSyncLimiter {
   let tokenCount = BURST_SYNC_COUNT;
   let refilledAt = clock.now();
-  let isDelayed = false;
+  let cancelTimer: Unsubscribe | null = null;
 
-  return () => {
-    if (isDelayed) {
+  function requestSync(): void {
+    if (cancelTimer) {
       return;
     }
     const now = clock.now();
@@ -26,10 +35,16 @@ export function limitEventSyncs(sync: () => void, clock: Clock): () => void {
     if (tokenCount >= 0) {
       return sync();
     }
-    isDelayed = true;
-    clock.setTimer(() => {
-      isDelayed = false;
+    cancelTimer = clock.setTimer(() => {
+      cancelTimer = null;
       sync();
     }, -tokenCount * SUSTAINED_SYNC_INTERVAL_MS);
-  };
+  }
+
+  function cancelDelayedSync(): void {
+    cancelTimer?.();
+    cancelTimer = null;
+  }
+
+  return {requestSync, cancelDelayedSync};
 }
