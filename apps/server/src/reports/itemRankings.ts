@@ -44,17 +44,18 @@ function selectEntries(
     ) AS summary`;
 }
 
-/** Adds each item's details and figures to ranking, which selects item_id and net_qty. */
+/** Adds each item's details and figures to ranking, which selects item_id, net_qty and tie_breaker. */
 function selectRankedItems(
   query: ReportQuery,
   ranking: RawBuilder<unknown>,
-  order: RawBuilder<unknown>,
+  direction: 'ASC' | 'DESC',
 ): RankingQuery {
+  const order = sql`net_qty ${sql.raw(direction)}, tie_breaker DESC, item_id`;
   // The subquery around storeId keeps one key lookup per item; see STORE_ID.
   const rows = sql<ItemSalesRow>`
     WITH period AS MATERIALIZED (${selectPeriods(query)})
     SELECT item_id, trim_scale(net_qty) AS net_qty, details.*, figures.*
-    FROM (${ranking}) AS ranked,
+    FROM (${ranking} ORDER BY ${order} LIMIT ${query.limit}) AS ranked,
     LATERAL (
       SELECT name, code, unit,
         CASE WHEN stock_tracking IS DISTINCT FROM 'none' THEN trim_scale(stock_qty) END AS stock_qty
@@ -67,7 +68,7 @@ function selectRankedItems(
         coalesce(sum(line_total), 0.00) AS net_total
       FROM (${selectEntries(query, sql`item_id = ranked.item_id`)}) AS entry
     ) AS figures
-    ORDER BY ${order} LIMIT ${query.limit}`;
+    ORDER BY ${order}`;
   return query.db
     .selectFrom(sql<ItemSalesRow>`(${rows})`.as('ranking'))
     .selectAll();
@@ -75,18 +76,13 @@ function selectRankedItems(
 
 /** Ranks the items that sold more than was returned. Among equal quantities, the largest total comes first. */
 export function selectTopItems(query: ReportQuery): RankingQuery {
-  // A second sum for every item costs a quarter more, so ties are broken afterwards.
+  // Sorted rows are summed one item at a time. A hash table with the sums of 50,000 items would spill to disk.
   const ranking = sql`
-    SELECT item_id, sum(qty) AS net_qty
-    FROM (${selectEntries(query)}) AS entry
+    SELECT item_id, sum(qty) AS net_qty, sum(line_total) AS tie_breaker
+    FROM (${selectEntries(query)} ORDER BY item_id) AS entry
     GROUP BY item_id
-    HAVING sum(qty) > 0
-    ORDER BY net_qty DESC FETCH FIRST (${query.limit}) ROWS WITH TIES`;
-  return selectRankedItems(
-    query,
-    ranking,
-    sql`net_qty DESC, net_total DESC, item_id`,
-  );
+    HAVING sum(qty) > 0`;
+  return selectRankedItems(query, ranking, 'DESC');
 }
 
 export function listTopItems(query: ReportQuery): Promise<ItemSalesRow[]> {
@@ -95,7 +91,6 @@ export function listTopItems(query: ReportQuery): Promise<ItemSalesRow[]> {
 
 /** Ranks all active items. Among equal quantities, the largest stock comes first. */
 export function selectSlowItems(query: ReportQuery): RankingQuery {
-  const order = sql`net_qty, tie_breaker DESC, item_id`;
   const ranking = sql`
     SELECT item_id, sum(qty) AS net_qty, max(stock_qty) AS tie_breaker
     FROM (
@@ -104,7 +99,6 @@ export function selectSlowItems(query: ReportQuery): RankingQuery {
       SELECT item_id, qty, NULL FROM (${selectEntries(query)}) AS entry
     ) AS candidate
     GROUP BY item_id
-    HAVING max(stock_qty) IS NOT NULL
-    ORDER BY ${order} LIMIT ${query.limit}`;
-  return selectRankedItems(query, ranking, order);
+    HAVING max(stock_qty) IS NOT NULL`;
+  return selectRankedItems(query, ranking, 'ASC');
 }
