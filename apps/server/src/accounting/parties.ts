@@ -1,5 +1,6 @@
 import type {PartyAccount} from '@counterfoil/domain/accounting';
 import {sql, type RawBuilder} from 'kysely';
+import {matchAny} from '../database';
 import {requireFound} from '../http';
 import type {StoreQuery} from './bookQuery';
 
@@ -33,7 +34,7 @@ async function listParties(
     SELECT id, name, phone, tax_id, state_code, document_party_ids
     FROM (${PARTY_TABLES[account]}) AS party
     WHERE store_id = ${store.id} AND ${condition}
-    ORDER BY lower(name), id LIMIT ${PARTIES_PER_BATCH}`.execute(db);
+    ORDER BY lower(name), id`.execute(db);
   return rows;
 }
 
@@ -46,18 +47,25 @@ export async function getParty(
   return requireFound(party, 'party', id);
 }
 
-/** Returns the next batch, by name, of the parties whose name contains search. */
-export function listPartiesAfter(
+/** Yields, by name, the parties after lastParty whose name contains search. It sorts them once, not once per batch. */
+export async function* generatePartyBatches(
   query: StoreQuery & {search?: string},
   account: PartyAccount,
   lastParty: Party | undefined,
-): Promise<Party[]> {
+): AsyncGenerator<Party[]> {
+  const {db, store, search = ''} = query;
   const isAfterLast = lastParty
     ? sql`(lower(name), id) > (lower(${lastParty.name}), ${lastParty.id})`
     : sql`true`;
-  return listParties(
-    query,
-    account,
-    sql`strpos(lower(name), lower(${query.search ?? ''})) > 0 AND ${isAfterLast}`,
+  const {rows} = await sql<{ids: string[] | null}>`
+    SELECT json_agg(id ORDER BY lower(name), id) AS ids
+    FROM (${PARTY_TABLES[account]}) AS party
+    WHERE store_id = ${store.id} AND strpos(lower(name), lower(${search})) > 0 AND ${isAfterLast}`.execute(
+    db,
   );
+  const ids = rows[0]?.ids ?? [];
+  for (let start = 0; start < ids.length; start += PARTIES_PER_BATCH) {
+    const batchIds = ids.slice(start, start + PARTIES_PER_BATCH);
+    yield await listParties(query, account, sql`id = ${matchAny(batchIds)}`);
+  }
 }

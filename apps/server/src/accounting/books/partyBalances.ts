@@ -9,7 +9,7 @@ import {z} from 'zod';
 import {groupBy} from '../../database';
 import {readPage} from '../../http/readPage';
 import type {RangeQuery} from '../bookQuery';
-import {getParty, listPartiesAfter, type Party} from '../parties';
+import {generatePartyBatches, getParty, type Party} from '../parties';
 import {calculateSumsBalance, sumThroughPeriod} from '../vouchers/balances';
 import {BALANCE_COLUMNS, getTaxIdHeader, type Book} from './Book';
 
@@ -21,8 +21,7 @@ export async function* generatePartyBalances(
   account: PartyAccount,
   lastParty?: Party,
 ): AsyncGenerator<PartyBalance> {
-  let parties = await listPartiesAfter(query, account, lastParty);
-  while (parties.length > 0) {
+  for await (const parties of generatePartyBatches(query, account, lastParty)) {
     const ids = parties.flatMap(party => party.documentPartyIds);
     const sumsByPartyId = groupBy(
       await sumThroughPeriod(query, {account, ids}),
@@ -37,7 +36,6 @@ export async function* generatePartyBalances(
         yield {...party, ...balance};
       }
     }
-    parties = await listPartiesAfter(query, account, parties.at(-1));
   }
 }
 
