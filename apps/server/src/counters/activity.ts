@@ -1,6 +1,5 @@
 import {parseBillNumber} from '@counterfoil/domain/billing';
-import {MAX_DOCUMENT_SEQUENCE} from '@counterfoil/domain/schemas';
-import type {Counter} from '@counterfoil/domain/schemas';
+import {MAX_DOCUMENT_SEQUENCE, type Counter} from '@counterfoil/domain/schemas';
 import type {ServerContext} from '../context';
 import {
   formatKeyCondition,

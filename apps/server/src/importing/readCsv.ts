@@ -1,6 +1,5 @@
 import {isUtf8} from 'node:buffer';
 import {Readable} from 'node:stream';
-import {setImmediate} from 'node:timers/promises';
 import {
   compareHeaderRows,
   findHeaderRow,
@@ -10,6 +9,7 @@ import {
 import iconv from 'iconv-lite';
 import Papa from 'papaparse';
 import {HttpError} from '../http';
+import {iterateWithoutBlocking} from '../scheduling/iterateWithoutBlocking';
 import {createUnreadableFileError} from './errors';
 import type {Sheet} from './Sheet';
 
@@ -56,10 +56,9 @@ function chooseDelimiter(
   }).sort(compareHeaderRows)[0];
 }
 
-/** Yields to the event loop between slices, so that pushes are answered meanwhile. */
-async function* sliceText(text: string): AsyncGenerator<string> {
+function* sliceText(text: string): Generator<string> {
   for (let offset = 0; offset < text.length; offset += SLICE_LENGTH) {
-    yield await setImmediate(text.slice(offset, offset + SLICE_LENGTH));
+    yield text.slice(offset, offset + SLICE_LENGTH);
   }
 }
 
@@ -70,23 +69,26 @@ function parseRows(
 ): Promise<void> {
   let rowNumber = 0;
   return new Promise((resolve, reject) => {
-    Papa.parse<string[]>(Readable.from(sliceText(text)), {
-      delimiter,
-      newline: '\n',
-      step: ({data: cells, errors}) => {
-        rowNumber += 1;
-        if (errors.length > 0) {
-          throw new HttpError(
-            400,
-            'UNBALANCED_QUOTE',
-            `row ${rowNumber} has an unbalanced quotation mark`,
-          );
-        }
-        addRow(cells);
+    Papa.parse<string[]>(
+      Readable.from(iterateWithoutBlocking(sliceText(text))),
+      {
+        delimiter,
+        newline: '\n',
+        step: ({data: cells, errors}) => {
+          rowNumber += 1;
+          if (errors.length > 0) {
+            throw new HttpError(
+              400,
+              'UNBALANCED_QUOTE',
+              `row ${rowNumber} has an unbalanced quotation mark`,
+            );
+          }
+          addRow(cells);
+        },
+        complete: () => resolve(),
+        error: reject,
       },
-      complete: () => resolve(),
-      error: reject,
-    });
+    );
   });
 }
 

@@ -7,7 +7,7 @@ import {
   type SqlBool,
 } from 'kysely';
 import {z} from 'zod';
-import {CHANGED_AT_FORMAT, type Tables} from '../../database';
+import {formatChangedAt, type Tables} from '../../database';
 import {EXPORT_FETCH_SIZE} from '../../exports/download';
 import type {RangeQuery, StoreQuery} from '../bookQuery';
 import {AMOUNT_FIELDS, postVoucher, type VoucherAmounts} from './postVoucher';
@@ -64,7 +64,7 @@ function selectVouchers(
     .select([
       PARTY.as('party'),
       IS_CANCELLATION.as('isCancellation'),
-      sql`to_char(at AT TIME ZONE 'UTC', ${CHANGED_AT_FORMAT})`.as('exactTime'),
+      sql.raw(formatChangedAt('at')).as('exactTime'),
     ])
     .where(matchPosted(query, sql`${matchDates(query)} AND ${condition}`))
     .orderBy(KEY_COLUMNS)

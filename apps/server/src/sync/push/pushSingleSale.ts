@@ -36,11 +36,12 @@ export function findSingleSale({
     (count, {length}) => count + length,
     rejections.length,
   );
+  if (rowCount !== 1) {
+    return undefined;
+  }
   return rows.bills.find(
     ({status, lines}) =>
-      rowCount === 1 &&
-      status === 'completed' &&
-      lines.every(line => !line.serialNumbers),
+      status === 'completed' && lines.every(line => !line.serialNumbers),
   );
 }
 
