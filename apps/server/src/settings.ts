@@ -1,4 +1,4 @@
-import {z} from 'zod';
+import * as z from 'zod';
 import {DEFAULT_SMS_LIMITS} from './sms/limits';
 
 const MIN_JWT_SECRET_LENGTH = 32;

@@ -1,7 +1,7 @@
 import {PassThrough} from 'node:stream';
 import {pipeline} from 'node:stream/promises';
 import type {bookFilterSchema} from '@counterfoil/domain/accounting';
-import type {z} from 'zod';
+import type * as z from 'zod';
 import type {Db, StoreRow} from '../database';
 import {refreshSummaries} from '../reports/summaries/refreshSummaries';
 import {getStoreRow} from '../stores/repository';

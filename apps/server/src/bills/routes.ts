@@ -3,7 +3,7 @@ import {
   billFilterSchema,
   billPageSchema,
 } from '@counterfoil/domain/bills';
-import {z} from 'zod';
+import * as z from 'zod';
 import type {RoutePlugin} from '../context';
 import {idParamsSchema} from '../http';
 import {getBillDetail, listBills} from './service';

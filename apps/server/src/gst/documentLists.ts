@@ -13,7 +13,7 @@ import {
   timestampSchema,
 } from '@counterfoil/domain/validation';
 import {sql, type RawBuilder, type SelectQueryBuilder} from 'kysely';
-import {z} from 'zod';
+import * as z from 'zod';
 import {EXPORT_FETCH_SIZE} from '../exports/download';
 import {readPage} from '../http/readPage';
 import type {ReturnScope} from './parties';

@@ -1,4 +1,4 @@
-import type {z} from 'zod';
+import type * as z from 'zod';
 import {HttpError} from './errors';
 
 /** Encodes a keyset position as an opaque `nextCursor`. */

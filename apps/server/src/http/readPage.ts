@@ -1,5 +1,5 @@
 import type {Page} from '@counterfoil/domain/paging';
-import type {z} from 'zod';
+import type * as z from 'zod';
 import {decodeCursor, encodeCursor} from './cursor';
 
 export const PAGE_SIZE = 50;

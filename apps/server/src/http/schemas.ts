@@ -1,6 +1,6 @@
 import type {DateRange} from '@counterfoil/domain/dates';
 import {idSchema} from '@counterfoil/domain/validation';
-import {z} from 'zod';
+import * as z from 'zod';
 
 export const idParamsSchema = z.object({id: idSchema});
 

@@ -9,7 +9,7 @@ import {
   uploadedImportSchema,
 } from '@counterfoil/domain/importing';
 import {subDays} from 'date-fns/subDays';
-import {z} from 'zod';
+import * as z from 'zod';
 import type {RoutePlugin} from '../context';
 import {writeToStore} from '../database';
 import {idParamsSchema} from '../http';

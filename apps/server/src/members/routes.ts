@@ -1,5 +1,5 @@
 import {inviteMemberSchema, memberSchema} from '@counterfoil/domain/schemas';
-import {z} from 'zod';
+import * as z from 'zod';
 import type {RoutePlugin} from '../context';
 import {writeToStore} from '../database';
 import {createRateLimit, HttpError, idParamsSchema, NO_CONTENT} from '../http';

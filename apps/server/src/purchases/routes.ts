@@ -7,7 +7,7 @@ import {
   purchaseFilterSchema,
   purchaseSchema,
 } from '@counterfoil/domain/purchases';
-import {z} from 'zod';
+import * as z from 'zod';
 import type {RoutePlugin} from '../context';
 import {writeToStore} from '../database';
 import {idParamsSchema} from '../http';

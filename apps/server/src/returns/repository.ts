@@ -5,7 +5,7 @@ import type {
 } from '@counterfoil/domain/returns';
 import {creditNoteSchema} from '@counterfoil/domain/schemas';
 import {sql} from 'kysely';
-import type {z} from 'zod';
+import type * as z from 'zod';
 import {
   matchBillFilter,
   matchDatesAndCounter,

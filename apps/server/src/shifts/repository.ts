@@ -7,7 +7,7 @@ import {
   type ShiftFilter,
 } from '@counterfoil/domain/shifts';
 import {sql, type SelectQueryBuilder} from 'kysely';
-import type {z} from 'zod';
+import type * as z from 'zod';
 import {matchDatesAndCounter} from '../bills/billConditions';
 import {matchAny, type Db, type Tables} from '../database';
 

@@ -4,7 +4,7 @@ import {
   updateSmsSettingsSchema,
 } from '@counterfoil/domain/sms';
 import {idSchema} from '@counterfoil/domain/validation';
-import {z} from 'zod';
+import * as z from 'zod';
 import type {RoutePlugin} from '../context';
 import {writeToStore} from '../database';
 import {idParamsSchema} from '../http';

@@ -8,7 +8,7 @@ import {
   taxRateChangeSchema,
   type SerialNumberEvent,
 } from '@counterfoil/domain/stock';
-import {z} from 'zod';
+import * as z from 'zod';
 import type {RoutePlugin} from '../context';
 import {writeToStore} from '../database';
 import {idParamsSchema, requireFound} from '../http';

@@ -5,7 +5,7 @@ import {
   supplierProfileSchema,
   supplierSchema,
 } from '@counterfoil/domain/suppliers';
-import {z} from 'zod';
+import * as z from 'zod';
 import type {RoutePlugin} from '../context';
 import {writeToStore} from '../database';
 import {idParamsSchema} from '../http';

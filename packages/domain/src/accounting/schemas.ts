@@ -1,4 +1,4 @@
-import {z} from 'zod';
+import * as z from 'zod';
 import {createPageSchema} from '../paging';
 import {createTextSchema, dateSchema, idSchema} from '../validation';
 import {ACCOUNTS} from './accounts';

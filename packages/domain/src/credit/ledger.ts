@@ -1,4 +1,4 @@
-import {z} from 'zod';
+import * as z from 'zod';
 import {getBillPayments, sumPaymentsByMode} from '../billing';
 import {getLocalDate} from '../dates';
 import {isZero, negateDecimal} from '../money';

@@ -1,4 +1,4 @@
-import type {z} from 'zod';
+import type * as z from 'zod';
 import {isIndianStore, isValidGstin} from '../india';
 import {normalizePhone} from '../phone';
 import {phoneSchema, taxIdSchema} from '../schemas';

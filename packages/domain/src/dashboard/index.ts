@@ -1,4 +1,4 @@
-import {z} from 'zod';
+import * as z from 'zod';
 import {REPORT_ROW_SCHEMAS} from '../reports';
 import {counterSchema} from '../schemas';
 

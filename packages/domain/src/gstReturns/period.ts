@@ -1,4 +1,4 @@
-import {z} from 'zod';
+import * as z from 'zod';
 import {addDaysToDate, type DateRange, type IsoDate} from '../dates';
 
 /** A month, "2025-11", or a quarter of the financial year that starts in April 2025, "2025-Q3". */

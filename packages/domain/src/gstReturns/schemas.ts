@@ -1,4 +1,4 @@
-import {z} from 'zod';
+import * as z from 'zod';
 import {documentNumberSchema, hsnSchema} from '../schemas';
 import {createTextSchema, idSchema} from '../validation';
 import {PERIOD_STATUSES, returnPeriodSchema} from './period';

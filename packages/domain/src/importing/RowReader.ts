@@ -1,4 +1,4 @@
-import type {z} from 'zod';
+import type * as z from 'zod';
 import {multiplyDecimals, type Decimal} from '../money';
 import {getMappedCell, type ImportField} from './fields';
 import {isScientificNotation, parseNumber} from './parseNumber';

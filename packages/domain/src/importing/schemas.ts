@@ -1,4 +1,4 @@
-import {z} from 'zod';
+import * as z from 'zod';
 import {unitSchema} from '../schemas';
 import {idSchema, percentSchema, priceSchema} from '../validation';
 import {IMPORT_FIELDS, IMPORT_KINDS} from './fields';

@@ -1,4 +1,4 @@
-import {z} from 'zod';
+import * as z from 'zod';
 import {idSchema} from '../validation';
 
 export const MAX_LABEL_COUNT = 2000;

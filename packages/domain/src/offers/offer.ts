@@ -1,4 +1,4 @@
-import {z} from 'zod';
+import * as z from 'zod';
 import {createPageSchema} from '../paging';
 import type {Customer} from '../schemas';
 import {SMS_ERROR_CODES, type SmsErrorCode} from '../sms';

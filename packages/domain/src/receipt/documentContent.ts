@@ -1,4 +1,4 @@
-import {z} from 'zod';
+import * as z from 'zod';
 import {createTextSchema} from '../validation';
 
 const MAX_TEXT_LENGTH = 1000;

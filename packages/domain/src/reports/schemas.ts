@@ -1,4 +1,4 @@
-import {z} from 'zod';
+import * as z from 'zod';
 import {PAYMENT_MODES} from '../schemas';
 
 export const REGULAR_CUSTOMER_MIN_VISITS = 3;

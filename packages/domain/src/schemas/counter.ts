@@ -1,4 +1,4 @@
-import {z} from 'zod';
+import * as z from 'zod';
 import {createTextSchema, idSchema, timestampSchema} from '../validation';
 import {MAX_DOCUMENT_SEQUENCE} from './store';
 

@@ -1,4 +1,4 @@
-import {z} from 'zod';
+import * as z from 'zod';
 import {emailSchema, idSchema} from '../validation';
 
 export const ROLES = ['owner', 'biller', 'accountant'] as const;

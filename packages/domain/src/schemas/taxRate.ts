@@ -1,4 +1,4 @@
-import {z} from 'zod';
+import * as z from 'zod';
 import {createTextSchema, idSchema, percentSchema} from '../validation';
 
 export const taxRateSchema = z.object({

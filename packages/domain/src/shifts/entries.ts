@@ -1,4 +1,4 @@
-import {z} from 'zod';
+import * as z from 'zod';
 import {negateDecimal, type Decimal} from '../money';
 import {
   SHIFT_ENTRY_KINDS,

@@ -1,4 +1,4 @@
-import {z} from 'zod';
+import * as z from 'zod';
 import {SMS_STATES} from '../schemas';
 
 export const smsResultSchema = z.object({

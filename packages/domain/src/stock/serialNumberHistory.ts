@@ -1,7 +1,7 @@
 import {addMonths} from 'date-fns/addMonths';
 import {lightFormat} from 'date-fns/lightFormat';
 import {parseISO} from 'date-fns/parseISO';
-import {z} from 'zod';
+import * as z from 'zod';
 import type {IsoDate} from '../dates';
 import type {BillWithLines, CreditNote} from '../schemas';
 import {dateSchema, idSchema} from '../validation';

@@ -1,4 +1,4 @@
-import {z} from 'zod';
+import * as z from 'zod';
 import {idSchema} from '../validation';
 
 export const MAX_SELECTED_ITEM_COUNT = 20_000;

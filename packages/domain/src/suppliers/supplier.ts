@@ -1,4 +1,4 @@
-import {z} from 'zod';
+import * as z from 'zod';
 import {isIndianStore, isValidGstin} from '../india';
 import {
   addressSchema,

@@ -1,4 +1,4 @@
-import {z} from 'zod';
+import * as z from 'zod';
 import {toDecimal, type Decimal} from '../money';
 
 /** Identifies a custom issue (`issue.params.rule`), so that forms can translate it. */

@@ -12,7 +12,7 @@ import {
   isZero,
   type Decimal,
 } from '@counterfoil/domain/money';
-import {z} from 'zod';
+import * as z from 'zod';
 import {readPage} from '../../http/readPage';
 import type {BookQuery} from '../bookQuery';
 import {getParty} from '../parties';

@@ -5,7 +5,7 @@ import {
   type PartyBookName,
 } from '@counterfoil/domain/accounting';
 import {idSchema} from '@counterfoil/domain/validation';
-import {z} from 'zod';
+import * as z from 'zod';
 import {groupBy} from '../../database';
 import {readPage} from '../../http/readPage';
 import type {RangeQuery} from '../bookQuery';

@@ -6,7 +6,7 @@ import {
   type SelectQueryBuilder,
   type SqlBool,
 } from 'kysely';
-import {z} from 'zod';
+import * as z from 'zod';
 import {formatChangedAt, type Tables} from '../../database';
 import {EXPORT_FETCH_SIZE} from '../../exports/download';
 import type {RangeQuery, StoreQuery} from '../bookQuery';

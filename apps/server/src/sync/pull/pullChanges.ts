@@ -1,5 +1,5 @@
 import type {PullQuery, PullResponse} from '@counterfoil/domain/schemas';
-import {z} from 'zod';
+import * as z from 'zod';
 import type {ServerContext} from '../../context';
 import {markCounterSeen} from '../../counters/activity';
 import {decodeCursor, encodeCursor, requireFound, type Actor} from '../../http';

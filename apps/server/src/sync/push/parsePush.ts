@@ -22,7 +22,7 @@ import {
   type ShiftEntry,
   type StockMove,
 } from '@counterfoil/domain/schemas';
-import {z} from 'zod';
+import * as z from 'zod';
 import {groupBy} from '../../database';
 import {parseChildRows, parseRow, readTextField} from './parseRows';
 import {checkRows, rejectOnMismatch, RowError} from './rejections';

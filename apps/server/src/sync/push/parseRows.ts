@@ -1,5 +1,5 @@
 import {describeValidationError} from '@counterfoil/domain/validation';
-import type {z} from 'zod';
+import type * as z from 'zod';
 import {requireSameFields, RowError} from './rejections';
 
 const MAX_ECHOED_ID_LENGTH = 100;

@@ -1,7 +1,7 @@
 import {requestCodeSchema} from '@counterfoil/domain/schemas';
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {z} from 'zod';
+import * as z from 'zod';
 import {toApiError, useErrorMessage} from '../../services';
 import {useAppDispatch, useAppSelector} from '../../store';
 import {useSubmitForm, type SubmitForm} from '../forms';

@@ -6,7 +6,7 @@ import {
 import type {Customer} from '@counterfoil/domain/schemas';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {z} from 'zod';
+import * as z from 'zod';
 import {useAppDispatch, useCreateId} from '../../store';
 import {listLabeledValues, type LabeledValue} from '../formatting';
 import {useSubmitForm, type SubmitForm} from '../forms';

@@ -21,7 +21,7 @@ import {
 } from '@counterfoil/domain/schemas';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {z} from 'zod';
+import type * as z from 'zod';
 import {useAppDispatch, useAppStore, useCreateId} from '../../store';
 import {selectCustomerById, useCurrentStore} from '../catalog';
 import {

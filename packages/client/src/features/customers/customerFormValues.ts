@@ -1,7 +1,7 @@
 import {toDecimal} from '@counterfoil/domain/money';
 import {customerInputSchema, type Customer} from '@counterfoil/domain/schemas';
 import {amountSchema} from '@counterfoil/domain/validation';
-import type {z} from 'zod';
+import type * as z from 'zod';
 
 export const customerFormSchema = customerInputSchema
   .omit({id: true, updatedAt: true})

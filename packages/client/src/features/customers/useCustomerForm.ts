@@ -3,7 +3,7 @@ import {isPositive} from '@counterfoil/domain/money';
 import type {Customer} from '@counterfoil/domain/schemas';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {z} from 'zod';
+import type * as z from 'zod';
 import {useAppDispatch, useAppStore, useCreateId} from '../../store';
 import {selectCustomerByPhone, useCurrentStore} from '../catalog';
 import {useSubmitForm, type SubmitForm} from '../forms';

@@ -9,7 +9,7 @@ import {
   type SmsSettings,
 } from '@counterfoil/domain/sms';
 import {useTranslation} from 'react-i18next';
-import {z} from 'zod';
+import * as z from 'zod';
 import {useCurrentStore} from '../catalog';
 import {useFormatters} from '../formatting';
 import {useSubmitForm, type SubmitForm} from '../forms';

@@ -1,7 +1,7 @@
 import {billPrefixSchema} from '@counterfoil/domain/schemas';
 import {emailSchema, qtySchema} from '@counterfoil/domain/validation';
 import {expect, it} from 'vitest';
-import {z} from 'zod';
+import * as z from 'zod';
 import {createI18n} from '../../locales';
 import validation from '../../locales/en/validation.json';
 import {translateIssue} from './translateIssue';

@@ -1,6 +1,6 @@
 import type {RuleViolation} from '@counterfoil/domain/validation';
 import type {TFunction} from 'i18next';
-import type {z} from 'zod';
+import type * as z from 'zod';
 
 const NAMED_FORMATS = ['email', 'date'] as const;
 

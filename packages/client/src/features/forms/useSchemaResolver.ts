@@ -3,7 +3,7 @@ import {isPlainObject} from '@reduxjs/toolkit';
 import {useCallback} from 'react';
 import type {FieldError, FieldValues, Resolver} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import type {z} from 'zod';
+import type * as z from 'zod';
 import {translateIssue} from './translateIssue';
 
 export type ValidationResult<Value> =

@@ -6,7 +6,7 @@ import {
   type FieldValues,
   type UseFormReturn,
 } from 'react-hook-form';
-import type {z} from 'zod';
+import type * as z from 'zod';
 import {useErrorMessage} from '../../services';
 import {useSchemaResolver} from './useSchemaResolver';
 

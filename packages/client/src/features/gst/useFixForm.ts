@@ -5,7 +5,7 @@ import {
   type ReturnPeriod,
 } from '@counterfoil/domain/gstReturns';
 import {hsnSchema, type Customer, type Item} from '@counterfoil/domain/schemas';
-import {z} from 'zod';
+import * as z from 'zod';
 import {useAppDispatch} from '../../store';
 import {useCurrentStore} from '../catalog';
 import {useSubmitForm, type SubmitForm} from '../forms';

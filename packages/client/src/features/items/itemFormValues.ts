@@ -12,7 +12,7 @@ import {
   priceSchema,
   stockLevelSchema,
 } from '@counterfoil/domain/validation';
-import {z} from 'zod';
+import * as z from 'zod';
 
 const itemFields = itemInputSchema.shape;
 

@@ -1,6 +1,6 @@
 import {describeValidationError} from '@counterfoil/domain/validation';
 import type {UnknownAction} from '@reduxjs/toolkit';
-import type {z} from 'zod';
+import type * as z from 'zod';
 import {
   addOutboxRecords,
   canRolePush,

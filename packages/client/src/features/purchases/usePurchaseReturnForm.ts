@@ -13,7 +13,7 @@ import {
 import {qtySchema, stockLevelSchema} from '@counterfoil/domain/validation';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {z} from 'zod';
+import * as z from 'zod';
 import {useCreateId} from '../../store';
 import {joinDetails, useFormatters, type LabeledValue} from '../formatting';
 import {useSubmitForm, type SubmitForm} from '../forms';

@@ -13,7 +13,7 @@ import {
 import {describeRule} from '@counterfoil/domain/validation';
 import type {TFunction} from 'i18next';
 import {useTranslation} from 'react-i18next';
-import type {z} from 'zod';
+import type * as z from 'zod';
 
 export interface SelectOption<Value = string> {
   value: Value;

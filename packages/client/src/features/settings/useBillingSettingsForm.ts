@@ -4,7 +4,7 @@ import {
   storeProfileSchema,
 } from '@counterfoil/domain/schemas';
 import {useTranslation} from 'react-i18next';
-import type {z} from 'zod';
+import type * as z from 'zod';
 import {useAppSelector} from '../../store';
 import {useCurrentStore} from '../catalog';
 import {useSubmitForm, type SubmitForm} from '../forms';

@@ -10,7 +10,7 @@ import {
   type ShopType,
 } from '@counterfoil/domain/schemas';
 import {useTranslation} from 'react-i18next';
-import type {z} from 'zod';
+import type * as z from 'zod';
 import {useCurrentStore} from '../catalog';
 import {useSubmitForm, type SubmitForm} from '../forms';
 import {useUpdateStore} from './settingsApi';

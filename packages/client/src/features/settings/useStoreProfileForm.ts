@@ -5,7 +5,7 @@ import {
   type Registration,
 } from '@counterfoil/domain/schemas';
 import {useTranslation} from 'react-i18next';
-import {z} from 'zod';
+import * as z from 'zod';
 import {useCurrentStore} from '../catalog';
 import {useSubmitForm, type SubmitForm} from '../forms';
 import {useUpdateStore} from './settingsApi';

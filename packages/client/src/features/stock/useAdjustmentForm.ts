@@ -7,7 +7,7 @@ import {
 } from '@counterfoil/domain/stock';
 import {stockLevelSchema} from '@counterfoil/domain/validation';
 import {useTranslation} from 'react-i18next';
-import {z} from 'zod';
+import * as z from 'zod';
 import {useAppDispatch, useAppSelector} from '../../store';
 import {useFormatters} from '../formatting';
 import {useSubmitForm, type SubmitForm} from '../forms';

@@ -3,7 +3,7 @@ import {isIndianStore} from '@counterfoil/domain/india';
 import {normalizePhone} from '@counterfoil/domain/phone';
 import {customerInputSchema, type Customer} from '@counterfoil/domain/schemas';
 import {useTranslation} from 'react-i18next';
-import type {z} from 'zod';
+import type * as z from 'zod';
 import {useAppDispatch, useAppSelector} from '../../../store';
 import {selectCustomerByPhone, useCurrentStore} from '../../catalog';
 import {useSubmitForm, type SubmitForm} from '../../forms';

@@ -3,7 +3,7 @@ import {isPositive, toDecimal} from '@counterfoil/domain/money';
 import {amountSchema, percentSchema} from '@counterfoil/domain/validation';
 import {useController, useFormContext, type Control} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {z} from 'zod';
+import * as z from 'zod';
 import {useAppSelector} from '../../../store';
 import {useFormatters} from '../../formatting';
 import {selectMaxDiscountPercent} from '../state/cartSelectors';

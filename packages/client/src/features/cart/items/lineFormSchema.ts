@@ -9,7 +9,7 @@ import {
   priceSchema,
   qtySchema,
 } from '@counterfoil/domain/validation';
-import {z} from 'zod';
+import * as z from 'zod';
 import {BLANK_DISCOUNT, discountSchema} from './discountFields';
 
 export interface LineFormValues {

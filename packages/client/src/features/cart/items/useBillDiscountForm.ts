@@ -1,5 +1,5 @@
 import type {Discount} from '@counterfoil/domain/billing';
-import {z} from 'zod';
+import * as z from 'zod';
 import {useAppStore} from '../../../store';
 import {useSubmitForm, type SubmitForm} from '../../forms';
 import {billDiscountChanged, selectCart, type Cart} from '../state/cartSlice';

@@ -1,6 +1,6 @@
 import {createTextSchema} from '@counterfoil/domain/validation';
 import {useTranslation} from 'react-i18next';
-import {z} from 'zod';
+import * as z from 'zod';
 import {useAppDispatch, useAppSelector} from '../../../store';
 import {useSubmitForm, type SubmitForm} from '../../forms';
 import {selectCartCustomer} from '../state/cartSelectors';
