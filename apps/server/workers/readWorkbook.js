@@ -2,7 +2,16 @@
 import {parentPort, workerData} from 'node:worker_threads';
 import readExcelFile from 'read-excel-file/node';
 
-const {bytes, maxCellCount} = workerData;
+const MEMORY_CHECK_INTERVAL_MS = 20;
+
+const {bytes, maxBufferBytes, maxCellCount} = workerData;
+// The archive is inflated into Buffers, which resourceLimits does not bound.
+setInterval(() => {
+  if (process.memoryUsage().arrayBuffers > maxBufferBytes) {
+    parentPort.postMessage(null);
+  }
+}, MEMORY_CHECK_INTERVAL_MS).unref();
+
 const sheets = await readExcelFile(Buffer.from(bytes));
 const cellCount = sheets.reduce(
   (sum, {data}) => sum + data.length * (data[0]?.length ?? 0),

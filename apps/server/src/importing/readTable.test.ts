@@ -1,3 +1,5 @@
+import {Readable} from 'node:stream';
+import {buffer} from 'node:stream/consumers';
 import {
   MAX_IMPORT_ROWS,
   MAX_WORKBOOK_EXPANDED_BYTES,
@@ -6,6 +8,7 @@ import {zipSync} from 'fflate';
 import iconv from 'iconv-lite';
 import {expect, it} from 'vitest';
 import writeWorkbook from 'write-excel-file/node';
+import {ZipFile} from 'yazl';
 import {readTable} from './readTable';
 
 const CLEAN_FILE = 'Barcode,Name,Price\n054028367911,Ching’s Café,20.50\n';
@@ -80,6 +83,23 @@ it('reads the sheet that has the most known headers', async () => {
 it('refuses a workbook that expands past the limit', async () => {
   const sheet = new Uint8Array(MAX_WORKBOOK_EXPANDED_BYTES + 1);
   const bytes = zipSync({'xl/worksheets/sheet1.xml': sheet}, {level: 1});
+  await expect(readCells(bytes)).rejects.toMatchObject({
+    code: 'WORKBOOK_TOO_LARGE',
+  });
+});
+
+it('refuses a workbook that expands past its declared size and the limit', async () => {
+  const zip = new ZipFile();
+  const block = Buffer.alloc(MAX_WORKBOOK_EXPANDED_BYTES / 100);
+  zip.addReadStream(
+    Readable.from(Array(330).fill(block)),
+    'xl/worksheets/sheet1.xml',
+    {compressionLevel: 1},
+  );
+  zip.end();
+  const bytes = await buffer(zip.outputStream);
+  // The uncompressed size is at offset 24 of the central directory header.
+  bytes.writeUInt32LE(1000, bytes.lastIndexOf('PK\x01\x02') + 24);
   await expect(readCells(bytes)).rejects.toMatchObject({
     code: 'WORKBOOK_TOO_LARGE',
   });

@@ -13,6 +13,8 @@ import type {Sheet} from './Sheet';
 
 // These bound a workbook whose declared sizes are false, or that has one cell far from A1.
 const WORKER_HEAP_MB = 512;
+/** An inflated file is held in pieces and whole, beside the archive. */
+const MAX_BUFFER_BYTES = 3 * MAX_WORKBOOK_EXPANDED_BYTES;
 const WORKER_TIMEOUT_MS = 120_000;
 const MAX_CELL_COUNT = 10_000_000;
 
@@ -62,7 +64,11 @@ function getExpandedSize(bytes: Buffer): number {
 /** Resolves to null when the workbook exceeds the worker's limits. */
 async function parseInWorker(bytes: Buffer): Promise<WorkerSheet[] | null> {
   const worker = new Worker(WORKBOOK_WORKER_PATH, {
-    workerData: {bytes, maxCellCount: MAX_CELL_COUNT},
+    workerData: {
+      bytes,
+      maxBufferBytes: MAX_BUFFER_BYTES,
+      maxCellCount: MAX_CELL_COUNT,
+    },
     resourceLimits: {
       maxOldGenerationSizeMb: WORKER_HEAP_MB,
       maxYoungGenerationSizeMb: WORKER_YOUNG_GENERATION_MB,
