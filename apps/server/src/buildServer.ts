@@ -1,9 +1,9 @@
 import fastifyCompress from '@fastify/compress';
 import fastifyCookie from '@fastify/cookie';
-import fastifyHelmet from '@fastify/helmet';
 import fastifySwagger from '@fastify/swagger';
 import fastify, {LogController, type FastifyInstance} from 'fastify';
 import {serializerCompiler, validatorCompiler} from 'fastify-type-provider-zod';
+import helmet from 'helmet';
 import {deriveAuthKeys} from './auth/keys';
 import type {Clock, ServerContext, ServerSettings} from './context';
 import type {Database} from './database';
@@ -11,6 +11,7 @@ import {JOB_FACTORIES, ROUTE_PLUGINS} from './features';
 import {enforceAccessRules} from './http/access';
 import {checkBodyShape} from './http/bodyShape';
 import {handleError, handleNotFound} from './http/errorHandler';
+import {limitStreamedResponses} from './http/limitStreamedResponses';
 import {
   getRequestId,
   logResponse,
@@ -35,6 +36,14 @@ import type {SmsGateway} from './sms/SmsGateway';
 const REQUEST_TIMEOUT_MS = 300_000;
 const SYNC_COMPRESSION_MAX_BYTES = 64 * 1024;
 
+// @fastify/helmet would parse these options for every request.
+const setSecurityHeaders = helmet({
+  contentSecurityPolicy: {
+    useDefaults: false,
+    directives: CONTENT_SECURITY_POLICY,
+  },
+});
+
 export interface ServerOptions {
   /** A migrated database. The caller closes it after the server. */
   database: Database;
@@ -54,6 +63,8 @@ async function registerApi(
   });
   enforceAccessRules(app, context);
   app.addHook('preValidation', checkBodyShape);
+  // Slow downloads must leave connections for pushes.
+  limitStreamedResponses(app, Math.floor(context.pool.options.max / 2));
   for (const plugin of ROUTE_PLUGINS) {
     await app.register(plugin, {context});
   }
@@ -100,12 +111,9 @@ export async function buildServer({
     }
   });
 
-  await app.register(fastifyHelmet, {
-    contentSecurityPolicy: {
-      useDefaults: false,
-      directives: CONTENT_SECURITY_POLICY,
-    },
-  });
+  app.addHook('onRequest', (request, reply, done) =>
+    setSecurityHeaders(request.raw, reply.raw, () => done()),
+  );
   await app.register(fastifyCompress, {
     encodings: ['gzip'],
     globalDecompression: false,

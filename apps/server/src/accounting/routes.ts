@@ -7,7 +7,7 @@ import {
 } from '@counterfoil/domain/accounting';
 import {pageQuerySchema} from '@counterfoil/domain/paging';
 import {createTextSchema} from '@counterfoil/domain/validation';
-import {z} from 'zod';
+import * as z from 'zod';
 import type {RoutePlugin} from '../context';
 import type {Db} from '../database';
 import {sendDownload} from '../exports/download';
@@ -80,7 +80,7 @@ function registerBook<Name extends BookName, SheetRow>(
   app.get(
     `/accounts/${name}/export`,
     {
-      config: {access: 'reporting'},
+      config: {access: 'reporting', isStreamed: true},
       schema: {
         summary: `Download the ${name} book as CSV or XLSX`,
         querystring: exportParametersSchema,
@@ -113,7 +113,7 @@ function registerTallyFiles(app: App, db: Db): void {
     app.get(
       `/accounts/tally/${file}`,
       {
-        config: {access: 'reporting'},
+        config: {access: 'reporting', isStreamed: true},
         schema: {
           summary: `Download the ${file} as Tally XML`,
           querystring: tallyParametersSchema,

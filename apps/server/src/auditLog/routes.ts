@@ -1,7 +1,7 @@
 import {auditEntrySchema, auditFilterSchema} from '@counterfoil/domain/audit';
 import {createPageSchema, pageQuerySchema} from '@counterfoil/domain/paging';
 import {timestampSchema} from '@counterfoil/domain/validation';
-import {z} from 'zod';
+import * as z from 'zod';
 import type {RoutePlugin} from '../context';
 import {CSV_TYPE, sendDownload} from '../exports/download';
 import {readPage} from '../http/readPage';
@@ -32,7 +32,7 @@ export const auditLogRoutes: RoutePlugin = async (app, {context: {db}}) => {
   app.get(
     '/audit/export',
     {
-      config: {access: 'reporting'},
+      config: {access: 'reporting', isStreamed: true},
       schema: {
         summary: 'Download the matching audit entries as CSV',
         querystring: auditFilterSchema,

@@ -12,7 +12,7 @@ import {
   dateSchema,
   idSchema,
 } from '@counterfoil/domain/validation';
-import {z} from 'zod';
+import * as z from 'zod';
 import type {RoutePlugin} from '../context';
 import {CSV_TYPE, sendDownload} from '../exports/download';
 import {idParamsSchema, type Actor} from '../http';
@@ -101,7 +101,7 @@ export const statementRoutes: RoutePlugin = async (app, {context: {db}}) => {
   app.get(
     '/customers/:id/statement/csv',
     {
-      config: {access: 'member'},
+      config: {access: 'member', isStreamed: true},
       schema: {
         summary: "Download a customer's statement as a CSV file",
         ...statementRequestSchemas,
@@ -168,7 +168,7 @@ export const ageingRoutes: RoutePlugin = async (
   app.get(
     '/customers/ageing/csv',
     {
-      config: {access: 'reporting'},
+      config: {access: 'reporting', isStreamed: true},
       schema: {summary: "Download customers' balances by age as a CSV file"},
     },
     async ({actor}, reply) => {

@@ -116,6 +116,10 @@ export function sendStream(
   contentType: string,
   content: Readable | TextChunks,
 ): FastifyReply {
+  const {config, url} = reply.routeOptions;
+  if (!config.isStreamed) {
+    throw new Error(`route ${url} must set config.isStreamed`);
+  }
   // A client that stops reading would otherwise hold a database connection for ever.
   reply.raw.setTimeout(IDLE_TIMEOUT_MS, () => reply.raw.destroy());
   return reply

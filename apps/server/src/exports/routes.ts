@@ -1,5 +1,5 @@
 import {importKindSchema} from '@counterfoil/domain/importing';
-import {z} from 'zod';
+import * as z from 'zod';
 import type {RoutePlugin} from '../context';
 import {createStoreArchive} from './archive';
 import {CSV_TYPE, sendDownload, ZIP_TYPE} from './download';
@@ -9,7 +9,7 @@ export const exportRoutes: RoutePlugin = async (app, {context: {db}}) => {
   app.get(
     '/exports/list',
     {
-      config: {access: 'owner'},
+      config: {access: 'owner', isStreamed: true},
       schema: {
         summary:
           'Download items, customers or suppliers as a CSV file that can be imported again',
@@ -28,7 +28,7 @@ export const exportRoutes: RoutePlugin = async (app, {context: {db}}) => {
   app.get(
     '/exports/archive',
     {
-      config: {access: 'owner'},
+      config: {access: 'owner', isStreamed: true},
       schema: {
         summary:
           "Download all of the store's data as CSV files in a ZIP archive",

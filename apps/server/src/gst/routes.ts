@@ -10,7 +10,7 @@ import {
   voidGapSchema,
 } from '@counterfoil/domain/gstReturns';
 import {createPageSchema, pageQuerySchema} from '@counterfoil/domain/paging';
-import {z} from 'zod';
+import * as z from 'zod';
 import type {RoutePlugin} from '../context';
 import {writeToStore} from '../database';
 import {NO_CONTENT} from '../http';
@@ -83,7 +83,7 @@ export const gstRoutes: RoutePlugin = async (app, {context}) => {
   app.get(
     '/gst/export',
     {
-      config: {access: 'reporting'},
+      config: {access: 'reporting', isStreamed: true},
       schema: {
         summary:
           "Download GSTR-1 as the portal's JSON or the offline tool's CSV files; several files come in a ZIP archive",

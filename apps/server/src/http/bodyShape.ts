@@ -24,13 +24,10 @@ function countArrayElements(value: unknown, depth: number): number {
   return elementCount;
 }
 
-/** Refuses a JSON body that fits the byte limit but would be slow to validate. */
-export async function checkBodyShape({
-  body,
-  mediaType,
-}: FastifyRequest): Promise<void> {
+/** Refuses a JSON body that fits the byte limit but would be slow to validate. An upload is a Buffer, whatever its content type. */
+export async function checkBodyShape({body}: FastifyRequest): Promise<void> {
   if (
-    mediaType === 'application/json' &&
+    !Buffer.isBuffer(body) &&
     countArrayElements(body, 1) > MAX_BODY_ARRAY_ELEMENTS
   ) {
     throw new HttpError(

@@ -7,7 +7,7 @@ import {
   type ReportRow,
 } from '@counterfoil/domain/reports';
 import {dateSchema} from '@counterfoil/domain/validation';
-import {z} from 'zod';
+import * as z from 'zod';
 import type {RoutePlugin} from '../context';
 import {
   EXPORT_FETCH_SIZE,
@@ -72,7 +72,7 @@ export const reportRoutes: RoutePlugin = async (app, {context}) => {
     app.get(
       `/reports/${name}`,
       {
-        config: {access: 'reporting'},
+        config: {access: 'reporting', isStreamed: true},
         schema: {
           summary: `Read the ${name} report`,
           querystring: reportParametersSchema,
