@@ -38,6 +38,12 @@ const NATIVE_SERVICE = {
   message:
     'Only apps/mobile/src/platform may import this library; use PlatformServices.',
 };
+const NAMED_ZOD_IMPORT = {
+  selector:
+    'ImportDeclaration[source.value="zod"] > ImportSpecifier[imported.name="z"]',
+  message:
+    'Use `import * as z`; with `{z}`, esbuild bundles every locale of Zod.',
+};
 
 function restrictImports(directory, patterns) {
   return {
@@ -60,6 +66,7 @@ export default defineConfig(
     rules: {
       curly: 'error',
       eqeqeq: ['error', 'always', {null: 'ignore'}],
+      'no-restricted-syntax': ['error', NAMED_ZOD_IMPORT],
       '@typescript-eslint/consistent-type-imports': 'error',
       '@typescript-eslint/no-unused-vars': [
         'error',

@@ -1,6 +1,6 @@
 import type {PartyAccount} from '@counterfoil/domain/accounting';
 import {sql, type RawBuilder} from 'kysely';
-import {matchAny} from '../database';
+import {matchAny, splitIntoBatches} from '../database';
 import {requireFound} from '../http';
 import type {StoreQuery} from './bookQuery';
 
@@ -64,8 +64,7 @@ export async function* generatePartyBatches(
     db,
   );
   const ids = rows[0]?.ids ?? [];
-  for (let start = 0; start < ids.length; start += PARTIES_PER_BATCH) {
-    const batchIds = ids.slice(start, start + PARTIES_PER_BATCH);
+  for (const batchIds of splitIntoBatches(ids, PARTIES_PER_BATCH)) {
     yield await listParties(query, account, sql`id = ${matchAny(batchIds)}`);
   }
 }

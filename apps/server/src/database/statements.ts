@@ -1,4 +1,5 @@
 import {CompiledQuery} from 'kysely';
+import {splitIntoBatches} from './rows';
 import type {Db} from './tables';
 
 /** PostgreSQL types by camelCase field name. */
@@ -101,32 +102,24 @@ export function formatBulkInsert(
     SELECT $1::uuid, * FROM jsonb_to_recordset(${rowsParameter}) AS source (${definitions.join(', ')})`;
 }
 
-/** Reads the result of encodeJsonArray. pg sends a Buffer in binary format, which for text is UTF-8. */
-const ENCODED_ROWS = '$2::text::jsonb';
-
-/** Encodes each row alone, because V8 would keep one string of thousands of rows in its old generation. */
-function encodeJsonArray(rows: readonly object[]): Buffer {
-  const elements = rows.map((row, index) =>
-    Buffer.from((index === 0 ? '' : ',') + JSON.stringify(row)),
-  );
-  return Buffer.concat([Buffer.from('['), ...elements, Buffer.from(']')]);
-}
+/** The text of a short statement is collected before V8 moves it to the old generation. */
+const ROWS_PER_STATEMENT = 100;
 
 function prepareBulkWrite(text: string): BulkInsert {
   const execute = prepareStatement(text);
   return async ({db, storeId}, rows) => {
-    if (rows.length > 0) {
-      await execute(db, [storeId, encodeJsonArray(rows)]);
+    for (const batch of splitIntoBatches(rows, ROWS_PER_STATEMENT)) {
+      await execute(db, [storeId, JSON.stringify(batch)]);
     }
   };
 }
 
-/** Declares one statement that inserts any number of a store's rows. It ignores fields outside columnTypes. */
+/** Declares a statement that inserts any number of a store's rows. It ignores fields outside columnTypes. */
 export function prepareBulkInsert(
   table: string,
   columnTypes: ColumnTypes,
 ): BulkInsert {
-  return prepareBulkWrite(formatBulkInsert(table, columnTypes, ENCODED_ROWS));
+  return prepareBulkWrite(formatBulkInsert(table, columnTypes));
 }
 
 /** Like prepareBulkInsert, but overwrites the columns in columnTypes when the id exists. */
@@ -138,6 +131,6 @@ export function prepareBulkUpsert(
     .filter(field => field !== 'id')
     .map(toColumnName)
     .map(column => `${column} = excluded.${column}`);
-  return prepareBulkWrite(`${formatBulkInsert(table, columnTypes, ENCODED_ROWS)}
+  return prepareBulkWrite(`${formatBulkInsert(table, columnTypes)}
     ON CONFLICT (store_id, id) DO UPDATE SET ${assignments.join(', ')}`);
 }

@@ -1,14 +1,22 @@
+import {sql, type RawBuilder} from 'kysely';
 import type {ServerContext} from '../context';
 import type {Actor} from '../http/access';
 import {prepareStatement} from './statements';
 import type {Db, StoreRow} from './tables';
 
 /** A to_char format for a UTC time that keeps its microseconds. */
-export const CHANGED_AT_FORMAT = 'YYYY-MM-DD"T"HH24:MI:SS.US"Z"';
+const CHANGED_AT_FORMAT = 'YYYY-MM-DD"T"HH24:MI:SS.US"Z"';
 
 /** Returns a timestamptz expression as text in CHANGED_AT_FORMAT. */
 export function formatChangedAt(expression: string): string {
   return `to_char(${expression} AT TIME ZONE 'UTC', '${CHANGED_AT_FORMAT}')`;
+}
+
+/** Like formatChangedAt, for an expression with parameters. */
+export function formatClockValue(
+  expression: RawBuilder<unknown>,
+): RawBuilder<string> {
+  return sql`to_char(${expression} AT TIME ZONE 'UTC', ${CHANGED_AT_FORMAT})`;
 }
 
 /** The value that the next write gives to store_clock.changed_at. */

@@ -1,9 +1,9 @@
 import {createHash} from 'node:crypto';
 import type {Gstr1, OutdatedDownload} from '@counterfoil/domain/gstReturns';
 import {sql} from 'kysely';
-import type {StoreTransaction} from '../database';
+import {formatClockValue, type StoreTransaction} from '../database';
 import type {ReturnScope} from './parties';
-import {formatClockValue, matchPeriod} from './periodScope';
+import {matchPeriod} from './periodScope';
 import {getCorrectedGstins, matchRegistration} from './sources';
 import type {DownloadRow} from './tables';
 import {MAX_FINDING_ROWS} from './totals';

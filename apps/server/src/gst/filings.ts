@@ -7,11 +7,10 @@ import {
 } from '@counterfoil/domain/gstReturns';
 import {sql} from 'kysely';
 import {recordAudit} from '../audit/recordAudit';
-import type {StoreTransaction} from '../database';
+import {formatClockValue, type StoreTransaction} from '../database';
 import {HttpError} from '../http';
 import {saveStore} from '../stores/repository';
 import {
-  formatClockValue,
   loadPeriodScope,
   matchPeriod,
   selectCustomerTaxIds,

@@ -14,7 +14,7 @@ import {
   isValidGstin,
 } from '@counterfoil/domain/india';
 import {sql, type RawBuilder} from 'kysely';
-import {CHANGED_AT_FORMAT, type Db, type StoreRow} from '../database';
+import {formatClockValue, type Db, type StoreRow} from '../database';
 import {HttpError} from '../http';
 import {getStoreRow} from '../stores/repository';
 import type {FilingRow} from './tables';
@@ -30,13 +30,6 @@ export interface PeriodScope extends DateRange {
   filing: FilingRow | undefined;
   /** No document of the return is dated before this. */
   earliestDate: IsoDate;
-}
-
-/** Formats a store_clock value as text, because a Date drops its microseconds. */
-export function formatClockValue(
-  expression: RawBuilder<unknown>,
-): RawBuilder<string> {
-  return sql`to_char(${expression} AT TIME ZONE 'UTC', ${CHANGED_AT_FORMAT})`;
 }
 
 /** The filings whose dates and store_clock value include the row `document`. */

@@ -52,10 +52,11 @@ function selectRankedItems(
 ): RankingQuery {
   const order = sql`net_qty ${sql.raw(direction)}, tie_breaker DESC, item_id`;
   // The subquery around storeId keeps one key lookup per item; see STORE_ID.
+  // In the order of item_id, consecutive lookups share index pages.
   const rows = sql<ItemSalesRow>`
     WITH period AS MATERIALIZED (${selectPeriods(query)})
     SELECT item_id, trim_scale(net_qty) AS net_qty, details.*, figures.*
-    FROM (${ranking} ORDER BY ${order} LIMIT ${query.limit}) AS ranked,
+    FROM (SELECT * FROM (${ranking} ORDER BY ${order} LIMIT ${query.limit}) AS ranked ORDER BY item_id) AS ranked,
     LATERAL (
       SELECT name, code, unit,
         CASE WHEN stock_tracking IS DISTINCT FROM 'none' THEN trim_scale(stock_qty) END AS stock_qty
@@ -74,14 +75,20 @@ function selectRankedItems(
     .selectAll();
 }
 
+/** Selects item_id, net_qty and net_total of each item with an entry. */
+function selectNetSales(query: ReportQuery): RawBuilder<unknown> {
+  // Sorted rows are summed one item at a time. A hash table with the sums of 50,000 items would spill to disk.
+  return sql`
+    SELECT item_id, sum(qty) AS net_qty, sum(line_total) AS net_total
+    FROM (${selectEntries(query)} ORDER BY item_id) AS entry
+    GROUP BY item_id`;
+}
+
 /** Ranks the items that sold more than was returned. Among equal quantities, the largest total comes first. */
 export function selectTopItems(query: ReportQuery): RankingQuery {
-  // Sorted rows are summed one item at a time. A hash table with the sums of 50,000 items would spill to disk.
   const ranking = sql`
-    SELECT item_id, sum(qty) AS net_qty, sum(line_total) AS tie_breaker
-    FROM (${selectEntries(query)} ORDER BY item_id) AS entry
-    GROUP BY item_id
-    HAVING sum(qty) > 0`;
+    SELECT item_id, net_qty, net_total AS tie_breaker
+    FROM (${selectNetSales(query)}) AS sales WHERE net_qty > 0`;
   return selectRankedItems(query, ranking, 'DESC');
 }
 
@@ -91,14 +98,11 @@ export function listTopItems(query: ReportQuery): Promise<ItemSalesRow[]> {
 
 /** Ranks all active items. Among equal quantities, the largest stock comes first. */
 export function selectSlowItems(query: ReportQuery): RankingQuery {
+  // A full join is never a nested loop, which for a store without statistics would sum all entries once per item.
   const ranking = sql`
-    SELECT item_id, sum(qty) AS net_qty, max(stock_qty) AS tie_breaker
-    FROM (
-      SELECT id AS item_id, 0::numeric AS qty, stock_qty FROM item WHERE store_id = ${query.storeId} AND active
-      UNION ALL
-      SELECT item_id, qty, NULL FROM (${selectEntries(query)}) AS entry
-    ) AS candidate
-    GROUP BY item_id
-    HAVING max(stock_qty) IS NOT NULL`;
+    SELECT id AS item_id, coalesce(net_qty, 0) AS net_qty, stock_qty AS tie_breaker
+    FROM (SELECT id, stock_qty, active FROM item WHERE store_id = ${query.storeId}) AS item
+      FULL JOIN (${selectNetSales(query)}) AS sales ON sales.item_id = item.id
+    WHERE coalesce(active, false)`;
   return selectRankedItems(query, ranking, 'ASC');
 }

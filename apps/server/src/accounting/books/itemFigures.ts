@@ -6,7 +6,7 @@ import {
 } from '@counterfoil/domain/accounting';
 import {idSchema} from '@counterfoil/domain/validation';
 import {sql, type RawBuilder} from 'kysely';
-import {z} from 'zod';
+import * as z from 'zod';
 import {EXPORT_FETCH_SIZE} from '../../exports/download';
 import {readPage} from '../../http/readPage';
 import type {BookQuery} from '../bookQuery';
@@ -53,6 +53,7 @@ function selectItemRows(
   name: ItemBookName,
   {store, from, to, search}: BookQuery,
 ): RawBuilder<ItemRow> {
+  // In the order of id, consecutive lookups share index pages. OFFSET 0 keeps the caller's sort after them.
   return sql`(
     SELECT * FROM (
       SELECT id, name, code, unit, closing.stock_qty, closing.stock_value,
@@ -63,10 +64,14 @@ function selectItemRows(
         ${selectChange('sold_qty')} AS sold_qty,
         ${selectChange('sales_amount')} AS sales_amount,
         ${selectChange('cost_of_sales')} AS cost_of_sales
-      FROM item
+      FROM (
+        SELECT store_id, id, name, code, unit FROM item
+        WHERE store_id = ${store.id} AND (strpos(lower(name), lower(${search})) > 0 OR code = ${search})
+        ORDER BY id
+      ) AS item
         CROSS JOIN LATERAL (${selectLastPosition(sql`date <= ${to}`)}) AS closing
         LEFT JOIN LATERAL (${selectLastPosition(sql`date < ${from}`)}) AS earlier ON true
-      WHERE item.store_id = ${store.id} AND (strpos(lower(name), lower(${search})) > 0 OR code = ${search})
+      OFFSET 0
     ) AS figures, LATERAL (
       SELECT opening_value + purchase_value + adjustment_value - stock_value AS sold_value,
         sales_amount - cost_of_sales AS gross_profit

@@ -2,8 +2,8 @@ import type {PullQuery} from '@counterfoil/domain/schemas';
 import {idSchema} from '@counterfoil/domain/validation';
 import {sql} from 'kysely';
 import {MAX as MAX_UUID} from 'uuid';
-import {z} from 'zod';
-import {CHANGED_AT_FORMAT, getFieldNames, type Db} from '../../database';
+import * as z from 'zod';
+import {formatClockValue, getFieldNames, type Db} from '../../database';
 
 const EARLIEST_SINCE = '1970-01-01T00:00:00Z';
 
@@ -40,13 +40,13 @@ async function skipOldDocuments(
   const {changedAt} = await db
     .selectFrom('storeClock')
     .select(
-      sql<string>`to_char(GREATEST(${start.changedAt}::timestamptz, (
+      formatClockValue(sql`GREATEST(${start.changedAt}::timestamptz, (
         WITH recent AS MATERIALIZED (
           SELECT changed_at FROM ${sql.table(table)}
           WHERE store_id = store_clock.store_id AND business_date >= ${billsFrom}::date - 1
         )
         SELECT coalesce(min(changed_at) - interval '1 microsecond', store_clock.changed_at) FROM recent
-      )) AT TIME ZONE 'UTC', ${CHANGED_AT_FORMAT})`.as('changedAt'),
+      ))`).as('changedAt'),
     )
     .where('storeId', '=', storeId)
     .executeTakeFirstOrThrow();
