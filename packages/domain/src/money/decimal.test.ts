@@ -55,3 +55,31 @@ it('agrees with big.js on any two decimals', () => {
     numRuns: 500,
   });
 });
+
+it.each([
+  '',
+  ' ',
+  ' 1',
+  '1\n',
+  '+1',
+  '0x10',
+  '0b1',
+  'Infinity',
+  'NaN',
+  '1,5',
+  '-',
+  null,
+  undefined,
+])('throws on the invalid decimal %j, like big.js', text => {
+  const operations = [
+    () => compareDecimals(text, '2'),
+    () => compareDecimals('2', text),
+    () => compareDecimals(text, text),
+    () => addDecimals(text, '2'),
+    () => addDecimals('2', text),
+    ...[toDecimal, isNegative, isZero, isPositive].map(
+      operation => () => operation(text),
+    ),
+  ];
+  operations.forEach(operation => expect(operation).toThrow('Invalid number'));
+});

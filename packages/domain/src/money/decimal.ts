@@ -12,6 +12,10 @@ MoneyBig.RM = Big.roundHalfUp;
 const ZERO = new Big(0);
 /** The form that toDecimal returns. */
 const CANONICAL_DECIMAL = /^(?!-0$)-?(0|[1-9]\d*)(\.\d*[1-9])?$/;
+/** Number also accepts text that is not a decimal, such as "", " 1", "0x10" and "Infinity". */
+const PLAIN_DECIMAL = /^-?\d+(?:\.\d+)?$/;
+/** Most balances are 0.00, which compareDecimals would have to parse. */
+const ZERO_DECIMAL = /^0(?:\.0+)?$/;
 /** The sum of two such integers is exact as a number. */
 const SMALL_INTEGER = /^-?\d{1,15}$/;
 
@@ -108,15 +112,15 @@ export function compareDecimals(
   left: DecimalSource,
   right: DecimalSource,
 ): -1 | 0 | 1 {
+  if (!matchesText(left, PLAIN_DECIMAL) || !matchesText(right, PLAIN_DECIMAL)) {
+    return new Big(left).cmp(right);
+  }
   if (left === right) {
     return 0;
   }
   // Rounding to a float never reverses an order, so only decimals with the same float need their digits compared.
-  const difference =
-    typeof left === 'string' && typeof right === 'string'
-      ? Number(left) - Number(right)
-      : 0;
-  return (Math.sign(difference) as -1 | 0 | 1) || new Big(left).cmp(right);
+  const sign = Math.sign(Number(left) - Number(right)) as -1 | 0 | 1;
+  return sign || new Big(left).cmp(right);
 }
 
 export function isEqualDecimal(
@@ -127,7 +131,9 @@ export function isEqualDecimal(
 }
 
 function getSign(value: DecimalSource): number {
-  return compareDecimals(value, typeof value === 'string' ? '0' : ZERO);
+  return matchesText(value, ZERO_DECIMAL)
+    ? 0
+    : compareDecimals(value, typeof value === 'string' ? '0' : ZERO);
 }
 
 export function isPositive(value: DecimalSource): boolean {

@@ -17,6 +17,8 @@ interface SearchDocument<Row> {
   row: Row;
   /** The name's tokens and then the keywords' tokens, each after a space. It is also the sort key. */
   text: string;
+  /** Lets a scan skip most documents without reading text. */
+  initialsMask: number;
   isRemoved: boolean;
 }
 
@@ -50,6 +52,14 @@ function findPrefixRange<Row>(
     findLowerBound(documents, 'text', prefix),
     findLowerBound(documents, 'text', `${prefix}\uffff`),
   ];
+}
+
+/** Sets one of 32 bits for the first character of each token. Different characters can share a bit. */
+function createInitialsMask(tokens: readonly string[]): number {
+  return tokens.reduce(
+    (mask, token) => mask | (1 << (token.charCodeAt(0) % 32)),
+    0,
+  );
 }
 
 /** Lets the letters of term span words, so that " cocacola" matches " coca cola". A token has no character that needs escaping. */
@@ -94,17 +104,21 @@ export class SearchIndex<Row extends NamedRow> {
   constructor(private readonly config: SearchIndexConfig<Row>) {}
 
   setRow(row: Row): void {
+    const nameTokens = tokenizeText(row.name);
+    const keywordTokens = tokenizeText(this.config.getKeywords(row));
     // Two spaces end the name, so that "Tea" sorts before "Tea Cup" whatever its keywords.
-    const nameText = tokenizeText(row.name).join(' ');
-    const keywordText = tokenizeText(this.config.getKeywords(row)).join(' ');
-    const text = ['', nameText, '', keywordText].join(' ');
+    const text = ['', nameTokens.join(' '), '', keywordTokens.join(' ')].join(
+      ' ',
+    );
     const existing = this.documentsById.get(row.id);
     if (existing?.text === text) {
       existing.row = row;
       return;
     }
     this.deleteRow(row.id);
-    const added = {row, text, isRemoved: false};
+    const initialsMask =
+      createInitialsMask(nameTokens) | createInitialsMask(keywordTokens);
+    const added = {row, text, initialsMask, isRemoved: false};
     this.documentsById.set(row.id, added);
     this.addedDocuments.push(added);
     this.hasChanges = true;
@@ -222,8 +236,13 @@ export class SearchIndex<Row extends NamedRow> {
     let matches = this.matchesByTerm.get(term);
     if (!matches) {
       const pattern = createSpanningPattern(term);
-      matches = this.getMatches(term.slice(0, -1)).filter(({text}) =>
-        pattern.test(text),
+      // A term without the leading space can match inside a token.
+      const termMask = term.startsWith(' ')
+        ? createInitialsMask([term.slice(1)])
+        : 0;
+      matches = this.getMatches(term.slice(0, -1)).filter(
+        ({initialsMask, text}) =>
+          (initialsMask & termMask) === termMask && pattern.test(text),
       );
       this.matchesByTerm.set(term, matches);
       this.cachedMatchCount += matches.length + term.length;
