@@ -50,6 +50,8 @@ export function createHttp({apiUrl, httpAdapter}: HttpServices): AxiosInstance {
     baseURL: apiUrl,
     allowAbsoluteUrls: false,
     timeout: REQUEST_TIMEOUT_MS,
+    // The server sets no XSRF cookie, and axios's lookup of one holds each request until after the next frame.
+    withXSRFToken: false,
     adapter: httpAdapter,
   });
   http.interceptors.response.use(undefined, convertAxiosError);

@@ -170,6 +170,22 @@ it('completes a sale while the server is slow', async () => {
   });
 });
 
+it('pulls between pushes when a bill is completed during each push', async () => {
+  const {dispatch, getState, items, server} = await createOnlineClient();
+  const releaseResponse = server.delayNextResponse(PUSH);
+  const requestCount = server.requests.length;
+  await dispatch(sellItem(items[0]));
+  await waitForMicrotasks();
+  await dispatch(sellItem(items[0]));
+
+  releaseResponse();
+  await waitForMicrotasks();
+
+  const routes = server.requests.slice(requestCount).map(({route}) => route);
+  expect(routes.slice(0, 3)).toEqual([PUSH, PULL, PUSH]);
+  expect(selectUnsyncedBillCount(getState())).toBe(0);
+});
+
 describe('after a failure', () => {
   it('waits 5 s, 30 s, then 5 min, and 60 s again after a success', async () => {
     const device = await createOnlineClient();

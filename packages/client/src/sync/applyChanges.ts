@@ -40,6 +40,26 @@ function findRedundantReplays(
 }
 
 /**
+ * Returns an equal row that shares its unchanged strings with heldRow. Indexes and React
+ * keep earlier versions of a row, and each would otherwise have its own copy of every string.
+ */
+function shareStrings<Row extends TableRow>(
+  row: Row,
+  heldRow: Row | undefined,
+): Row {
+  if (!heldRow) {
+    return row;
+  }
+  const sharedRow = {...row};
+  for (const field of Object.keys(row) as (keyof Row)[]) {
+    if (row[field] === heldRow[field]) {
+      sharedRow[field] = heldRow[field];
+    }
+  }
+  return sharedRow;
+}
+
+/**
  * Applies a complete pull. Its figures include every acknowledged entry, so
  * those leave the outbox in the same step. Unchanged fields keep their
  * references, and are therefore not written again.
@@ -52,7 +72,12 @@ export function applyChanges(
     table: Table<Row>,
     rows: Row[],
   ): Table<Row> =>
-    changes.isSnapshot ? createTable(rows) : updateTable(table, rows);
+    changes.isSnapshot
+      ? createTable(rows)
+      : updateTable(
+          table,
+          rows.map(row => shareStrings(row, getRow(table, row.id))),
+        );
   // The server deletes no counter or tax rate. One that a restore lost stays usable until an owner uploads it.
   const addMissingRows = <Row extends TableRow>(
     heldRows: Row[],

@@ -122,23 +122,30 @@ function saveBatchResult(
     });
 }
 
-/** Pushes until the server has answered every entry once. Resolves to the number that it accepted. */
+/**
+ * Pushes until the server has answered every entry once, and resolves to the number that it accepted.
+ * A bill completed meanwhile is left to the sync that it requested, so that billing cannot block the pull.
+ */
 export function pushPendingEntries({
   retriesDeferred,
 }: PushOptions): AppThunk<Promise<number>> {
   return async (dispatch, getState) => {
+    const {nextEntrySequence} = getState().replica.data;
+    const isLaterBill = ({kind, sequence}: OutboxEntry): boolean =>
+      kind === 'bill' && sequence >= nextEntrySequence;
     const processedSequences = new Set<number>();
     let batchSize = PUSH_BATCH_SIZE;
     let acceptedCount = 0;
-    const getNextBatch = (): OutboxEntry[] =>
-      selectPushBatch(
-        selectSendableEntries(getState()).filter(
-          entry =>
-            !processedSequences.has(entry.sequence) &&
-            (retriesDeferred || !entry.rejection),
-        ),
-        batchSize,
+    const getNextBatch = (): OutboxEntry[] => {
+      const entries = selectSendableEntries(getState()).filter(
+        entry =>
+          !processedSequences.has(entry.sequence) &&
+          (retriesDeferred || !entry.rejection),
       );
+      return entries.every(isLaterBill)
+        ? []
+        : selectPushBatch(entries, batchSize);
+    };
     for (let batch = getNextBatch(); batch.length > 0; batch = getNextBatch()) {
       const response = await dispatch(sendBatch(batch));
       if (response) {

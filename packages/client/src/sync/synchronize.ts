@@ -66,7 +66,7 @@ function pullChanges(): AppThunk<Promise<boolean>> {
   };
 }
 
-/** Pushes until the queue is answered, then pulls. Only one may run at a time. Resolves to the number of accepted rows. */
+/** Pushes the queued entries, then pulls. Only one may run at a time. Resolves to the number of accepted rows. */
 export function synchronize(options: PushOptions): AppThunk<Promise<number>> {
   return async dispatch => {
     await dispatch(registerSeries());

@@ -1,6 +1,7 @@
 import {REJECTION_CODES, type RejectionCode} from '@counterfoil/domain/schemas';
 import {useTranslation} from 'react-i18next';
 import {useAppSelector, useAppStore} from '../../store';
+import {joinDetails, useFormatters} from '../formatting';
 import {
   discardRejectedRow,
   retryRejectedRow,
@@ -24,6 +25,7 @@ const FINAL_CODES: RejectionCode[] = [
 /** Groups the rows on this device that the server rejected, by their code. */
 export function useRejectionGroups(): AttentionGroup<Command>[] {
   const {t} = useTranslation('attention');
+  const {formatMoney, formatDateTime} = useFormatters();
   const {dispatch, getState} = useAppStore();
   const isOwner = useAppSelector(selectIsOwner);
   const rejectedRows = useRejectedRows();
@@ -89,7 +91,14 @@ export function useRejectionGroups(): AttentionGroup<Command>[] {
       rows: rows.map(row => ({
         id: row.id,
         message: row.title,
-        captions: [],
+        captions: row.customerEntry
+          ? [
+              joinDetails([
+                formatMoney(row.customerEntry.amount),
+                formatDateTime(row.customerEntry.createdAt),
+              ]),
+            ]
+          : [],
         actions: [...listCommands(row)],
       })),
       actions: rows.length > 1 && !FINAL_CODES.includes(code) ? [retryAll] : [],

@@ -60,6 +60,12 @@ export function useBillList(selectedFilter: BillFilter): BillList {
   const query = billsApi.useListBillsInfiniteQuery(filter, {
     skip: !isOnline,
     refetchOnMountOrArgChange: true,
+    // With isFetching, the page would render before each live refresh sends its request.
+    selectFromResult: ({currentData, isError, isFetchingNextPage}) => ({
+      currentData,
+      isError,
+      isFetchingNextPage,
+    }),
   });
 
   const isDeviceOnly = !isOnline || query.isError;

@@ -5,21 +5,13 @@ import type {Table, TableRow} from '../../replica';
 import type {RootState} from '../../store';
 
 export const DEFAULT_RESULT_LIMIT = 50;
-/** The number of lists that can use one selector at once without evicting each other. */
+/** The number of lists that can use one search selector at once without evicting each other. */
 const CACHE_SIZE = 4;
-const MEMOIZE_OPTIONS = {
-  maxSize: CACHE_SIZE,
-  resultEqualityCheck: shallowEqual,
-};
 
-/**
- * Creates a selector that returns the previous array while its elements are the
- * same. The default cache would keep the result of every query ever typed.
- */
+/** Creates a selector that returns the previous array while its elements are the same. */
 export const createListSelector = createSelectorCreator({
   memoize: lruMemoize,
-  memoizeOptions: MEMOIZE_OPTIONS,
-  argsMemoize: lruMemoize,
+  memoizeOptions: {resultEqualityCheck: shallowEqual},
 });
 
 export type SearchSelector<Row> = (
@@ -28,6 +20,7 @@ export type SearchSelector<Row> = (
   options?: SearchOptions<Row>,
 ) => Row[];
 
+/** createSelector's default cache would keep the result of every query ever typed. */
 export function createSearchSelector<Row extends TableRow>(
   selectTable: (state: RootState) => Table<Row>,
   searchTable: (
@@ -43,7 +36,7 @@ export function createSearchSelector<Row extends TableRow>(
       limit: number,
       filter: SearchOptions<Row>['filter'],
     ) => searchTable(table, query, {limit, filter}),
-    MEMOIZE_OPTIONS,
+    {maxSize: CACHE_SIZE, resultEqualityCheck: shallowEqual},
   );
   return (state, query, {limit = DEFAULT_RESULT_LIMIT, filter} = {}) =>
     getResults(selectTable(state), query, limit, filter);

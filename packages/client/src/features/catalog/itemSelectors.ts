@@ -72,14 +72,12 @@ export function selectItemCount(state: RootState): number {
 }
 
 /** Also finds an inactive item. */
-export const selectItemByCode = createListSelector(
-  [
-    selectItemTable,
-    (_state: RootState, code: ScannedCode) => code.value,
-    (_state: RootState, code: ScannedCode) => code.symbology,
-  ],
-  (items, value, symbology) => findItemByCode(items, {value, symbology}),
-);
+export function selectItemByCode(
+  state: RootState,
+  code: ScannedCode,
+): ItemMatch | null {
+  return findItemByCode(selectItemTable(state), code);
+}
 
 /** Returns every item that has code, in any of its equivalent forms. */
 export function selectItemsWithCode(state: RootState, code: string): Item[] {

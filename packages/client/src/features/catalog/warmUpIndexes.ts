@@ -2,6 +2,7 @@ import type {Unsubscribe} from '../../platform';
 import {PARTITION_COUNT, type Replica} from '../../replica';
 import type {AppThunk} from '../../store';
 import {
+  getCategoryCounts,
   getCustomerSearchIndex,
   getItemsByCodeHash,
   getItemSearchIndex,
@@ -47,6 +48,7 @@ const STEPS: Step[] = [
   ...createSearchIndexSteps(({customers}, count) =>
     getCustomerSearchIndex(customers, count),
   ),
+  ...createIndexSteps(({items}, count) => getCategoryCounts(items, count)),
 ];
 
 /** Builds the indexes in short steps, so that neither start-up nor the first scan or keystroke waits for them. */

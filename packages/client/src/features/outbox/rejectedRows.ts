@@ -29,6 +29,8 @@ export interface RejectedRow {
   rowId: string;
   code: RejectionCode;
   title: string;
+  /** Tells apart the entries of one customer, whose titles are equal. */
+  customerEntry: {amount: string; createdAt: string} | null;
   reason: string;
   advice: string;
   canDiscard: boolean;
@@ -76,6 +78,7 @@ function describeEntry(
     rowId: row.id,
     code: rejection.code,
     title: t(`records.${kind}`, {name: selectEntryName(state, entry)}),
+    customerEntry: entry.kind === 'customerEntry' ? entry.row : null,
     reason: t(`rejections.${rejection.code}.reason`),
     advice: t(`rejections.${rejection.code}.advice`),
     canDiscard: canDiscardEntry(state.replica.data, entry),

@@ -1,6 +1,7 @@
 import type {CartError} from '@counterfoil/domain/cart';
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useDelayedFlag} from '../../../hooks';
 import {toApiError, useErrorMessage} from '../../../services';
 import {useAppSelector, useAppStore} from '../../../store';
 import {useShiftGuard, type ShiftEntryFormProps} from '../../shifts';
@@ -12,6 +13,9 @@ import {
 import {completeSale, type CompletedSale} from '../state/completeSale';
 import {useCartErrorMessage} from '../useCartErrorMessage';
 
+/** A bill is usually stored sooner, and a spinner's frames would only delay Bill done. */
+const SPINNER_DELAY_MS = 200;
+
 interface CheckoutHandlers {
   onCompleted(sale: CompletedSale): void;
   /** Lets the screen open the input that resolves the error. */
@@ -22,6 +26,7 @@ export interface Checkout {
   /** Never rejects, and is ignored while an earlier call is pending. */
   complete(): Promise<void>;
   isCompleting: boolean;
+  showsSpinner: boolean;
   notice: {tone: 'danger' | 'warning'; message: string} | null;
   /** Set while the sale waits for the opening cash. It completes once the shift is open. */
   shiftPrompt: ShiftEntryFormProps | null;
@@ -87,6 +92,7 @@ export function useCheckout({
   return {
     complete,
     isCompleting,
+    showsSpinner: useDelayedFlag(isCompleting, SPINNER_DELAY_MS),
     shiftPrompt,
     notice: message
       ? {tone: errorMessage ? 'danger' : 'warning', message}

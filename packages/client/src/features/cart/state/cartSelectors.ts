@@ -25,23 +25,33 @@ import {selectCart, type Cart} from './cartSlice';
 import {priceCart, summarizeLines, type PricedCart} from './priceCart';
 
 const groupLinesByItemId = weakMapMemoize((lines: CartLine[]) => {
-  const groups = new Map<string, CartLine[]>();
+  const groups = new Map<string, [CartLine, ...CartLine[]]>();
   for (const line of lines) {
-    groups.set(line.itemId, [...(groups.get(line.itemId) ?? []), line]);
+    const group = groups.get(line.itemId);
+    groups.set(line.itemId, group ? [...group, line] : [line]);
   }
   return groups;
 });
 
-/** Each line is a separate cache key, so a scan reprices only the scanned item. */
+/**
+ * Each line is a separate cache key, so a scan reprices only the scanned item. A line
+ * comes first, because the cache's nested maps would otherwise live as long as the item.
+ */
 const priceLineGroup = weakMapMemoize(
   (
+    firstLine: CartLine,
     item: Item,
     store: Store,
     ratePercent: Decimal,
     priceList: string | null,
     today: IsoDate,
-    ...lines: CartLine[]
-  ) => priceItemLines(lines, item, ratePercent, {store, priceList, today}),
+    ...otherLines: CartLine[]
+  ) =>
+    priceItemLines([firstLine, ...otherLines], item, ratePercent, {
+      store,
+      priceList,
+      today,
+    }),
 );
 
 export function selectCustomerOfCart(
@@ -56,17 +66,20 @@ export function selectLinesOfCart(state: RootState, cart: Cart): PricedLine[] {
   const store = selectStore(state);
   const priceList = selectCustomerOfCart(state, cart)?.priceList ?? null;
   const linesById = new Map<string, PricedLine>();
-  for (const [itemId, lines] of groupLinesByItemId(cart.lines)) {
+  for (const [itemId, [firstLine, ...otherLines]] of groupLinesByItemId(
+    cart.lines,
+  )) {
     const item = selectItemById(state, itemId);
     const taxRate = item && selectTaxRateById(state, item.taxRateId);
     if (store && taxRate) {
       priceLineGroup(
+        firstLine,
         item,
         store,
         taxRate.percent,
         priceList,
         cart.pricingDate,
-        ...lines,
+        ...otherLines,
       ).forEach(line => linesById.set(line.id, line));
     }
   }

@@ -11,14 +11,20 @@ import {
   type PricedLine,
   type SaleLine,
 } from '@counterfoil/domain/cart';
-import type {DocumentTotals} from '@counterfoil/domain/schemas';
+import {
+  MAX_LINES_PER_BILL,
+  type DocumentTotals,
+} from '@counterfoil/domain/schemas';
 import {weakMapMemoize} from '@reduxjs/toolkit';
 
 export interface PricedCart extends DocumentTotals {
   lines: PricedLine[];
 }
 
-const addLineToCachedSummary = weakMapMemoize(addLineToSummary);
+// Without maxSize, a completed bill's lines would keep their summaries for as long as the device holds the bill.
+const addLineToCachedSummary = weakMapMemoize(addLineToSummary, {
+  maxSize: MAX_LINES_PER_BILL,
+});
 
 /** The summary of each prefix of lines is cached, so appending a line does no arithmetic on the others. */
 export function summarizeLines(lines: readonly SaleLine[]): LineSummary {
