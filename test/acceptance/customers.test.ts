@@ -409,4 +409,11 @@ it('undoes a payment once when another device undid it first', async () => {
   await phone.setOnline(false);
   await expectLabels('Balance now: ₹500');
   expect(screen.queryByText(/Paid back/)).toBeNull();
+
+  await press('Back');
+  await press('Back');
+  await press('Settings');
+  await press(/Needs attention/);
+  await expectText(/This payment has already been undone/);
+  await expectText(/^₹200 · /);
 });

@@ -1,6 +1,6 @@
 import {useDateRangePresets} from '@counterfoil/client/features/dateRanges';
 import type {DateRange} from '@counterfoil/domain/dates';
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ChipGroup} from './Chips';
 import {DateInput} from './fields/DateField';
@@ -11,7 +11,7 @@ interface DateRangeControlProps {
   onChange: (range: DateRange) => void;
 }
 
-export function DateRangeControl({
+export const DateRangeControl = memo(function DateRangeControl({
   value,
   onChange,
 }: DateRangeControlProps): ReactElement {
@@ -40,4 +40,4 @@ export function DateRangeControl({
       )}
     </Column>
   );
-}
+});

@@ -2,7 +2,7 @@ import {
   Ionicons,
   type IoniconsIconName,
 } from '@react-native-vector-icons/ionicons/static';
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {
   getTint,
@@ -20,14 +20,14 @@ interface IconProps {
   color?: ColorName;
 }
 
-export function Icon({
+export const Icon = memo(function Icon({
   name,
   size = 20,
   color = 'text',
 }: IconProps): ReactElement {
   const {colors} = useTheme();
   return <Ionicons aria-hidden name={name} size={size} color={colors[color]} />;
-}
+});
 
 interface IconBoxProps {
   name: IconName;
@@ -35,7 +35,7 @@ interface IconBoxProps {
   size?: number;
 }
 
-export function IconBox({
+export const IconBox = memo(function IconBox({
   name,
   tone = 'accent',
   size = 40,
@@ -51,7 +51,7 @@ export function IconBox({
       <Icon name={name} size={size / 2} color={TONE_COLORS[tone]} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   box: {alignItems: 'center', justifyContent: 'center'},

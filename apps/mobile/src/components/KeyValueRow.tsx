@@ -17,22 +17,18 @@ export function KeyValueRow({
   isTotal,
 }: KeyValueRowProps): ReactElement {
   return (
-    <Row
-      wrap={isTotal}
-      style={styles.row}
-      accessible
-      aria-label={`${label}: ${value}`}>
+    <Row wrap style={styles.row} accessible aria-label={`${label}: ${value}`}>
       <AppText
         variant={isTotal ? 'heading' : 'body'}
         color={isTotal ? 'text' : 'secondaryText'}
-        style={isTotal ? styles.totalPart : styles.label}>
+        style={isTotal ? styles.totalLabel : styles.label}>
         {label}
       </AppText>
       <AppText
         variant={isTotal ? 'figure' : 'strong'}
         color={valueColor}
         align="right"
-        style={isTotal ? styles.totalPart : styles.value}>
+        style={styles.value}>
         {value}
       </AppText>
     </Row>
@@ -53,7 +49,8 @@ export function KeyValueCard({rows}: {rows: LabeledValue[]}): ReactElement {
 
 const styles = StyleSheet.create({
   row: {rowGap: 0},
-  totalPart: {flexGrow: 1},
-  label: {flex: 1},
-  value: {maxWidth: '65%'},
+  totalLabel: {flexGrow: 1},
+  // A longer value moves to the next line, because a narrower label breaks inside Tamil words.
+  label: {flex: 1, minWidth: '45%'},
+  value: {marginLeft: 'auto'},
 });

@@ -1,5 +1,5 @@
 import {spacing} from '@counterfoil/client/theme';
-import {useState, type ReactElement, type Ref} from 'react';
+import {memo, useState, type ReactElement, type Ref} from 'react';
 import {
   FlatList,
   ScrollView,
@@ -16,6 +16,10 @@ import {Skeleton} from './Skeleton';
 const BOTTOM_PADDING = 96;
 /** The rendered rows span this many screens. */
 const WINDOW_SIZE = 7;
+/** Off-screen rows are added in small batches, because a batch blocks input while it renders. */
+const ROWS_PER_BATCH = 4;
+/** With ROWS_PER_BATCH, this keeps FlatList's default of 200 rows per second. */
+const BATCH_INTERVAL_MS = 20;
 const TYPE_AHEAD_PROPS = {
   initialNumToRender: 5,
   keyExtractor: (_row: unknown, index: number) => String(index),
@@ -23,15 +27,15 @@ const TYPE_AHEAD_PROPS = {
 
 interface ListProps<Row> extends Pick<
   FlatListProps<Row>,
-  | 'renderItem'
   | 'keyExtractor'
-  | 'extraData'
+  | 'initialNumToRender'
   | 'onEndReached'
   | 'onRefresh'
   | 'refreshing'
 > {
   ref?: Ref<FlatList<Row>>;
   data: readonly Row[] | undefined;
+  renderItem: (info: {item: Row}) => ReactElement;
   empty: EmptyStateProps;
   /** Scrolls with the rows. It remounts when the list becomes empty, so put text inputs in Screen's toolbar. */
   header?: ReactElement | null;
@@ -44,13 +48,20 @@ interface ListProps<Row> extends Pick<
   onRetry?: () => void;
 }
 
-function RowSeparator(): ReactElement {
-  return <View style={styles.separator} />;
+function RowContent<Row>({
+  item,
+  renderItem,
+}: Pick<ListProps<Row>, 'renderItem'> & {item: Row}): ReactElement {
+  return renderItem({item});
 }
+
+/** FlatList calls renderItem for every mounted row whenever it adds a batch of rows. */
+const MemoizedRowContent = memo(RowContent) as typeof RowContent;
 
 /** A virtual list with loading, error and empty states, for a Screen with `scroll={false}`. */
 export function List<Row>({
   data,
+  renderItem,
   empty,
   header,
   footer,
@@ -92,13 +103,18 @@ export function List<Row>({
       {...listProps}
       {...(isTypeAhead && TYPE_AHEAD_PROPS)}
       data={data}
+      renderItem={({item}) => (
+        <MemoizedRowContent item={item} renderItem={renderItem} />
+      )}
+      maxToRenderPerBatch={ROWS_PER_BATCH}
+      updateCellsBatchingPeriod={BATCH_INTERVAL_MS}
       keyboardShouldPersistTaps="handled"
       onEndReachedThreshold={1}
       // Android's default detaches off-screen rows, which takes the focus from an input in one.
       removeClippedSubviews={false}
       keyboardDismissMode="on-drag"
       contentContainerStyle={styles.content}
-      ItemSeparatorComponent={RowSeparator}
+      ItemSeparatorComponent={ROW_SEPARATOR}
       ListHeaderComponent={headerElement}
       ListFooterComponent={
         <Column style={styles.footer}>
@@ -122,3 +138,5 @@ const styles = StyleSheet.create({
   footer: {paddingTop: spacing.sm},
   separator: {height: spacing.sm},
 });
+
+const ROW_SEPARATOR = <View style={styles.separator} />;

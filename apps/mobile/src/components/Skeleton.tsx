@@ -1,5 +1,5 @@
 import {radii} from '@counterfoil/client/theme';
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import Animated, {
@@ -17,7 +17,11 @@ const PULSE_ANIMATION: CSSAnimationProperties = {
   animationIterationCount: 'infinite',
 };
 
-export function Skeleton({rowCount = 5}: {rowCount?: number}): ReactElement {
+export const Skeleton = memo(function Skeleton({
+  rowCount = 5,
+}: {
+  rowCount?: number;
+}): ReactElement {
   const {t} = useTranslation('common');
   const styles = useStyles();
   const isMotionReduced = useReducedMotion();
@@ -42,7 +46,7 @@ export function Skeleton({rowCount = 5}: {rowCount?: number}): ReactElement {
       </Column>
     </Animated.View>
   );
-}
+});
 
 const useStyles = createThemedStyles(colors => ({
   block: {borderRadius: radii.control, backgroundColor: colors.raised},

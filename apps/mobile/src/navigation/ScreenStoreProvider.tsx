@@ -1,5 +1,12 @@
 import {useAppStore, type AppStore} from '@counterfoil/client/store';
-import {useMemo, type ReactElement, type ReactNode} from 'react';
+import {
+  createContext,
+  useContext,
+  useLayoutEffect,
+  useMemo,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import {Provider} from 'react-redux';
 
 /** Returns a view of store that, while isFocused returns false, calls its listeners only after the next frame. */
@@ -39,9 +46,38 @@ export function deferUnfocusedUpdates<
   };
 }
 
+const SetIsLeavingContext = createContext<(isLeaving: boolean) => void>(
+  () => {},
+);
+
+/** While isLeaving is true, store updates reach this screen as if the next screen already covered it. */
+export function useDeferredScreenUpdates(isLeaving: boolean): void {
+  const setIsLeaving = useContext(SetIsLeavingContext);
+  useLayoutEffect(() => {
+    setIsLeaving(isLeaving);
+    return () => setIsLeaving(false);
+  }, [isLeaving, setIsLeaving]);
+}
+
 interface ScreenStoreProviderProps {
   navigation: {isFocused(): boolean};
   children: ReactNode;
+}
+
+function createScreenStore(
+  store: AppStore,
+  navigation: ScreenStoreProviderProps['navigation'],
+): {screenStore: AppStore; setIsLeaving: (isLeaving: boolean) => void} {
+  let isLeaving = false;
+  return {
+    screenStore: deferUnfocusedUpdates(
+      store,
+      () => !isLeaving && navigation.isFocused(),
+    ),
+    setIsLeaving(value) {
+      isLeaving = value;
+    },
+  };
 }
 
 /**
@@ -53,9 +89,13 @@ export function ScreenStoreProvider({
   children,
 }: ScreenStoreProviderProps): ReactElement {
   const store = useAppStore();
-  const screenStore = useMemo(
-    () => deferUnfocusedUpdates(store, () => navigation.isFocused()),
+  const {screenStore, setIsLeaving} = useMemo(
+    () => createScreenStore(store, navigation),
     [store, navigation],
   );
-  return <Provider store={screenStore}>{children}</Provider>;
+  return (
+    <Provider store={screenStore}>
+      <SetIsLeavingContext value={setIsLeaving}>{children}</SetIsLeavingContext>
+    </Provider>
+  );
 }

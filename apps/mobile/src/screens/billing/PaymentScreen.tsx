@@ -22,7 +22,7 @@ import {
   SegmentedControl,
 } from '../../components';
 import type {ColorName} from '../../context/ThemeContext';
-import type {ScreenProps} from '../../navigation';
+import {useDeferredScreenUpdates, type ScreenProps} from '../../navigation';
 import {UpiQrCode} from '../delivery';
 import {ShiftEntrySheet} from '../shifts';
 import {CustomerButton} from './components/CustomerButton';
@@ -85,14 +85,16 @@ export function PaymentScreen({
   const [activeMode, setActiveMode] = useState<PaymentMode>('cash');
   const activeField =
     fields.find(field => field.mode === activeMode) ?? fields[0];
-  const {complete, isCompleting, notice, shiftPrompt} = useCheckout({
-    onCompleted: sale => navigation.replace('BillDone', sale),
-    onRefused(error) {
-      if (error.code === 'creditNeedsCustomer') {
-        chooseCustomer();
-      }
-    },
-  });
+  const {complete, isCompleting, showsSpinner, notice, shiftPrompt} =
+    useCheckout({
+      onCompleted: sale => navigation.replace('BillDone', sale),
+      onRefused(error) {
+        if (error.code === 'creditNeedsCustomer') {
+          chooseCustomer();
+        }
+      },
+    });
+  useDeferredScreenUpdates(isCompleting);
 
   // The keypad leaves no room for the QR code of a split, so that opens in a sheet.
   const [isQrSheetOpen, setIsQrSheetOpen] = useState(false);
@@ -102,7 +104,7 @@ export function PaymentScreen({
     <Button
       icon="checkmark"
       label={t('complete')}
-      isLoading={isCompleting}
+      isLoading={showsSpinner}
       onPress={() => {
         setIsQrSheetOpen(false);
         void complete();
@@ -126,7 +128,7 @@ export function PaymentScreen({
             <Button
               icon="qr-code-outline"
               label={t('payment.showQr')}
-              isLoading={isCompleting}
+              isLoading={showsSpinner}
               onPress={() => setIsQrSheetOpen(true)}
             />
           ) : (

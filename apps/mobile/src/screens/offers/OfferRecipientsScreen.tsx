@@ -51,7 +51,6 @@ export function OfferRecipientsScreen({
       }>
       <List
         data={recipients.rows}
-        extraData={selectedIds}
         keyExtractor={customer => customer.id}
         onEndReached={recipients.loadMore}
         empty={{icon: 'people-outline', ...recipients.emptyState}}

@@ -25,6 +25,9 @@ import {useShareFile} from '../delivery';
 import {ReportRowCard} from './components/ReportRowCard';
 import {ReportSummary} from './components/ReportSummary';
 
+/** The summary leaves room for few rows on the first screen. */
+const INITIAL_ROW_COUNT = 3;
+
 export function ReportScreen({
   route,
   navigation,
@@ -92,7 +95,7 @@ export function ReportScreen({
       }>
       <List
         data={report.rows}
-        extraData={report.columns}
+        initialNumToRender={INITIAL_ROW_COUNT}
         keyExtractor={report.getRowKey}
         renderItem={({item}) => renderRow(item)}
         isLoading={!report.rows && !report.error}

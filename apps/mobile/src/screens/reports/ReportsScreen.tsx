@@ -29,15 +29,12 @@ const REPORT_ICONS: Record<ReportName, {icon: IconName; tone: Tone}> = {
   'regular-customers': {icon: 'people-outline', tone: 'accent'},
 };
 
-export function ReportsScreen({
-  navigation,
-}: ScreenProps<'Reports'>): ReactElement {
-  const {t} = useTranslation('reports');
+function TodaySection(): ReactElement {
   const {dashboard, error, retry} = useDashboard(useIsFocused());
   const notice = useReportNotice();
 
   return (
-    <Screen title={t('title')} actions={<SyncBadge />}>
+    <>
       {dashboard && notice ? (
         <Banner tone="warning" message={notice} />
       ) : (
@@ -48,6 +45,17 @@ export function ReportsScreen({
       ) : (
         !error && <Skeleton rowCount={3} />
       )}
+    </>
+  );
+}
+
+export function ReportsScreen({
+  navigation,
+}: ScreenProps<'Reports'>): ReactElement {
+  const {t} = useTranslation('reports');
+  return (
+    <Screen title={t('title')} actions={<SyncBadge />}>
+      <TodaySection />
       <RowGroup>
         {REPORT_NAMES.map(name => (
           <ListRow

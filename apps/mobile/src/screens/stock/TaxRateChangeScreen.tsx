@@ -62,7 +62,6 @@ export function TaxRateChangeScreen({
       }>
       <List
         data={change.items}
-        extraData={excludedIds}
         keyExtractor={item => item.id}
         header={warning ? <Banner tone="warning" message={warning} /> : null}
         empty={{

@@ -3,12 +3,12 @@ import {
   useCartSummaryRows,
   usePlaceOfSupply,
 } from '@counterfoil/client/features/cart';
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Banner, Column, Select} from '../../../components';
 import {SummaryCard} from './SummaryCard';
 
-export function CartFooter(): ReactElement {
+export const CartFooter = memo(function CartFooter(): ReactElement {
   const {t} = useTranslation('billing');
   const placeOfSupply = usePlaceOfSupply();
   const addressHint = useAddressHint();
@@ -21,4 +21,4 @@ export function CartFooter(): ReactElement {
       )}
     </Column>
   );
-}
+});

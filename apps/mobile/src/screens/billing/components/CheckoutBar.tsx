@@ -10,7 +10,7 @@ import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Banner, Column, IconButton, Row, Select} from '../../../components';
-import {useAppNavigation} from '../../../navigation';
+import {useAppNavigation, useDeferredScreenUpdates} from '../../../navigation';
 import {ShiftEntrySheet} from '../../shifts';
 import {useCustomerChooser} from '../useCustomerChooser';
 import {CustomerButton} from './CustomerButton';
@@ -69,7 +69,7 @@ function CompletePill({checkout}: {checkout: Checkout}): ReactElement {
     <SalePill
       icon="checkmark"
       label={t('complete')}
-      isLoading={checkout.isCompleting}
+      isLoading={checkout.showsSpinner}
       onPress={checkout.complete}
     />
   );
@@ -112,6 +112,7 @@ export function CheckoutBar({
       }
     },
   });
+  useDeferredScreenUpdates(checkout.isCompleting);
   return (
     <>
       {isVisible && (

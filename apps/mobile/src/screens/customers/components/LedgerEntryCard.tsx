@@ -20,7 +20,7 @@ function RunningBalance({balance}: {balance: Decimal}): ReactElement {
   const {t} = useTranslation('credit');
   const {label, amount} = useDescribeCustomerBalance()(balance);
   return (
-    <AppText variant="caption" align="right" style={styles.balance}>
+    <AppText variant="caption" align="right" style={styles.amount}>
       {isNegative(balance) ? label : t('balance.label')} {amount}
     </AppText>
   );
@@ -50,7 +50,9 @@ export function LedgerEntryCard({
           <AppText variant="strong">{title}</AppText>
           <AppText
             variant="strong"
-            color={isNegative(amount) ? 'successText' : 'text'}>
+            align="right"
+            color={isNegative(amount) ? 'successText' : 'text'}
+            style={styles.amount}>
             {formatMoney(amount)}
           </AppText>
         </Row>
@@ -63,4 +65,4 @@ export function LedgerEntryCard({
   );
 }
 
-const styles = StyleSheet.create({balance: {flexGrow: 1}});
+const styles = StyleSheet.create({amount: {flexGrow: 1}});

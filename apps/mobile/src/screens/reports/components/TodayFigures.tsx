@@ -3,7 +3,7 @@ import {
   type DashboardFigure,
 } from '@counterfoil/client/features/dashboard';
 import type {Dashboard} from '@counterfoil/domain/dashboard';
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   AppText,
@@ -30,7 +30,7 @@ function getFigureProps({label, value, change}: DashboardFigure): {
   return {label, value, caption: change?.label};
 }
 
-export function TodayFigures({
+export const TodayFigures = memo(function TodayFigures({
   dashboard,
 }: {
   dashboard: Dashboard;
@@ -78,4 +78,4 @@ export function TodayFigures({
       </Row>
     </Column>
   );
-}
+});

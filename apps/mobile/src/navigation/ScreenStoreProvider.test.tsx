@@ -1,5 +1,11 @@
 import {configureStore} from '@reduxjs/toolkit';
-import {deferUnfocusedUpdates} from './ScreenStoreProvider';
+import {act, renderHook} from '@testing-library/react-native';
+import {Provider, useSelector} from 'react-redux';
+import {
+  deferUnfocusedUpdates,
+  ScreenStoreProvider,
+  useDeferredScreenUpdates,
+} from './ScreenStoreProvider';
 
 function subscribeToStore({isFocused}) {
   const store = deferUnfocusedUpdates(
@@ -43,4 +49,35 @@ it('does not notify a screen that has unmounted', () => {
   jest.runAllTimers();
 
   expect(listener).not.toHaveBeenCalled();
+});
+
+it('defers the updates of a focused screen only while it is leaving', () => {
+  const store = configureStore({reducer: (_state, {type}) => type});
+  store.dispatch({type: 'first'});
+  const navigation = {isFocused: () => true};
+  const {result, rerender} = renderHook(
+    (isLeaving: boolean) => {
+      useDeferredScreenUpdates(isLeaving);
+      return useSelector((state: string) => state.toUpperCase());
+    },
+    {
+      initialProps: true,
+      wrapper: ({children}) => (
+        <Provider store={store}>
+          <ScreenStoreProvider navigation={navigation}>
+            {children}
+          </ScreenStoreProvider>
+        </Provider>
+      ),
+    },
+  );
+
+  act(() => void store.dispatch({type: 'second'}));
+  expect(result.current).toBe('FIRST');
+  act(() => jest.runAllTimers());
+  expect(result.current).toBe('SECOND');
+
+  rerender(false);
+  act(() => void store.dispatch({type: 'third'}));
+  expect(result.current).toBe('THIRD');
 });
