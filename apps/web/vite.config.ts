@@ -6,23 +6,31 @@ import {VitePWA} from 'vite-plugin-pwa';
 import {darkColors} from '../../packages/client/src/theme/index.ts';
 
 /**
- * Automatic splitting gives the counter 60 files, and each request delays its start.
+ * Automatic splitting gives the counter 60 files and a list 15 more, and each request delays the page.
  * A group takes the matching modules and those of their imports that no earlier group has taken.
  */
 const CHUNK_GROUPS: Rolldown.CodeSplittingGroup[] = [
   {name: 'main', tags: ['$initial']},
   {
     name: 'controls',
-    test: /\b(Badge|Banner|Card|DetailList|ErrorState|Field|Form|SearchInput|SegmentedControl|Select|Switch|TwoLineCell)\.tsx$/,
+    test: /\b(Badge|Banner|Card|Deferred|DetailList|ErrorState|Field|Form|SearchInput|SegmentedControl|Select|TwoLineCell)\.tsx$/,
   },
   {
     name: 'forms',
     test: /\b(formFields|useSubmitForm|useSchemaResolver)\.tsx?$/,
   },
   {name: 'signIn', test: /\bSignInPage\.tsx$/, entriesAware: true},
-  {name: 'shell', test: /\b(AppRouter|useFormatters|recordSelectors)\.tsx?$/},
-  {name: 'dashboard', test: /\bDashboardPage\.tsx$/, entriesAware: true},
+  {
+    name: 'shell',
+    test: /\b(AppRouter|billNumber|useFormatters|recordSelectors)\.tsx?$/,
+  },
+  {name: 'dashboard', test: /\bDashboardPage\.tsx$/},
+  {name: 'virtualizer', test: /@tanstack\b/},
+  {name: 'tables', test: /\b(NewestBillsCard|urlState)\.tsx?$/},
   {name: 'counter', test: /\bCounter(Guard|Page)\.tsx$/},
+  {name: 'charts', test: /\b(DonutRing|HourlyChart|TimelineChart)\.tsx$/},
+  // The JSON files are translations, of which the sign-in page loads a part.
+  {name: 'shared', minShareCount: 2, test: id => !id.endsWith('.json')},
 ];
 
 export default defineConfig({

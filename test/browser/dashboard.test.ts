@@ -61,3 +61,25 @@ it('compares today with the same day last week up to the same time', async () =>
   expect(await readCard(page, 'Bills today')).toContain('2 Up 100%');
   expect(await readCard(page, 'Average bill')).toContain('₹250 Down 38%');
 });
+
+it('shows the newest bills and opens a report while the charts download', async () => {
+  const shop = await createTestStore(server);
+  const {bill} = await shop.addSale({
+    createdAt: '2025-03-31T09:00:00.000Z',
+    lines: [{item: await shop.addItem(), qty: '1'}],
+  });
+  const page = await openPage({user: shop.owner});
+  await page.route('**/charts-*.js', () => {});
+  const menu = page.getByRole('navigation', {name: 'Menu'});
+
+  await Promise.all([
+    page.waitForRequest('**/charts-*.js'),
+    menu.getByRole('link', {name: 'Dashboard'}).click(),
+  ]);
+  await getCard(page, 'Newest bills').getByText(bill.billNo).waitFor();
+
+  await menu.getByRole('link', {name: 'Reports'}).click();
+  await page.getByRole('link', {name: 'Stock position'}).click();
+  await page.getByRole('table', {name: 'Stock position'}).waitFor();
+  expect(await menu.locator('[aria-current=page]').innerText()).toBe('Reports');
+});

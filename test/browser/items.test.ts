@@ -64,6 +64,28 @@ it('renders only the visible rows of a catalog, and keeps its filter across a re
   );
 });
 
+it('fills the view after a long scroll, and tabs through rows beyond it', async () => {
+  const {owner, taxRate} = await createTestStore(server);
+  await owner.push({
+    items: Array.from({length: 90}, (_, index) =>
+      buildItem({name: `Notebook ${100 + index}`, taxRateId: taxRate.id}),
+    ),
+  });
+  const page = await openPage({user: owner, path: '/items?sort=name'});
+  const getLink = name => page.getByRole('link', {name});
+  const scroller = page.getByRole('group', {name: 'Items'});
+
+  await scroller.evaluate(element => element.scrollTo(0, element.scrollHeight));
+  await getLink('Notebook 189').focus();
+  expect(await getLink('Notebook 159').count()).toBe(0);
+
+  for (let number = 188; number >= 159; number -= 1) {
+    await getLink(`Notebook ${number}`).waitFor();
+    await page.keyboard.press('Shift+Tab');
+  }
+  expect(await page.locator(':focus').innerText()).toBe('Notebook 159');
+});
+
 it('lets a biller read an item, and nothing more', async () => {
   const shop = await createTestStore(server);
   const item = await shop.addItem({cost: '80'});

@@ -46,6 +46,7 @@ it("loads the counter in a few files, and the dashboard without the counter's ch
   await openPath(page, '/counter');
   const urls = await listScriptUrls(page);
   expect(urls.join()).toContain('/counter-');
+  expect(urls.join()).not.toMatch(/\/(dashboard|shared|tables)-/);
   expect(urls.length).toBeLessThanOrEqual(MAX_COUNTER_SCRIPT_COUNT);
 });
 

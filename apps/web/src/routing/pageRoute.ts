@@ -21,6 +21,8 @@ export interface SidebarEntry {
   section: SidebarSection;
   /** The position within the section, ascending. */
   order: number;
+  /** The path that the route redirects to. Linking to it saves a navigation. */
+  targetPath?: string;
   getLabel: (t: Translate) => string;
   icon: IconType;
   activeIcon: IconType;

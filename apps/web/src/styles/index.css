@@ -91,7 +91,7 @@
 
 @layer components {
   .control {
-    @apply min-h-control w-full min-w-0 rounded-control border border-secondary/40 bg-card px-3 text-foreground transition-colors;
+    @apply min-h-control w-full min-w-0 rounded-control border border-secondary/40 bg-card px-3 text-foreground transition-[border-color];
     @apply placeholder:text-secondary hover:border-secondary disabled:opacity-60 pointer-coarse:text-base;
     @apply focus-visible:-outline-offset-1 aria-invalid:border-danger aria-invalid:outline-danger;
   }

@@ -8,7 +8,7 @@ import type {Option} from './option';
 const LIST_CLASSES =
   'relative flex shrink-0 gap-1 overflow-x-auto shadow-[inset_0_-1px_var(--color-border)]';
 const TAB_CLASSES =
-  'flex min-h-control shrink-0 items-center gap-2 border-b-2 border-transparent px-3 font-bold whitespace-nowrap text-secondary transition-colors hover:text-foreground focus-visible:-outline-offset-2 aria-selected:border-accent aria-selected:text-accent-text aria-[current]:border-accent aria-[current]:text-accent-text';
+  'flex min-h-control shrink-0 items-center gap-2 border-b-2 border-transparent px-3 font-bold whitespace-nowrap text-secondary hover:text-foreground focus-visible:-outline-offset-2 aria-selected:border-accent aria-selected:text-accent-text aria-[current]:border-accent aria-[current]:text-accent-text';
 
 function centerActiveTab(list: HTMLElement | null): void {
   const tab = list?.querySelector<HTMLElement>(

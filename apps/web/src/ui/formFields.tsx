@@ -10,7 +10,6 @@ import {
 import {Field, type FieldLayoutProps} from './Field';
 import type {Option} from './option';
 import {Select} from './Select';
-import {Switch, type SwitchProps} from './Switch';
 
 export interface FormBinding<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;
@@ -126,21 +125,5 @@ export function SelectField<Values extends FieldValues, Output>({
         />
       )}
     </Field>
-  );
-}
-
-export function SwitchField<Values extends FieldValues, Output>({
-  control,
-  name,
-  ...switchProps
-}: FormBinding<Values, Output> &
-  Omit<SwitchProps, 'checked' | 'onChange'>): ReactElement {
-  const {field} = useController({control, name});
-  return (
-    <Switch
-      {...switchProps}
-      checked={Boolean(field.value)}
-      onChange={field.onChange}
-    />
   );
 }

@@ -7,6 +7,7 @@ export {Checkbox} from './Checkbox';
 export {Combobox} from './Combobox';
 export {ConfirmProvider, useConfirm} from './ConfirmProvider';
 export {DateRangeControl} from './DateRangeControl';
+export {Deferred} from './Deferred';
 export {DetailList, DetailRow, KeyValueList} from './DetailList';
 export {Dialog} from './Dialog';
 export {DiscardGuard} from './DiscardGuard';
@@ -21,7 +22,6 @@ export {
   DecimalField,
   IntegerField,
   SelectField,
-  SwitchField,
   TextField,
   type FormBinding,
 } from './formFields';
@@ -37,6 +37,7 @@ export {SegmentedControl} from './SegmentedControl';
 export {Select} from './Select';
 export {Skeleton, SkeletonRows} from './Skeleton';
 export {Switch} from './Switch';
+export {SwitchField} from './SwitchField';
 export type {Column} from './table/columns';
 export {DataTable} from './table/DataTable';
 export type {Sort} from './table/sorting';

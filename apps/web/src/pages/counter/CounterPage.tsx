@@ -13,7 +13,6 @@ import {findLineError} from '@counterfoil/domain/cart';
 import {useRef, useState, type MouseEvent, type ReactElement} from 'react';
 import {flushSync} from 'react-dom';
 import {useTranslation} from 'react-i18next';
-import {useDelayedFlag} from '../../hooks/useDelayedFlag';
 import {useShortcuts} from '../../hooks/useShortcuts';
 import {useStableCallback} from '../../hooks/useStableCallback';
 import {useKeyboardScanner} from '../../scanner';
@@ -32,8 +31,6 @@ import {OrderPanel} from './orders/OrderPanel';
 import {SHORTCUTS} from './shortcuts';
 
 const TWO_COLUMN_QUERY = '(width >= 64rem)';
-/** A bill is usually stored sooner, and a spinner's frames would only delay Bill done. */
-const SPINNER_DELAY_MS = 200;
 
 /** A clicked button leaves the focus in the search box, so that Enter does not press it again. */
 function preventButtonFocus(event: MouseEvent): void {
@@ -84,7 +81,6 @@ export function CounterPage(): ReactElement {
   });
   // The store empties the cart one render before onCompleted runs.
   const isBillStored = checkout.isCompleting && !isBillStarted;
-  const isSaving = useDelayedFlag(checkout.isCompleting, SPINNER_DELAY_MS);
   const completeBill = useStableCallback(checkout.complete);
   const cancelPayment = useStableCallback(
     () => !checkout.isCompleting && setIsPaying(false),
@@ -156,7 +152,7 @@ export function CounterPage(): ReactElement {
       {isPaying && !isBillStored && (
         <PaymentDialog
           notice={checkout.notice}
-          isSaving={isSaving}
+          isSaving={checkout.showsSpinner}
           onComplete={completeBill}
           onClose={cancelPayment}
         />

@@ -1,6 +1,6 @@
 import {useDashboardView} from '@counterfoil/client/features/dashboard';
 import type {Dashboard} from '@counterfoil/domain/dashboard';
-import {lazy, Suspense, type ReactElement} from 'react';
+import {lazy, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   IoBasketOutline,
@@ -10,15 +10,15 @@ import {
   IoTrendingUp,
   IoWalletOutline,
 } from 'react-icons/io5';
-import {Card, EmptyState, Skeleton} from '../../ui';
+import {Card, Deferred, EmptyState, Skeleton} from '../../ui';
 import {ReportChart} from '../reports/charts/ReportChart';
 import {ComparisonCard} from './ComparisonCard';
 import {CountersCard} from './CountersCard';
 import {DashboardCard} from './DashboardCard';
-import {NewestBillsCard} from './NewestBillsCard';
 import {StockAlertsCard} from './StockAlertsCard';
 
 const HourlyChart = lazy(() => import('./HourlyChart'));
+const NewestBillsCard = lazy(() => import('./NewestBillsCard'));
 
 function HourlyLegend(): ReactElement {
   const {t} = useTranslation('dashboard');
@@ -69,9 +69,9 @@ export function DashboardGrid({
           className="md:col-span-2">
           {hourlyPoints.length > 0 ? (
             <div className="h-68">
-              <Suspense fallback={<Skeleton className="h-full" />}>
+              <Deferred fallback={<Skeleton className="h-full" />}>
                 <HourlyChart points={hourlyPoints} />
-              </Suspense>
+              </Deferred>
             </div>
           ) : (
             <EmptyState icon={IoTimeOutline} title={t('noSalesToday')} />
@@ -98,7 +98,9 @@ export function DashboardGrid({
         <StockAlertsCard alerts={dashboard.stockAlerts} />
         <CountersCard dashboard={dashboard} />
       </div>
-      <NewestBillsCard />
+      <Deferred fallback={<Skeleton className="h-104 rounded-card!" />}>
+        <NewestBillsCard />
+      </Deferred>
     </>
   );
 }

@@ -8,7 +8,7 @@ import {DashboardCard} from './DashboardCard';
 
 const NEWEST_BILL_COUNT = 6;
 
-export function NewestBillsCard(): ReactElement {
+export default function NewestBillsCard(): ReactElement {
   const {t} = useTranslation('dashboard');
   const {rows} = useBillList({});
   return (

@@ -13,6 +13,7 @@ export const routes: PageRoute[] = [
     sidebar: {
       section: 'books',
       order: 1,
+      targetPath: '/reports/sales-by-day',
       getLabel: t => t('reports:title'),
       icon: IoBarChartOutline,
       activeIcon: IoBarChart,

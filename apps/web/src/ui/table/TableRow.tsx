@@ -72,7 +72,7 @@ function TableRowContent<Row>({
       aria-rowindex={index + 2}
       onClick={forwardClickToRowAction}
       className={clsx(
-        'h-12 -outline-offset-2 outline-accent-text has-[[data-row-action]:focus-visible]:outline-2',
+        'h-12.25 -outline-offset-2 outline-accent-text has-[[data-row-action]:focus-visible]:outline-2',
         (link || onClick) &&
           'cursor-pointer hover:bg-background/60 active:bg-background',
       )}>

@@ -1,4 +1,3 @@
-import {useVirtualizer} from '@tanstack/react-virtual';
 import {useMemo, useRef, type ReactElement, type ReactNode} from 'react';
 import {useElementWidth} from '../../hooks/useElementWidth';
 import {
@@ -10,9 +9,8 @@ import {
 import type {Sort} from './sorting';
 import {TableHead} from './TableHead';
 import {TableRow} from './TableRow';
+import {useRowWindow} from './useRowWindow';
 
-const ESTIMATED_ROW_HEIGHT_PX = 48;
-const OVERSCAN_ROW_COUNT = 5;
 const END_THRESHOLD_PX = 600;
 
 export interface VirtualTableProps<Row> {
@@ -48,14 +46,8 @@ export function VirtualTable<Row>({
     () => getVisibleColumns(columns, width),
     [columns, width],
   );
-  const virtualizer = useVirtualizer({
-    count: rows.length,
-    getScrollElement: () => scrollRef.current,
-    estimateSize: () => ESTIMATED_ROW_HEIGHT_PX,
-    overscan: OVERSCAN_ROW_COUNT,
-  });
-  const virtualRows = virtualizer.getVirtualItems();
-  const firstIndex = virtualRows[0]?.index ?? 0;
+  const {startIndex, endIndex, heightAbove, heightBelow, measureRow} =
+    useRowWindow(scrollRef, rows.length);
   const hasTotals = columns.some(column => column.total !== undefined);
   const ariaRowCount = rows.length + (hasTotals ? 2 : 1);
 
@@ -87,27 +79,19 @@ export function VirtualTable<Row>({
           onSortChange={onSortChange}
         />
         <tbody>
-          <tr aria-hidden style={{height: virtualRows[0]?.start ?? 0}} />
-          {rows
-            .slice(firstIndex, firstIndex + virtualRows.length)
-            .map((row, offset) => (
-              <TableRow
-                key={getRowKey(row)}
-                ref={virtualizer.measureElement}
-                row={row}
-                index={firstIndex + offset}
-                columns={visibleColumns}
-                link={getRowLink?.(row)}
-                onClick={onRowClick}
-              />
-            ))}
-          <tr
-            aria-hidden
-            style={{
-              height:
-                virtualizer.getTotalSize() - (virtualRows.at(-1)?.end ?? 0),
-            }}
-          />
+          <tr aria-hidden style={{height: heightAbove}} />
+          {rows.slice(startIndex, endIndex).map((row, offset) => (
+            <TableRow
+              key={getRowKey(row)}
+              ref={measureRow}
+              row={row}
+              index={startIndex + offset}
+              columns={visibleColumns}
+              link={getRowLink?.(row)}
+              onClick={onRowClick}
+            />
+          ))}
+          <tr aria-hidden style={{height: heightBelow}} />
         </tbody>
         {hasTotals && (
           <tfoot className="sticky bottom-0 z-10 bg-raised font-extrabold">

@@ -3,11 +3,11 @@ import {
   type CompletedSale,
 } from '@counterfoil/client/features/cart';
 import {useAutomaticPrint} from '@counterfoil/client/features/delivery';
-import {useDeferredValue, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {IoAdd, IoArrowUndoOutline, IoCheckmarkCircle} from 'react-icons/io5';
 import {useShortcuts} from '../../../hooks/useShortcuts';
-import {Badge, Button, ButtonLink, Card, IconBox} from '../../../ui';
+import {Badge, Button, ButtonLink, Card, Deferred, IconBox} from '../../../ui';
 import {BillActions, usePrintBill} from '../../delivery';
 import {SHORTCUTS} from '../shortcuts';
 import {Figure} from './Figure';
@@ -32,8 +32,6 @@ export function BillDonePanel({
   const view = useCompletedSale(sale);
   const print = (): unknown => view && printBill(view.bill);
   useAutomaticPrint(sale.billId, print);
-  // The total and the change show first; the buttons and the summary take longer to render.
-  const showsDetails = useDeferredValue(true, false);
   useShortcuts({
     Escape: onClose,
     [SHORTCUTS.print]: print,
@@ -66,22 +64,21 @@ export function BillDonePanel({
               <Figure {...view.payout} className="text-success" />
             )}
           </div>
-          {showsDetails && (
-            <>
-              <BillActions bill={view.bill} printShortcut={SHORTCUTS.print} />
-              {sale.exchange && (
-                <ButtonLink
-                  to={`/returns/${sale.exchange.creditNoteId}`}
-                  icon={IoArrowUndoOutline}
-                  className="w-full">
-                  {t('done.creditNote', {noteNo: sale.exchange.noteNo})}
-                </ButtonLink>
-              )}
-              <div className="max-lg:hidden">
-                <SummaryList rows={view.rows} />
-              </div>
-            </>
-          )}
+          {/* The total and the change show first; the buttons and the summary take longer to render. */}
+          <Deferred>
+            <BillActions bill={view.bill} printShortcut={SHORTCUTS.print} />
+            {sale.exchange && (
+              <ButtonLink
+                to={`/returns/${sale.exchange.creditNoteId}`}
+                icon={IoArrowUndoOutline}
+                className="w-full">
+                {t('done.creditNote', {noteNo: sale.exchange.noteNo})}
+              </ButtonLink>
+            )}
+            <div className="max-lg:hidden">
+              <SummaryList rows={view.rows} />
+            </div>
+          </Deferred>
         </Card>
       )}
       <Button

@@ -4,7 +4,8 @@ import {memo, useCallback, useEffect, useRef, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {LineRow} from './LineRow';
 
-const ESTIMATED_ROW_HEIGHT_PX = 52;
+/** The height of a row with one or two lines. A taller row costs a second render and layout. */
+const ESTIMATED_ROW_HEIGHT_PX = 53;
 
 interface LineListProps {
   lines: readonly PricedLine[];
@@ -34,6 +35,13 @@ export const LineList = memo(function LineList({
     () => virtualizer.scrollToIndex(selectedIndex),
     [virtualizer, selectedIndex, selectedLine],
   );
+  // The virtualizer keeps the height of every line id that it has seen, until measure clears them.
+  const isEmpty = lines.length === 0;
+  useEffect(() => {
+    if (isEmpty) {
+      virtualizer.measure();
+    }
+  }, [virtualizer, isEmpty]);
   const virtualItems = virtualizer.getVirtualItems();
 
   return (
@@ -56,14 +64,8 @@ export const LineList = memo(function LineList({
               aria-current={index === selectedIndex}
               aria-posinset={index + 1}
               aria-setsize={lines.length}
-              className="contain-content grid min-h-13 grid-cols-1 border-b border-secondary/15 inset-ring-accent/60 sm:aria-[current=true]:bg-background/60 sm:aria-[current=true]:shadow-[inset_3px_0_var(--color-accent)] sm:aria-[current=true]:inset-ring">
-              {line && (
-                <LineRow
-                  line={line}
-
-                  onEdit={onEditLine}
-                />
-              )}
+              className="contain-content grid min-h-13.25 grid-cols-1 border-b border-secondary/15 inset-ring-accent/60 sm:aria-[current=true]:bg-background/60 sm:aria-[current=true]:shadow-[inset_3px_0_var(--color-accent)] sm:aria-[current=true]:inset-ring">
+              {line && <LineRow line={line} onEdit={onEditLine} />}
             </li>
           );
         })}

@@ -3,7 +3,8 @@ import {
   CHART_COLORS,
   type Chart,
 } from '@counterfoil/client/features/reports';
-import {lazy, Suspense, type ReactElement} from 'react';
+import {lazy, type ReactElement} from 'react';
+import {Deferred} from '../../../ui';
 
 const DonutRing = lazy(() => import('./DonutRing'));
 
@@ -15,9 +16,9 @@ export function DonutChart({
   return (
     <div className="flex flex-wrap items-center justify-center gap-x-10 gap-y-3">
       <div aria-hidden className="relative size-40 shrink-0">
-        <Suspense>
+        <Deferred>
           <DonutRing points={points} />
-        </Suspense>
+        </Deferred>
         <p className="absolute inset-6 grid place-items-center text-center text-base font-black wrap-anywhere tabular-nums">
           {total}
         </p>

@@ -1,12 +1,16 @@
 import type {Chart} from '@counterfoil/client/features/reports';
-import {lazy, Suspense, type ReactElement} from 'react';
-import {Skeleton} from '../../../ui';
+import {lazy, memo, type ReactElement} from 'react';
+import {Deferred, Skeleton} from '../../../ui';
 import {BarList} from './BarList';
 import {DonutChart} from './DonutChart';
 
 const TimelineChart = lazy(() => import('./TimelineChart'));
 
-export function ReportChart({chart}: {chart: Chart}): ReactElement {
+export const ReportChart = memo(function ReportChart({
+  chart,
+}: {
+  chart: Chart;
+}): ReactElement {
   switch (chart.kind) {
     case 'bars':
       return <BarList chart={chart} />;
@@ -15,10 +19,10 @@ export function ReportChart({chart}: {chart: Chart}): ReactElement {
     case 'timeline':
       return (
         <div className="h-52">
-          <Suspense fallback={<Skeleton className="h-full" />}>
+          <Deferred fallback={<Skeleton className="h-full" />}>
             <TimelineChart chart={chart} />
-          </Suspense>
+          </Deferred>
         </div>
       );
   }
-}
+});
