@@ -2,11 +2,13 @@ import type {CsvCell} from '@counterfoil/domain/csv';
 import type {ImportKind} from '@counterfoil/domain/importing';
 import {findIndianState} from '@counterfoil/domain/india';
 import {
+  isZero,
   padDecimalPlaces,
   toDecimal,
   type Decimal,
 } from '@counterfoil/domain/money';
-import type {Buyer} from '@counterfoil/domain/schemas';
+import {ZERO_TAX_LABELS} from '@counterfoil/domain/receipt';
+import type {Buyer, ZeroTaxKind} from '@counterfoil/domain/schemas';
 import type {Db} from '../database';
 import {EXPORT_FETCH_SIZE, generateCsv, type TextChunks} from './download';
 
@@ -20,6 +22,15 @@ function formatYesNo(value: boolean): string {
 /** Always shows a decimal point, so that the importer can tell the file's separator. */
 function formatAmount(amount: Decimal | null | undefined): CsvCell {
   return amount && padDecimalPlaces(toDecimal(amount));
+}
+
+function formatTaxRate(
+  percent: Decimal,
+  zeroTaxKind: ZeroTaxKind | null | undefined,
+): string {
+  return isZero(percent)
+    ? ZERO_TAX_LABELS[zeroTaxKind ?? 'nilRated']
+    : `${toDecimal(percent)}%`;
 }
 
 function generateFile<Row extends {id: string}>(
@@ -61,7 +72,7 @@ function exportItems(db: Db, storeId: string): TextChunks {
     MRP: item => formatAmount(item.mrp),
     Cost: item => formatAmount(item.cost),
     'Price includes tax': item => formatYesNo(item.priceIncludesTax),
-    'Tax rate': item => `${toDecimal(item.percent)}%`,
+    'Tax rate': item => formatTaxRate(item.percent, item.zeroTaxKind),
     HSN: item => item.hsn,
     Unit: item => item.unit,
     Stock: item => toDecimal(item.stockQty),

@@ -17,6 +17,7 @@ import type {
   StockMove,
   TaxRate,
 } from '@counterfoil/domain/schemas';
+import {createClosingCount} from '@counterfoil/domain/stock';
 import {v7 as createId} from 'uuid';
 import {findChangedFields} from '../audit/compareValues';
 import {indexById, matchAny, type StoreTransaction} from '../database';
@@ -101,10 +102,13 @@ class ItemChanges {
     if (isEdited) {
       this.items.push(item);
     }
-    const addedStock = this.addOpeningStock(row, item, stored?.stockQty ?? '0');
+    const storedQty = stored?.stockQty ?? '0';
+    const newQty =
+      this.addClosingCount(item, storedQty) ??
+      this.addOpeningStock(row, item, storedQty);
     const {name, code, price, mrp, unit} = item;
-    const stockQty = addedStock ?? stored?.stockQty ?? '0';
-    return createSavedResult(row, isEdited || addedStock !== undefined, {
+    const stockQty = newQty ?? storedQty;
+    return createSavedResult(row, isEdited || newQty !== undefined, {
       name,
       code,
       price,
@@ -145,6 +149,31 @@ class ItemChanges {
     );
   }
 
+  private addMove(
+    item: ItemInput,
+    fields: Pick<StockMove, 'delta'> & Partial<StockMove>,
+  ): void {
+    this.moves.push({
+      id: createId(),
+      itemId: item.id,
+      reason: 'adjust',
+      at: this.scope.now,
+      ...fields,
+    });
+  }
+
+  private addClosingCount(
+    item: ItemInput,
+    stockQty: Decimal,
+  ): Decimal | undefined {
+    const closingCount = createClosingCount(item, stockQty);
+    if (!closingCount) {
+      return undefined;
+    }
+    this.addMove(item, closingCount);
+    return '0';
+  }
+
   /** Only an item without stock moves takes the file's stock, so importing again never undoes a sale. */
   private addOpeningStock(
     row: PlannedRow<ItemRowValues>,
@@ -167,14 +196,10 @@ class ItemChanges {
       });
       return undefined;
     }
-    this.moves.push({
-      id: createId(),
-      itemId: item.id,
+    this.addMove(item, {
       delta: openingStock,
-      reason: 'adjust',
       adjustmentReason: 'opening',
       cost: item.cost,
-      at: this.scope.now,
     });
     return openingStock;
   }

@@ -60,6 +60,19 @@ it('prints the name, the price with tax and the MRP', async () => {
   ).toMatchObject([{widthMm: 50, text: 'Ghee 1 L GHEE ₹118 (MRP ₹125)'}]);
 });
 
+it.each([
+  ['Oxford (XL / Navy)', 'XL / Navy · Oxford'],
+  ['Linen (XXL / Navy)', 'Linen (XXL / Navy)'],
+])('prints the variant named %s as %s', async (name, expected) => {
+  const item = await shop.addItem({
+    name,
+    code: name.slice(0, 5),
+    variant: {productName: 'Oxford', size: 'XL', colour: 'Navy'},
+  });
+  const [{text}] = await readPdfPages(await requestLabels('roll50x25', [item]));
+  expect(text).toContain(expected);
+});
+
 it('starts a new sheet when one is full', async () => {
   const pdf = await requestLabels('sheet24', [items[0]], 25);
   expect(await readPdfPages(pdf)).toHaveLength(2);

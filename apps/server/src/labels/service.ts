@@ -9,6 +9,7 @@ import {
   type Decimal,
 } from '@counterfoil/domain/money';
 import type {Item, Seller} from '@counterfoil/domain/schemas';
+import {tokenizeText} from '@counterfoil/domain/search';
 import {formatVariantOptions} from '@counterfoil/domain/stock';
 import type {Db} from '../database';
 import {HttpError} from '../http';
@@ -35,19 +36,24 @@ function formatLabelPrice(
     : priceText;
 }
 
+/** A long name is cut at its end, so the size and colour come first, unless the item was renamed since they were set. */
+function formatLabelName({name, variant}: Item): string {
+  if (!variant) {
+    return name;
+  }
+  const {productName, size, colour} = variant;
+  const originalWords = tokenizeText([productName, size, colour].join(' '));
+  return tokenizeText(name).join() === originalWords.join()
+    ? `${formatVariantOptions(variant)} · ${productName}`
+    : name;
+}
+
 function createLabel(item: Item, priceText: string): Label {
-  const {id, code, name, variant} = item;
+  const {id, code} = item;
   if (!code) {
     throw new HttpError(409, 'ITEM_HAS_NO_CODE', `item ${id} has no code`);
   }
-  return {
-    code,
-    priceText,
-    // A long name is cut at its end, so the size and colour come first.
-    name: variant
-      ? `${formatVariantOptions(variant)} · ${variant.productName}`
-      : name,
-  };
+  return {code, priceText, name: formatLabelName(item)};
 }
 
 export async function createLabelPdf(

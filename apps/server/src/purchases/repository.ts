@@ -120,7 +120,7 @@ async function listDetailLines(
     ...line,
     soldSerialNumbers: line.serialNumbers.filter(
       serialNumber =>
-        getStatus(line.itemId, serialNumber) === 'sold' &&
+        getStatus(line.itemId, serialNumber) !== 'inStock' &&
         !line.returnedSerialNumbers.includes(serialNumber),
     ),
   }));

@@ -12,7 +12,6 @@ import {
   type StoreTransaction,
 } from '../database';
 import {attachBatches, findItems} from '../items/repository';
-import {getBusinessDate} from '../stores/businessDate';
 
 /** An item whose earliest new move, at firstMoveAt, is not later than its latest count. */
 export interface CountedItem {
@@ -77,8 +76,7 @@ export async function createCountCorrections(
     let {stockQty} = item;
     for (const mismatch of mismatchesByItemId.get(item.id) ?? []) {
       const {id: refId, at, delta, countChanges} = mismatch;
-      const date = getBusinessDate(transaction, at);
-      splitCountCorrection(item, delta, countChanges, date).forEach(change =>
+      splitCountCorrection(item, delta, countChanges).forEach(change =>
         moves.push({
           ...change,
           id: createId(),

@@ -1,7 +1,11 @@
 import type {ItemInput} from '../schemas';
-import {convertIsbn10, expandUpcE, isValidGtin} from './gtin';
+import {convertIsbn10, convertIsbn13, expandUpcE, isValidGtin} from './gtin';
 
 const GTIN_KEY_LENGTH = 14;
+/** A shorter code with a hyphen, such as 2027-0011, is more likely a SKU than an EAN-8. */
+const MIN_GROUPED_CODE_LENGTH = 12;
+/** A scanner can append the price or issue number that is printed beside an ISBN or ISSN. */
+const PUBLICATION_ADD_ON = /^(97[789]\d{10})(?:\d{2}|\d{5})$/;
 
 export type Symbology =
   'ean-13' | 'ean-8' | 'upc-a' | 'upc-e' | 'code-128' | 'qr' | 'unknown';
@@ -24,17 +28,36 @@ export function getCodeKey(code: string): string {
   return upcA || isGtin ? (upcA ?? text).padStart(GTIN_KEY_LENGTH, '0') : text;
 }
 
+function removeSeparators(code: string): string {
+  return code.replace(/[\s-]/g, '');
+}
+
+/** Returns a GTIN or ISBN that was typed with spaces or hyphens as a scanner reads it, and any other code unchanged. */
+export function compactCode(code: string): string {
+  const digits = removeSeparators(code).toUpperCase();
+  return (digits.length >= MIN_GROUPED_CODE_LENGTH && isValidGtin(digits)) ||
+    convertIsbn10(digits)
+    ? digits
+    : code;
+}
+
 /** Returns the keys to look a scanned or typed code up by, most literal first. */
 export function getLookupKeys({value, symbology}: ScannedCode): string[] {
-  const compactValue = value.replace(/[\s-]/g, '');
+  const compactValue = removeSeparators(value).replace(
+    PUBLICATION_ADD_ON,
+    '$1',
+  );
   const gtin = isValidGtin(compactValue) ? compactValue : null;
   const forms = [
     symbology === 'upc-e' ? expandUpcE(value) : null,
     value,
     gtin,
     convertIsbn10(compactValue),
+    gtin && convertIsbn13(gtin),
     // Spreadsheets drop the leading zeros of imported codes.
     gtin && gtin.replace(/^0+(?=\d{7})/, ''),
+    value.toUpperCase(),
+    value.toLowerCase(),
   ];
   return [...new Set(forms.filter(form => form !== null).map(getCodeKey))];
 }

@@ -48,3 +48,13 @@ export function convertIsbn10(code: string): string | null {
   const body = `978${code.slice(0, 9)}`;
   return sum % 11 === 0 ? body + calculateGtinCheckDigit(body) : null;
 }
+
+/** Returns the ISBN-10 of an ISBN-13, or null when it has none. */
+export function convertIsbn13(code: string): string | null {
+  const body = code.slice(3, -1);
+  return code.startsWith('978')
+    ? ([...'0123456789X']
+        .map(checkCharacter => body + checkCharacter)
+        .find(isbn10 => convertIsbn10(isbn10) === code) ?? null)
+    : null;
+}

@@ -8,6 +8,8 @@ import {
 } from '../money';
 import type {LinePricing} from './calculateBillTotals';
 
+export const PRICE_DECIMAL_PLACES = 4;
+
 export type UnitPricing = Pick<
   LinePricing,
   'unitPrice' | 'taxPercent' | 'priceIncludesTax'
@@ -48,4 +50,29 @@ export function calculateQtyForAmount(
   }
   const qty = new Big(amount).div(grossUnitPrice).round(3, Big.roundHalfUp);
   return qty.gt(0) ? toDecimal(qty) : null;
+}
+
+/** Returns the unit price, to 4 decimal places, at which qty costs amount including tax. */
+export function calculateUnitPriceForAmount(
+  terms: Omit<UnitPricing, 'unitPrice'>,
+  amount: Decimal,
+  qty: Decimal,
+): Decimal {
+  return toDecimal(
+    new Big(amount)
+      .div(calculateGrossUnitPrice({...terms, unitPrice: qty}))
+      .round(PRICE_DECIMAL_PLACES, Big.roundHalfUp),
+  );
+}
+
+/** Restates a unit price with or without its tax, as priceIncludesTax says. */
+export function convertUnitPrice(
+  pricing: UnitPricing,
+  priceIncludesTax: boolean,
+): Decimal {
+  return calculateUnitPriceForAmount(
+    {...pricing, priceIncludesTax},
+    toDecimal(calculateGrossUnitPrice(pricing)),
+    '1',
+  );
 }

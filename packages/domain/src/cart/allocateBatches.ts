@@ -8,8 +8,7 @@ import {
 } from '../money';
 import type {BatchIdentity} from '../scanning';
 import type {BatchQty, Item} from '../schemas';
-
-const LATEST_DATE = '9999-12-31';
+import {listBatchesInStock} from './batchesInStock';
 
 interface BatchRequest {
   stockUnitQty: Decimal;
@@ -31,13 +30,10 @@ export function isBatchExpired(
 
 /** Orders the stock for sale: batches by expiry date, then stock without a batch, then expired batches. */
 function listStockSources(item: Item, today: IsoDate): StockSource[] {
-  const sources = (item.batches ?? [])
-    .map(({qty, ...batch}) => ({batch, availableQty: qty}))
-    .sort((left, right) =>
-      (left.batch.expiryDate ?? LATEST_DATE).localeCompare(
-        right.batch.expiryDate ?? LATEST_DATE,
-      ),
-    );
+  const sources = listBatchesInStock(item).map(({qty, ...batch}) => ({
+    batch,
+    availableQty: qty,
+  }));
   const batchedQty = sumDecimals(sources.map(source => source.availableQty));
   return [
     ...sources.filter(({batch}) => !isBatchExpired(batch, today)),
@@ -47,6 +43,7 @@ function listStockSources(item: Item, today: IsoDate): StockSource[] {
 }
 
 function takeScannedBatch(
+  item: Item,
   sources: StockSource[],
   batch: BatchIdentity,
   qty: Decimal,
@@ -57,7 +54,10 @@ function takeScannedBatch(
   if (source) {
     source.availableQty = subtractDecimals(source.availableQty, qty);
   }
-  return [{...(source?.batch ?? batch), qty}];
+  const recordedBatch = item.batches?.find(
+    ({batchNo}) => batchNo === batch.batchNo,
+  );
+  return [{...(recordedBatch ?? batch), qty}];
 }
 
 function takeInOrder(
@@ -88,7 +88,7 @@ export function allocateBatches(
   const sources = listStockSources(item, today);
   const reservations = requests.map(
     ({batch, stockUnitQty}) =>
-      batch && takeScannedBatch(sources, batch, stockUnitQty),
+      batch && takeScannedBatch(item, sources, batch, stockUnitQty),
   );
   return requests.map(
     ({stockUnitQty}, index) =>

@@ -3,6 +3,16 @@ import {isEqualDecimal, type Decimal} from '../money';
 import type {BillLine, Item} from '../schemas';
 import type {BatchIdentity} from '../scanning';
 
+/** The list price in a quotation. It caps the price while the line's qty is at least qty. */
+export interface Quote {
+  price: Decimal;
+  qty: Decimal;
+  /** Absent, price is in the terms of the item's price. */
+  priceIncludesTax?: boolean;
+  /** When set, the quote applies only to a customer on this list. */
+  priceList?: string | null;
+}
+
 /** What the biller entered for a line. The name, price and tax are read from the catalog. */
 export interface CartLine {
   id: string;
@@ -16,8 +26,9 @@ export interface CartLine {
   batch?: BatchIdentity;
   /** True when qty came from a label. Later scans never add to such a line. */
   isWeighed?: boolean;
-  /** The list price in a quotation. It caps the price while qty is at least the quoted qty. */
-  quote?: {price: Decimal; qty: Decimal};
+  /** The unit price at which a scale label's qty costs its amount. It replaces the item's price. */
+  labelPrice?: Decimal;
+  quote?: Quote;
 }
 
 export type LineWarning = 'negativeStock' | 'expiredBatch' | 'inactiveItem';

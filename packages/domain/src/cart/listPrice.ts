@@ -1,4 +1,5 @@
 import Big from 'big.js';
+import {convertUnitPrice, PRICE_DECIMAL_PLACES} from '../billing';
 import {
   compareDecimals,
   getMinDecimal,
@@ -7,8 +8,6 @@ import {
 } from '../money';
 import type {Item} from '../schemas';
 import {isSamePack, type CartLine} from './cart';
-
-const PRICE_DECIMAL_PLACES = 4;
 
 /** Converts a price per stock unit to a price per sold unit. */
 export function scaleToPack(price: Decimal, pack: CartLine['pack']): Decimal {
@@ -21,7 +20,12 @@ export function scaleToPack(price: Decimal, pack: CartLine['pack']): Decimal {
     : price;
 }
 
-/** Returns the lowest price of the rules that apply to stockUnitQty and priceList, if any does. */
+/** The names are typed and imported separately for items and customers, so letter case is ignored. */
+function isSamePriceList(left: string, right: string | null): boolean {
+  return left.toLowerCase() === right?.toLowerCase();
+}
+
+/** Returns the lowest price of the rules that apply, if any does. Only a price list can exceed the item's price. */
 export function findRulePrice(
   item: Item,
   stockUnitQty: Decimal,
@@ -30,7 +34,9 @@ export function findRulePrice(
   return item.priceRules
     ?.filter(
       rule =>
-        (!rule.priceList || rule.priceList === priceList) &&
+        (rule.priceList
+          ? isSamePriceList(rule.priceList, priceList)
+          : compareDecimals(rule.price, item.price) < 0) &&
         compareDecimals(stockUnitQty, rule.minQty) >= 0,
     )
     .map(rule => rule.price)
@@ -41,24 +47,45 @@ export function getCatalogPrice(
   item: Item,
   pack: CartLine['pack'],
   rulePrice?: Decimal,
+  labelPrice?: Decimal,
 ): Decimal {
   const scaledPrice = scaleToPack(rulePrice ?? item.price, pack);
-  const packPrice = item.packs?.find(itemPack =>
-    isSamePack(itemPack, pack),
-  )?.price;
-  if (packPrice == null) {
+  const fixedPrice =
+    labelPrice ??
+    item.packs?.find(itemPack => isSamePack(itemPack, pack))?.price;
+  if (fixedPrice == null) {
     return scaledPrice;
   }
-  return rulePrice ? getMinDecimal(packPrice, scaledPrice) : packPrice;
+  return rulePrice ? getMinDecimal(fixedPrice, scaledPrice) : fixedPrice;
 }
 
 export function getListPrice(
-  {pack, qty, quote}: CartLine,
+  {pack, qty, quote, labelPrice}: CartLine,
   item: Item,
-  rulePrice: Decimal | undefined,
+  {
+    rulePrice,
+    priceList,
+    taxPercent,
+  }: {
+    rulePrice: Decimal | undefined;
+    priceList: string | null;
+    taxPercent: Decimal;
+  },
 ): Decimal {
-  const catalogPrice = getCatalogPrice(item, pack, rulePrice);
-  return quote && compareDecimals(qty, quote.qty) >= 0
-    ? getMinDecimal(quote.price, catalogPrice)
-    : catalogPrice;
+  const catalogPrice = getCatalogPrice(item, pack, rulePrice, labelPrice);
+  if (
+    !quote ||
+    compareDecimals(qty, quote.qty) < 0 ||
+    (quote.priceList && !isSamePriceList(quote.priceList, priceList))
+  ) {
+    return catalogPrice;
+  }
+  const {price: unitPrice, priceIncludesTax = item.priceIncludesTax} = quote;
+  return getMinDecimal(
+    convertUnitPrice(
+      {unitPrice, priceIncludesTax, taxPercent},
+      item.priceIncludesTax,
+    ),
+    catalogPrice,
+  );
 }

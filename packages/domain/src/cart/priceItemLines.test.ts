@@ -51,6 +51,19 @@ describe('prices', () => {
     ]);
   });
 
+  it.each([
+    [null, '8'],
+    ['Dealer', '9.50'],
+  ])(
+    'ignores a quantity break above a lowered price, on price list %s',
+    (priceList, expected) => {
+      expect(
+        priceLines({price: '8', priceRules}, [{qty: '24'}], {priceList})[0]
+          .unitPrice,
+      ).toBe(expected);
+    },
+  );
+
   it('ignores price rules without the capability', () => {
     expect(
       priceLines({priceRules}, [{qty: '24'}], {store: {capabilities: []}})[0]

@@ -100,8 +100,13 @@ export function priceItemLines(
 
   return cartLines.map((line, index) => {
     const batches = allocations[index] ?? [];
+    const listPrice = getListPrice(line, item, {
+      rulePrice,
+      priceList,
+      taxPercent,
+    });
     return {
-      ...priceLine(line, item, getListPrice(line, item, rulePrice), taxPercent),
+      ...priceLine(line, item, listPrice, taxPercent),
       batches: batches.length > 0 ? batches : undefined,
       serialNumbers: hasSerialNumbers ? line.serialNumbers : undefined,
       requiredSerialCount: hasSerialNumbers

@@ -1,6 +1,6 @@
 import {getItemCodes} from '../barcodes';
 import {getChargedTaxPercent, isPriceAboveMrp} from '../billing';
-import {isZero} from '../money';
+import {isZero, multiplyDecimals, type Decimal} from '../money';
 import type {ItemInput, Seller, TaxRate} from '../schemas';
 import type {ItemRowValues} from './parseItemRow';
 import type {PlannedRow} from './planRow';
@@ -29,6 +29,49 @@ function mergeStockTracking(
     return 'none';
   }
   return tracksStock && stored === 'none' ? null : stored;
+}
+
+/** A row with a pack's code describes the pack, so its name and price are not the item's. */
+function findPackCodeIssues(
+  {name, packs}: ItemInput,
+  {barcode, sku}: ItemRowValues,
+): ImportIssue[] {
+  const codes = [
+    {field: 'code', value: barcode},
+    {field: 'sku', value: sku},
+  ] as const;
+  return codes.flatMap(({field, value}) => {
+    const pack = packs?.find(
+      ({code}) => code && value && isEquivalentCode(code, value),
+    );
+    return pack
+      ? {code: 'keyInUse', field, value, detail: `${name} (${pack.unit})`}
+      : [];
+  });
+}
+
+/** Reports the first price of item, its packs or its price rules that a counter would refuse. */
+function findMrpIssues(
+  {price, priceIncludesTax, mrp, packs, priceRules}: ItemInput,
+  taxPercent: Decimal,
+): ImportIssue[] {
+  if (!mrp) {
+    return [];
+  }
+  const excessive = [
+    {value: price, detail: mrp},
+    ...(packs ?? []).flatMap(pack =>
+      pack.price
+        ? {value: pack.price, detail: multiplyDecimals(mrp, pack.size)}
+        : [],
+    ),
+    ...(priceRules ?? []).map(rule => ({value: rule.price, detail: mrp})),
+  ].find(({value, detail}) =>
+    isPriceAboveMrp({unitPrice: value, priceIncludesTax, taxPercent}, detail),
+  );
+  return excessive
+    ? [{code: 'priceAboveMrp', field: 'price', ...excessive}]
+    : [];
 }
 
 export interface ItemMergeContext {
@@ -68,20 +111,12 @@ export function mergeItem(
     values,
   );
 
-  const issues: ImportIssue[] = [];
-  const {price, priceIncludesTax, mrp} = item;
-  const taxPercent = getChargedTaxPercent(store, taxRate.percent);
-  if (
-    mrp &&
-    isPriceAboveMrp({unitPrice: price, priceIncludesTax, taxPercent}, mrp)
-  ) {
-    issues.push({
-      code: 'priceAboveMrp',
-      field: 'price',
-      value: price,
-      detail: mrp,
-    });
-  }
+  const {price} = item;
+  const packCodeIssues = stored ? findPackCodeIssues(stored, values) : [];
+  const issues =
+    packCodeIssues.length > 0
+      ? packCodeIssues
+      : findMrpIssues(item, getChargedTaxPercent(store, taxRate.percent));
   if (!stored && !values.fields.price) {
     issues.push({code: 'defaultPriceUsed', field: 'price', value: price});
   } else if (values.fields.price && isZero(price)) {

@@ -1,8 +1,7 @@
 import {getStockUnitQty} from '../billing';
+import {isMeasuredUnit} from '../cart/units';
 import type {PurchaseDetailLine} from '../purchases';
 import {MAX_LABEL_COUNT, type LabelEntry} from './labelFormats';
-
-const MEASURED_UNITS = ['kg', 'g', 'l', 'ml', 'm'];
 
 /** Returns one label for each purchased piece, and one for each line that is weighed or measured. */
 export function listPurchaseLabels(
@@ -13,7 +12,7 @@ export function listPurchaseLabels(
 ): LabelEntry[] {
   const countsByItemId = new Map<string, number>();
   for (const line of lines) {
-    const lineCount = MEASURED_UNITS.includes(line.stockUnit.toLowerCase())
+    const lineCount = isMeasuredUnit(line.stockUnit)
       ? 1
       : Math.ceil(Number(getStockUnitQty(line)));
     countsByItemId.set(

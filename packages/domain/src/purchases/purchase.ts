@@ -153,7 +153,7 @@ export const purchaseDetailSchema = purchaseSchema.extend({
       stockUnit: unitSchema,
       returnedQty: stockDeltaSchema,
       returnedSerialNumbers: z.array(labelSchema),
-      /** The units that customers hold now, which cannot be returned to the supplier. */
+      /** The units that were sold and are not in stock again, which cannot be returned to the supplier. */
       soldSerialNumbers: z.array(labelSchema),
     }),
   ),

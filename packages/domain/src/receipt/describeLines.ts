@@ -5,7 +5,7 @@ import {calculateLineDiscount, getLineNet} from '../billing';
 import type {IsoDate} from '../dates';
 import {isIndianStore} from '../india';
 import {isPositive, toDecimal, type Decimal} from '../money';
-import type {BillLine, Seller, ZeroTaxKind} from '../schemas';
+import type {BatchQty, BillLine, Seller, ZeroTaxKind} from '../schemas';
 import type {DocumentSection} from './documentContent';
 import {
   formatDocumentDate,
@@ -41,7 +41,7 @@ const CELL_NAMES = [
 ] as const;
 type LineCells = Record<(typeof CELL_NAMES)[number], string>;
 
-const ZERO_TAX_LABELS: Record<ZeroTaxKind, string> = {
+export const ZERO_TAX_LABELS: Record<ZeroTaxKind, string> = {
   nilRated: '0%',
   exempt: 'Exempt',
   nonGst: 'Non-GST',
@@ -124,6 +124,17 @@ function formatWarranty(monthCount: number, startDate: IsoDate): string {
   return `Warranty until ${formatDocumentDate(endDate)}`;
 }
 
+/** Goods that carry only an expiry date have it as their batchNo. */
+function formatBatch({batchNo, expiryDate}: BatchQty): string {
+  if (!expiryDate) {
+    return `Batch ${batchNo}`;
+  }
+  const date = formatDocumentDate(expiryDate);
+  return batchNo === expiryDate
+    ? `Expires ${date}`
+    : `Batch ${batchNo}, expires ${date}`;
+}
+
 function formatNotes(
   line: SaleLine,
   {warrantyStartDate}: LineContext,
@@ -131,11 +142,7 @@ function formatNotes(
   const serialNumbers = line.serialNumbers?.join(', ');
   return removeEmpty([
     line.packSize && `${toDecimal(line.packSize)} per ${line.unit}`,
-    ...(line.batches ?? []).map(({batchNo, expiryDate}) =>
-      expiryDate
-        ? `Batch ${batchNo}, expires ${formatDocumentDate(expiryDate)}`
-        : `Batch ${batchNo}`,
-    ),
+    ...(line.batches ?? []).map(formatBatch),
     serialNumbers && `Serial no. ${serialNumbers}`,
     line.warrantyMonths && warrantyStartDate
       ? formatWarranty(line.warrantyMonths, warrantyStartDate)

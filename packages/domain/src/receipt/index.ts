@@ -4,3 +4,4 @@ export * from './documentContent';
 export * from './format';
 export * from './layoutNarrow';
 export * from './wrapText';
+export {ZERO_TAX_LABELS} from './describeLines';

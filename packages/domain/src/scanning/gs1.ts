@@ -82,7 +82,8 @@ export function parseGs1(text: string): Gs1Data | null {
   if (!gtin || !isValidGtin(gtin)) {
     return null;
   }
-  const expiryDigits = findValue('17', /^\d{6}$/);
+  // Food often carries a best-before date (15) in place of an expiry date (17).
+  const expiryDigits = findValue('17', /^\d{6}$/) ?? findValue('15', /^\d{6}$/);
   const weightDigits = findValue('310', /^[0-5]\d{6}$/);
   return {
     gtin: gtin.padStart(GTIN_LENGTH, '0'),

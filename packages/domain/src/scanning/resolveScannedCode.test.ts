@@ -105,6 +105,15 @@ describe('GS1 codes', () => {
     );
   });
 
+  it.each(['15', '17'])(
+    'uses the date in element %s as the batch of a code without one',
+    identifier => {
+      expect(resolveCode(`010${EAN}${identifier}270331`, [item]).batch).toEqual(
+        {batchNo: '2027-03-31', expiryDate: '2027-03-31'},
+      );
+    },
+  );
+
   it('ignores an expiry date that does not exist', () => {
     expect(resolveCode(`010${EAN}1727133110A`, [item]).batch).toEqual({
       batchNo: 'A',

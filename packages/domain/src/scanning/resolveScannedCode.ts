@@ -23,6 +23,8 @@ export interface ScannedItem {
   qty?: Decimal;
   /** The price on the label, including tax. */
   amount?: Decimal;
+  /** The unit price at which qty costs amount. resolvePriceLabel sets both. */
+  labelPrice?: Decimal;
   batch?: BatchIdentity;
   serialNumber?: string;
 }
@@ -81,7 +83,7 @@ function resolveGs1(
     return null;
   }
   const {item, pack} = match;
-  const {weightKg, batchNo, expiryDate, serialNumber} = data;
+  const {weightKg, expiryDate, batchNo = expiryDate, serialNumber} = data;
   return {
     ...match,
     qty: weightKg && !pack ? convertWeight(weightKg, item) : undefined,

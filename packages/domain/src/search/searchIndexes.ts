@@ -1,12 +1,29 @@
 import {getItemCodes} from '../barcodes';
+import {parseUnit} from '../importing/parseUnit';
 import type {Customer, Item} from '../schemas';
-import {SearchIndex} from './SearchIndex';
+import {SearchIndex, type SearchOptions} from './SearchIndex';
 
 export function createItemSearchIndex(): SearchIndex<Item> {
   return new SearchIndex({
     getKeywords: item =>
       [item.brand, item.author, ...getItemCodes(item)].join(' '),
   });
+}
+
+/** Searches for query and, when nothing matches, again with the standard spelling of its units: "500gm" as "500g". */
+export function searchItems(
+  index: SearchIndex<Item>,
+  query: string,
+  options: SearchOptions<Item>,
+): Item[] {
+  const rows = index.search(query, options);
+  const respelledQuery = query.replace(
+    /(\d ?)([a-z]+)/gi,
+    (_match, digit: string, word: string) => digit + parseUnit(word),
+  );
+  return rows.length === 0 && respelledQuery !== query
+    ? index.search(respelledQuery, options)
+    : rows;
 }
 
 export function createCustomerSearchIndex(): SearchIndex<Customer> {

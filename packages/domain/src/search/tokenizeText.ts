@@ -4,6 +4,9 @@ const IGNORED_MARK = /[\u0300-\u036f]|\u093c|\u200c|\u200d|’/g;
 // Hindi spells many words with either sign.
 const CANDRABINDU = '\u0901';
 const ANUSVARA = '\u0902';
+// The same holds for the vowel of English loanwords, as in चॉकलेट and चाकलेट.
+const CANDRA_O = '\u0949';
+const VOWEL_SIGN_AA = '\u093e';
 // In the Devanagari and Tamil blocks, the digit 0 has a code point that ends in hexadecimal 6.
 const INDIC_DIGIT = /[\u0966-\u096f\u0be6-\u0bef]/g;
 // Letters end at a digit, a space, a danda or punctuation.
@@ -14,6 +17,7 @@ function foldUnicode(text: string): string {
     .normalize('NFKD')
     .replace(IGNORED_MARK, '')
     .replaceAll(CANDRABINDU, ANUSVARA)
+    .replaceAll(CANDRA_O, VOWEL_SIGN_AA)
     .replace(INDIC_DIGIT, digit => String((digit.charCodeAt(0) % 16) - 6));
 }
 

@@ -13,7 +13,7 @@ import {
   subtractDecimals,
   type Decimal,
 } from '../money';
-import type {Item, StockMove} from '../schemas';
+import type {Item, ItemInput, StockMove} from '../schemas';
 
 /** The adjustment reasons that an owner chooses; "opening" belongs to the item form. */
 export const COUNT_REASONS = [
@@ -56,16 +56,11 @@ export function getRecordedQty({
   return countedQty ? subtractDecimals(countedQty, delta) : undefined;
 }
 
-/** Takes a loss from the item's batches as a sale would. An expiry takes the expired batches first. A gain goes to the given batch. */
+/** Takes a loss from the item's batches as a sale on saleDate would. A gain goes to the given batch. */
 function splitAdjustmentByBatch(
   item: Item,
-  {
-    reason,
-    delta,
-    batchNo,
-    expiryDate,
-  }: Omit<StockChange, 'itemId'> & {reason: CountReason},
-  today: IsoDate,
+  {delta, batchNo, expiryDate}: Omit<StockChange, 'itemId'>,
+  saleDate = EARLIEST_DATE,
 ): StockChange[] {
   const itemId = item.id;
   if (!isNegative(delta)) {
@@ -74,21 +69,22 @@ function splitAdjustmentByBatch(
       : [{itemId, delta, batchNo: batchNo ?? expiryDate, expiryDate}];
   }
   const qty = negateDecimal(delta);
-  const [batches] = allocateBatches(
-    item,
-    [{stockUnitQty: qty}],
-    reason === 'expiry' ? EARLIEST_DATE : today,
-  );
+  const [batches] = allocateBatches(item, [{stockUnitQty: qty}], saleDate);
   return calculateStockChanges([{itemId, qty, batches}], 'sale');
 }
 
 /** Splits adjustment by batch. A count always has a move, and its last move carries countedQty. */
 export function createAdjustmentMoves(
   item: Item,
-  {countedQty, at, ...change}: Adjustment & {reason: CountReason},
+  {countedQty, at, reason, ...change}: Adjustment & {reason: CountReason},
   today: IsoDate,
 ): Adjustment[] {
-  const changes = splitAdjustmentByBatch(item, change, today);
+  // Damage is to goods that were still for sale. Other losses take the expired batches first.
+  const changes = splitAdjustmentByBatch(
+    item,
+    change,
+    reason === 'damage' ? today : EARLIEST_DATE,
+  );
   if (!countedQty) {
     return changes;
   }
@@ -104,7 +100,6 @@ export function splitCountCorrection(
   item: Item,
   delta: Decimal,
   countChanges: readonly Omit<StockChange, 'itemId'>[],
-  today: IsoDate,
 ): StockChange[] {
   const reversals: StockChange[] = [];
   let remainingDelta = delta;
@@ -118,10 +113,20 @@ export function splitCountCorrection(
   }
   return [
     ...reversals,
-    ...splitAdjustmentByBatch(
-      item,
-      {reason: 'count', delta: remainingDelta},
-      today,
-    ),
+    ...splitAdjustmentByBatch(item, {delta: remainingDelta}),
   ];
+}
+
+/** Returns the count that empties an item that no longer keeps stock, or null when none is needed. */
+export function createClosingCount(
+  {stockTracking}: Pick<ItemInput, 'stockTracking'>,
+  stockQty: Decimal,
+): Pick<StockMove, 'delta' | 'countedQty' | 'adjustmentReason'> | null {
+  return stockTracking === 'none' && !isZero(stockQty)
+    ? {
+        delta: negateDecimal(stockQty),
+        countedQty: '0',
+        adjustmentReason: 'count',
+      }
+    : null;
 }

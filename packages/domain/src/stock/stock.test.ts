@@ -1,5 +1,5 @@
 import {expect, it} from 'vitest';
-import {getStockStatus, getWarrantyEndDate} from '.';
+import {createAdjustmentMoves, getStockStatus, getWarrantyEndDate} from '.';
 
 it.each([
   ['-1', null, 'negative'],
@@ -26,3 +26,18 @@ it.each([
     expect(getWarrantyEndDate({date, warrantyMonths})).toBe(expected);
   },
 );
+
+it.each([
+  ['count', 'EXPIRED'],
+  ['expiry', 'EXPIRED'],
+  ['damage', 'FRESH'],
+])('takes a loss for the reason %s from batch %s', (reason, batchNo) => {
+  const batches = [
+    {batchNo: 'FRESH', expiryDate: '2027-02-01', qty: '5'},
+    {batchNo: 'EXPIRED', expiryDate: '2027-01-01', qty: '5'},
+  ];
+  const item = {stockTracking: 'batch', stockQty: '10', batches};
+  expect(
+    createAdjustmentMoves(item, {reason, delta: '-5'}, '2027-01-15'),
+  ).toMatchObject([{batchNo, delta: '-5'}]);
+});

@@ -19,6 +19,9 @@ const selectDuplicateSales = prepareStatement<DuplicateSale>(`
   ), returned AS MATERIALIZED (
     SELECT store_id, item_id, jsonb_array_elements_text(serial_numbers) AS serial_number
     FROM credit_note_line WHERE serial_numbers ?| $2::text[]
+  ), purchased AS MATERIALIZED (
+    SELECT store_id, item_id, purchase_line_id, jsonb_array_elements_text(serial_numbers) AS serial_number
+    FROM purchase_line WHERE serial_numbers ?| $2::text[]
   ), unit AS (
     SELECT item_id, serial_number, min(name) AS item_name, count(*) AS sale_count,
       array_agg(bill.id ORDER BY received_at DESC, created_at DESC, bill.id) AS bill_ids,
@@ -31,11 +34,14 @@ const selectDuplicateSales = prepareStatement<DuplicateSale>(`
   SELECT serial_number, item_name, bill_ids[1] AS bill_id, bill_nos[1] AS bill_no,
     bill_ids[2] AS other_bill_id, bill_nos[2] AS other_bill_no
   FROM unit
-  WHERE bill_ids[1] = ANY($3::uuid[]) AND sale_count > 1 + (
+  WHERE bill_ids[1] = ANY($3::uuid[]) AND sale_count > (
+    SELECT greatest(sum(CASE WHEN purchase_line_id IS NULL THEN 1 ELSE -1 END), 1) FROM purchased
+    WHERE store_id = $1 AND item_id = unit.item_id AND serial_number = unit.serial_number
+  ) + (
     SELECT count(*) FROM returned
     WHERE store_id = $1 AND item_id = unit.item_id AND serial_number = unit.serial_number)`);
 
-/** Adds a notice for each serial number on newBills that has been sold twice without a return. */
+/** Adds a notice for each serial number on newBills that has been sold twice without a return or a second purchase. */
 export async function flagSerialNumbers(
   transaction: StoreTransaction,
   newBills: NewBill[],

@@ -1,5 +1,6 @@
 export * from './customerSelectors';
 export * from './itemSelectors';
+export * from './selectScannedItem';
 export * from './settingsSelectors';
 export * from './useSearch';
 export * from './warmUpIndexes';

@@ -5,6 +5,7 @@ import {
   type ScannedCode,
 } from '@counterfoil/domain/barcodes';
 import type {Item, Pack} from '@counterfoil/domain/schemas';
+import {searchItems} from '@counterfoil/domain/search';
 import {countRows, getRow, type Table} from '../../replica';
 import type {RootState} from '../../store';
 import {
@@ -88,7 +89,7 @@ export function selectItemsWithCode(state: RootState, code: string): Item[] {
 export const selectItemSearchResults = createSearchSelector(
   selectItemTable,
   (items, query, {limit, filter = isActive}) => {
-    const rows = getItemSearchIndex(items).search(query, {limit, filter});
+    const rows = searchItems(getItemSearchIndex(items), query, {limit, filter});
     const match = query.trim()
       ? findItemByCode(items, {value: query, symbology: 'unknown'})
       : null;

@@ -1,11 +1,10 @@
 import type {ScannedCode} from '@counterfoil/domain/barcodes';
 import {
   getItemCodeFromScan,
-  resolveScannedCode,
   type ScannedItem,
 } from '@counterfoil/domain/scanning';
 import type {AppThunk} from '../../store';
-import {selectItemByCode, selectStore} from '../catalog';
+import {selectScannedItem, selectStore} from '../catalog';
 import type {ScanResult} from '../scanner';
 
 /** Passes the item of code to onMatch, or reports the code as unknown. */
@@ -15,11 +14,7 @@ export function handleItemScan(
 ): AppThunk<ScanResult> {
   return (_dispatch, getState) => {
     const store = selectStore(getState());
-    const match =
-      store &&
-      resolveScannedCode(code, store, candidate =>
-        selectItemByCode(getState(), candidate),
-      );
+    const match = selectScannedItem(getState(), code);
     return match
       ? onMatch(match)
       : {status: 'unknown', itemCode: getItemCodeFromScan(code.value, store)};

@@ -1,3 +1,4 @@
+import {compactCode} from '@counterfoil/domain/barcodes';
 import {
   itemCodeSchema,
   itemInputSchema,
@@ -16,9 +17,11 @@ import * as z from 'zod';
 
 const itemFields = itemInputSchema.shape;
 
+const typedCodeSchema = itemCodeSchema.overwrite(compactCode);
+
 const variantRowSchema = variantSchema.omit({productName: true}).extend({
   itemId: itemFields.id,
-  code: itemFields.code,
+  code: typedCodeSchema.nullish(),
   /** Absent, the variant has the price of the form. */
   price: priceSchema.nullish(),
   openingStock: stockLevelSchema.nullish(),
@@ -26,8 +29,9 @@ const variantRowSchema = variantSchema.omit({productName: true}).extend({
 export type VariantRow = z.infer<typeof variantRowSchema>;
 
 export const itemFormSchema = itemInputSchema.omit({updatedAt: true}).extend({
-  extraCodes: z.array(z.object({code: itemCodeSchema})),
-  packs: z.array(packSchema),
+  code: typedCodeSchema.nullish(),
+  extraCodes: z.array(z.object({code: typedCodeSchema})),
+  packs: z.array(packSchema.extend({code: typedCodeSchema.nullish()})),
   priceRules: z.array(
     priceRuleSchema.extend({minQty: stockLevelSchema.default('0')}),
   ),

@@ -1,3 +1,4 @@
+import {listBatchesInStock} from '@counterfoil/domain/cart';
 import {isIndianStore} from '@counterfoil/domain/india';
 import {isPositive} from '@counterfoil/domain/money';
 import type {Item} from '@counterfoil/domain/schemas';
@@ -102,7 +103,7 @@ export function useItemDetails(item: Item): LabeledValue[] {
       ]),
       value: formatMoney(price),
     })),
-    ...(item.batches ?? []).map(batch => ({
+    ...listBatchesInStock(item).map(batch => ({
       label: describeBatch(batch),
       value: formatQty(batch.qty, unit),
     })),

@@ -10,6 +10,7 @@ import {
   type ItemInput,
   type StockMove,
 } from '@counterfoil/domain/schemas';
+import {createClosingCount} from '@counterfoil/domain/stock';
 import type {UnknownAction} from '@reduxjs/toolkit';
 import {NEW_CUSTOMER_FIGURES} from '../../replica';
 import {ClientError} from '../../services';
@@ -92,13 +93,15 @@ function addItem(
   {item, adjustments = []}: ItemChange,
 ): ItemInput {
   const {state, now, createId} = transaction;
+  const existing = selectItemById(state, item.id);
   const row = parseRow(itemInputSchema, {
     ...item,
     id: item.id ?? createId(),
-    updatedAt: getUpdatedAt(now, selectItemById(state, item.id)),
+    updatedAt: getUpdatedAt(now, existing),
   });
   transaction.records.push({kind: 'item', row});
-  adjustments.forEach(adjustment =>
+  const closingCount = createClosingCount(row, existing?.stockQty ?? '0');
+  (closingCount ? [closingCount] : adjustments).forEach(adjustment =>
     addAdjustment(transaction, {...adjustment, itemId: row.id}),
   );
   return row;

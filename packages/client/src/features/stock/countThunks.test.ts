@@ -1,14 +1,16 @@
+import {DEFAULT_SCALE_LABEL_LAYOUTS} from '@counterfoil/domain/capabilities';
 import {expect, it, onTestFinished} from 'vitest';
 import {createReadyClient, sellItem} from '../../../../../test/support/client';
 import {getAllRows} from '../../replica';
 import {clockCorrected} from '../../sync/syncSlice';
-import {selectItemById} from '../catalog';
+import {selectItemById, selectScannedItem} from '../catalog';
 import {countReasonChanged, selectCount} from './countSlice';
 import {addScanToCount, saveCount, selectCountRefusal} from './countThunks';
 
-async function startCount(itemFields = {}) {
+async function startCount(itemFields = {}, store = {}) {
   const device = await createReadyClient({
     role: 'owner',
+    store,
     items: [{stockQty: '10', ...itemFields}],
   });
   onTestFinished(() => device.client.stop());
@@ -81,6 +83,24 @@ it('adds produced goods to their batch', async () => {
   scan({batch, qty: '40'});
   await dispatch(saveCount());
   expect(getItem().batches).toEqual([{...batch, qty: '40'}]);
+});
+
+it('counts the weight that a price label stands for', async () => {
+  const {getState, scan} = await startCount(
+    {code: '00123', unit: 'kg', price: '80'},
+    {
+      capabilities: ['scaleLabels'],
+      scaleLabelLayouts: DEFAULT_SCALE_LABEL_LAYOUTS,
+    },
+  );
+  expect(
+    scan(
+      selectScannedItem(getState(), {
+        value: '2300123060003',
+        symbology: 'ean-13',
+      }),
+    ),
+  ).toBe('0.75');
 });
 
 it('refuses an item that keeps no stock', async () => {

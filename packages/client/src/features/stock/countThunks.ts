@@ -1,3 +1,4 @@
+import {getStockUnitQty} from '@counterfoil/domain/billing';
 import {getLocalDate} from '@counterfoil/domain/dates';
 import {addDecimals, type Decimal} from '@counterfoil/domain/money';
 import type {ScannedItem} from '@counterfoil/domain/scanning';
@@ -70,7 +71,7 @@ export function createAdjustment(
 export function addScanToCount({
   item,
   pack,
-  qty,
+  qty = '1',
   batch,
 }: ScannedItem): AppThunk<Decimal> {
   return (dispatch, getState) => {
@@ -78,7 +79,7 @@ export function addScanToCount({
     const previous = selectCountEntry(getState(), reason, item.id);
     const totalQty = addDecimals(
       previous ? getEnteredQty(previous) : '0',
-      qty ?? pack?.size ?? '1',
+      getStockUnitQty({qty, packSize: pack?.size}),
     );
     const entry = dispatch(createAdjustment(reason, item, totalQty, previous));
     dispatch(countEntrySet({reason, entry: {...entry, ...batch}}));

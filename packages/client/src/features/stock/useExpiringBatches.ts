@@ -1,5 +1,6 @@
+import {listBatchesInStock} from '@counterfoil/domain/cart';
 import {countDaysBetween} from '@counterfoil/domain/dates';
-import {isPositive, negateDecimal} from '@counterfoil/domain/money';
+import {negateDecimal} from '@counterfoil/domain/money';
 import type {BatchQty, Item} from '@counterfoil/domain/schemas';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -46,8 +47,8 @@ const getItemsWithBatches = createTableIndex<Item, Map<string, Item>>(
 );
 
 function listDatedBatches(item: Item, today: string): ExpiringBatch[] {
-  return (item.batches ?? []).flatMap(batch =>
-    batch.expiryDate && isPositive(batch.qty)
+  return listBatchesInStock(item).flatMap(batch =>
+    batch.expiryDate
       ? [
           {
             ...batch,
@@ -67,10 +68,11 @@ function writeOffBatch({
   expiryDate,
 }: ExpiringBatch): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
-    const batch = selectItemById(getState(), itemId)?.batches?.find(
-      candidate => candidate.batchNo === batchNo,
-    );
-    if (batch && isPositive(batch.qty)) {
+    const item = selectItemById(getState(), itemId);
+    const batch =
+      item &&
+      listBatchesInStock(item).find(candidate => candidate.batchNo === batchNo);
+    if (batch) {
       await dispatch(
         adjustStock([
           {

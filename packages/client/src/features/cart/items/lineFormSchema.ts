@@ -16,7 +16,7 @@ export interface LineFormValues {
   qty: string;
   /** Typing it sets qty. It is not stored. */
   amount: string;
-  /** An index into item.packs; -1 selects the item's own unit. */
+  /** An index into listLinePacks; -1 selects the item's own unit. */
   packIndex: string;
   /** Blank for the list price, which then follows qty and pack. */
   priceOverride: string;
@@ -37,15 +37,24 @@ export const lineFieldsSchema = z.object({
     .optional(),
 });
 
-export function getLineFormValues({
-  cartLine,
+/** Returns the item's packs, and the line's own when that has since been resized or removed. */
+export function listLinePacks({
+  cartLine: {pack},
   item,
-}: PricedLine): LineFormValues {
+}: PricedLine): NonNullable<CartLine['pack']>[] {
+  const packs = (item.packs ?? []).map(({unit, size}) => ({unit, size}));
+  return !pack || packs.some(other => isSamePack(other, pack))
+    ? packs
+    : [...packs, pack];
+}
+
+export function getLineFormValues(line: PricedLine): LineFormValues {
+  const {cartLine} = line;
   return {
     qty: cartLine.qty,
     amount: '',
     packIndex: String(
-      (item.packs ?? []).findIndex(pack => isSamePack(pack, cartLine.pack)),
+      listLinePacks(line).findIndex(pack => isSamePack(pack, cartLine.pack)),
     ),
     priceOverride: cartLine.priceOverride ?? '',
     discount: cartLine.discount ?? BLANK_DISCOUNT,
@@ -54,7 +63,7 @@ export function getLineFormValues({
 }
 
 export function applyLineFields(
-  {cartLine, item}: PricedLine,
+  line: PricedLine,
   {
     qty,
     packIndex,
@@ -63,14 +72,16 @@ export function applyLineFields(
     serialNumbers,
   }: z.output<typeof lineFieldsSchema>,
 ): CartLine {
-  const itemPack = item.packs?.[packIndex];
-  const pack = itemPack && {unit: itemPack.unit, size: itemPack.size};
-  const quote = isSamePack(pack, cartLine.pack) ? cartLine.quote : undefined;
+  const {cartLine} = line;
+  const pack = listLinePacks(line)[packIndex];
   return {
     ...cartLine,
+    ...(!isSamePack(pack, cartLine.pack) && {
+      quote: undefined,
+      labelPrice: undefined,
+    }),
     qty,
     pack,
-    quote,
     priceOverride,
     discount,
     serialNumbers,

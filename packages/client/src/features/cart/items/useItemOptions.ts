@@ -5,9 +5,8 @@ import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {shallowEqual} from 'react-redux';
 import {useAppSelector, useAppStore} from '../../../store';
-import {selectItemSearchResults} from '../../catalog';
+import {selectItemSearchResults, selectScannedItem} from '../../catalog';
 import {useFormatters} from '../../formatting';
-import {selectScannedItem} from '../state/addScannedItem';
 
 interface ItemOptionText {
   name: string;

@@ -28,6 +28,7 @@ import {
   applyLineFields,
   getLineFormValues,
   lineFieldsSchema,
+  listLinePacks,
   type LineFormValues,
 } from './lineFormSchema';
 
@@ -117,7 +118,8 @@ function useFindLineIssue(): (line: PricedLine) => FieldIssue | null {
   };
 }
 
-function useUnitOptions({item, packSize}: PricedLine): LineForm['unitOptions'] {
+function useUnitOptions(line: PricedLine): LineForm['unitOptions'] {
+  const {item, packSize} = line;
   const {formatQty} = useFormatters();
   const hasPackUnits = hasCapability(useCurrentStore(), 'packUnits');
   if (!packSize && !(hasPackUnits && item.packs?.length)) {
@@ -125,7 +127,7 @@ function useUnitOptions({item, packSize}: PricedLine): LineForm['unitOptions'] {
   }
   return [
     {value: '-1', label: formatQty('1', item.unit)},
-    ...(item.packs ?? []).map((pack, index) => ({
+    ...listLinePacks(line).map((pack, index) => ({
       value: String(index),
       label: `${formatQty('1', pack.unit)} (${formatQty(pack.size, item.unit)})`,
     })),

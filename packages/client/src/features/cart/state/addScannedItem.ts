@@ -1,5 +1,3 @@
-import type {ScannedCode} from '@counterfoil/domain/barcodes';
-import {calculateQtyForAmount} from '@counterfoil/domain/billing';
 import {
   countMissingSerialNumbers,
   type CartLine,
@@ -7,18 +5,17 @@ import {
   type SerialNumberWarning,
 } from '@counterfoil/domain/cart';
 import {getLocalDate, type IsoDate} from '@counterfoil/domain/dates';
-import {isPositive, type Decimal} from '@counterfoil/domain/money';
+import {isPositive} from '@counterfoil/domain/money';
 import {
   isValidSerialNumber,
-  resolveScannedCode,
   type ScannedItem,
 } from '@counterfoil/domain/scanning';
 import {MAX_LINES_PER_BILL} from '@counterfoil/domain/schemas';
 import type {SerialNumberEvent} from '@counterfoil/domain/stock';
 import type {AppThunk, RootState} from '../../../store';
-import {selectItemByCode, selectStore} from '../../catalog';
+import {selectStore} from '../../catalog';
 import {getCurrentTime} from '../../session';
-import {selectCartLinesNewestFirst, selectLinesOfCart} from './cartSelectors';
+import {selectCartLinesNewestFirst} from './cartSelectors';
 import {lineAdded, lineReplaced, selectCart} from './cartSlice';
 
 type AddOutcome =
@@ -54,19 +51,6 @@ export function getToday(): AppThunk<IsoDate> {
       dispatch(getCurrentTime()),
       selectStore(getState())?.timeZone ?? 'UTC',
     );
-}
-
-export function selectScannedItem(
-  state: RootState,
-  code: ScannedCode,
-): ScannedItem | null {
-  const store = selectStore(state);
-  return (
-    store &&
-    resolveScannedCode(code, store, itemCode =>
-      selectItemByCode(state, itemCode),
-    )
-  );
 }
 
 export function findSerialNumberError(
@@ -106,25 +90,11 @@ export function addSerialNumber(
   };
 }
 
-/** A scale prices its labels without the customer's price list, so the weight is derived without it. */
-function selectQtyForLabelAmount(
-  state: RootState,
-  line: CartLine,
-  amount: Decimal,
-): Decimal {
-  const [pricedLine] = selectLinesOfCart(state, {
-    ...selectCart(state),
-    customerId: null,
-    lines: [line],
-  });
-  return (pricedLine && calculateQtyForAmount(pricedLine, amount)) ?? '0';
-}
-
 export function addScannedItem({
   item,
   pack,
   qty,
-  amount,
+  labelPrice,
   batch,
   serialNumber,
 }: ScannedItem): AppThunk<AddResult> {
@@ -155,17 +125,14 @@ export function addScannedItem({
       pack: pack ? {unit: pack.unit, size: pack.size} : undefined,
       batch,
       serialNumbers: serialNumber ? [serialNumber] : undefined,
-      isWeighed: Boolean(qty ?? amount),
+      isWeighed: qty !== undefined,
+      labelPrice,
     };
-    const lineQty = amount
-      ? selectQtyForLabelAmount(state, line, amount)
-      : line.qty;
-    if (!isPositive(lineQty)) {
+
+    if (!isPositive(line.qty)) {
       return {code: 'emptyLabel'};
     }
-    dispatch(
-      lineAdded({line: {...line, qty: lineQty}, today: dispatch(getToday())}),
-    );
+    dispatch(lineAdded({line, today: dispatch(getToday())}));
     const [addedLine] = selectCartLinesNewestFirst(getState());
     return addedLine?.itemId === item.id
       ? {code: 'added', line: addedLine}

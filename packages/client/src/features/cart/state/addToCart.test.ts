@@ -116,6 +116,23 @@ describe('scale labels', () => {
     });
   });
 
+  it('charges the amount of a price label that is below a quantity break', async () => {
+    const {scanCode} = await startCart({
+      store: {...options.store, capabilities: ['scaleLabels', 'packUnits']},
+      items: [
+        {
+          ...options.items[0],
+          price: '900',
+          priceRules: [{minQty: '1', price: '800'}],
+        },
+      ],
+    });
+    expect(scanCode('2300123060003').line).toMatchObject({
+      qty: '0.067',
+      lineTotal: '60.00',
+    });
+  });
+
   it('gives each label its own line', async () => {
     const {scanCode, getLines} = await startCart(options);
     ['2100123007509', '2100123007509'].forEach(scanCode);

@@ -4,13 +4,12 @@ import {findSerialNumberWarning} from '@counterfoil/domain/cart';
 import {getItemCodeFromScan, isValidImei} from '@counterfoil/domain/scanning';
 import type {AppThunk, RootState} from '../../../store';
 import {selectIsOnline} from '../../../sync';
-import {selectItemById, selectStore} from '../../catalog';
+import {selectItemById, selectScannedItem, selectStore} from '../../catalog';
 import {
   addScannedItem,
   addSerialNumber,
   findSerialNumberError,
   selectLinesMissingSerialNumbers,
-  selectScannedItem,
   type AddResult,
 } from './addScannedItem';
 import {

@@ -1,8 +1,18 @@
 import {expect, it} from 'vitest';
 import {startCart} from '../../../../../../test/support/startCart';
-import {saveItem} from '../../outbox';
-import {cartRestored, orderChanged, selectCart} from './cartSlice';
-import {holdCart, resumeHeldBill, selectHeldBills} from './heldBills';
+import {saveCustomer, saveItem} from '../../outbox';
+import {
+  cartRestored,
+  customerChanged,
+  orderChanged,
+  selectCart,
+} from './cartSlice';
+import {
+  holdCart,
+  recordQuotedPrices,
+  resumeHeldBill,
+  selectHeldBills,
+} from './heldBills';
 
 async function startWithHeldBill(kind) {
   const cart = await startCart({
@@ -39,6 +49,48 @@ it.each([
     expect(getLines()[0].unitPrice).toBe(expected);
   },
 );
+
+it.each([
+  [true, '95', '100.00'],
+  [false, '150', '118.00'],
+])(
+  'keeps a quoted total when priceIncludesTax changes from %s and the price to %s',
+  async (priceIncludesTax, price, expected) => {
+    const {dispatch, getState, getLines, scanCode, items} = await startCart({
+      items: [{code: 'A', price: '100', priceIncludesTax}],
+    });
+    scanCode('A');
+    dispatch(orderChanged({kind: 'quotation'}));
+    dispatch(holdCart());
+    await dispatch(
+      saveItem({...items[0], price, priceIncludesTax: !priceIncludesTax}),
+    );
+    dispatch(resumeHeldBill(selectHeldBills(getState()).bills[0].id));
+    expect(getLines()[0].lineTotal).toBe(expected);
+  },
+);
+
+it('does not give a price that was quoted from a price list to another customer', async () => {
+  const {dispatch, getLines, scanCode} = await startCart({
+    store: {capabilities: ['packUnits']},
+    items: [
+      {
+        code: 'A',
+        price: '100',
+        priceRules: [{priceList: 'Dealer', minQty: '0', price: '80'}],
+      },
+    ],
+  });
+  const dealer = await dispatch(
+    saveCustomer({name: 'Ravi', priceList: 'Dealer'}),
+  );
+  scanCode('A');
+  dispatch(customerChanged(dealer.id));
+  dispatch(orderChanged({kind: 'quotation'}));
+  dispatch(recordQuotedPrices());
+  dispatch(customerChanged(null));
+  expect(getLines()[0].unitPrice).toBe('100');
+});
 
 it('keeps the cart open when the held bills would exceed the stored size limit', async () => {
   const {dispatch, getState, scanCode, getLines} =

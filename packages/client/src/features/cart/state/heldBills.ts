@@ -2,7 +2,11 @@ import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import {registerSlice, type AppThunk} from '../../../store';
 import {getCurrentTime} from '../../session';
 import {getToday} from './addScannedItem';
-import {selectHasOpenBill, selectPricedCart} from './cartSelectors';
+import {
+  selectCartCustomer,
+  selectHasOpenBill,
+  selectPricedCart,
+} from './cartSelectors';
 import {cartCleared, cartRestored, selectCart, type Cart} from './cartSlice';
 
 /** The held bills are one stored value, which must stay under 1 MB at 3 bytes per character. */
@@ -35,10 +39,11 @@ export function recordQuotedPrices(): AppThunk<void> {
   return (dispatch, getState) => {
     const cart = selectCart(getState());
     if (cart.order?.kind === 'quotation') {
+      const priceList = selectCartCustomer(getState())?.priceList;
       const lines = selectPricedCart(getState()).lines.map(
-        ({cartLine, listPrice, qty}) => ({
+        ({cartLine, listPrice, qty, priceIncludesTax}) => ({
           ...cartLine,
-          quote: {price: listPrice, qty},
+          quote: {price: listPrice, qty, priceIncludesTax, priceList},
         }),
       );
       dispatch(cartRestored({...cart, lines}));
