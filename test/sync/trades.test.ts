@@ -241,6 +241,17 @@ it('carries exempt and non-GST items to another store in the item list', async (
   ).toMatchObject({Milk: 'exempt', Petrol: 'nonGst'});
 });
 
+it('does not report a phone that an offline device cancelled and sold again', async () => {
+  const shop = await openShop({stockTracking: 'serial'});
+  const counter = await shop.openCounter();
+  await counter.dispatch(cancelBill(await counter.sellCodes('ITEM', IMEI)));
+  await counter.sellCodes('ITEM', IMEI);
+  await syncDevices(counter);
+
+  expect((await pullRow(shop, 'items', shop.item)).stockQty).toBe('-1');
+  expect(await getNoticeDetails(shop)).toEqual([]);
+});
+
 async function buyBackSoldPhone() {
   const shop = await openShop({stockTracking: 'serial'});
   const line = {qty: '1', serialNumbers: [IMEI]};

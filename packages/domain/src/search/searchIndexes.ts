@@ -10,17 +10,19 @@ export function createItemSearchIndex(): SearchIndex<Item> {
   });
 }
 
-/** Searches for query and, when nothing matches, again with the standard spelling of its units: "500gm" as "500g". */
+/** Searches for query and, when nothing matches, again with "500gm" as "500g" and "and" as "&". */
 export function searchItems(
   index: SearchIndex<Item>,
   query: string,
   options: SearchOptions<Item>,
 ): Item[] {
   const rows = index.search(query, options);
-  const respelledQuery = query.replace(
-    /(\d ?)([a-z]+)/gi,
-    (_match, digit: string, word: string) => digit + parseUnit(word),
-  );
+  const respelledQuery = query
+    .replace(
+      /(\d ?)([a-z]+)/gi,
+      (_match, digit: string, word: string) => digit + parseUnit(word),
+    )
+    .replace(/ and /gi, ' & ');
   return rows.length === 0 && respelledQuery !== query
     ? index.search(respelledQuery, options)
     : rows;
