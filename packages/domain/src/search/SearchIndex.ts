@@ -1,11 +1,12 @@
 import {findLowerBound} from './findLowerBound';
-import {tokenizeText} from './tokenizeText';
+import {createSpanningPattern, rankMatches} from './rankMatches';
+import {tokenizeFullNasals, tokenizeText} from './tokenizeText';
 
 /** Bounds the memory of the cached match lists, as a multiple of the row count. */
 const MAX_CACHED_MATCHES_PER_ROW = 40;
 const MAX_QUERY_LENGTH = 200;
-/** A shorter word would often span words by chance, as "go" does in "500 g Oats". */
-const MIN_SPANNING_LENGTH = 4;
+/** A shorter query is the start of a name rather than a word. */
+const MIN_RANKED_QUERY_LENGTH = 3;
 const SPACE_BETWEEN_WORDS = /([^\d ]) (?=[^\d ])/g;
 
 interface NamedRow {
@@ -44,16 +45,6 @@ function compareDocuments<Row>(
   return left.text < right.text ? -1 : 1;
 }
 
-function findPrefixRange<Row>(
-  documents: readonly SearchDocument<Row>[],
-  prefix: string,
-): [start: number, end: number] {
-  return [
-    findLowerBound(documents, 'text', prefix),
-    findLowerBound(documents, 'text', `${prefix}\uffff`),
-  ];
-}
-
 /** Sets one of 32 bits for the first character of each token. Different characters can share a bit. */
 function createInitialsMask(tokens: readonly string[]): number {
   return tokens.reduce(
@@ -62,9 +53,23 @@ function createInitialsMask(tokens: readonly string[]): number {
   );
 }
 
-/** Lets the letters of term span words, so that " cocacola" matches " coca cola". A token has no character that needs escaping. */
-function createSpanningPattern(term: string): RegExp {
-  return new RegExp(term.replace(/[^ \d](?=.)/g, '$& ?'));
+function takeRows<Row>(
+  groups: readonly SearchDocument<Row>[][],
+  limit: number,
+  filter: SearchOptions<Row>['filter'],
+): Row[] {
+  const rows: Row[] = [];
+  for (const documents of groups) {
+    for (const {row} of documents) {
+      if (rows.length >= limit) {
+        return rows;
+      }
+      if (filter?.(row) ?? true) {
+        rows.push(row);
+      }
+    }
+  }
+  return rows;
 }
 
 /** Both lists must be sorted. The removed documents of left are omitted. */
@@ -89,9 +94,9 @@ function mergeDocuments<Row>(
 }
 
 /**
- * Finds the rows in which every word of a query starts a word. Names that start
- * with the first word are found by binary search. For the others, the matches of
- * each typed prefix are cached, so a keystroke filters only the previous one's.
+ * Finds the rows in which every word of a query starts a word. The first letters
+ * of a name are found by binary search. For other queries, the matches of each
+ * typed prefix are cached, so a keystroke filters only the previous one's.
  */
 export class SearchIndex<Row extends NamedRow> {
   private readonly documentsById = new Map<string, SearchDocument<Row>>();
@@ -105,7 +110,9 @@ export class SearchIndex<Row extends NamedRow> {
 
   setRow(row: Row): void {
     const nameTokens = tokenizeText(row.name);
-    const keywordTokens = tokenizeText(this.config.getKeywords(row));
+    const keywordTokens = tokenizeText(this.config.getKeywords(row)).concat(
+      tokenizeFullNasals(row.name),
+    );
     // Two spaces end the name, so that "Tea" sorts before "Tea Cup" whatever its keywords.
     const text = ['', nameTokens.join(' '), '', keywordTokens.join(' ')].join(
       ' ',
@@ -148,10 +155,7 @@ export class SearchIndex<Row extends NamedRow> {
     }
   }
 
-  /**
-   * Returns matches in name order, those that start with the first word first and
-   * those in which a word spans several last. A blank query matches every row.
-   */
+  /** Returns matches in the order of rankMatches. A blank query matches every row, in name order. */
   search(
     query: string,
     {limit = Infinity, filter}: SearchOptions<Row> = {},
@@ -167,61 +171,44 @@ export class SearchIndex<Row extends NamedRow> {
     ) {
       this.clearCache();
     }
-    const terms = tokens.map(token =>
-      this.config.matchesInsideNumbers && /^\d/.test(token)
-        ? token
-        : ` ${token}`,
-    );
-
-    const containsTerms = (text: string): boolean =>
-      terms.every(term => text.includes(term));
-
-    const rows: Row[] = [];
-    const collectRows = (
-      documents: SearchDocument<Row>[],
-      start: number,
-      end: number,
-      isMatch = containsTerms,
-    ): void => {
-      for (let index = start; index < end && rows.length < limit; index += 1) {
-        const {row, text} = documents[index] as SearchDocument<Row>;
-        if (isMatch(text) && (filter?.(row) ?? true)) {
-          rows.push(row);
-        }
-      }
-    };
-    const namePrefix = ` ${tokens[0] ?? ''}`;
-    collectRows(
-      this.sortedDocuments,
-      ...findPrefixRange(this.sortedDocuments, namePrefix),
-    );
-    if (rows.length < limit) {
-      const candidates = this.getMatches(
-        terms.reduce(
-          (longest, term) => (term.length > longest.length ? term : longest),
-          '',
-        ),
-      );
-      const [prefixStart, prefixEnd] = findPrefixRange(candidates, namePrefix);
-      collectRows(candidates, 0, prefixStart);
-      collectRows(candidates, prefixEnd, candidates.length);
-      if (tokens.some(token => token.length >= MIN_SPANNING_LENGTH)) {
-        const patterns = terms.map(createSpanningPattern);
-        collectRows(
-          candidates,
-          0,
-          candidates.length,
-          text =>
-            patterns.every(pattern => pattern.test(text)) &&
-            !containsTerms(text),
-        );
-      }
-    }
+    const rows = this.findRows(tokens, limit, filter);
     // "kit kat" finds "Kitkat".
     const joinedQuery = query.replace(SPACE_BETWEEN_WORDS, '$1');
     return rows.length === 0 && joinedQuery !== query
       ? this.search(joinedQuery, {limit, filter})
       : rows;
+  }
+
+  private findRows(
+    tokens: string[],
+    limit: number,
+    filter: SearchOptions<Row>['filter'],
+  ): Row[] {
+    const text = tokens.join(' ');
+    if (text.length < MIN_RANKED_QUERY_LENGTH) {
+      const documents = this.sortedDocuments;
+      const prefixMatches = documents.slice(
+        findLowerBound(documents, 'text', ` ${text}`),
+        findLowerBound(documents, 'text', ` ${text}\uffff`),
+      );
+      const rows = takeRows([prefixMatches], limit, filter);
+      if (rows.length === limit || text === '') {
+        return rows;
+      }
+    }
+    const terms = tokens.map(token =>
+      this.config.matchesInsideNumbers && /^\d/.test(token)
+        ? token
+        : ` ${token}`,
+    );
+    const longestTerm = terms.reduce((longest, term) =>
+      term.length > longest.length ? term : longest,
+    );
+    return takeRows(
+      rankMatches(this.getMatches(longestTerm), terms),
+      limit,
+      filter,
+    );
   }
 
   private clearCache(): void {

@@ -4,6 +4,8 @@ const IGNORED_MARK = /[\u0300-\u036f]|\u093c|\u200c|\u200d|’/g;
 // Hindi spells many words with either sign.
 const CANDRABINDU = '\u0901';
 const ANUSVARA = '\u0902';
+// It also writes a nasal consonant with a virama as the anusvara: हिन्दी and हिंदी.
+const HALF_NASAL = /([ङञणनम])\u094d/g;
 // The same holds for the vowel of English loanwords, as in चॉकलेट and चाकलेट.
 const CANDRA_O = '\u0949';
 const VOWEL_SIGN_AA = '\u093e';
@@ -17,12 +19,25 @@ function foldUnicode(text: string): string {
     .normalize('NFKD')
     .replace(IGNORED_MARK, '')
     .replaceAll(CANDRABINDU, ANUSVARA)
+    .replace(HALF_NASAL, ANUSVARA)
     .replaceAll(CANDRA_O, VOWEL_SIGN_AA)
     .replace(INDIC_DIGIT, digit => String((digit.charCodeAt(0) % 16) - 6));
 }
 
-/** Splits text into lower-case words and numbers without accents: "Café 500g" gives cafe, 500 and g. */
+/** Splits text into lower-case words and numbers without accents: "Café 500g" gives cafe, 500 and g. "&" gives "and". */
 export function tokenizeText(text: string): string[] {
   const foldedText = NON_ASCII_CHARACTER.test(text) ? foldUnicode(text) : text;
-  return foldedText.toLowerCase().replaceAll("'", '').match(TOKEN) ?? [];
+  return (
+    foldedText
+      .toLowerCase()
+      .replaceAll("'", '')
+      .replaceAll('&', ' and ')
+      .match(TOKEN) ?? []
+  );
+}
+
+/** Returns extra tokens for text with a half nasal, so that हिन matches हिन्दी before its virama is typed. */
+export function tokenizeFullNasals(text: string): string[] {
+  const respelledText = text.replace(HALF_NASAL, '$1');
+  return respelledText === text ? [] : tokenizeText(respelledText);
 }
