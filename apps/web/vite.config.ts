@@ -13,7 +13,7 @@ const CHUNK_GROUPS: Rolldown.CodeSplittingGroup[] = [
   {name: 'main', tags: ['$initial']},
   {
     name: 'controls',
-    test: /\b(Badge|Banner|Card|Deferred|DetailList|ErrorState|Field|Form|SearchInput|SegmentedControl|Select|TwoLineCell)\.tsx$/,
+    test: /\b(Badge|Banner|Card|Deferred|DetailList|ErrorState|Field|Form|SearchInput|SegmentedControl|Select|Skeleton|TwoLineCell)\.tsx$/,
   },
   {
     name: 'forms',
@@ -22,15 +22,20 @@ const CHUNK_GROUPS: Rolldown.CodeSplittingGroup[] = [
   {name: 'signIn', test: /\bSignInPage\.tsx$/, entriesAware: true},
   {
     name: 'shell',
-    test: /\b(AppRouter|billNumber|useFormatters|recordSelectors)\.tsx?$/,
+    test: /\b(AppRouter|billNumber|itemSelectors|useFormatters|recordSelectors)\.tsx?$/,
   },
   {name: 'dashboard', test: /\bDashboardPage\.tsx$/},
+  {name: 'overlays', test: /\b(Dialog|SidebarDialog|ToastViewport)\.tsx$/},
   {name: 'virtualizer', test: /@tanstack\b/},
   {name: 'tables', test: /\b(NewestBillsCard|urlState)\.tsx?$/},
   {name: 'counter', test: /\bCounter(Guard|Page)\.tsx$/},
+  {
+    name: 'counterDialogs',
+    test: /\b((BillDiscount|Counter|ItemForm|Line|Order|QuickAdd|ShiftEntry)Dialog|(BillDone|Customer)Details|orderButtons)\.tsx$/,
+  },
   {name: 'charts', test: /\b(DonutRing|HourlyChart|TimelineChart)\.tsx$/},
-  // The JSON files are translations, of which the sign-in page loads a part.
-  {name: 'shared', minShareCount: 2, test: id => !id.endsWith('.json')},
+  // The sign-in page, the dashboard and the counter load only a part of the translations.
+  {name: 'shared', minShareCount: 2, test: id => !id.includes('/locales/')},
 ];
 
 export default defineConfig({

@@ -13,6 +13,7 @@ import {
   pressKeys,
   printWithShortcut,
   waitForBills,
+  waitForCounterDialogs,
   waitForFigure,
   waitForSearchFocus,
 } from '../support/browser/counterActions';
@@ -50,6 +51,7 @@ async function openCounter({
   });
   await page.getByRole('button', {name: shop.counter.name}).click();
   await page.getByLabel('Scan, or search').waitFor();
+  await waitForCounterDialogs(page);
   return {shop, page};
 }
 
@@ -328,6 +330,32 @@ it('starts offline, keeps two bills across a reload, and syncs them on reconnect
     {billNo: 'INV-A-00001'},
     {billNo: 'INV-A-00002'},
   ]);
+});
+
+it('gives a discount and prints offline on the first visit, before a service worker is active', async () => {
+  const {page} = await openCounter();
+  await page.context().setOffline(true);
+
+  await scanWithKeyboard(page, TEA);
+  await pressKeys(page, 'F6');
+  await enterText(page, 'Discount', '10');
+  await waitForSearchFocus(page);
+  await pressKeys(page, 'Enter', 'Enter');
+  await page.getByText('INV-A-00001').waitFor();
+
+  expect(await printWithShortcut(page)).toMatch(/INV-A-00001.*Discount/s);
+});
+
+it('completes bills when the dialogs fail to load', async () => {
+  const {shop, page} = await openCounter();
+  await page.route('**/counterDialogs-*.js', route => route.abort());
+  await openPath(page, '/counter');
+  await waitForSearchFocus(page);
+
+  await sellByScan(page, TEA, 'INV-A-00001');
+  await sellByScan(page, SOAP, 'INV-A-00002');
+
+  expect(await waitForBills(shop, 2)).toHaveLength(2);
 });
 
 it('moves the queue, the open bill and the sequence to a second tab', async () => {

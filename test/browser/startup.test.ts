@@ -21,21 +21,41 @@ async function listScriptUrls(page) {
   return [...new Set(urls.filter(url => url.endsWith('.js')))];
 }
 
+async function getScriptByteCount(page) {
+  let byteCount = 0;
+  for (const url of await listScriptUrls(page)) {
+    byteCount += gzipSync(await (await fetch(url)).text()).length;
+  }
+  return byteCount;
+}
+
 it.each(['en', 'hi', 'ta'])(
   'loads at most 300 kB of gzipped JavaScript for the first page in %s',
   async language => {
     const page = await openPage({path: '/', language});
     await page.locator(`html[lang=${language}] [name=email]`).waitFor();
 
-    let byteCount = 0;
-    for (const url of await listScriptUrls(page)) {
-      byteCount += gzipSync(await (await fetch(url)).text()).length;
-    }
+    const byteCount = await getScriptByteCount(page);
 
     expect(byteCount).toBeGreaterThan(0);
     expect(byteCount).toBeLessThanOrEqual(FIRST_PAGE_BUDGET_BYTES);
   },
 );
+
+it('shows the dashboard with at most 300 kB of gzipped JavaScript', async () => {
+  const shop = await createTestStore(server);
+  await shop.addSale({lines: [{item: await shop.addItem()}]});
+  const page = await openPage({user: shop.owner});
+  // The cards that load after the figures stay pending.
+  await page.route(/\/(charts|tables|virtualizer)-/, () => {});
+
+  await page.goto('/app/dashboard');
+  await page.getByRole('heading', {name: 'Sales today'}).waitFor();
+
+  expect(await getScriptByteCount(page)).toBeLessThanOrEqual(
+    FIRST_PAGE_BUDGET_BYTES,
+  );
+});
 
 it("loads the counter in a few files, and the dashboard without the counter's chunk", async () => {
   const {owner} = await createTestStore(server);

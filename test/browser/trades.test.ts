@@ -10,6 +10,7 @@ import {
   pressKeys,
   printWithShortcut,
   waitForBills,
+  waitForCounterDialogs,
   waitForSearchFocus,
 } from '../support/browser/counterActions';
 import {buildPurchase} from '../support/purchaseBuilders';
@@ -41,6 +42,7 @@ async function openTrade(shopType, itemOverrides, customer = {}) {
   });
   await page.getByRole('button', {name: shop.counter.name}).click();
   await waitForSearchFocus(page);
+  await waitForCounterDialogs(page);
 
   async function completeBill() {
     await pressKeys(page, 'Enter', 'Enter');

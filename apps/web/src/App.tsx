@@ -17,7 +17,7 @@ import {
   type ReactElement,
 } from 'react';
 import {client} from './platform/browserClient';
-import {loadAllNamespaces} from './platform/translations';
+import {loadNamespaces} from './platform/translations';
 import {ErrorBoundary} from './shell/ErrorBoundary';
 import {Splash} from './shell/Splash';
 import {InsecureContextState, StorageErrorState} from './shell/startupErrors';
@@ -27,7 +27,7 @@ import {UpdatePrompt} from './update/UpdatePrompt';
 export async function loadSignedInScreen(): Promise<{default: ComponentType}> {
   const [{AppRouter}] = await Promise.all([
     import('./routing/AppRouter'),
-    loadAllNamespaces(client.i18n),
+    loadNamespaces(client.i18n, 'sales'),
   ]);
   return {default: AppRouter};
 }

@@ -22,6 +22,15 @@ export function waitForSearchFocus(page) {
     .waitFor();
 }
 
+/** Waits until the counter has loaded the code that it requests after its first paint. */
+export async function waitForCounterDialogs(page) {
+  const url = await page
+    .locator('link[href*="/counterDialogs-"]')
+    .getAttribute('href');
+  // A string, because Vitest rewrites import() in functions.
+  await page.evaluate(`import('${url}').then(() => {})`);
+}
+
 export function waitForFigure(page, name) {
   return page.getByRole('group', {name, exact: true}).last().waitFor();
 }

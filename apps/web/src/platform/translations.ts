@@ -1,36 +1,52 @@
 import type {Client} from '@counterfoil/client/app';
 import type {Language, Translations} from '@counterfoil/client/locales';
 
-const STARTUP_IMPORTS = {
-  hi: () => import('@counterfoil/client/locales/hi/startup'),
-  ta: () => import('@counterfoil/client/locales/ta/startup'),
+/** Each set of namespaces contains the previous one. */
+const NAMESPACE_SETS = {
+  startup: {
+    hi: () => import('@counterfoil/client/locales/hi/startup'),
+    ta: () => import('@counterfoil/client/locales/ta/startup'),
+  },
+  sales: {
+    en: () => import('@counterfoil/client/locales/en/sales'),
+    hi: () => import('@counterfoil/client/locales/hi/sales'),
+    ta: () => import('@counterfoil/client/locales/ta/sales'),
+  },
+  all: {
+    en: () => import('@counterfoil/client/locales/en'),
+    hi: () => import('@counterfoil/client/locales/hi'),
+    ta: () => import('@counterfoil/client/locales/ta'),
+  },
 };
-const COMPLETE_IMPORTS = {
-  en: () => import('@counterfoil/client/locales/en'),
-  hi: () => import('@counterfoil/client/locales/hi'),
-  ta: () => import('@counterfoil/client/locales/ta'),
-};
+
+export type NamespaceSetName = 'sales' | 'all';
 
 const requestedLanguages = new Set<Language>(['en']);
-let needsAllNamespaces = false;
+let largestSetName: keyof typeof NAMESPACE_SETS = 'startup';
 
-/** Loads only the sign-in page's namespaces until loadAllNamespaces has been called. */
+/** Loads the largest set of namespaces that has been requested. */
 export async function loadTranslations(
   language: Exclude<Language, 'en'>,
 ): Promise<Translations> {
   requestedLanguages.add(language);
-  const imports = needsAllNamespaces ? COMPLETE_IMPORTS : STARTUP_IMPORTS;
-  return (await imports[language]()).default;
+  return (await NAMESPACE_SETS[largestSetName][language]()).default;
 }
 
-/** Adds the remaining namespaces of each requested language to i18n. */
-export async function loadAllNamespaces(i18n: Client['i18n']): Promise<void> {
-  needsAllNamespaces = true;
+/** Adds the set's missing namespaces of each requested language to i18n. */
+export async function loadNamespaces(
+  i18n: Client['i18n'],
+  setName: NamespaceSetName,
+): Promise<void> {
+  if (largestSetName !== 'all') {
+    largestSetName = setName;
+  }
   await Promise.all(
     [...requestedLanguages].map(async language => {
-      const translations = (await COMPLETE_IMPORTS[language]()).default;
+      const translations = (await NAMESPACE_SETS[setName][language]()).default;
       for (const [namespace, resources] of Object.entries(translations)) {
-        i18n.addResourceBundle(language, namespace, resources);
+        if (!i18n.hasResourceBundle(language, namespace)) {
+          i18n.addResourceBundle(language, namespace, resources);
+        }
       }
     }),
   );

@@ -1,6 +1,8 @@
-import type {ReactElement} from 'react';
+import type {ComponentType, ReactElement} from 'react';
 import {createBrowserRouter, type RouteObject} from 'react-router';
 import {RouterProvider} from 'react-router/dom';
+import {client} from '../platform/browserClient';
+import {loadNamespaces} from '../platform/translations';
 import {CrashState} from '../shell/CrashState';
 import {NotFoundPage} from '../shell/NotFoundPage';
 import {RootLayout} from '../shell/RootLayout';
@@ -12,6 +14,17 @@ import {PAGE_ROUTES} from './pageRoutes';
 const loadCounterGuard: PageRoute['loadPage'] = async () =>
   (await import('../pages/account/CounterGuard')).CounterGuard;
 
+async function loadTranslatedPage({
+  loadPage,
+  namespaceSet = 'all',
+}: PageRoute): Promise<ComponentType> {
+  const [Page] = await Promise.all([
+    loadPage(),
+    loadNamespaces(client.i18n, namespaceSet),
+  ]);
+  return Page;
+}
+
 /** The object form of `lazy` ignores a failed import and renders an empty page; the function form reaches errorElement. */
 function createLazyLoader(
   loadPage: PageRoute['loadPage'],
@@ -22,7 +35,7 @@ function createLazyLoader(
 function createRouteObject(route: PageRoute): RouteObject {
   const page: RouteObject = {
     path: route.path,
-    lazy: createLazyLoader(route.loadPage),
+    lazy: createLazyLoader(() => loadTranslatedPage(route)),
   };
   return {
     element: <PageGuard route={route} />,

@@ -3,6 +3,7 @@ import type {Role, Store} from '@counterfoil/domain/schemas';
 import type {ComponentType} from 'react';
 import type {useTranslation} from 'react-i18next';
 import type {IconType} from 'react-icons';
+import type {NamespaceSetName} from '../platform/translations';
 
 export const SIDEBAR_SECTIONS = [
   'overview',
@@ -36,6 +37,8 @@ export interface PageRoute {
   isAvailable?: (store: Store) => boolean;
   /** The page writes counter records, so it needs a picked counter and the writer lock. */
   needsCounter?: boolean;
+  /** The translations that the page uses. The default is "all". */
+  namespaceSet?: NamespaceSetName;
   sidebar?: SidebarEntry;
   loadPage: () => Promise<ComponentType>;
 }

@@ -12,7 +12,11 @@ import {
 import {useTranslation} from 'react-i18next';
 import {useRequiredContext} from '../hooks/useRequiredContext';
 import {Button} from './Button';
-import {Dialog} from './Dialog';
+import {createLazyComponent} from './lazyComponents';
+
+const Dialog = createLazyComponent(
+  async () => (await import('./Dialog')).Dialog,
+);
 
 interface ConfirmRequest extends ConfirmPrompt {
   resolve: (isConfirmed: boolean) => void;

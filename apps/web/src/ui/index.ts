@@ -27,6 +27,7 @@ export {
 } from './formFields';
 export {IconBox} from './IconBox';
 export {KeyHint} from './KeyHint';
+export {createLazyComponent, usePreloadLazyComponents} from './lazyComponents';
 export {Menu} from './Menu';
 export {NoMatchesState} from './NoMatchesState';
 export type {Option} from './option';

@@ -3,8 +3,19 @@ import {useDescribeCounter} from '@counterfoil/client/features/settings';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {IoAdd, IoCheckmarkCircle, IoStorefrontOutline} from 'react-icons/io5';
-import {Banner, Button, Card, EmptyState, IconBox, Spinner} from '../../ui';
-import {CounterDialog} from '../settings/CounterDialog';
+import {
+  Banner,
+  Button,
+  Card,
+  createLazyComponent,
+  EmptyState,
+  IconBox,
+  Spinner,
+} from '../../ui';
+
+const CounterDialog = createLazyComponent(
+  async () => (await import('../settings/CounterDialog')).CounterDialog,
+);
 
 export function CounterPicker(): ReactElement {
   const {t} = useTranslation('account');

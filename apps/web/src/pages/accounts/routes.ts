@@ -21,7 +21,7 @@ export const routes: PageRoute[] = [
     sidebar: {
       section: 'books',
       order: 3,
-      getLabel: t => t('accounting:title'),
+      getLabel: t => t('web:navigation.pages.accounting'),
       icon: IoBookOutline,
       activeIcon: IoBook,
     },

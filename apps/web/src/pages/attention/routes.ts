@@ -9,7 +9,7 @@ export const routes: PageRoute[] = [
     sidebar: {
       section: 'overview',
       order: 2,
-      getLabel: t => t('attention:title'),
+      getLabel: t => t('web:navigation.pages.attention'),
       icon: IoAlertCircleOutline,
       activeIcon: IoAlertCircle,
       selectBadgeCount: selectAttentionCount,

@@ -8,7 +8,7 @@ export const routes: PageRoute[] = [
     sidebar: {
       section: 'books',
       order: 4,
-      getLabel: t => t('audit:title'),
+      getLabel: t => t('web:navigation.pages.audit'),
       icon: IoShieldCheckmarkOutline,
       activeIcon: IoShieldCheckmark,
     },

@@ -16,8 +16,8 @@ import {useTranslation} from 'react-i18next';
 import {useShortcuts} from '../../hooks/useShortcuts';
 import {useStableCallback} from '../../hooks/useStableCallback';
 import {useKeyboardScanner} from '../../scanner';
-import {Page} from '../../ui';
-import {ShiftBanner, ShiftEntryDialog} from '../shifts';
+import {createLazyComponent, Page, usePreloadLazyComponents} from '../../ui';
+import {LazyShiftEntryDialog, ShiftBanner} from '../shifts';
 import {BillDonePanel} from './checkout/BillDonePanel';
 import {CheckoutPanel} from './checkout/CheckoutPanel';
 import {PaymentDialog} from './checkout/PaymentDialog';
@@ -26,9 +26,12 @@ import {ItemEntryBar} from './entry/ItemEntryBar';
 import {QuickPickPanel} from './entry/QuickPickPanel';
 import {useItemEntry} from './entry/useItemEntry';
 import {CartLines} from './lines/CartLines';
-import {LineDialog} from './lines/LineDialog';
 import {OrderPanel} from './orders/OrderPanel';
 import {SHORTCUTS} from './shortcuts';
+
+const LineDialog = createLazyComponent(
+  async () => (await import('./lines/LineDialog')).LineDialog,
+);
 
 const TWO_COLUMN_QUERY = '(width >= 64rem)';
 
@@ -49,6 +52,8 @@ export function CounterPage(): ReactElement {
   const searchRef = useRef<HTMLInputElement>(null);
   const focusSearch = useStableCallback(() => searchRef.current?.focus());
   const entry = useItemEntry();
+  // A sale must not wait for the network when it first needs a dialog or prints.
+  usePreloadLazyComponents();
 
   const hasQuickPickItems = useAppSelector(selectHasQuickPickItems);
   const [showsTiles, setShowsTiles] = useState(
@@ -157,7 +162,9 @@ export function CounterPage(): ReactElement {
           onClose={cancelPayment}
         />
       )}
-      {checkout.shiftPrompt && <ShiftEntryDialog {...checkout.shiftPrompt} />}
+      {checkout.shiftPrompt && (
+        <LazyShiftEntryDialog {...checkout.shiftPrompt} />
+      )}
     </Page>
   );
 }

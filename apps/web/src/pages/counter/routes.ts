@@ -6,6 +6,7 @@ export const routes: PageRoute[] = [
     path: '/counter',
     roles: ['owner', 'biller'],
     needsCounter: true,
+    namespaceSet: 'sales',
     sidebar: {
       section: 'sales',
       order: 0,

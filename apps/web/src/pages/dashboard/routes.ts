@@ -5,6 +5,7 @@ export const routes: PageRoute[] = [
   {
     path: '/dashboard',
     roles: ['owner', 'accountant'],
+    namespaceSet: 'sales',
     sidebar: {
       section: 'overview',
       order: 1,

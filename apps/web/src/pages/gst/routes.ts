@@ -10,7 +10,7 @@ export const routes: PageRoute[] = [
     sidebar: {
       section: 'books',
       order: 2,
-      getLabel: t => t('gst:title'),
+      getLabel: t => t('web:navigation.pages.gst'),
       icon: IoDocumentTextOutline,
       activeIcon: IoDocumentText,
     },

@@ -8,7 +8,7 @@ export const routes: PageRoute[] = [
     sidebar: {
       section: 'stock',
       order: 9,
-      getLabel: t => t('importing:title'),
+      getLabel: t => t('web:navigation.pages.importing'),
       icon: IoSwapVerticalOutline,
       activeIcon: IoSwapVertical,
     },

@@ -8,7 +8,7 @@ export const routes: PageRoute[] = [
     sidebar: {
       section: 'customers',
       order: 2,
-      getLabel: t => t('offers:title'),
+      getLabel: t => t('web:navigation.pages.offers'),
       icon: IoMegaphoneOutline,
       activeIcon: IoMegaphone,
     },

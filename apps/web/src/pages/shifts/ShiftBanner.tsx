@@ -3,7 +3,7 @@ import {memo, type ReactElement} from 'react';
 import {IoCashOutline} from 'react-icons/io5';
 import {useNavigate} from 'react-router';
 import {Banner, Button} from '../../ui';
-import {ShiftEntryDialog} from './ShiftEntryDialog';
+import {LazyShiftEntryDialog} from './LazyShiftEntryDialog';
 
 /** Renders nothing unless a shift is due to be opened or closed. */
 export const ShiftBanner = memo(function ShiftBanner(): ReactElement {
@@ -24,7 +24,7 @@ export const ShiftBanner = memo(function ShiftBanner(): ReactElement {
           {reminder.message}
         </Banner>
       )}
-      {entryForm && <ShiftEntryDialog {...entryForm} />}
+      {entryForm && <LazyShiftEntryDialog {...entryForm} />}
     </>
   );
 });

@@ -1,2 +1,3 @@
+export {LazyShiftEntryDialog} from './LazyShiftEntryDialog';
 export {ShiftBanner} from './ShiftBanner';
 export {ShiftEntryDialog} from './ShiftEntryDialog';

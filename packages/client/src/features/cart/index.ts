@@ -1,5 +1,6 @@
-export {useCreditText, useCustomerDetails} from './customer/customerText';
 export {useAddressHint} from './customer/useAddressHint';
+export {useCreditText} from './customer/useCreditText';
+export {useCustomerDetails} from './customer/useCustomerDetails';
 export {usePlaceOfSupply} from './customer/usePlaceOfSupply';
 export {useQuickAddCustomer} from './customer/useQuickAddCustomer';
 export {useDiscountField} from './items/discountFields';
@@ -41,12 +42,12 @@ export {
   selectCartLineCount,
   selectCartLinesNewestFirst,
   selectHasCartLines,
-  selectHasOpenBill,
 } from './state/cartSelectors';
 export {
   customerChanged,
   lineQtyStepped,
   lineRemoved,
+  selectHasOpenBill,
   type OrderKind,
 } from './state/cartSlice';
 export {completeSale, type CompletedSale} from './state/completeSale';

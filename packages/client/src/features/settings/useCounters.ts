@@ -3,7 +3,6 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useAppSelector, useCreateId} from '../../store';
 import {selectCounters} from '../catalog';
-import {useFormatters} from '../formatting';
 import {useSubmitForm, type SubmitForm} from '../forms';
 import {settingsApi} from './settingsApi';
 
@@ -35,14 +34,4 @@ export function useCounterForm(
       onSaved(await request.unwrap());
     },
   });
-}
-
-/** Returns a function that describes a counter's bill series and when it last synced. */
-export function useDescribeCounter(): (counter: Counter) => string {
-  const {t} = useTranslation('settings');
-  const {formatDateTime} = useFormatters();
-  return ({code, lastSeenAt}) =>
-    lastSeenAt
-      ? t('counters.lastSeen', {code, time: formatDateTime(lastSeenAt)})
-      : t('counters.neverUsed', {code});
 }

@@ -2,16 +2,17 @@ import {
   useCompletedSale,
   type CompletedSale,
 } from '@counterfoil/client/features/cart';
-import {useAutomaticPrint} from '@counterfoil/client/features/delivery';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {IoAdd, IoArrowUndoOutline, IoCheckmarkCircle} from 'react-icons/io5';
+import {IoAdd, IoCheckmarkCircle} from 'react-icons/io5';
 import {useShortcuts} from '../../../hooks/useShortcuts';
-import {Badge, Button, ButtonLink, Card, Deferred, IconBox} from '../../../ui';
-import {BillActions, usePrintBill} from '../../delivery';
-import {SHORTCUTS} from '../shortcuts';
+import {Badge, Button, Card, createLazyComponent, IconBox} from '../../../ui';
 import {Figure} from './Figure';
-import {SummaryList} from './SummaryList';
+
+const BillDoneDetails = createLazyComponent(
+  async () => (await import('./BillDoneDetails')).BillDoneDetails,
+  {isOptional: true},
+);
 
 interface BillDonePanelProps {
   sale: CompletedSale;
@@ -28,14 +29,8 @@ export function BillDonePanel({
   onClose,
 }: BillDonePanelProps): ReactElement {
   const {t} = useTranslation(['billing', 'common']);
-  const printBill = usePrintBill();
   const view = useCompletedSale(sale);
-  const print = (): unknown => view && printBill(view.bill);
-  useAutomaticPrint(sale.billId, print);
-  useShortcuts({
-    Escape: onClose,
-    [SHORTCUTS.print]: print,
-  });
+  useShortcuts({Escape: onClose});
 
   return (
     <div className="flex min-h-0 grow flex-col gap-3 max-lg:order-first">
@@ -64,21 +59,7 @@ export function BillDonePanel({
               <Figure {...view.payout} className="text-success" />
             )}
           </div>
-          {/* The total and the change show first; the buttons and the summary take longer to render. */}
-          <Deferred>
-            <BillActions bill={view.bill} printShortcut={SHORTCUTS.print} />
-            {sale.exchange && (
-              <ButtonLink
-                to={`/returns/${sale.exchange.creditNoteId}`}
-                icon={IoArrowUndoOutline}
-                className="w-full">
-                {t('done.creditNote', {noteNo: sale.exchange.noteNo})}
-              </ButtonLink>
-            )}
-            <div className="max-lg:hidden">
-              <SummaryList rows={view.rows} />
-            </div>
-          </Deferred>
+          <BillDoneDetails sale={sale} view={view} />
         </Card>
       )}
       <Button

@@ -4,11 +4,16 @@ import {
 } from '@counterfoil/client/features/cart';
 import {useState, type ReactElement} from 'react';
 import {useShortcuts} from '../../../hooks/useShortcuts';
-import {Button} from '../../../ui';
-import {OrderDialog} from '../orders/OrderDialog';
+import {Button, createLazyComponent} from '../../../ui';
 import {useCounterActions} from '../orders/useCounterActions';
 import {SHORTCUTS} from '../shortcuts';
-import {BillDiscountDialog} from './BillDiscountDialog';
+
+const BillDiscountDialog = createLazyComponent(
+  async () => (await import('./BillDiscountDialog')).BillDiscountDialog,
+);
+const OrderDialog = createLazyComponent(
+  async () => (await import('../orders/OrderDialog')).OrderDialog,
+);
 
 export function CartCommands(): ReactElement {
   const [formName, setFormName] = useState<CartFormName | null>(null);

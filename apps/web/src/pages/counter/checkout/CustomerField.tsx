@@ -2,7 +2,6 @@ import {
   customerChanged,
   selectCartCustomer,
   useCreditText,
-  useCustomerDetails,
 } from '@counterfoil/client/features/cart';
 import {selectCustomerSearchResults} from '@counterfoil/client/features/catalog';
 import {useAppDispatch, useAppSelector} from '@counterfoil/client/store';
@@ -12,10 +11,23 @@ import {flushSync} from 'react-dom';
 import {useTranslation} from 'react-i18next';
 import {IoClose, IoPersonAddOutline, IoPersonOutline} from 'react-icons/io5';
 import {useShortcuts} from '../../../hooks/useShortcuts';
-import {Combobox, IconBox, IconButton, TwoLineCell} from '../../../ui';
+import {
+  Combobox,
+  createLazyComponent,
+  IconBox,
+  IconButton,
+  TwoLineCell,
+} from '../../../ui';
 import {isTouchScreen} from '../isTouchScreen';
 import {SHORTCUTS} from '../shortcuts';
-import {QuickAddDialog} from './QuickAddDialog';
+
+const CustomerDetails = createLazyComponent(
+  async () => (await import('./CustomerDetails')).CustomerDetails,
+  {isOptional: true},
+);
+const QuickAddDialog = createLazyComponent(
+  async () => (await import('./QuickAddDialog')).QuickAddDialog,
+);
 
 const RESULT_LIMIT = 6;
 const NEW_CUSTOMER = 'new';
@@ -24,15 +36,6 @@ interface CustomerFieldProps {
   scope: 'page' | 'dialog';
   autoFocus?: boolean;
   onSelected: () => void;
-}
-
-function CustomerOption({customer}: {customer: Customer}): ReactElement {
-  return (
-    <TwoLineCell
-      primary={customer.name}
-      secondary={useCustomerDetails(customer)}
-    />
-  );
 }
 
 function CustomerSearch({
@@ -74,7 +77,10 @@ function CustomerSearch({
               {t('customer.add')}
             </span>
           ) : (
-            <CustomerOption customer={option} />
+            <TwoLineCell
+              primary={option.name}
+              secondary={<CustomerDetails customer={option} />}
+            />
           )
         }
         emptyMessage={t('customer.empty')}

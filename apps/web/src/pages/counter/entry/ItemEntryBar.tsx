@@ -1,24 +1,18 @@
-import {
-  lazy,
-  Suspense,
-  useState,
-  type ReactElement,
-  type RefObject,
-} from 'react';
+import {useState, type ReactElement, type RefObject} from 'react';
 import {useTranslation} from 'react-i18next';
 import {IoCameraOutline} from 'react-icons/io5';
 import {useShortcuts} from '../../../hooks/useShortcuts';
 import {CameraScannerDialog} from '../../../scanner';
-import {Banner, Button} from '../../../ui';
+import {Banner, Button, createLazyComponent} from '../../../ui';
 import {AmountDue} from '../checkout/AmountDue';
 import {SHORTCUTS} from '../shortcuts';
 import {EntryFailureBanner} from './EntryFailureBanner';
 import {ItemSearch} from './ItemSearch';
 import type {ItemEntry} from './useItemEntry';
 
-const ItemFormDialog = lazy(async () => ({
-  default: (await import('../../items/ItemFormDialog')).ItemFormDialog,
-}));
+const ItemFormDialog = createLazyComponent(
+  async () => (await import('../../items/ItemFormDialog')).ItemFormDialog,
+);
 
 interface ItemEntryBarProps {
   entry: ItemEntry;
@@ -84,13 +78,11 @@ export function ItemEntryBar({
         failureBanner
       )}
       {entry.isCreatingItem && (
-        <Suspense>
-          <ItemFormDialog
-            {...entry.newItemFields}
-            onSaved={entry.finishItemCreation}
-            onClose={() => entry.finishItemCreation()}
-          />
-        </Suspense>
+        <ItemFormDialog
+          {...entry.newItemFields}
+          onSaved={entry.finishItemCreation}
+          onClose={() => entry.finishItemCreation()}
+        />
       )}
     </>
   );

@@ -1,75 +1,19 @@
-import {
-  useCartStatus,
-  useKitchenTicket,
-  useQuotation,
-} from '@counterfoil/client/features/cart';
+import {useCartStatus} from '@counterfoil/client/features/cart';
 import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {
-  IoDownloadOutline,
-  IoLogoWhatsapp,
-  IoPrintOutline,
-  IoSwapHorizontal,
-} from 'react-icons/io5';
-import {useShortcuts} from '../../../hooks/useShortcuts';
-import {Banner, Button} from '../../../ui';
-import {useDocumentOutput} from '../../delivery';
-import {SHORTCUTS} from '../shortcuts';
+import {IoSwapHorizontal} from 'react-icons/io5';
+import {Banner, Button, createLazyComponent} from '../../../ui';
 import {ORDER_ICONS} from './orderIcons';
 import {useCounterActions} from './useCounterActions';
 
-function KitchenTicketButton(): ReactElement {
-  const {label, hasNewLines, isSending, sendTicket} = useKitchenTicket(
-    useDocumentOutput().print,
-  );
-  useShortcuts({[SHORTCUTS.print]: sendTicket});
-  return (
-    <Button
-      size="small"
-      icon={IoPrintOutline}
-      shortcut={SHORTCUTS.print}
-      disabled={!hasNewLines}
-      isLoading={isSending}
-      onClick={sendTicket}>
-      {label}
-    </Button>
-  );
-}
-
-function QuotationButtons(): ReactElement | null {
-  const {t} = useTranslation(['orders', 'common']);
-  const {print, sendWhatsApp, sharePdf, isPreparingPdf} = useDocumentOutput();
-  const {canIssue, issueQuotation, phone} = useQuotation();
-  const printQuotation = (): unknown => canIssue && print(issueQuotation());
-  useShortcuts({[SHORTCUTS.print]: printQuotation});
-  if (!canIssue) {
-    return null;
-  }
-  return (
-    <div className="flex flex-wrap gap-2">
-      <Button
-        size="small"
-        icon={IoPrintOutline}
-        shortcut={SHORTCUTS.print}
-        onClick={printQuotation}>
-        {t('common:actions.print')}
-      </Button>
-      <Button
-        size="small"
-        icon={IoLogoWhatsapp}
-        onClick={() => sendWhatsApp(issueQuotation(), phone)}>
-        {t('quotation.whatsApp')}
-      </Button>
-      <Button
-        size="small"
-        icon={IoDownloadOutline}
-        isLoading={isPreparingPdf}
-        onClick={() => sharePdf(issueQuotation())}>
-        {t('quotation.pdf')}
-      </Button>
-    </div>
-  );
-}
+const KitchenTicketButton = createLazyComponent(
+  async () => (await import('./orderButtons')).KitchenTicketButton,
+  {isOptional: true},
+);
+const QuotationButtons = createLazyComponent(
+  async () => (await import('./orderButtons')).QuotationButtons,
+  {isOptional: true},
+);
 
 const ACTIONS_BY_ORDER_KIND = {
   held: null,

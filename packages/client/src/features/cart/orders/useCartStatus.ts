@@ -3,8 +3,11 @@ import {useTranslation} from 'react-i18next';
 import {useAppSelector} from '../../../store';
 import {useCurrentStore} from '../../catalog';
 import {useFormatters} from '../../formatting';
-import {selectHasOpenBill} from '../state/cartSelectors';
-import {selectCart, type OrderKind} from '../state/cartSlice';
+import {
+  selectCart,
+  selectHasOpenBill,
+  type OrderKind,
+} from '../state/cartSlice';
 import {selectHeldBills} from '../state/heldBills';
 
 interface CartStatus {

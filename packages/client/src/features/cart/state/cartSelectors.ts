@@ -126,11 +126,6 @@ export function selectHasCartLines(state: RootState): boolean {
   return selectCartLineCount(state) > 0;
 }
 
-export function selectHasOpenBill(state: RootState): boolean {
-  const {lines, order, pendingReturn} = selectCart(state);
-  return lines.length > 0 || order !== null || pendingReturn !== null;
-}
-
 export function selectCartCustomer(state: RootState): Customer | null {
   return selectCustomerOfCart(state, selectCart(state));
 }

@@ -10,7 +10,7 @@ import {addDecimals, isPositive} from '@counterfoil/domain/money';
 import type {CalculatedReturn} from '@counterfoil/domain/returns';
 import type {PaymentMode} from '@counterfoil/domain/schemas';
 import {createSlice, original, type PayloadAction} from '@reduxjs/toolkit';
-import {registerSlice} from '../../../store';
+import {registerSlice, type RootState} from '../../../store';
 import type {CreditNoteDraft} from '../../outbox';
 
 export type OrderKind = 'held' | 'table' | 'quotation';
@@ -169,3 +169,8 @@ export const {
 } = cartSlice.actions;
 
 export const selectCart = registerSlice(cartSlice, 'store');
+
+export function selectHasOpenBill(state: RootState): boolean {
+  const {lines, order, pendingReturn} = selectCart(state);
+  return lines.length > 0 || order !== null || pendingReturn !== null;
+}

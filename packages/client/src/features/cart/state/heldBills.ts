@@ -2,12 +2,14 @@ import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import {registerSlice, type AppThunk} from '../../../store';
 import {getCurrentTime} from '../../session';
 import {getToday} from './addScannedItem';
+import {selectCartCustomer, selectPricedCart} from './cartSelectors';
 import {
-  selectCartCustomer,
+  cartCleared,
+  cartRestored,
+  selectCart,
   selectHasOpenBill,
-  selectPricedCart,
-} from './cartSelectors';
-import {cartCleared, cartRestored, selectCart, type Cart} from './cartSlice';
+  type Cart,
+} from './cartSlice';
 
 /** The held bills are one stored value, which must stay under 1 MB at 3 bytes per character. */
 const MAX_SERIALIZED_LENGTH = 330_000;

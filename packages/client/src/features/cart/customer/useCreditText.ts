@@ -1,8 +1,6 @@
 import {isNegative, isPositive, negateDecimal} from '@counterfoil/domain/money';
-import {formatPhone} from '@counterfoil/domain/receipt';
 import type {Customer} from '@counterfoil/domain/schemas';
 import {useTranslation} from 'react-i18next';
-import {useCurrentStore} from '../../catalog';
 import {useFormatters} from '../../formatting';
 
 /** Returns the customer's dues or advance and credit limit, or an empty string when they have none. */
@@ -19,10 +17,4 @@ export function useCreditText(customer: Customer | null): string {
   ]
     .filter(Boolean)
     .join(' · ');
-}
-
-export function useCustomerDetails(customer: Customer | null): string {
-  const store = useCurrentStore();
-  const phone = customer?.phone && formatPhone(customer.phone, store);
-  return [phone, useCreditText(customer)].filter(Boolean).join(' · ');
 }
