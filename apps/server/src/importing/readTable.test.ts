@@ -1,16 +1,14 @@
-import {Readable} from 'node:stream';
-import {buffer} from 'node:stream/consumers';
 import {
   MAX_IMPORT_ROWS,
   MAX_WORKBOOK_EXPANDED_BYTES,
 } from '@counterfoil/domain/importing';
-import {zipSync} from 'fflate';
+import {strToU8, unzipSync, zipSync} from 'fflate';
 import iconv from 'iconv-lite';
 import {expect, it} from 'vitest';
 import writeWorkbook from 'write-excel-file/node';
-import {ZipFile} from 'yazl';
 import {readTable} from './readTable';
 
+const SHEET_PATH = 'xl/worksheets/sheet1.xml';
 const CLEAN_FILE = 'Barcode,Name,Price\n054028367911,Ching’s Café,20.50\n';
 const CLEAN_TABLE = [
   ['Barcode', 'Name', 'Price'],
@@ -69,6 +67,46 @@ it("reads a workbook's numbers without binary error or exponent", async () => {
   expect((await readCells(bytes))[1]).toEqual(['8901234567890', 'Tea', '0.3']);
 });
 
+it("reads a workbook's dates, formula results and rich text", async () => {
+  const bytes = await writeWorkbook([
+    ['Name', 'Barcode', 'Price', 'Expiry'],
+    [
+      'name',
+      'barcode',
+      'price',
+      {value: new Date('2027-03-31'), format: 'dd/mm/yyyy'},
+    ],
+  ]).toBuffer();
+  const files = unzipSync(bytes);
+  files[SHEET_PATH] = strToU8(
+    Buffer.from(files[SHEET_PATH])
+      .toString()
+      .replace(
+        /<c r="A2".*(?=<c r="D2")/,
+        `<c r="A2" t="inlineStr"><is><r><t>चावल </t></r><r><t>&amp; dal</t></r></is></c>
+      <c r="B2" t="str"><f>"0"&amp;54028367911</f><v>054028367911</v></c>
+      <c r="C2"><f>41/2</f><v>20.5</v></c>`,
+      ),
+  );
+  expect((await readCells(zipSync(files)))[1]).toEqual([
+    'चावल & dal',
+    '054028367911',
+    '20.5',
+    '2027-03-31',
+  ]);
+});
+
+it('reads every row of long workbooks that are uploaded together', async () => {
+  const tables = ['Tea', 'Rice'].map(name => [
+    ['Name', 'Price'],
+    ...Array.from({length: 1200}, (_, index) => [`${name} ${index}`, '10']),
+  ]);
+  const workbooks = await Promise.all(
+    tables.map(table => writeWorkbook(table).toBuffer()),
+  );
+  expect(await Promise.all(workbooks.map(readCells))).toEqual(tables);
+});
+
 it('reads the sheet that has the most known headers', async () => {
   const bytes = await writeWorkbook([
     {sheet: 'Read me', data: [['Fill in the next sheet']]},
@@ -82,27 +120,36 @@ it('reads the sheet that has the most known headers', async () => {
 
 it('refuses a workbook that expands past the limit', async () => {
   const sheet = new Uint8Array(MAX_WORKBOOK_EXPANDED_BYTES + 1);
-  const bytes = zipSync({'xl/worksheets/sheet1.xml': sheet}, {level: 1});
+  const bytes = zipSync({[SHEET_PATH]: sheet}, {level: 1});
   await expect(readCells(bytes)).rejects.toMatchObject({
     code: 'WORKBOOK_TOO_LARGE',
   });
 });
 
-it('refuses a workbook that expands past its declared size and the limit', async () => {
-  const zip = new ZipFile();
-  const block = Buffer.alloc(MAX_WORKBOOK_EXPANDED_BYTES / 100);
-  zip.addReadStream(
-    Readable.from(Array(330).fill(block)),
-    'xl/worksheets/sheet1.xml',
-    {compressionLevel: 1},
-  );
-  zip.end();
-  const bytes = await buffer(zip.outputStream);
-  // The uncompressed size is at offset 24 of the central directory header.
-  bytes.writeUInt32LE(1000, bytes.lastIndexOf('PK\x01\x02') + 24);
-  await expect(readCells(bytes)).rejects.toMatchObject({
-    code: 'WORKBOOK_TOO_LARGE',
-  });
+/** Overwrites the uncompressed size, which is at offset 24 of the file's central directory header. */
+function setDeclaredSize(bytes, path, size) {
+  const headerOffset = bytes.lastIndexOf('PK\x01\x02', bytes.lastIndexOf(path));
+  bytes.writeUInt32LE(size, headerOffset + 24);
+  return bytes;
+}
+
+it('refuses a sheet that expands past its declared size, even at the end of a row', async () => {
+  const bytes = await writeWorkbook([
+    ...CLEAN_TABLE,
+    CLEAN_TABLE[1],
+  ]).toBuffer();
+  const xml = Buffer.from(unzipSync(bytes)[SHEET_PATH]);
+  await expect(
+    readCells(setDeclaredSize(bytes, SHEET_PATH, xml.lastIndexOf('<row'))),
+  ).rejects.toMatchObject({code: 'UNREADABLE_FILE'});
+});
+
+it('refuses an uncompressed file above the limit that declares a small size', async () => {
+  const sheet = new Uint8Array(MAX_WORKBOOK_EXPANDED_BYTES + 1);
+  const bytes = Buffer.from(zipSync({[SHEET_PATH]: sheet}, {level: 0}));
+  await expect(
+    readCells(setDeclaredSize(bytes, SHEET_PATH, 1000)),
+  ).rejects.toMatchObject({code: 'WORKBOOK_TOO_LARGE'});
 });
 
 it.each([

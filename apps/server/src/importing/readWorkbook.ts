@@ -1,4 +1,5 @@
 import {once} from 'node:events';
+import {deserialize} from 'node:v8';
 import {Worker} from 'node:worker_threads';
 import {
   HEADER_SEARCH_ROW_COUNT,
@@ -6,6 +7,7 @@ import {
 } from '@counterfoil/domain/importing';
 import {toDecimal} from '@counterfoil/domain/money';
 import {unzipSync} from 'fflate';
+import pLimit from 'p-limit';
 import {WORKBOOK_WORKER_PATH} from '../paths';
 import {iterateWithoutBlocking} from '../scheduling/iterateWithoutBlocking';
 import {createUnreadableFileError, createWorkbookTooLargeError} from './errors';
@@ -13,17 +15,21 @@ import type {Sheet} from './Sheet';
 
 // These bound a workbook whose declared sizes are false, or that has one cell far from A1.
 const WORKER_HEAP_MB = 512;
-/** An inflated file is held in pieces and whole, beside the archive. */
-const MAX_BUFFER_BYTES = 3 * MAX_WORKBOOK_EXPANDED_BYTES;
 const WORKER_TIMEOUT_MS = 120_000;
 const MAX_CELL_COUNT = 10_000_000;
 
 const WORKER_YOUNG_GENERATION_MB = 6;
 const SPREADSHEET_PRECISION = 15;
 
+/** The reader takes about four times a workbook's expanded size in memory. */
+const runExclusively = pLimit(1);
+
+type CellValue = string | number | boolean | Date | null;
+
 interface WorkerSheet {
-  sheet: string;
-  data: (string | number | boolean | Date | null)[][];
+  name: string;
+  /** Serialized arrays of rows, which take a fraction of the rows' memory. */
+  batches: Uint8Array[];
 }
 
 function formatNumber(value: number): string {
@@ -38,11 +44,27 @@ function formatNumber(value: number): string {
   return /\.\d{3}$/.test(text) ? `${text}0` : text;
 }
 
-function formatCell(value: WorkerSheet['data'][number][number]): string {
+function formatCell(value: CellValue): string {
   if (value instanceof Date) {
     return (value.toJSON() ?? '').slice(0, 10);
   }
   return typeof value === 'number' ? formatNumber(value) : String(value ?? '');
+}
+
+function* decodeRows(
+  batches: Uint8Array[],
+  maxRowCount = Infinity,
+): Generator<string[]> {
+  let rowCount = 0;
+  for (const batch of batches) {
+    for (const cells of deserialize(batch) as CellValue[][]) {
+      yield cells.map(formatCell);
+      rowCount += 1;
+      if (rowCount === maxRowCount) {
+        return;
+      }
+    }
+  }
 }
 
 /** Reads only the archive's directory. */
@@ -50,8 +72,9 @@ function getExpandedSize(bytes: Buffer): number {
   let expandedSize = 0;
   try {
     unzipSync(bytes, {
-      filter: ({originalSize}) => {
-        expandedSize += originalSize;
+      filter: ({size, originalSize}) => {
+        // An uncompressed file is copied by its stored size.
+        expandedSize += Math.max(size, originalSize);
         return false;
       },
     });
@@ -64,11 +87,7 @@ function getExpandedSize(bytes: Buffer): number {
 /** Resolves to null when the workbook exceeds the worker's limits. */
 async function parseInWorker(bytes: Buffer): Promise<WorkerSheet[] | null> {
   const worker = new Worker(WORKBOOK_WORKER_PATH, {
-    workerData: {
-      bytes,
-      maxBufferBytes: MAX_BUFFER_BYTES,
-      maxCellCount: MAX_CELL_COUNT,
-    },
+    workerData: {bytes, maxCellCount: MAX_CELL_COUNT},
     resourceLimits: {
       maxOldGenerationSizeMb: WORKER_HEAP_MB,
       maxYoungGenerationSizeMb: WORKER_YOUNG_GENERATION_MB,
@@ -96,18 +115,16 @@ export async function readWorkbook(bytes: Buffer): Promise<Sheet[]> {
   const sheets =
     getExpandedSize(bytes) > MAX_WORKBOOK_EXPANDED_BYTES
       ? null
-      : await parseInWorker(bytes);
+      : await runExclusively(() => parseInWorker(bytes));
   if (!sheets) {
     throw createWorkbookTooLargeError();
   }
-  return sheets.map(({sheet, data}) => ({
-    name: sheets.length > 1 ? sheet : null,
-    firstRows: data
-      .slice(0, HEADER_SEARCH_ROW_COUNT)
-      .map(cells => cells.map(formatCell)),
+  return sheets.map(({name, batches}) => ({
+    name: sheets.length > 1 ? name : null,
+    firstRows: [...decodeRows(batches, HEADER_SEARCH_ROW_COUNT)],
     async readRows(addRow) {
-      for await (const cells of iterateWithoutBlocking(data)) {
-        addRow(cells.map(formatCell));
+      for await (const cells of iterateWithoutBlocking(decodeRows(batches))) {
+        addRow(cells);
       }
     },
   }));
