@@ -1,5 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {BOOK_NAMES} from '@counterfoil/domain/accounting';
+import {getLocalDate} from '@counterfoil/domain/dates';
 import {sql} from 'kysely';
 import {readSheet} from 'read-excel-file/node';
 import {afterAll, expect, it} from 'vitest';
@@ -238,4 +239,18 @@ it('releases the connection of an export that its reader abandons', async () => 
     expect((await rows.next()).value).toEqual({number: 1});
     await rows.return(undefined);
   }
+});
+
+it("dates a supplier's opening balance in a time zone that PostgreSQL lacks", async () => {
+  const timeZone = 'Canada/East-Saskatchewan';
+  const {owner} = await createTestStore(server, {timeZone});
+  const date = getLocalDate(new Date(), timeZone);
+  await owner.put(`/suppliers/${randomUUID()}`, {
+    name: 'Kaveri Traders',
+    openingBalance: '10',
+  });
+
+  const {rows} = await owner.get('/accounts/day-book', {from: date, to: date});
+
+  expect(rows).toMatchObject([{kind: 'supplierOpening', date}]);
 });

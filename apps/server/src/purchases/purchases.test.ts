@@ -95,6 +95,20 @@ describe('a purchase', () => {
     expect((await pullItem(item)).cost).toBe('40');
   });
 
+  it('keeps the cost of a later invoice, unless that was returned in full', async () => {
+    const item = await shop.addItem();
+    const addPurchase = (date, cost) =>
+      postPurchase(buildPurchase([{item, cost}], {date}));
+    const later = await addPurchase('2026-01-05', '60');
+
+    await addPurchase('2026-01-02', '50');
+    expect(Number((await pullItem(item)).cost)).toBe(60);
+
+    await postPurchase(buildPurchaseReturn(later, [{item, cost: null}]));
+    await addPurchase('2026-01-02', '55');
+    expect(Number((await pullItem(item)).cost)).toBe(55);
+  });
+
   it('writes no stock move for an item without stock', async () => {
     const item = await shop.addItem({stockTracking: 'none'});
     await postPurchase(buildPurchase([{item}]));

@@ -1,3 +1,4 @@
+import {getStartOfLocalDate, type IsoDate} from '@counterfoil/domain/dates';
 import type {Decimal} from '@counterfoil/domain/money';
 import type {
   CountedItemsQuery,
@@ -10,6 +11,7 @@ import type {
 } from '@counterfoil/domain/purchases';
 import {sql} from 'kysely';
 import {
+  matchAny,
   prepareBulkInsert,
   prepareStatement,
   type Db,
@@ -17,6 +19,7 @@ import {
   type StoreTransaction,
 } from '../database';
 import {loadSerialNumberStatuses} from '../stock/serialNumberRepository';
+import {getStoreRow} from '../stores/repository';
 
 type PurchaseRow = StoreScoped<Purchase> & {
   requestHash: string;
@@ -83,17 +86,19 @@ const setItemCosts = prepareStatement(`
   WHERE item.store_id = $1 AND item.id = source.id`);
 
 const selectItemCounts = prepareStatement<ItemCount>(`
-  SELECT item.id, item.name, counted_at FROM item JOIN store ON store.id = item.store_id
-  WHERE item.store_id = $1 AND item.id = ANY($2::uuid[]) AND (counted_at AT TIME ZONE time_zone)::date >= $3
+  SELECT item.id, item.name, counted_at FROM item
+  WHERE store_id = $1 AND id = ANY($2::uuid[]) AND counted_at >= $3
   ORDER BY counted_at DESC, item.id`);
 
 /** Returns those of itemIds that were counted on or after date, latest count first. */
-export function listItemCounts(
+export async function listItemCounts(
   db: Db,
   storeId: string,
   {date, itemIds}: CountedItemsQuery,
 ): Promise<ItemCount[]> {
-  return selectItemCounts(db, [storeId, itemIds, date]);
+  const {timeZone} = await getStoreRow(db, storeId);
+  const dayStart = getStartOfLocalDate(date, timeZone).toISOString();
+  return selectItemCounts(db, [storeId, itemIds, dayStart]);
 }
 
 export function findPurchase(
@@ -205,6 +210,25 @@ export async function insertPurchase(
       lineIndex,
     })),
   );
+}
+
+/** Returns those of itemIds that were bought at a cost after date, on a line that was not returned in full. */
+export async function findItemsPurchasedAfter(
+  {db, storeId}: StoreTransaction,
+  date: IsoDate,
+  itemIds: readonly string[],
+): Promise<Set<string>> {
+  const {rows} = await sql<{itemId: string}>`
+    SELECT DISTINCT item_id
+    FROM purchase JOIN purchase_line AS line ON line.store_id = ${storeId} AND line.purchase_id = purchase.id
+    WHERE purchase.store_id = ${storeId} AND date > ${date} AND kind = 'purchase' AND cost > 0
+      AND item_id = ${matchAny(itemIds)} AND round(qty * coalesce(pack_size, 1), 3) > (
+        SELECT coalesce(sum(qty), 0) FROM purchase AS note
+        JOIN purchase_line AS returned ON returned.store_id = ${storeId} AND returned.purchase_id = note.id
+        WHERE note.store_id = ${storeId} AND note.linked_purchase_id = purchase.id AND purchase_line_id = line.id)`.execute(
+    db,
+  );
+  return new Set(rows.map(({itemId}) => itemId));
 }
 
 /** Leaves updatedAt unchanged, so that an edit that is still queued on a device does not lose to this. */

@@ -25,6 +25,7 @@ import {recordSupplierPayment} from '../suppliers/service';
 import {getAuditSubject} from './auditSubject';
 import {buildPurchase, buildPurchaseReturn} from './buildPurchase';
 import {
+  findItemsPurchasedAfter,
   findPurchase,
   findPurchaseDetail,
   insertPurchase,
@@ -75,15 +76,20 @@ function createStockMove(
   };
 }
 
-/** Free goods do not change an item's cost. */
+/** Free goods do not change an item's cost, nor does an invoice that is older than its latest purchase. */
 async function applyLatestCosts(
   transaction: StoreTransaction,
-  {lines}: NewPurchase,
+  {date, lines}: NewPurchase,
   getItem: (itemId: string) => Item,
 ): Promise<void> {
+  const laterItemIds = await findItemsPurchasedAfter(
+    transaction,
+    date,
+    lines.map(line => line.itemId),
+  );
   const costsByItemId = new Map(
     lines
-      .filter(line => isPositive(line.cost))
+      .filter(line => isPositive(line.cost) && !laterItemIds.has(line.itemId))
       .map(line => [line.itemId, calculateStockUnitCost(line)]),
   );
   await updateItemCosts(transaction, costsByItemId);

@@ -1,3 +1,4 @@
+import type {IsoDate} from '@counterfoil/domain/dates';
 import type {Decimal} from '@counterfoil/domain/money';
 import type {
   Supplier,
@@ -16,7 +17,7 @@ export interface NewSupplierPayment extends SupplierPayment {
 
 declare module '../database/tables' {
   interface Tables {
-    supplier: SupplierRow;
+    supplier: SupplierRow & {addedDate: IsoDate};
     supplierPayment: StoreScoped<NewSupplierPayment> & {
       createdBy: string;
       receivedAt: string;
@@ -76,10 +77,11 @@ export function findSupplierByName(
 export async function upsertSupplier(
   db: Db,
   {storeId, id, ...fields}: SupplierRow,
+  today: IsoDate,
 ): Promise<void> {
   await db
     .insertInto('supplier')
-    .values({storeId, id, ...fields})
+    .values({storeId, id, ...fields, addedDate: today})
     .onConflict(conflict =>
       conflict.columns(['storeId', 'id']).doUpdateSet(fields),
     )

@@ -1,3 +1,4 @@
+import {getLocalDate} from '@counterfoil/domain/dates';
 import {
   isValidSupplierTaxId,
   type Supplier,
@@ -50,7 +51,8 @@ async function writeSupplier(
     openingBalance,
   };
   const row = {storeId: transaction.storeId, id, ...newValues};
-  await upsertSupplier(transaction.db, row);
+  const today = getLocalDate(transaction.now, transaction.store.timeZone);
+  await upsertSupplier(transaction.db, row, today);
   await recordAudit(transaction, [
     {
       entity: 'supplier',

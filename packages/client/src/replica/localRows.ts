@@ -5,6 +5,7 @@ import {
   type Customer,
   type Item,
 } from '@counterfoil/domain/schemas';
+import {createTableIndex} from './createTableIndex';
 import {addBatchQty, getOutboxIndex} from './outboxIndex';
 import {getRow} from './table';
 import type {OutboxEntry, ReplicaData} from './types';
@@ -20,6 +21,20 @@ export const NEW_CUSTOMER_FIGURES = {
   lastVisitAt: null,
   mergedIntoId: null,
 };
+
+/** Maps a customer's id to the ids of the customers that were merged into it. */
+const getMergedIdIndex = createTableIndex<Customer, Map<string, Set<string>>>(
+  () => new Map(),
+  (index, previous, next) => {
+    if (previous?.mergedIntoId) {
+      index.get(previous.mergedIntoId)?.delete(previous.id);
+    }
+    if (next?.mergedIntoId) {
+      const ids = index.get(next.mergedIntoId) ?? new Set();
+      index.set(next.mergedIntoId, ids.add(next.id));
+    }
+  },
+);
 
 /** Returns the pulled item with the outbox's edit and moves applied. */
 export function deriveItem(data: ReplicaData, id: string): Item | undefined {
@@ -105,7 +120,11 @@ export function deriveCustomer(
   const figures = {visitCount, totalSpent, balance, lastVisitAt, mergedIntoId};
   const customer =
     entry?.kind === 'customer' ? {...entry.row, ...figures} : pulled;
-  const entries = getOutboxIndex(data.outbox).entriesByCustomerId.get(id) ?? [];
+  const {entriesByCustomerId} = getOutboxIndex(data.outbox);
+  const mergedIds = getMergedIdIndex(data.pulledCustomers).get(id) ?? [];
+  const entries = [id, ...mergedIds].flatMap(
+    customerId => entriesByCustomerId.get(customerId) ?? [],
+  );
   const cancelledBillIds = new Set(
     entries.filter(({kind}) => kind === 'cancellation').map(({row}) => row.id),
   );

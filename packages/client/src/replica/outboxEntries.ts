@@ -24,6 +24,7 @@ export function getRecordMoves(record: OutboxRecord): StockMove[] {
 
 export function canRolePush(role: Role | null, record: OutboxRecord): boolean {
   const isOwnerOnly =
+    record.isOwnerOnly ||
     record.kind === 'item' ||
     record.kind === 'adjustment' ||
     record.kind === 'cancellation' ||

@@ -6,6 +6,7 @@ import {
   createTable,
   diffTables,
   getAllRows,
+  getRow,
   updateTable,
   type Table,
   type TableRow,
@@ -45,9 +46,10 @@ function getItemIds(entry: OutboxEntry): string[] {
     : getRecordMoves(entry).map(move => move.itemId);
 }
 
-function getCustomerIds(entry: OutboxEntry): string[] {
+/** A document of a merged customer also changes the customer that it was merged into. */
+function getCustomerIds(data: ReplicaData, entry: OutboxEntry): string[] {
   const id = entry.kind === 'customer' ? entry.id : getEntryCustomerId(entry);
-  return id ? [id] : [];
+  return id ? [id, getRow(data.pulledCustomers, id)?.mergedIntoId ?? id] : [];
 }
 
 function deriveRows<Row extends TableRow>(
@@ -90,7 +92,7 @@ function updateReplica(previous: Replica, data: ReplicaData): Replica {
     ),
     customers: deriveRows(
       customers,
-      customerEntries.flatMap(getCustomerIds),
+      customerEntries.flatMap(entry => getCustomerIds(data, entry)),
       id => deriveCustomer(data, id),
     ),
   };

@@ -35,6 +35,8 @@ export type OutboxRecord = (
   moves?: StockMove[];
   /** Sent with a cancellation, so that a database without the sale can store it first. */
   saleMoves?: StockMove[];
+  /** Set on a customer whose creditLimit or priceList an owner changed. The server ignores both in a biller's push. */
+  isOwnerOnly?: boolean;
   /** Set on a record that is sent again after a database restore. The pulled figures may already include it. */
   isReplay?: boolean;
 };

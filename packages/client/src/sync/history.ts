@@ -75,11 +75,18 @@ function pruneHistory(
 ): Table<HistoryEntry> {
   const retentionStart = subtractDuration(now, HISTORY_RETENTION_MS);
   const entries = getAllRows(history);
-  const expiredEntries = entries.filter(
-    ({row, syncedAt}) =>
-      syncedAt < retentionStart &&
-      !(retainedShiftId && 'shiftId' in row && row.shiftId === retainedShiftId),
-  );
+  const isRetained = ({row, syncedAt}: HistoryEntry): boolean => {
+    // Without its credit notes, a bill could be refunded twice.
+    const billEntry = 'billId' in row && getRow(history, row.billId);
+    return (
+      syncedAt >= retentionStart ||
+      Boolean(
+        retainedShiftId && 'shiftId' in row && row.shiftId === retainedShiftId,
+      ) ||
+      Boolean(billEntry && isRetained(billEntry))
+    );
+  };
+  const expiredEntries = entries.filter(entry => !isRetained(entry));
   const excessBills = entries
     .flatMap(entry => (entry.kind === 'bill' && !entry.isOwn ? entry.row : []))
     .sort((left, right) => (left.createdAt < right.createdAt ? 1 : -1))

@@ -136,13 +136,8 @@ const UNSUMMARIZED_SOURCES: Source[] = [
   },
   {
     table: `supplier, LATERAL (
-      SELECT min(date) AS first_date FROM (
-        SELECT min(date) AS date FROM supplier_entry
-        WHERE store_id = supplier.store_id AND supplier_id = supplier.id
-        UNION ALL
-        SELECT (at AT TIME ZONE time_zone)::date FROM audit_entry JOIN store ON store.id = store_id
-        WHERE store_id = supplier.store_id AND entity_id = supplier.id::text
-      ) AS event) AS history`,
+      SELECT least(added_date, min(date)) AS first_date FROM supplier_entry
+      WHERE store_id = supplier.store_id AND supplier_id = supplier.id) AS history`,
     is_posted: 'opening_balance <> 0',
     kind: `'supplierOpening'::text`,
     date: 'first_date',

@@ -100,12 +100,9 @@ it("refuses a biller's cancellation but stores the sale", async () => {
 });
 
 it('refuses a cancellation of a stored sale in a locked period', async () => {
+  sale.bill.createdAt = '2025-11-10T06:00:00.000Z';
   await shop.owner.push(buildSalesPush(sale));
-  await server.db
-    .updateTable('store')
-    .set({lockedThrough: '9000-01-01'})
-    .where('id', '=', shop.store.id)
-    .execute();
+  await shop.owner.post('/gst/lock', {period: '2025-11'});
   expect(await pushCancellation()).toEqual(['PERIOD_LOCKED']);
   expect(await getSaleState()).toEqual({status: 'completed', stockQty: '7'});
 });

@@ -1,13 +1,15 @@
 import {findStockMoveMismatch} from '@counterfoil/domain/billing';
-import {findCancellationBlocker} from '@counterfoil/domain/bills';
+import {findCancellationBlocker, isDateLocked} from '@counterfoil/domain/bills';
 import {negateDecimal} from '@counterfoil/domain/money';
 import type {Rejection, StockMove} from '@counterfoil/domain/schemas';
+import {sql} from 'kysely';
 import {recordAudit} from '../../audit/recordAudit';
 import {
   changeCustomerFigures,
   refreshLastVisits,
 } from '../../customerRecords/figures';
-import {groupBy, type StoreTransaction} from '../../database';
+import {groupBy, matchAny, type StoreTransaction} from '../../database';
+import {COVERING_FILINGS} from '../../gst/periodScope';
 import {markBillsCancelled} from '../../sales/billRepository';
 import {getCreditAmount} from '../../sales/creditAmount';
 import {findCreditNotesOfBills} from '../../sales/creditNoteRepository';
@@ -17,16 +19,32 @@ import {claimReferences, type References} from './references';
 import {checkRows, rejectOnMismatch, RowError} from './rejections';
 
 /** A stored bill with the cancelReason and the cancel moves that were pushed. */
-type Cancellation = StoredBill & {
-  moves: StockMove[];
-  /** True when this push also stored the sale. */
-  isNew: boolean;
-};
+type Cancellation = StoredBill & {moves: StockMove[]};
+
+/** Returns the ids of the bills that arrived after their period was filed, and are in no later return yet. */
+async function findUnfiledBillIds(
+  {db, storeId, store}: StoreTransaction,
+  bills: Cancellation[],
+): Promise<Set<string>> {
+  const ids = bills
+    .filter(bill => isDateLocked(bill.businessDate, store))
+    .map(bill => bill.id);
+  if (ids.length === 0) {
+    return new Set();
+  }
+  const {rows} = await sql<{id: string}>`
+    SELECT id FROM bill AS document
+    WHERE store_id = ${storeId} AND id = ${matchAny(ids)} AND NOT EXISTS (SELECT FROM ${COVERING_FILINGS})`.execute(
+    db,
+  );
+  return new Set(rows.map(({id}) => id));
+}
 
 function checkCancellation(
   {actor, store}: StoreTransaction,
   bill: Cancellation,
   creditNoteCount: number,
+  isUnfiled: boolean,
 ): void {
   if (actor.role !== 'owner') {
     throw new RowError(
@@ -34,11 +52,11 @@ function checkCancellation(
       `role "${actor.role}" may not cancel a bill`,
     );
   }
-  // A bill that arrives already cancelled is in no filed return, so a lock does not apply to it.
+  // A device that was offline during the lock sends a sale, then its cancellation. Neither changes a filed return.
   const blocker = findCancellationBlocker(
     bill,
     creditNoteCount,
-    bill.isNew ? {lockedThrough: null} : store,
+    isUnfiled ? {lockedThrough: null} : store,
   );
   if (blocker === 'hasReturn') {
     throw new RowError(
@@ -105,11 +123,13 @@ export async function cancelBills(
     cancellations.map(bill => bill.id),
   );
   const notesByBillId = groupBy(notes, note => note.billId);
+  const unfiledIds = await findUnfiledBillIds(transaction, cancellations);
   const {results, rejections} = checkRows('bills', cancellations, bill => {
     checkCancellation(
       transaction,
       bill,
       notesByBillId.get(bill.id)?.length ?? 0,
+      unfiledIds.has(bill.id),
     );
     claimReferences(references, {...bill, lines: []});
     return bill;

@@ -49,7 +49,6 @@ export async function pushBills(
         ? {
             ...stored,
             cancelReason: pushed.cancelReason,
-            isNew: !knownIds.includes(pushed.id),
             moves: pushed.moves.filter(move => move.reason === 'cancel'),
           }
         : null;

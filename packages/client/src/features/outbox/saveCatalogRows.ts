@@ -1,5 +1,5 @@
 import {getCodeKey, getItemCodes} from '@counterfoil/domain/barcodes';
-import {isZero} from '@counterfoil/domain/money';
+import {isZero, toDecimal} from '@counterfoil/domain/money';
 import {
   customerInputSchema,
   itemInputSchema,
@@ -12,7 +12,7 @@ import {
 } from '@counterfoil/domain/schemas';
 import {createClosingCount} from '@counterfoil/domain/stock';
 import type {UnknownAction} from '@reduxjs/toolkit';
-import {NEW_CUSTOMER_FIGURES} from '../../replica';
+import {getRow, NEW_CUSTOMER_FIGURES} from '../../replica';
 import {ClientError} from '../../services';
 import {commitActions, type AppThunk, type RootState} from '../../store';
 import {
@@ -20,6 +20,7 @@ import {
   selectItemById,
   selectItemsWithCode,
 } from '../catalog';
+import {selectIsOwner} from '../session';
 import {parseRow, queueRecords, type OutboxTransaction} from './queueRecords';
 
 /** Without an id, the row is created. Defaulted fields may be omitted. */
@@ -147,6 +148,16 @@ export function adjustStock(
   );
 }
 
+function changesOwnerFields(state: RootState, row: CustomerInput): boolean {
+  const formatFields = ({
+    creditLimit,
+    priceList,
+  }: Partial<CustomerInput> = {}): string =>
+    `${creditLimit ? toDecimal(creditLimit) : ''} ${priceList ?? ''}`;
+  const pulled = getRow(state.replica.data.pulledCustomers, row.id);
+  return formatFields(row) !== formatFields(pulled);
+}
+
 export function saveCustomer(
   draft: CustomerDraft,
 ): AppThunk<Promise<Customer>> {
@@ -158,7 +169,9 @@ export function saveCustomer(
           id: draft.id ?? createId(),
           updatedAt: getUpdatedAt(now, selectCustomerById(state, draft.id)),
         });
-        records.push({kind: 'customer', row});
+        const isOwnerOnly =
+          selectIsOwner(state) && changesOwnerFields(state, row);
+        records.push({kind: 'customer', row, isOwnerOnly});
         return row;
       }),
     );
