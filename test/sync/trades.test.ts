@@ -6,6 +6,7 @@ import {
 } from '@counterfoil/client/features/cart';
 import {selectItemById} from '@counterfoil/client/features/catalog';
 import {
+  adjustStock,
   cancelBill,
   commitCreditNote,
   saveItem,
@@ -17,10 +18,16 @@ import {calculateReturn, createRefunds} from '@counterfoil/domain/returns';
 import {CAPABILITIES} from '@counterfoil/domain/schemas';
 import {randomUUID} from 'node:crypto';
 import {afterAll, expect, it} from 'vitest';
+import {buildSalesPush} from '../support/builders';
 import {createGstShop, getReturn} from '../support/gstReturns';
 import {importFile} from '../support/importFile';
 import {buildPurchase, buildPurchaseReturn} from '../support/purchaseBuilders';
-import {getNoticeDetails, pullRow, startTestServer} from '../support/server';
+import {
+  getNoticeDetails,
+  pullRow,
+  pushForRejectionCodes,
+  startTestServer,
+} from '../support/server';
 import {startReadyDevice, syncDevices} from './devices';
 
 const IMEI = '490154203237518';
@@ -50,6 +57,11 @@ async function openShop(itemFields) {
       scanCodes,
       editItem: changes => dispatch(saveItem({...getItem(), ...changes})),
       listBatches: () => listBatchesInStock(getItem()),
+      getStockQty: () => getItem().stockQty,
+      addAdjustment: (adjustmentReason, delta, batch) =>
+        dispatch(
+          adjustStock([{itemId: item.id, adjustmentReason, delta, ...batch}]),
+        ),
       async sellCodes(...values) {
         scanCodes(...values);
         const {billId} = await dispatch(completeSale());
@@ -175,6 +187,114 @@ it('takes the sales that were made while batches were off out of the earliest ba
 });
 
 it.each([
+  ['in stock', {earlierSales: 0, offlineSales: 0}, ['-3', '-3']],
+  [
+    'partly sold before its purchase',
+    {earlierSales: 2, offlineSales: 0},
+    ['-1', '-1'],
+  ],
+  [
+    'partly sold by one of them',
+    {earlierSales: 0, offlineSales: 1},
+    ['-3', '-2'],
+  ],
+])(
+  'writes off once a batch that is %s, on two offline devices',
+  async (_case, {earlierSales, offlineSales}, deltas) => {
+    const shop = await openShop({stockTracking: 'batch'});
+    for (let index = 0; index < earlierSales; index += 1) {
+      await shop.addSale({lines: [{item: shop.item}]});
+    }
+    await shop.addPurchase(
+      {...EARLY, qty: '3', cost: '50'},
+      {...LATE, qty: '5', cost: '50'},
+    );
+    const [first, second] = [
+      await shop.openCounter(),
+      await shop.openCounter(),
+    ];
+    await first.addAdjustment('expiry', deltas[0], EARLY);
+    if (offlineSales > 0) {
+      await second.sellCodes('ITEM');
+    }
+    await second.addAdjustment('expiry', deltas[1], EARLY);
+    await syncDevices(first, second);
+
+    expect(second.getStockQty()).toBe('5');
+    expect(second.listBatches()).toEqual([{...LATE, qty: '5'}]);
+    expect(await shop.readRows('/accounts/stock-valuation')).toMatchObject([
+      {stockQty: '5', stockValue: '250.00'},
+    ]);
+  },
+);
+
+it('deducts both of two write-offs that the batch can supply', async () => {
+  const shop = await openShop({stockTracking: 'batch'});
+  await shop.addPurchase({...EARLY, qty: '5'});
+  const [first, second] = [await shop.openCounter(), await shop.openCounter()];
+  await first.addAdjustment('expiry', '-2', EARLY);
+  await second.addAdjustment('expiry', '-2', EARLY);
+  await syncDevices(first, second);
+
+  expect(second.listBatches()).toEqual([{...EARLY, qty: '1'}]);
+});
+
+it.each([
+  ['a purchase', shop => shop.addPurchase({qty: '10', cost: '50'})],
+  [
+    'an adjustment',
+    (_shop, counter) => counter.addAdjustment('production', '10'),
+  ],
+])(
+  'does not refill a used-up batch from %s without a batch',
+  async (_source, addStock) => {
+    const shop = await openShop({stockTracking: 'batch'});
+    const counter = await shop.openCounter();
+    await counter.sellCodes('ITEM', 'ITEM', 'ITEM');
+    await shop.addPurchase(
+      {...EARLY, qty: '2', cost: '50'},
+      {...LATE, qty: '5', cost: '50'},
+    );
+    await syncDevices(counter);
+    await addStock(shop, counter);
+    await syncDevices(counter);
+
+    expect(counter.listBatches()).toEqual([{...LATE, qty: '4'}]);
+    expect(await shop.readRows('/accounts/stock-valuation')).toMatchObject([
+      {stockQty: '14', stockValue: '700.00'},
+    ]);
+  },
+);
+
+it('reports packs in the unit of their sale after the item changes its unit', async () => {
+  const shop = await openShop({unit: 'kg', packs: [CARTON]});
+  const [counter, offlineCounter] = [
+    await shop.openCounter(),
+    await shop.openCounter(),
+  ];
+  const bill = await counter.sellCodes('CARTON', 'CARTON');
+  await offlineCounter.sellCodes('CARTON');
+  const saleWithoutStockUnit = await shop.addSale({
+    lines: [{item: shop.item, unit: 'carton', packSize: '12'}],
+  });
+  await syncDevices(counter);
+  await counter.editItem({unit: 'g'});
+  await counter.returnLine(bill, {qty: '1'});
+  await syncDevices(counter, offlineCounter);
+
+  const {gstr1} = (await getReturn(shop, shop.today.slice(0, 7))).regular;
+  expect(gstr1.hsnB2c).toMatchObject([
+    {unitLabel: 'KGS-KILOGRAMS', qty: '36.00'},
+  ]);
+  expect(
+    await pushForRejectionCodes(
+      shop.owner,
+      buildSalesPush(saleWithoutStockUnit),
+    ),
+  ).toEqual([]);
+});
+
+it.each([
   ['a device', (_shop, counter) => counter.editItem({stockTracking: 'none'})],
   ['an import', shop => importFile(shop.owner, 'Barcode,Track stock\nITEM,No')],
 ])(
@@ -249,6 +369,23 @@ it('does not report a phone that an offline device cancelled and sold again', as
   await syncDevices(counter);
 
   expect((await pullRow(shop, 'items', shop.item)).stockQty).toBe('-1');
+  expect(await getNoticeDetails(shop)).toEqual([]);
+});
+
+it('reports a phone that was sold three times until two of its bills are cancelled', async () => {
+  const shop = await openShop({stockTracking: 'serial'});
+  const counter = await shop.openCounter();
+  const bills = [
+    await counter.sellCodes('ITEM', IMEI),
+    await counter.sellCodes('ITEM', IMEI),
+    await counter.sellCodes('ITEM', IMEI),
+  ];
+  await counter.dispatch(cancelBill(bills[2]));
+  await syncDevices(counter);
+  expect(await getNoticeDetails(shop)).toMatchObject([{serialNumber: IMEI}]);
+
+  await counter.dispatch(cancelBill(bills[0]));
+  await syncDevices(counter);
   expect(await getNoticeDetails(shop)).toEqual([]);
 });
 

@@ -11,11 +11,15 @@ export const DOCUMENT_SIGN = sql`CASE WHEN is_credit_note THEN -1 ELSE 1 END`;
 
 /** The lines of the row `document`, under the alias `line`. */
 export const DOCUMENT_LINES = sql`LATERAL (
-  SELECT item_id, hsn, unit, qty, pack_size, zero_tax_kind, tax_percent, tax_amount, line_total - tax_amount AS taxable_amount
+  SELECT item_id, hsn, unit, qty, pack_size, zero_tax_kind, tax_percent, tax_amount, line_total - tax_amount AS taxable_amount,
+    stock_unit
   FROM bill_line
   WHERE NOT is_credit_note AND store_id = document.store_id AND bill_id = document.id
   UNION ALL
-  SELECT item_id, hsn, unit, qty, pack_size, zero_tax_kind, tax_percent, tax_amount, line_total - tax_amount
+  SELECT item_id, hsn, unit, qty, pack_size, zero_tax_kind, tax_percent, tax_amount, line_total - tax_amount,
+    CASE WHEN pack_size IS NOT NULL THEN (
+      SELECT stock_unit FROM bill_line
+      WHERE store_id = document.store_id AND bill_id = document.bill_id AND id = bill_line_id) END
   FROM credit_note_line
   WHERE is_credit_note AND store_id = document.store_id AND credit_note_id = document.id
 ) AS line`;

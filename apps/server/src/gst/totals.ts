@@ -56,8 +56,8 @@ function selectLineGroups(scope: ReturnScope): RawBuilder<unknown> {
   const correctedItemIds = sql`ARRAY(SELECT item_id FROM (${selectHsnCorrections(scope)}) AS correction)`;
   return sql`
     SELECT section, is_registered, is_inter_state, place_of_supply, tax_percent, zero_tax_kind,
-      hsn AS line_hsn, CASE WHEN pack_size IS NULL THEN unit END AS line_unit,
-      CASE WHEN hsn IS NULL OR pack_size IS NOT NULL OR item_id = ANY(${correctedItemIds}) THEN item_id END AS item_id,
+      hsn AS line_hsn, CASE WHEN pack_size IS NULL THEN unit ELSE stock_unit END AS line_unit,
+      CASE WHEN hsn IS NULL OR pack_size IS NOT NULL AND stock_unit IS NULL OR item_id = ANY(${correctedItemIds}) THEN item_id END AS item_id,
       sign * sum(qty * coalesce(pack_size, 1)) AS qty,
       sign * sum(taxable_amount) AS taxable_amount, sign * sum(tax_amount) AS tax_amount
     FROM (

@@ -37,6 +37,7 @@ export const BILL_LINE_COLUMNS = {
   discountAmount: 'numeric',
   billDiscountAmount: 'numeric',
   warrantyMonths: 'integer',
+  stockUnit: 'text',
 } satisfies Record<keyof BillLine, string>;
 
 /** The columns to select for toBill. */

@@ -14,6 +14,7 @@ import {
   type WriteStep,
 } from '../database';
 import {getBusinessDate} from '../stores/businessDate';
+import {createBatchCorrections} from './batchCorrections';
 import {clampMoveTimes} from './clampMoveTimes';
 import {createCountCorrections, type CountedItem} from './countCorrections';
 
@@ -98,7 +99,7 @@ const applyMoves = prepareCombinedWrite<
 >(STOCK_MOVE_STEPS, 'SELECT * FROM updated_item');
 
 /**
- * Inserts new moves and updates stockQty and batch quantities in one statement.
+ * Inserts new moves, with their batch corrections, and updates stockQty and batch quantities.
  * The caller must have checked that each itemId exists and that no move id does.
  */
 export async function insertStockMoves(
@@ -108,7 +109,11 @@ export async function insertStockMoves(
   if (moves.length === 0) {
     return;
   }
-  const rows = clampMoveTimes(moves, transaction.now).map(move =>
+  const corrections = await createBatchCorrections(transaction, moves);
+  const rows = clampMoveTimes<DatedStockMove>(
+    [...moves, ...corrections],
+    transaction.now,
+  ).map(move =>
     move.businessDate
       ? move
       : {...move, businessDate: getBusinessDate(transaction, move.at)},

@@ -2,7 +2,6 @@ import type {PushResponse, RejectionCode} from '@counterfoil/domain/schemas';
 import {
   canRolePush,
   getAllRows,
-  getCancellationEntryId,
   getRow,
   replicaUpdated,
   updateTable,
@@ -59,20 +58,6 @@ function selectSendableEntries(state: RootState): OutboxEntry[] {
         !isWaitingForSale(entry),
     )
     .sort(comparePushOrder);
-}
-
-/** Ends batch at a cancelled sale of a serial number, so that the server has the cancellation before the number's next sale. */
-function limitToCancelledSale(
-  batch: OutboxEntry[],
-  state: RootState,
-): OutboxEntry[] {
-  const index = batch.findIndex(
-    ({kind, row}) =>
-      kind === 'bill' &&
-      row.lines.some(line => line.serialNumbers) &&
-      getRow(state.replica.data.outbox, getCancellationEntryId(row.id)),
-  );
-  return index < 0 ? batch : batch.slice(0, index + 1);
 }
 
 function acknowledgeEntry(entry: OutboxEntry): OutboxEntry {
@@ -159,7 +144,7 @@ export function pushPendingEntries({
       );
       return entries.every(isLaterBill)
         ? []
-        : limitToCancelledSale(selectPushBatch(entries, batchSize), getState());
+        : selectPushBatch(entries, batchSize);
     };
     for (let batch = getNextBatch(); batch.length > 0; batch = getNextBatch()) {
       const response = await dispatch(sendBatch(batch));

@@ -22,7 +22,7 @@ export function listBatchesInStock({
   stockTracking,
   stockQty,
   batches,
-}: Item): BatchQty[] {
+}: Pick<Item, 'stockTracking' | 'stockQty' | 'batches'>): BatchQty[] {
   if (stockTracking !== 'batch' || !batches) {
     return [];
   }

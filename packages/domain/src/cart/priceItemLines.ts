@@ -65,6 +65,7 @@ function priceLine(
     name: item.name,
     unit: pack?.unit ?? item.unit,
     packSize: pack?.size,
+    stockUnit: pack ? item.unit : undefined,
     mrp: item.mrp && scaleToPack(item.mrp, pack),
     hsn: item.hsn,
     zeroTaxKind: item.zeroTaxKind,

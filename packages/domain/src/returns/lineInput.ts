@@ -47,13 +47,14 @@ function listUnits(
   itemUnit: string | undefined,
 ): [string, ...string[]] {
   const {line, returnedLines} = returnable;
-  if (!line.packSize || !itemUnit || itemUnit === line.unit) {
+  const looseUnit = line.stockUnit ?? itemUnit;
+  if (!line.packSize || !looseUnit || looseUnit === line.unit) {
     return [line.unit];
   }
   return hasSerialNumberPerUnit(returnable) ||
     returnedLines.some(({packSize}) => !packSize)
-    ? [itemUnit]
-    : [line.unit, itemUnit];
+    ? [looseUnit]
+    : [line.unit, looseUnit];
 }
 
 function findQtyError(

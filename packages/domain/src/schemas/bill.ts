@@ -127,6 +127,8 @@ export const billLineSchema = itemInputSchema
     lineTotal: amountSchema,
     /** Stock units per sold unit, when the line sells a pack. unit, unitPrice and mrp are then the pack's. */
     packSize: qtySchema.nullish(),
+    /** The unit that packSize counts. Absent, the server takes the item's unit when the bill arrives. */
+    stockUnit: itemInputSchema.shape.unit.nullish(),
     /** The batches that supplied the line, in stock units. Any remainder has no batch. */
     batches: z.array(batchQtySchema).max(100).nullish(),
     serialNumbers: z.array(labelSchema).max(1000).nullish(),

@@ -20,11 +20,12 @@ const STOCK_MOVE_REASONS = [
   'saleReturn',
 ] as const;
 
-/** The server writes "countCorrection"; see countedQty. */
+/** The server writes "countCorrection" (see countedQty) and "batchCorrection" (see calculateBatchCorrections). */
 const ADJUSTMENT_REASONS = [
   'opening',
   'count',
   'countCorrection',
+  'batchCorrection',
   'damage',
   'expiry',
   'production',

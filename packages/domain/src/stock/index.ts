@@ -1,4 +1,5 @@
 export * from './adjustments';
+export * from './batchCorrections';
 export * from './serialNumberHistory';
 export * from './stockHistory';
 export * from './stockStatus';

@@ -16,8 +16,10 @@ async function saveRows(
 ): Promise<Rejection[]> {
   const itemRejections = await upsertItems(transaction, rows.items);
   await upsertCustomers(transaction, rows.customers);
-  const moves = groupBy(rows.stockMoves, move =>
-    move.adjustmentReason === 'count' ? 'counts' : 'others',
+  const moves = groupBy(rows.stockMoves, ({adjustmentReason}) =>
+    adjustmentReason === 'count' || adjustmentReason === 'expiry'
+      ? 'countsAndWriteOffs'
+      : 'others',
   );
   const moveRejections = await pushAdjustments(
     transaction,
@@ -25,10 +27,10 @@ async function saveRows(
   );
   const bills = await pushBills(transaction, rows.bills);
   const noteRejections = await pushCreditNotes(transaction, rows.creditNotes);
-  // After the moves that a count already includes, so that it needs no correction for them.
+  // After the moves that a count or a write-off already includes, so that it needs no correction for them.
   const countRejections = await pushAdjustments(
     transaction,
-    moves.get('counts'),
+    moves.get('countsAndWriteOffs'),
   );
   // After the credit notes, so that a unit that was returned and sold again is not flagged.
   await flagSerialNumbers(transaction, bills.newBills);

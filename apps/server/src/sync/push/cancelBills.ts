@@ -15,6 +15,7 @@ import {getCreditAmount} from '../../sales/creditAmount';
 import {findCreditNotesOfBills} from '../../sales/creditNoteRepository';
 import type {StoredBill} from './checkBills';
 import {insertDocumentMoves} from './documentMoves';
+import {resolveSerialNumberNotices} from './flagSerialNumbers';
 import {claimReferences, type References} from './references';
 import {checkRows, rejectOnMismatch, RowError} from './rejections';
 
@@ -82,6 +83,7 @@ async function saveCancellations(
 ): Promise<void> {
   await markBillsCancelled(transaction, bills);
   await insertDocumentMoves(transaction, bills);
+  await resolveSerialNumberNotices(transaction, bills);
   await changeCustomerFigures(
     transaction,
     bills.map(bill => ({

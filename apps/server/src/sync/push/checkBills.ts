@@ -35,7 +35,14 @@ export function checkReplayedBill(
 ): void {
   const {seller, buyer, placeOfSupply} = pushed.seller ? pushed : stored;
   const createdBy = findKnownCreator(references, pushed) ?? stored.createdBy;
-  const lines = pushed.lines.length > 0 ? pushed.lines : stored.lines;
+  // Either copy of a line can lack stockUnit.
+  const lines =
+    pushed.lines.length > 0
+      ? pushed.lines.map((line, index) => ({
+          ...line,
+          stockUnit: stored.lines[index]?.stockUnit,
+        }))
+      : stored.lines;
   requireSameFields(
     stored,
     {...pushed, seller, buyer, placeOfSupply, createdBy, lines},
@@ -67,11 +74,16 @@ export function checkNewBill(
         transaction.store,
         references.customers.get(customerId ?? ''),
       );
+  const lines = pushed.lines.map(line =>
+    line.packSize && !line.stockUnit
+      ? {...line, stockUnit: references.items.get(line.itemId)?.unit}
+      : line,
+  );
   const bill: NewBill = Object.assign(
     {...pushed},
     parties,
     describeArrival(transaction, references, pushed),
-    {status: 'completed' as const, cancelReason: null, moves},
+    {status: 'completed' as const, cancelReason: null, lines, moves},
   );
   claimReferences(references, bill);
   return bill;

@@ -1,6 +1,6 @@
 import {prepareStatement, type StoreTransaction} from '../../database';
-import {addNotices} from '../../notices/repository';
-import type {NewBill} from './checkBills';
+import {addNotices, resolveNotices} from '../../notices/repository';
+import type {StoredBill} from './checkBills';
 
 interface DuplicateSale {
   serialNumber: string;
@@ -34,31 +34,62 @@ const selectDuplicateSales = prepareStatement<DuplicateSale>(`
   SELECT serial_number, item_name, bill_ids[1] AS bill_id, bill_nos[1] AS bill_no,
     bill_ids[2] AS other_bill_id, bill_nos[2] AS other_bill_no
   FROM unit
-  WHERE bill_ids[1] = ANY($3::uuid[]) AND sale_count > (
+  WHERE sale_count > (
     SELECT greatest(sum(CASE WHEN purchase_line_id IS NULL THEN 1 ELSE -1 END), 1) FROM purchased
     WHERE store_id = $1 AND item_id = unit.item_id AND serial_number = unit.serial_number
   ) + (
     SELECT count(*) FROM returned
     WHERE store_id = $1 AND item_id = unit.item_id AND serial_number = unit.serial_number)`);
 
+const selectOpenNotices = prepareStatement<{id: string}>(`
+  SELECT id FROM notice
+  WHERE store_id = $1 AND resolved_at IS NULL
+    AND details->>'kind' = 'duplicateSerialNumber' AND details->>'serialNumber' = ANY($2::text[])`);
+
+function listSerialNumbers(bills: StoredBill[]): string[] {
+  return bills.flatMap(bill =>
+    bill.lines.flatMap(line => line.serialNumbers ?? []),
+  );
+}
+
 /** Adds a notice for each serial number on newBills that has been sold twice without a return or a second purchase. */
 export async function flagSerialNumbers(
   transaction: StoreTransaction,
-  newBills: NewBill[],
+  newBills: StoredBill[],
 ): Promise<void> {
-  const serialNumbers = newBills.flatMap(bill =>
-    bill.lines.flatMap(line => line.serialNumbers ?? []),
-  );
+  const serialNumbers = listSerialNumbers(newBills);
   if (serialNumbers.length === 0) {
     return;
   }
-  const sales = await selectDuplicateSales(transaction.db, [
-    transaction.storeId,
-    serialNumbers,
-    newBills.map(bill => bill.id),
-  ]);
+  const {db, storeId} = transaction;
+  const sales = await selectDuplicateSales(db, [storeId, serialNumbers]);
   await addNotices(
     transaction,
-    sales.map(sale => ({kind: 'duplicateSerialNumber', ...sale})),
+    sales
+      .filter(sale => newBills.some(bill => bill.id === sale.billId))
+      .map(sale => ({kind: 'duplicateSerialNumber', ...sale})),
+  );
+}
+
+/** Resolves the notices of the serial numbers that are no longer sold twice without cancelledBills. */
+export async function resolveSerialNumberNotices(
+  transaction: StoreTransaction,
+  cancelledBills: StoredBill[],
+): Promise<void> {
+  const serialNumbers = listSerialNumbers(cancelledBills);
+  if (serialNumbers.length === 0) {
+    return;
+  }
+  const {db, storeId} = transaction;
+  const sales = await selectDuplicateSales(db, [storeId, serialNumbers]);
+  const notices = await selectOpenNotices(db, [
+    storeId,
+    serialNumbers.filter(serialNumber =>
+      sales.every(sale => sale.serialNumber !== serialNumber),
+    ),
+  ]);
+  await resolveNotices(
+    transaction,
+    notices.map(notice => notice.id),
   );
 }

@@ -36,7 +36,7 @@ interface ReferencedRows {
   members: {id: string; role: Role};
   customers: Buyer & {id: string};
   /** countedAt is the time of the item's latest stock count. */
-  items: Pick<Item, 'id' | 'active'> & {countedAt: string | null};
+  items: Pick<Item, 'id' | 'active' | 'unit'> & {countedAt: string | null};
   /** The stored moves whose ids the records use. */
   moves: {id: string};
   /** The stored bills that have a record's id or billNo. */
@@ -80,7 +80,7 @@ const LOOKUPS: Record<keyof ReferencedRows, string> = {
   ),
   items: formatLookup(
     'item',
-    `id, active, ${formatJsonFields({countedAt: 'timestamptz'})}`,
+    `id, active, unit, ${formatJsonFields({countedAt: 'timestamptz'})}`,
     'id',
     '$5::uuid[]',
   ),
