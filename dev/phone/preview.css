@@ -34,6 +34,11 @@ body [class]:not([style*='Ionicons']) {
 div:has(+ input[role='switch']) {
   background: white !important;
 }
+/* The picker's text is transparent, which a browser also applies to its open list. */
+option {
+  color: CanvasText;
+  background: Canvas;
+}
 /* A phone draws neither focus rings around inputs nor permanent scroll bars. */
 * {
   scrollbar-width: none;

@@ -78,6 +78,34 @@ it('creates a size × colour grid in one step', async () => {
   expect(new Set(items.map(item => item.code)).size).toBe(4);
 });
 
+it('keeps the code and stock that were typed before the sizes and colours', async () => {
+  const shop = await createTestStore(server, {capabilities: ['variants']});
+  const phone = await startSignedInPhone(server, shop);
+  await press('Items');
+  await press('Add first item');
+  await typeText('Item name', 'Shirt');
+  await typeText('Code', 'SHIRT-1');
+  await typeText('Selling price', '899');
+  await typeText('Opening stock', '12');
+  await typeText('Sizes', 'S');
+  await typeText('Sizes', '');
+  expect(screen.getByLabelText('Opening stock')).toHaveDisplayValue('12');
+  await typeText('Sizes', 'M, L');
+  await typeText('Stock', '3');
+  await typeText('Colours', 'Nav');
+  await typeText('Colours', 'Navy');
+  await press('Save');
+  await screen.findByText('2 items');
+
+  const items = await pullItems(phone, shop);
+  expect(
+    items.map(({name, code, stockQty}) => [name, code, stockQty]).sort(),
+  ).toEqual([
+    ['Shirt (L / Navy)', expect.stringMatching(/^04/), '3'],
+    ['Shirt (M / Navy)', 'SHIRT-1', '12'],
+  ]);
+});
+
 it('clears a cost and keeps the fields that the form hides', async () => {
   const shop = await createTestStore(server);
   await shop.addItem({

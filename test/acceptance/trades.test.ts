@@ -158,6 +158,35 @@ it('mobile phones: sells by the IMEI alone, and warns of one that is sold or was
   expect(await screen.findByText('…3809 not in purchases')).toBeOnTheScreen();
 });
 
+it('mobile phones: scans a missing IMEI from the line, and names an invalid one', async () => {
+  const {phone, completeAndSync} = await openTrade('mobilePhones', [
+    {name: 'Redmi 13C', code: '8901234567890', stockTracking: 'serial'},
+  ]);
+  await addItemToBill('Redmi 13C', '2');
+  await press('Complete');
+  await typeText('IMEI or serial number', '490154203237519');
+  await press('Save');
+  expect(
+    await screen.findByText('490154203237519 is not valid. Check its digits.'),
+  ).toBeOnTheScreen();
+  await typeText('IMEI or serial number', '490154203237518, ');
+  await press('Scan the serial number');
+  await phone.scan('356938035643809');
+  await press('Save');
+
+  expect((await completeAndSync()).lines).toMatchObject([
+    {serialNumbers: ['490154203237518', '356938035643809']},
+  ]);
+});
+
+it('garments: tells the tiles of a product apart by size and colour', async () => {
+  const variant = {productName: 'Oxford shirt', size: 'XL', colour: 'Blue'};
+  await openTrade('garments', [{name: 'Oxford shirt (XL / Blue)', variant}]);
+
+  expect(await screen.findByText('XL / Blue')).toBeOnTheScreen();
+  expect(screen.getByText('Oxford shirt')).toBeOnTheScreen();
+});
+
 it('garments: sells one size and colour from its own price and stock', async () => {
   const buildVariant = (size, price) => ({
     name: `Oxford shirt ${size} Blue`,

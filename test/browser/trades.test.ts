@@ -140,6 +140,24 @@ it('sells a phone by its IMEI alone with a repair that has no stock, then warns 
   await page.getByText('…7518 already sold').waitFor();
 });
 
+it('keeps the IMEI on a line when the missing one is typed', async () => {
+  const {page, completeBill} = await openTrade('mobilePhones', [
+    {name: 'Redmi 13C', code: '8901234567890', stockTracking: 'serial'},
+  ]);
+  for (const code of ['8901234567890', IMEI, '8901234567890']) {
+    await scanWithKeyboard(page, code);
+  }
+  await pressKeys(page, 'Enter');
+  await page.getByLabel('IMEI or serial number').waitFor();
+  await page.keyboard.insertText('356938035643809');
+  await clickButton(page, 'Save');
+  await waitForSearchFocus(page);
+
+  expect((await completeBill()).lines).toMatchObject([
+    {serialNumbers: [IMEI, '356938035643809']},
+  ]);
+});
+
 it("shares a quotation for cartons at the customer's price list, and bills it", async () => {
   const {page, completeBill, getStockQuantities} = await openTrade(
     'wholesale',

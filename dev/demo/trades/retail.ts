@@ -1,3 +1,4 @@
+import {formatVariantName} from '@counterfoil/domain/stock';
 import type {DemoCategory, Trade} from './types';
 
 function createVariants(
@@ -8,7 +9,7 @@ function createVariants(
 ): DemoCategory['items'] {
   return sizes.flatMap(size =>
     colours.map((colour): DemoCategory['items'][number] => [
-      `${productName} ${size} ${colour}`,
+      formatVariantName({productName, size, colour}),
       price,
       {variant: {productName, size, colour}},
     ]),

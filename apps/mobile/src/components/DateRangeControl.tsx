@@ -4,7 +4,8 @@ import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ChipGroup} from './Chips';
 import {DateInput} from './fields/DateField';
-import {Column, Row} from './layout';
+import {FieldRow} from './fields/FieldFrame';
+import {Column} from './layout';
 
 interface DateRangeControlProps {
   value: DateRange;
@@ -21,7 +22,7 @@ export const DateRangeControl = memo(function DateRangeControl({
     <Column gap="sm">
       <ChipGroup {...presets} />
       {presets.value === 'custom' && (
-        <Row gap="sm" align="flex-start">
+        <FieldRow>
           <DateInput
             flex
             label={t('dateRange.from')}
@@ -36,7 +37,7 @@ export const DateRangeControl = memo(function DateRangeControl({
             minimumDate={value.from}
             onChange={to => onChange({...value, to})}
           />
-        </Row>
+        </FieldRow>
       )}
     </Column>
   );

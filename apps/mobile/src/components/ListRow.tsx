@@ -10,6 +10,8 @@ import {Touchable} from './Touchable';
 
 interface ListRowProps {
   title: string;
+  /** Absent, the whole title shows: the end of an item's name holds its size and colour. */
+  titleLineLimit?: number;
   subtitle?: string | null;
   icon?: IconName;
   tone?: Tone;
@@ -35,6 +37,7 @@ const SELECTION_ICONS = {
 
 export function ListRow({
   title,
+  titleLineLimit,
   subtitle,
   icon,
   tone,
@@ -54,7 +57,7 @@ export function ListRow({
     <>
       {leading ?? (icon && <IconBox name={icon} tone={tone} />)}
       <View style={styles.text}>
-        <AppText variant="strong" numberOfLines={2}>
+        <AppText variant="strong" numberOfLines={titleLineLimit}>
           {title}
         </AppText>
         {subtitle ? <AppText variant="caption">{subtitle}</AppText> : null}

@@ -10,6 +10,7 @@ export {EmptyState, ErrorState, type EmptyStateProps} from './EmptyState';
 export {useConfirm, useToast} from './feedback/FeedbackProvider';
 export {useDiscardGuard} from './feedback/useDiscardGuard';
 export {DateField, DateInput} from './fields/DateField';
+export {FieldRow} from './fields/FieldFrame';
 export {Select, SelectField} from './fields/SelectField';
 export {SwitchField, SwitchRow} from './fields/SwitchField';
 export {

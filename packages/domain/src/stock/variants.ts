@@ -1,4 +1,4 @@
-import type {Variant} from '../schemas';
+import type {Item, Variant} from '../schemas';
 
 export const MAX_VARIANT_COUNT = 100;
 
@@ -37,4 +37,16 @@ export function formatVariantOptions({size, colour}: VariantOptions): string {
 
 export function formatVariantName(variant: Variant): string {
   return `${variant.productName} (${formatVariantOptions(variant)})`;
+}
+
+/** Separates the size and colour from the end of a variant's name, so that a truncated baseName cannot hide them. */
+export function splitVariantName({
+  name,
+  variant,
+}: Pick<Item, 'name' | 'variant'>): {baseName: string; options: string | null} {
+  const options = variant ? formatVariantOptions(variant) : null;
+  const suffix = ` (${options})`;
+  return options && name.endsWith(suffix)
+    ? {baseName: name.slice(0, -suffix.length), options}
+    : {baseName: name, options: null};
 }

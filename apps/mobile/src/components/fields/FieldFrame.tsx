@@ -1,17 +1,20 @@
 import {radii, sizes, spacing} from '@counterfoil/client/theme';
 import type {ReactElement, ReactNode} from 'react';
 import type {Control, FieldPath, FieldValues} from 'react-hook-form';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {createThemedStyles} from '../../context/ThemeContext';
 import {AppText} from '../AppText';
 import {Icon, type IconName} from '../Icon';
-import {Column} from '../layout';
+import {Column, Row} from '../layout';
+
+/** Fits a date or a unit's name at the default font size. */
+const MIN_FIELD_WIDTH = 136;
 
 export interface FieldFrameProps {
   label: string;
   hint?: string;
   error?: string;
-  /** Shares the width of a `<Row align="flex-start">` equally with its siblings. */
+  /** Shares the width of a FieldRow equally with its siblings. */
   flex?: boolean;
 }
 
@@ -25,6 +28,15 @@ export type BoundFieldProps<
   name: FieldPath<Values>;
 };
 
+/** Puts `flex` fields side by side, or below each other when the font is too large for that. */
+export function FieldRow({children}: {children: ReactNode}): ReactElement {
+  return (
+    <Row wrap align="flex-start">
+      {children}
+    </Row>
+  );
+}
+
 export function FieldFrame({
   label,
   hint,
@@ -33,8 +45,13 @@ export function FieldFrame({
   children,
 }: FieldFrameProps & {children: ReactNode}): ReactElement {
   const styles = useFieldStyles();
+  const {fontScale} = useWindowDimensions();
   return (
-    <Column flex={flex} style={styles.frame}>
+    <Column
+      style={[
+        styles.frame,
+        flex && [styles.flexible, {flexBasis: MIN_FIELD_WIDTH * fontScale}],
+      ]}>
       <AppText variant="label" color="accentText" style={styles.inset}>
         {label}
       </AppText>
@@ -95,6 +112,7 @@ export function ValueBox({
 
 export const useFieldStyles = createThemedStyles(colors => ({
   frame: {gap: 6},
+  flexible: {flexGrow: 1, flexShrink: 1},
   inset: {marginHorizontal: spacing.xs},
   box: {
     minHeight: sizes.field,

@@ -6,7 +6,7 @@ import {
   Banner,
   Button,
   DecimalField,
-  Row,
+  FieldRow,
   RowGroup,
   Screen,
   SelectField,
@@ -68,7 +68,7 @@ export function ItemFormScreen({
       {isVisible.code && (
         <CodeField itemForm={itemForm} name="code" label={t('fields.code')} />
       )}
-      <Row align="flex-start">
+      <FieldRow>
         <DecimalField
           flex
           control={control}
@@ -84,8 +84,8 @@ export function ItemFormScreen({
           label={t('fields.mrp')}
           prefix={currencySymbol}
         />
-      </Row>
-      <Row align="flex-start">
+      </FieldRow>
+      <FieldRow>
         <SelectField
           flex
           control={control}
@@ -100,7 +100,7 @@ export function ItemFormScreen({
           label={t('fields.unit')}
           options={itemForm.unitOptions}
         />
-      </Row>
+      </FieldRow>
       {isVisible.zeroTaxKind && (
         <SelectField
           control={control}

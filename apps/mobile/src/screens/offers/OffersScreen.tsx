@@ -33,6 +33,7 @@ export function OffersScreen({
         renderItem={({item: offer}) => (
           <ListCard
             title={offer.text}
+            titleLineLimit={2}
             subtitle={offer.time}
             onPress={() =>
               navigation.navigate('OfferDetail', {offerId: offer.id})

@@ -8,10 +8,10 @@ import {useTranslation} from 'react-i18next';
 import {
   Banner,
   DateField,
+  FieldRow,
   IconButton,
   KeyValueCard,
   OfflineBanner,
-  Row,
   RowGroup,
   Screen,
   Section,
@@ -72,7 +72,7 @@ export function NewPurchaseScreen({
         label={t('form.supplier')}
         suggestions={form.supplierNames}
       />
-      <Row align="flex-start">
+      <FieldRow>
         <TextField
           flex
           optional
@@ -88,7 +88,7 @@ export function NewPurchaseScreen({
           name="date"
           label={t('common:fields.date')}
         />
-      </Row>
+      </FieldRow>
       {form.duplicateWarning && (
         <Banner tone="warning" message={form.duplicateWarning} />
       )}

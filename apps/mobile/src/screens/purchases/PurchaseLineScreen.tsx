@@ -10,10 +10,10 @@ import {useTranslation} from 'react-i18next';
 import {
   Button,
   DateInput,
+  FieldRow,
   IconButton,
   KeyValueRow,
   LabeledInput,
-  Row,
   Screen,
   Select,
   useDiscardGuard,
@@ -68,13 +68,14 @@ function LineEditor({line}: {line: DraftLine}): ReactElement {
           <Button label={t('common:actions.done')} onPress={closeIfValid} />
         </>
       }>
-      <Row align="flex-start">
+      <FieldRow>
         <LabeledInput
           flex
           autoFocus
           selectTextOnFocus
           inputMode="decimal"
           label={t('common:fields.qty')}
+          suffix={editor.unit}
           value={line.qty}
           error={errors.qty}
           onChangeText={qty => changeLine({qty})}
@@ -84,20 +85,23 @@ function LineEditor({line}: {line: DraftLine}): ReactElement {
           selectTextOnFocus
           inputMode="decimal"
           label={editor.costLabel}
+          hint={editor.costHint}
           prefix={currencySymbol}
           value={line.cost}
           error={errors.cost}
           onChangeText={cost => changeLine({cost})}
         />
-      </Row>
-      <Row align="flex-start">
-        <Select
-          flex
-          label={t('fields.unit')}
-          options={unitOptions}
-          value={line.pack?.size ?? ''}
-          onChange={editor.setPackSize}
-        />
+      </FieldRow>
+      <FieldRow>
+        {unitOptions.length > 1 && (
+          <Select
+            flex
+            label={t('fields.unit')}
+            options={unitOptions}
+            value={line.pack?.size ?? ''}
+            onChange={editor.setPackSize}
+          />
+        )}
         <Select
           flex
           label={t('common:fields.tax')}
@@ -105,7 +109,7 @@ function LineEditor({line}: {line: DraftLine}): ReactElement {
           value={line.taxPercent}
           onChange={taxPercent => changeLine({taxPercent: taxPercent ?? '0'})}
         />
-      </Row>
+      </FieldRow>
       {editor.hasBatch && (
         <>
           <LabeledInput

@@ -7,10 +7,10 @@ import {
   Card,
   DateField,
   DecimalField,
+  FieldRow,
   KeyValueCard,
   ListRow,
   OfflineBanner,
-  Row,
   Screen,
   SelectField,
   SubmitFooter,
@@ -69,7 +69,7 @@ export function PurchaseReturnScreen({
         label={t('return.everything')}
         onPress={form.selectEverything}
       />
-      <Row align="flex-start">
+      <FieldRow>
         <TextField
           flex
           optional
@@ -84,7 +84,7 @@ export function PurchaseReturnScreen({
           name="date"
           label={t('common:fields.date')}
         />
-      </Row>
+      </FieldRow>
       <SelectField
         control={control}
         name="paymentMode"

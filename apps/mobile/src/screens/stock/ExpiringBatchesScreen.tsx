@@ -62,9 +62,7 @@ export function ExpiringBatchesScreen(): ReactElement {
           <Card>
             <Row align="flex-start">
               <Column flex gap="xs">
-                <AppText variant="strong" numberOfLines={2}>
-                  {batch.item.name}
-                </AppText>
+                <AppText variant="strong">{batch.item.name}</AppText>
                 <AppText variant="caption">{describeBatch(batch)}</AppText>
               </Column>
               <AppText variant="strong">

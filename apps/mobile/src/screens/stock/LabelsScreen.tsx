@@ -69,9 +69,7 @@ export function LabelsScreen({route}: ScreenProps<'Labels'>): ReactElement {
           {rows.map(({key, index, name, description}) => (
             <Row key={key} gap="xs" style={styles.row}>
               <Column flex gap="xs">
-                <AppText variant="strong" numberOfLines={3}>
-                  {name}
-                </AppText>
+                <AppText variant="strong">{name}</AppText>
                 <AppText variant="caption">{description}</AppText>
               </Column>
               <Column style={styles.count}>

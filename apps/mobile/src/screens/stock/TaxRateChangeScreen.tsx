@@ -4,9 +4,9 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   Banner,
+  FieldRow,
   List,
   ListCard,
-  Row,
   Screen,
   SearchBar,
   SelectField,
@@ -32,7 +32,7 @@ export function TaxRateChangeScreen({
       scroll={false}
       toolbar={
         <>
-          <Row align="flex-start">
+          <FieldRow>
             <SelectField
               flex
               control={control}
@@ -47,7 +47,7 @@ export function TaxRateChangeScreen({
               label={t('rateChange.to')}
               options={change.toOptions}
             />
-          </Row>
+          </FieldRow>
           <SearchBar
             value={change.query}
             onChangeText={change.setQuery}

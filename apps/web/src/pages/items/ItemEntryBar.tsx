@@ -81,7 +81,11 @@ export function ItemEntryBar({
           className="min-w-0 flex-1"
           renderOption={item => (
             <span className="flex items-center justify-between gap-3">
-              <TwoLineCell primary={item.name} secondary={item.code} />
+              <TwoLineCell
+                isWrapped
+                primary={item.name}
+                secondary={item.code}
+              />
               <StockBadge item={item} />
             </span>
           )}

@@ -1,6 +1,12 @@
 import {useDraftLine} from '@counterfoil/client/features/purchases';
 import type {DraftLine} from '@counterfoil/domain/purchases';
-import {memo, type ComponentProps, type ReactElement} from 'react';
+import {
+  memo,
+  useEffect,
+  useRef,
+  type ComponentProps,
+  type ReactElement,
+} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Field, Select} from '../../ui';
 import {RemoveButton} from '../stock/RemoveButton';
@@ -11,15 +17,25 @@ interface DraftLineFieldsProps {
   areErrorsVisible: boolean;
   /** Focuses qty when the line appears. */
   autoFocus: boolean;
+  /** Scrolls the line into view when it becomes true. */
+  isLastScanned: boolean;
 }
 
 export const DraftLineFields = memo(function DraftLineFields({
   line,
   areErrorsVisible,
   autoFocus,
+  isLastScanned,
 }: DraftLineFieldsProps): ReactElement {
   const {t} = useTranslation(['items', 'common']);
   const editor = useDraftLine(line);
+  const groupRef = useRef<HTMLDivElement>(null);
+
+  useEffect(() => {
+    if (isLastScanned) {
+      groupRef.current?.scrollIntoView({block: 'nearest'});
+    }
+  }, [isLastScanned]);
 
   function renderInput(
     name: 'qty' | 'cost' | 'batchNo' | 'expiryDate',
@@ -29,6 +45,7 @@ export const DraftLineFields = memo(function DraftLineFields({
     return (
       <Field
         label={label}
+        hint={name === 'cost' ? editor.costHint : undefined}
         errorMessage={areErrorsVisible ? editor.errors[name] : null}>
         {attributes => (
           <input
@@ -47,6 +64,7 @@ export const DraftLineFields = memo(function DraftLineFields({
 
   return (
     <div
+      ref={groupRef}
       role="group"
       aria-label={editor.name}
       className="space-y-2 border-t border-secondary/15 pt-3">

@@ -2,7 +2,9 @@ import {
   usePurchaseEntry,
   usePurchaseForm,
 } from '@counterfoil/client/features/purchases';
+import type {ScanResult} from '@counterfoil/client/features/scanner';
 import {selectIsWriter, useAppSelector} from '@counterfoil/client/store';
+import type {ScannedCode} from '@counterfoil/domain/barcodes';
 import type {Item} from '@counterfoil/domain/schemas';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -34,6 +36,7 @@ export function NewPurchasePage(): ReactElement {
   const showToast = useToast();
   const isWriter = useAppSelector(selectIsWriter);
   const [pickedLineId, setPickedLineId] = useState<string | null>(null);
+  const [scannedLineId, setScannedLineId] = useState<string | null>(null);
   const {lines, summary, addItem, scanCode} = usePurchaseEntry();
   const form = usePurchaseForm(purchaseId => {
     showToast(t('form.saved'));
@@ -56,6 +59,12 @@ export function NewPurchasePage(): ReactElement {
     } else {
       showToast(result.message, {tone: 'warning'});
     }
+  }
+
+  function scanLine(code: ScannedCode): ScanResult {
+    const result = scanCode(code);
+    setScannedLineId('lineId' in result ? result.lineId : null);
+    return result;
   }
 
   return (
@@ -114,10 +123,11 @@ export function NewPurchasePage(): ReactElement {
                 line={line}
                 areErrorsVisible={form.areLineErrorsVisible}
                 autoFocus={line.id === pickedLineId}
+                isLastScanned={line.id === scannedLineId}
               />
             ))}
             <div className="sticky bottom-0 -mb-3 flex flex-col-reverse gap-2 bg-card py-3">
-              <ItemEntryBar onPick={addLine} onScan={scanCode} />
+              <ItemEntryBar onPick={addLine} onScan={scanLine} />
             </div>
           </div>
         </Card>

@@ -49,6 +49,7 @@ export function PurchaseReturnDialog({
           aria-label={line.name}
           className="grid grid-cols-[1fr_8rem] items-start gap-x-3 gap-y-1">
           <TwoLineCell
+            isWrapped
             primary={line.name}
             secondary={
               <span className="whitespace-normal">{line.description}</span>

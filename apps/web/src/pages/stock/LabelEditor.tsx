@@ -64,7 +64,7 @@ export function LabelEditor({
             role="group"
             aria-label={name}
             className="grid grid-cols-[1fr_5.5rem_auto] items-center gap-3 border-t border-secondary/15 pt-3">
-            <TwoLineCell primary={name} secondary={description} />
+            <TwoLineCell isWrapped primary={name} secondary={description} />
             <IntegerField
               isLabelHidden
               control={control}

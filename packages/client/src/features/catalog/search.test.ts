@@ -142,6 +142,23 @@ describe('item search', () => {
     ).toEqual(names);
   });
 
+  it.each([
+    ['shirt s', 'S'],
+    ['mens m', 'M'],
+    ['xl shirt', 'XL'],
+    ['shirt 2xl', '2XL'],
+  ])('ranks the size in "%s" first, before the limit', async (query, size) => {
+    const device = await createOfflineClient({
+      items: ['S', 'M', 'L', 'XL', '2XL'].map(itemSize => ({
+        name: `Men's Shirt (${itemSize})`,
+        variant: {productName: "Men's Shirt", size: itemSize},
+      })),
+    });
+    expect(
+      selectItemSearchResults(device.getState(), query, {limit: 1}),
+    ).toMatchObject([{variant: {size}}]);
+  });
+
   it('reflects an unsynced rename and sale', async () => {
     const device = await createOfflineClient();
     const searchItems = query =>

@@ -8,10 +8,10 @@ import {selectScannedItem, selectStore} from '../catalog';
 import type {ScanResult} from '../scanner';
 
 /** Passes the item of code to onMatch, or reports the code as unknown. */
-export function handleItemScan(
+export function handleItemScan<MatchResult extends ScanResult>(
   code: ScannedCode,
-  onMatch: (match: ScannedItem) => ScanResult,
-): AppThunk<ScanResult> {
+  onMatch: (match: ScannedItem) => MatchResult,
+): AppThunk<MatchResult | ScanResult> {
   return (_dispatch, getState) => {
     const store = selectStore(getState());
     const match = selectScannedItem(getState(), code);

@@ -93,6 +93,7 @@ export function useItemDetails(item: Item): LabeledValue[] {
       value: joinDetails([
         formatQty(pack.size, unit),
         pack.price && formatMoney(pack.price),
+        pack.code,
       ]),
     })),
     ...(item.priceRules ?? []).map(({priceList, minQty, price}) => ({

@@ -23,6 +23,7 @@ import {
   type ItemFormValues,
   type VariantRow,
 } from './itemFormValues';
+import {mergeVariantRows} from './mergeVariantRows';
 import {saveItemForm} from './saveItemForm';
 import {useFormErrorMessage} from './useFormErrorMessage';
 import {useItemFormFields, type ItemFormFields} from './useItemFormFields';
@@ -60,35 +61,35 @@ export interface ItemForm extends SubmitForm<ItemFormValues>, ItemFormFields {
   setScannedCode(field: ItemCodeField, scannedValue: string): void;
 }
 
-/** Keeps one row for each size and colour, with what was typed into the rows that remain. */
+/** Keeps one row for each size and colour. While there are rows, the first holds the item's code and opening stock. */
 function useVariantRows({
   control,
   watch,
   getValues,
+  setValue,
 }: UseFormReturn<ItemFormValues>): ItemForm['variantRows'] {
   const createId = useCreateId();
   const {fields, replace} = useFieldArray({control, name: 'variants'});
   const [sizes = '', colours = ''] = watch(['sizes', 'colours']);
 
   useEffect(() => {
-    const rows = getValues('variants');
+    const {variants, code, openingStock} = getValues();
     const grid = createVariantGrid(sizes, colours).slice(0, MAX_VARIANT_COUNT);
-    if (grid.length > 0 || rows.length > 0) {
-      replace(
-        grid.map(
-          ({size, colour}) =>
-            rows.find(row => row.size === size && row.colour === colour) ?? {
-              itemId: createId(),
-              size,
-              colour,
-              code: '',
-              price: '',
-              openingStock: '',
-            },
-        ),
-      );
+    const rows = mergeVariantRows(variants, grid, createId);
+    const [previousFirstRow] = variants;
+    const [firstRow] = rows;
+    if (!previousFirstRow && firstRow) {
+      rows[0] = {...firstRow, code, openingStock};
+      setValue('code', '');
+      setValue('openingStock', '');
+    } else if (previousFirstRow && !firstRow) {
+      setValue('code', previousFirstRow.code);
+      setValue('openingStock', previousFirstRow.openingStock);
     }
-  }, [colours, createId, getValues, replace, sizes]);
+    if (previousFirstRow || firstRow) {
+      replace(rows);
+    }
+  }, [colours, createId, getValues, replace, setValue, sizes]);
 
   return fields;
 }

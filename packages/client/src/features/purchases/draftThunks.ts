@@ -102,7 +102,9 @@ export function addItemToDraft(
 }
 
 /** An IMEI that follows a serial-tracked item belongs to that item's line. */
-export function scanIntoDraft(code: ScannedCode): AppThunk<ScanResult> {
+export function scanIntoDraft(
+  code: ScannedCode,
+): AppThunk<EntryResult | ScanResult> {
   return (dispatch, getState) => {
     const result = dispatch(
       handleItemScan(code, match => dispatch(addItemToDraft(match))),

@@ -1,3 +1,4 @@
+import {hasCapability} from '@counterfoil/domain/capabilities';
 import {compareDecimals, toDecimal} from '@counterfoil/domain/money';
 import {
   getDraftStockUnitQty,
@@ -9,7 +10,7 @@ import {
 } from '@counterfoil/domain/purchases';
 import {useTranslation} from 'react-i18next';
 import {useAppDispatch, useAppSelector} from '../../store';
-import {selectTaxRates} from '../catalog';
+import {selectTaxRates, useCurrentStore} from '../catalog';
 import {joinDetails, useFormatters} from '../formatting';
 import {useValidateValue} from '../forms';
 import {useDescribeBatch, useItem} from '../items';
@@ -39,7 +40,11 @@ export interface DraftLineEditor {
   errors: LineErrors;
   /** A detail that is missing but not required. */
   reminder: string | null;
+  /** The unit of qty and cost. */
+  unit: string;
   costLabel: string;
+  /** Names the pack that the cost is for. */
+  costHint: string | undefined;
   hasBatch: boolean;
   hasSerialNumbers: boolean;
   /** The item's own unit, whose value is blank, then its packs by size. */
@@ -87,6 +92,9 @@ export function useDraftLine(line: DraftLine): DraftLineEditor {
   const costIncludesTax = useAppSelector(
     state => selectPurchaseDraft(state).header.costIncludesTax,
   );
+  const hasPackUnits = hasCapability(useCurrentStore(), 'packUnits');
+  const selectablePacks = hasPackUnits || line.pack ? packs : null;
+  const lineUnit = line.pack?.unit ?? unit;
   const input = parseDraftLine(line);
   const totals = calculateDraftLineTotals(line, costIncludesTax);
   const taxPercents = new Set([
@@ -114,19 +122,21 @@ export function useDraftLine(line: DraftLine): DraftLineEditor {
   return {
     name,
     description: joinDetails([
-      `${line.qty} ${line.pack?.unit ?? unit}${input ? ` × ${formatMoney(input.cost)}` : ''}`,
+      `${line.qty} ${lineUnit}${input ? ` × ${formatMoney(input.cost)}` : ''}`,
       t('line.taxPercent', {percent: line.taxPercent}),
       input && describeBatch(input),
     ]),
     total: totals ? formatMoney(totals.lineTotal, {fixed: true}) : undefined,
     errors: useLineErrors(line),
     reminder: findReminder(),
+    unit: lineUnit,
     costLabel: t(costIncludesTax ? 'line.costWithTax' : 'line.cost'),
+    costHint: line.pack ? t('line.perPack', {unit: line.pack.unit}) : undefined,
     hasBatch: stockTracking === 'batch',
     hasSerialNumbers: stockTracking === 'serial',
     unitOptions: [
       {value: '', label: unit},
-      ...(packs ?? []).map(pack => ({
+      ...(selectablePacks ?? []).map(pack => ({
         value: pack.size,
         label: `${pack.unit} (${formatQty(pack.size)})`,
       })),

@@ -14,7 +14,7 @@ interface PurchaseEntry {
   /** The line count and the running total. */
   summary: LabeledValue;
   addItem(item: Item): EntryResult;
-  scanCode(code: ScannedCode): ScanResult;
+  scanCode(code: ScannedCode): EntryResult | ScanResult;
 }
 
 /** Adds items to the purchase in progress, which is stored on the device until it is saved. */

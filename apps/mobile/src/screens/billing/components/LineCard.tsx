@@ -67,9 +67,7 @@ export const LineCard = memo(function LineCard({
           onPress={() => onEdit(line.id)}
           style={[styles.details, hasStepper && styles.detailsBesideStepper]}>
           <Row align="flex-start" justify="space-between">
-            <AppText variant="strong" numberOfLines={2}>
-              {line.name}
-            </AppText>
+            <AppText variant="strong">{line.name}</AppText>
             {!hasStepper && totalText}
           </Row>
           <AppText variant="caption">

@@ -6,17 +6,20 @@ import {
   isMeasuredUnit,
   type PricedLine,
 } from '@counterfoil/domain/cart';
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {FormProvider} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {
   BottomSheet,
   Button,
   DecimalField,
+  FieldRow,
+  IconButton,
   Row,
   SelectField,
   TextField,
 } from '../../../components';
+import {useOpenForResult} from '../../../navigation';
 import {DiscountField} from './DiscountField';
 
 interface LineSheetProps {
@@ -24,10 +27,15 @@ interface LineSheetProps {
   onClose: () => void;
 }
 
-export function LineSheet({line, onClose}: LineSheetProps): ReactElement {
+export function LineSheet({
+  line,
+  onClose,
+}: LineSheetProps): ReactElement | null {
   const {t} = useTranslation(['billing', 'common']);
   const {currencySymbol} = useFormatters();
   const dispatch = useAppDispatch();
+  const openForResult = useOpenForResult();
+  const [isScanning, setIsScanning] = useState(false);
   const {
     form,
     control,
@@ -38,11 +46,26 @@ export function LineSheet({line, onClose}: LineSheetProps): ReactElement {
     unit,
     listPrice,
     mrpHint,
+    appendSerialNumber,
   } = useLineForm(line, onClose);
 
   function removeLine(): void {
     onClose();
     dispatch(lineRemoved(line.id));
+  }
+
+  async function scanSerialNumber(): Promise<void> {
+    setIsScanning(true);
+    const code = await openForResult('ScanCode');
+    if (code) {
+      appendSerialNumber(code.value);
+    }
+    setIsScanning(false);
+  }
+
+  // The sheet is a modal, which would cover the scanner. The form keeps its values meanwhile.
+  if (isScanning) {
+    return null;
   }
 
   return (
@@ -66,14 +89,23 @@ export function LineSheet({line, onClose}: LineSheetProps): ReactElement {
         <TextField
           control={control}
           name="serialNumbers"
-          autoFocus={countMissingSerialNumbers(line) > 0}
+          autoFocus={!isDirty && countMissingSerialNumbers(line) > 0}
           label={t('line.serialNumbers')}
           hint={t('line.serialNumbersHint')}
           autoCapitalize="characters"
           autoCorrect={false}
+          trailing={
+            <IconButton
+              variant="plain"
+              icon="barcode-outline"
+              color="accentText"
+              label={t('line.scanSerialNumber')}
+              onPress={scanSerialNumber}
+            />
+          }
         />
       )}
-      <Row align="flex-start">
+      <FieldRow>
         <DecimalField
           flex
           control={control}
@@ -93,7 +125,7 @@ export function LineSheet({line, onClose}: LineSheetProps): ReactElement {
             onSubmitEditing={submit}
           />
         )}
-      </Row>
+      </FieldRow>
       {unitOptions.length > 0 && (
         <SelectField
           control={control}

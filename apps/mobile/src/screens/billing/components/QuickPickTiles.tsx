@@ -6,6 +6,7 @@ import {
 import {useAppSelector} from '@counterfoil/client/store';
 import {radii, spacing} from '@counterfoil/client/theme';
 import type {Item} from '@counterfoil/domain/schemas';
+import {splitVariantName} from '@counterfoil/domain/stock';
 import type {ReactElement} from 'react';
 import {FlatList, useWindowDimensions, View} from 'react-native';
 import {AppText, ChipGroup, Row, Touchable} from '../../../components';
@@ -22,14 +23,18 @@ interface TileProps {
 function Tile({item, onSelect}: TileProps): ReactElement {
   const styles = useStyles();
   const {price} = useItemOptionText({item, pack: null});
+  const {baseName, options} = splitVariantName(item);
   const qty = useAppSelector(state => selectCartQtyOfItem(state, item.id));
   return (
     <Touchable
       onPress={() => onSelect(item)}
       style={[styles.tile, qty !== null && styles.tileInCart]}>
-      <AppText variant="strong" numberOfLines={2}>
-        {item.name}
-      </AppText>
+      <View>
+        <AppText variant="strong" numberOfLines={options ? 2 : 3}>
+          {baseName}
+        </AppText>
+        {options ? <AppText>{options}</AppText> : null}
+      </View>
       <Row justify="space-between" style={styles.priceRow}>
         <AppText variant="captionStrong" color="accentText">
           {price}

@@ -16,9 +16,7 @@ export function ItemCard({item, onPress}: ItemCardProps): ReactElement {
     <Card onPress={onPress}>
       <Row align="flex-start">
         <Column flex>
-          <AppText variant="strong" numberOfLines={2}>
-            {item.name}
-          </AppText>
+          <AppText variant="strong">{item.name}</AppText>
         </Column>
         <AppText variant="strong">{formatMoney(item.price)}</AppText>
       </Row>

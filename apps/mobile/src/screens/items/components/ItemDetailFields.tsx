@@ -4,7 +4,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   DecimalField,
-  Row,
+  FieldRow,
   RowGroup,
   SelectField,
   SwitchField,
@@ -17,7 +17,7 @@ import {SuggestionField} from './SuggestionField';
 function WholesaleFields({itemForm}: {itemForm: ItemForm}): ReactElement {
   const {t} = useTranslation('items');
   const {currencySymbol} = useFormatters();
-  const {control, form, unitOptions, priceLists} = itemForm;
+  const {control, form, isVisible, unitOptions, priceLists} = itemForm;
   return (
     <>
       <ItemListSection
@@ -25,7 +25,7 @@ function WholesaleFields({itemForm}: {itemForm: ItemForm}): ReactElement {
         name="packs"
         renderRow={index => (
           <>
-            <Row align="flex-start">
+            <FieldRow>
               <SelectField
                 flex
                 control={control}
@@ -39,7 +39,7 @@ function WholesaleFields({itemForm}: {itemForm: ItemForm}): ReactElement {
                 name={`packs.${index}.size`}
                 label={t('packs.size', {unit: form.watch('unit')})}
               />
-            </Row>
+            </FieldRow>
             <DecimalField
               optional
               control={control}
@@ -47,11 +47,13 @@ function WholesaleFields({itemForm}: {itemForm: ItemForm}): ReactElement {
               label={t('packs.price')}
               prefix={currencySymbol}
             />
-            <CodeField
-              itemForm={itemForm}
-              name={`packs.${index}.code`}
-              label={t('packs.code')}
-            />
+            {isVisible.code && (
+              <CodeField
+                itemForm={itemForm}
+                name={`packs.${index}.code`}
+                label={t('packs.code')}
+              />
+            )}
           </>
         )}
       />
@@ -67,7 +69,7 @@ function WholesaleFields({itemForm}: {itemForm: ItemForm}): ReactElement {
               placeholder={t('priceRules.everyone')}
               suggestions={priceLists}
             />
-            <Row align="flex-start">
+            <FieldRow>
               <DecimalField
                 flex
                 control={control}
@@ -82,7 +84,7 @@ function WholesaleFields({itemForm}: {itemForm: ItemForm}): ReactElement {
                 label={t('priceRules.price')}
                 prefix={currencySymbol}
               />
-            </Row>
+            </FieldRow>
           </>
         )}
       />

@@ -4,8 +4,8 @@ import {useTranslation} from 'react-i18next';
 import {
   DateField,
   DecimalField,
+  FieldRow,
   IntegerField,
-  Row,
   SelectField,
   TextField,
 } from '../../../components';
@@ -29,7 +29,7 @@ export function ItemStockFields({
         />
       )}
       {isVisible.reorderLevel && (
-        <Row align="flex-start">
+        <FieldRow>
           {isVisible.openingStock && variantRows.length === 0 && (
             <DecimalField
               flex
@@ -46,7 +46,7 @@ export function ItemStockFields({
             label={t('fields.reorderLevel')}
             placeholder="0"
           />
-        </Row>
+        </FieldRow>
       )}
       {isVisible.openingBatch && (
         <>

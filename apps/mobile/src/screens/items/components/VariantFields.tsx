@@ -1,12 +1,20 @@
+import {useFormatters} from '@counterfoil/client/features/formatting';
 import type {ItemForm} from '@counterfoil/client/features/items';
 import {formatVariantOptions} from '@counterfoil/domain/stock';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AppText, Card, DecimalField, Row, TextField} from '../../../components';
+import {
+  AppText,
+  Card,
+  DecimalField,
+  FieldRow,
+  TextField,
+} from '../../../components';
 import {CodeField} from './CodeField';
 
 export function VariantFields({itemForm}: {itemForm: ItemForm}): ReactElement {
   const {t} = useTranslation(['items', 'common']);
+  const {currencySymbol} = useFormatters();
   const {control, form, isVisible, variantRows} = itemForm;
   return (
     <>
@@ -28,12 +36,13 @@ export function VariantFields({itemForm}: {itemForm: ItemForm}): ReactElement {
       {variantRows.map((row, index) => (
         <Card key={row.id}>
           <AppText variant="heading">{formatVariantOptions(row)}</AppText>
-          <Row align="flex-start">
+          <FieldRow>
             <DecimalField
               flex
               control={control}
               name={`variants.${index}.price`}
               label={t('common:fields.price')}
+              prefix={currencySymbol}
               placeholder={form.watch('price')}
             />
             {isVisible.openingStock && (
@@ -45,7 +54,7 @@ export function VariantFields({itemForm}: {itemForm: ItemForm}): ReactElement {
                 placeholder="0"
               />
             )}
-          </Row>
+          </FieldRow>
           <CodeField
             itemForm={itemForm}
             name={`variants.${index}.code`}

@@ -37,9 +37,7 @@ export function ReportRowCard({
     <Card onPress={onPress}>
       <Row accessible align="flex-start">
         <Column flex gap="xs" align="flex-start">
-          <AppText variant="strong" numberOfLines={2}>
-            {name}
-          </AppText>
+          <AppText variant="strong">{name}</AppText>
           <Row gap="sm" wrap>
             {statusColumn && (
               <Badge

@@ -27,7 +27,7 @@ function ItemOption({option}: {option: ScannedItem}): ReactElement {
   const {name, details, price} = useItemOptionText(option);
   return (
     <div className="flex items-center justify-between gap-4">
-      <TwoLineCell primary={name} secondary={details} />
+      <TwoLineCell isWrapped primary={name} secondary={details} />
       <span className="shrink-0 font-bold tabular-nums">{price}</span>
     </div>
   );

@@ -7,6 +7,7 @@ import {
 import {useAppSelector} from '@counterfoil/client/store';
 import type {CartLine} from '@counterfoil/domain/cart';
 import type {Item} from '@counterfoil/domain/schemas';
+import {splitVariantName} from '@counterfoil/domain/stock';
 import clsx from 'clsx';
 import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -19,6 +20,7 @@ interface TileProps {
 
 function Tile({item, onSelect}: TileProps): ReactElement {
   const {name, price} = useItemOptionText({item, pack: null});
+  const {baseName, options} = splitVariantName(item);
   const qty = useAppSelector(state => selectCartQtyOfItem(state, item.id));
   return (
     <button
@@ -29,8 +31,11 @@ function Tile({item, onSelect}: TileProps): ReactElement {
         'flex h-19 flex-col justify-between rounded-control border bg-card px-3 py-2 text-left transition hover:border-accent-text focus-visible:-outline-offset-2 active:scale-[0.97]',
         qty !== null && 'border-accent-text',
       )}>
-      <span className="line-clamp-2 leading-tight font-bold wrap-anywhere">
-        {name}
+      <span className="leading-tight font-bold wrap-anywhere">
+        <span className={options ? 'line-clamp-1' : 'line-clamp-2'}>
+          {baseName}
+        </span>
+        {options && <span className="line-clamp-1 break-all">{options}</span>}
       </span>
       <span className="flex items-center justify-between gap-1 text-xs/5 font-bold tabular-nums">
         <span className="text-accent-text">{price}</span>

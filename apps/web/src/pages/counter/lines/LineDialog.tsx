@@ -35,7 +35,9 @@ export function LineDialog({line, onClose}: LineDialogProps): ReactElement {
       onSubmit={lineForm.submit}
       onClose={onClose}>
       {hasSerialNumbers && (
+        // Without autoFocus, the dialog selects the text, and typing replaces the numbers in it.
         <TextField
+          autoFocus
           control={control}
           name="serialNumbers"
           label={t('line.serialNumbers')}

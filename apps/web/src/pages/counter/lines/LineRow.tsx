@@ -36,7 +36,7 @@ export const LineRow = memo(function LineRow({
         title={t('line.edit', {name})}
         onClick={() => onEdit(lineId)}
         className="self-stretch rounded-md text-left wrap-anywhere @max-[40rem]:col-span-full">
-        <span className="line-clamp-2 font-semibold">{name}</span>
+        <span className="block font-semibold wrap-anywhere">{name}</span>
         <span className="block text-xs text-secondary @[40rem]:hidden">
           {pricing}
         </span>

@@ -84,12 +84,14 @@ export function DetailFields({itemForm}: {itemForm: ItemForm}): ReactElement {
                   name={`packs.${index}.price`}
                   label={t('packs.price')}
                 />
-                <CodeField
-                  isOptional
-                  itemForm={itemForm}
-                  name={`packs.${index}.code`}
-                  label={t('packs.code')}
-                />
+                {isVisible.code && (
+                  <CodeField
+                    isOptional
+                    itemForm={itemForm}
+                    name={`packs.${index}.code`}
+                    label={t('packs.code')}
+                  />
+                )}
               </>
             )}
           </ListFieldset>

@@ -38,7 +38,7 @@ export function VariantFieldset({
           role="group"
           aria-label={formatVariantOptions(row)}
           className="grid grid-cols-2 items-end gap-2 sm:grid-cols-5">
-          <p className="col-span-2 content-center truncate font-bold sm:col-span-1 sm:min-h-control">
+          <p className="col-span-2 content-center font-bold wrap-anywhere sm:col-span-1 sm:min-h-control">
             {formatVariantOptions(row)}
           </p>
           <DecimalField

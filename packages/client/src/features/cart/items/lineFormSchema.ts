@@ -1,5 +1,6 @@
 import type {Discount} from '@counterfoil/domain/billing';
 import {
+  countMissingSerialNumbers,
   isSamePack,
   type CartLine,
   type PricedLine,
@@ -25,16 +26,17 @@ export interface LineFormValues {
   serialNumbers: string;
 }
 
+export function splitSerialNumbers(text: string): string[] {
+  return text.split(/[\s,]+/).filter(Boolean);
+}
+
 export const lineFieldsSchema = z.object({
   qty: qtySchema,
   amount: positiveAmountSchema.optional(),
   packIndex: z.coerce.number(),
   priceOverride: priceSchema.optional(),
   discount: discountSchema,
-  serialNumbers: z
-    .string()
-    .transform(text => text.split(/[\s,]+/).filter(Boolean))
-    .optional(),
+  serialNumbers: z.string().transform(splitSerialNumbers).optional(),
 });
 
 /** Returns the item's packs, and the line's own when that has since been resized or removed. */
@@ -58,7 +60,11 @@ export function getLineFormValues(line: PricedLine): LineFormValues {
     ),
     priceOverride: cartLine.priceOverride ?? '',
     discount: cartLine.discount ?? BLANK_DISCOUNT,
-    serialNumbers: cartLine.serialNumbers?.join(', ') ?? '',
+    // A trailing separator lets the next number be typed directly.
+    serialNumbers: [
+      ...(cartLine.serialNumbers ?? []),
+      ...(countMissingSerialNumbers(line) > 0 ? [''] : []),
+    ].join(', '),
   };
 }
 

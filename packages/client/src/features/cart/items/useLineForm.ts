@@ -29,6 +29,7 @@ import {
   getLineFormValues,
   lineFieldsSchema,
   listLinePacks,
+  splitSerialNumbers,
   type LineFormValues,
 } from './lineFormSchema';
 
@@ -79,8 +80,9 @@ function useFindLineIssue(): (line: PricedLine) => FieldIssue | null {
     const serialNumbers = cart.lines.flatMap(
       other => other.serialNumbers ?? [],
     );
-    if (!serialNumbers.every(isValidSerialNumber)) {
-      return t('scan.invalidImei');
+    const serialNumber = serialNumbers.find(text => !isValidSerialNumber(text));
+    if (serialNumber) {
+      return t('line.invalidSerialNumber', {serialNumber});
     }
     if (new Set(serialNumbers).size < serialNumbers.length) {
       return t('scan.duplicateSerialNumber');
@@ -193,9 +195,9 @@ export function useLineForm(line: PricedLine, onSaved: () => void): LineForm {
     appendSerialNumber: serialNumber =>
       setValue(
         'serialNumbers',
-        [getValues('serialNumbers').trim(), serialNumber]
-          .filter(Boolean)
-          .join(', '),
+        [...splitSerialNumbers(getValues('serialNumbers')), serialNumber].join(
+          ', ',
+        ),
         {
           shouldDirty: true,
           shouldValidate: true,
