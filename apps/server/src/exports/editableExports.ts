@@ -8,7 +8,13 @@ import {
   type Decimal,
 } from '@counterfoil/domain/money';
 import {ZERO_TAX_LABELS} from '@counterfoil/domain/receipt';
-import type {Buyer, ZeroTaxKind} from '@counterfoil/domain/schemas';
+import type {
+  Buyer,
+  ItemInput,
+  StockTracking,
+  ZeroTaxKind,
+} from '@counterfoil/domain/schemas';
+import {sql, type RawBuilder} from 'kysely';
 import type {Db} from '../database';
 import {EXPORT_FETCH_SIZE, generateCsv, type TextChunks} from './download';
 
@@ -53,7 +59,65 @@ const PARTY_COLUMNS: Columns<Buyer> = {
   State: party => findIndianState(party.stateCode ?? '')?.name,
 };
 
-function exportItems(db: Db, storeId: string): TextChunks {
+const TRACKING_LABELS: Record<StockTracking, string> = {
+  none: 'No',
+  batch: 'Batch',
+  serial: 'Serial',
+};
+
+/** Repeats a group of columns. It has at least one, which shows the owner how to add the first entry. */
+function repeatColumns(
+  groupCount: number,
+  createGroup: (index: number) => Columns<ItemInput>,
+): Columns<ItemInput> {
+  return Object.assign(
+    {},
+    ...Array.from({length: Math.max(groupCount, 1)}, (_, index) =>
+      createGroup(index),
+    ),
+  );
+}
+
+function selectMaxLength(column: string): RawBuilder<number> {
+  return sql`coalesce(max(jsonb_array_length(${sql.ref(column)})), 0)`;
+}
+
+async function createListColumns(
+  db: Db,
+  storeId: string,
+): Promise<Columns<ItemInput>> {
+  const lengths = await db
+    .selectFrom('item')
+    .select([
+      selectMaxLength('extraCodes').as('extraCodes'),
+      selectMaxLength('packs').as('packs'),
+      selectMaxLength('priceRules').as('priceRules'),
+    ])
+    .where('storeId', '=', storeId)
+    .executeTakeFirstOrThrow();
+  return {
+    ...repeatColumns(lengths.extraCodes, index => ({
+      [`Other code ${index + 1}`]: item => item.extraCodes?.[index],
+    })),
+    ...repeatColumns(lengths.packs, index => ({
+      [`Pack ${index + 1} unit`]: item => item.packs?.[index]?.unit,
+      [`Pack ${index + 1} quantity`]: item => item.packs?.[index]?.size,
+      [`Pack ${index + 1} price`]: item =>
+        formatAmount(item.packs?.[index]?.price),
+      [`Pack ${index + 1} code`]: item => item.packs?.[index]?.code,
+    })),
+    ...repeatColumns(lengths.priceRules, index => ({
+      [`Special price ${index + 1} list`]: item =>
+        item.priceRules?.[index]?.priceList,
+      [`Special price ${index + 1} from quantity`]: item =>
+        item.priceRules?.[index]?.minQty,
+      [`Special price ${index + 1}`]: item =>
+        formatAmount(item.priceRules?.[index]?.price),
+    })),
+  };
+}
+
+async function* exportItems(db: Db, storeId: string): AsyncGenerator<string> {
   const items = db
     .selectFrom('item')
     .innerJoin('taxRate', join =>
@@ -65,7 +129,7 @@ function exportItems(db: Db, storeId: string): TextChunks {
     .select('taxRate.percent')
     .where('item.storeId', '=', storeId)
     .orderBy('item.name');
-  return generateFile(items, {
+  yield* generateFile(items, {
     Name: item => item.name,
     Barcode: item => item.code,
     'Selling price': item => formatAmount(item.price),
@@ -83,8 +147,13 @@ function exportItems(db: Db, storeId: string): TextChunks {
     'Variant of': item => item.variant?.productName,
     Size: item => item.variant?.size,
     Colour: item => item.variant?.colour,
-    'Track stock': item => formatYesNo(item.stockTracking !== 'none'),
+    'Track stock': ({stockTracking}) =>
+      stockTracking ? TRACKING_LABELS[stockTracking] : 'Yes',
+    'Warranty months': item => item.warrantyMonths?.toString(),
+    'Show as tile': ({isQuickPick}) =>
+      isQuickPick == null ? null : formatYesNo(isQuickPick),
     Active: item => formatYesNo(item.active),
+    ...(await createListColumns(db, storeId)),
   });
 }
 

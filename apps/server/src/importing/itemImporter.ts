@@ -8,6 +8,7 @@ import {
 import {isIndianStore} from '@counterfoil/domain/india';
 import {
   isEqualDecimal,
+  isZero,
   toDecimal,
   type Decimal,
 } from '@counterfoil/domain/money';
@@ -104,10 +105,17 @@ class ItemChanges {
     }
     const storedQty = stored?.stockQty ?? '0';
     const newQty =
-      this.addClosingCount(item, storedQty) ??
+      this.addClosingCount(row, item, storedQty) ??
       this.addOpeningStock(row, item, storedQty);
     const {name, code, price, mrp, unit} = item;
     const stockQty = newQty ?? storedQty;
+    if (stored && stored.unit !== unit && !isZero(stockQty) && !newQty) {
+      row.issues.push({
+        code: 'unitChanged',
+        value: `${stockQty} ${stored.unit}`,
+        detail: `${stockQty} ${unit}`,
+      });
+    }
     return createSavedResult(row, isEdited || newQty !== undefined, {
       name,
       code,
@@ -163,6 +171,7 @@ class ItemChanges {
   }
 
   private addClosingCount(
+    row: PlannedRow<ItemRowValues>,
     item: ItemInput,
     stockQty: Decimal,
   ): Decimal | undefined {
@@ -171,6 +180,11 @@ class ItemChanges {
       return undefined;
     }
     this.addMove(item, closingCount);
+    row.issues.push({
+      code: 'stockCleared',
+      value: item.name,
+      detail: toDecimal(stockQty),
+    });
     return '0';
   }
 

@@ -21,7 +21,7 @@ export function scaleToPack(price: Decimal, pack: CartLine['pack']): Decimal {
 }
 
 /** The names are typed and imported separately for items and customers, so letter case is ignored. */
-function isSamePriceList(left: string, right: string | null): boolean {
+export function isSamePriceList(left: string, right: string | null): boolean {
   return left.toLowerCase() === right?.toLowerCase();
 }
 

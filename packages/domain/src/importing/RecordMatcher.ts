@@ -10,6 +10,13 @@ export interface StoredIdentity {
 
 type RowIdentity = Omit<ParsedRow<unknown>, 'values'>;
 
+function listKeys({
+  keys,
+  secondaryKeys = [],
+}: RowIdentity): (RowIdentity['keys'][number] & {source?: RowReader})[] {
+  return [...keys, ...secondaryKeys];
+}
+
 function getNameKey(name = ''): string {
   return name.toLowerCase().replace(/\s+/g, ' ');
 }
@@ -42,16 +49,16 @@ export class RecordMatcher {
       .find(Boolean);
     const record = identified ?? keyOwner ?? this.findByName(row, reader);
 
-    for (const {field, key} of row.keys.filter(
+    for (const {field, key, source = reader} of listKeys(row).filter(
       ({key}) => !identified?.keys.includes(key),
     )) {
       const earlierRowNumber = this.rowNumbersByKey.get(key);
       if (earlierRowNumber) {
-        return reader.addIssue('duplicateKey', field, String(earlierRowNumber));
+        return source.addIssue('duplicateKey', field, String(earlierRowNumber));
       }
       const owner = this.storedByKey.get(key);
       if (owner && owner !== record) {
-        return reader.addIssue('keyInUse', field, owner.name);
+        return source.addIssue('keyInUse', field, owner.name);
       }
     }
     const isKeyless = !identified && row.keys.length === 0;
@@ -67,7 +74,7 @@ export class RecordMatcher {
     if (this.storedById.has(id)) {
       this.rowNumbersById.set(id, rowNumber);
     }
-    row.keys.forEach(({key}) => this.rowNumbersByKey.set(key, rowNumber));
+    listKeys(row).forEach(({key}) => this.rowNumbersByKey.set(key, rowNumber));
     if (row.keys.length === 0 && row.name) {
       this.keylessRowNumbersByName.set(getNameKey(row.name), rowNumber);
     }

@@ -1,6 +1,6 @@
 import type * as z from 'zod';
 import {multiplyDecimals, type Decimal} from '../money';
-import {getMappedCell, type ImportField} from './fields';
+import {getMappedCell, type ColumnMapping, type ImportField} from './fields';
 import {isScientificNotation, parseNumber} from './parseNumber';
 import type {DecimalSeparator, ImportIssue, ImportSettings} from './schemas';
 
@@ -25,14 +25,20 @@ export interface FileContext {
 
 /** Reads typed values from one row. A blank cell gives undefined; so does a bad one, which also adds an issue. */
 export class RowReader {
-  readonly issues: ImportIssue[] = [];
   /** Errors that apply only if the row matches no stored record. */
   readonly creationIssues: ImportIssue[] = [];
 
   constructor(
     readonly file: FileContext,
     private readonly cells: readonly string[],
+    readonly issues: ImportIssue[] = [],
   ) {}
+
+  /** Returns a reader of the same row that takes its fields from other columns, and adds to the same issues. */
+  remapColumns(mapping: ColumnMapping): RowReader {
+    const settings = {...this.file.settings, mapping};
+    return new RowReader({...this.file, settings}, this.cells, this.issues);
+  }
 
   getHeader(field: ImportField): string {
     return getMappedCell(this.file.headers, this.file.settings.mapping, field);
@@ -140,14 +146,17 @@ export class RowReader {
     );
   }
 
-  readBoolean(field: ImportField): boolean | undefined {
+  readBoolean(
+    field: ImportField,
+    issueCode: ImportIssue['code'] = 'notYesOrNo',
+  ): boolean | undefined {
     const text = this.getText(field);
     if (text === undefined) {
       return undefined;
     }
     return (
       TRUE_PATTERN.test(text) ||
-      (FALSE_PATTERN.test(text) ? false : this.addIssue('notYesOrNo', field))
+      (FALSE_PATTERN.test(text) ? false : this.addIssue(issueCode, field))
     );
   }
 
@@ -173,6 +182,8 @@ export interface ParsedRow<Values> {
   name?: string;
   /** Normalized codes or phone numbers. Each belongs to one record. */
   keys: {field: ImportField; key: string}[];
+  /** Keys that the record takes, but that do not identify it. Each has the reader of its column. */
+  secondaryKeys?: {field: ImportField; key: string; source: RowReader}[];
   values: Values;
 }
 

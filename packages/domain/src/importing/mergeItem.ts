@@ -2,6 +2,7 @@ import {getItemCodes} from '../barcodes';
 import {getChargedTaxPercent, isPriceAboveMrp} from '../billing';
 import {isZero, multiplyDecimals, type Decimal} from '../money';
 import type {ItemInput, Seller, TaxRate} from '../schemas';
+import {findListIssues, mergeItemLists} from './mergeItemLists';
 import type {ItemRowValues} from './parseItemRow';
 import type {PlannedRow} from './planRow';
 import {isEquivalentCode} from './readItemCode';
@@ -97,18 +98,21 @@ export function mergeItem(
     active: true,
   };
   const stockTracking = mergeStockTracking(
-    stored?.stockTracking,
+    values.fields.stockTracking ?? stored?.stockTracking,
     values.tracksStock,
   );
-  const item = mergeCodes(
-    {
-      ...base,
-      ...values.fields,
-      stockTracking,
-      taxRateId: taxRate.id,
-      updatedAt,
-    },
-    values,
+  const item = mergeItemLists(
+    mergeCodes(
+      {
+        ...base,
+        ...values.fields,
+        stockTracking,
+        taxRateId: taxRate.id,
+        updatedAt,
+      },
+      values,
+    ),
+    values.lists,
   );
 
   const {price} = item;
@@ -117,6 +121,7 @@ export function mergeItem(
     packCodeIssues.length > 0
       ? packCodeIssues
       : findMrpIssues(item, getChargedTaxPercent(store, taxRate.percent));
+  issues.push(...findListIssues(item, values.lists));
   if (!stored && !values.fields.price) {
     issues.push({code: 'defaultPriceUsed', field: 'price', value: price});
   } else if (values.fields.price && isZero(price)) {

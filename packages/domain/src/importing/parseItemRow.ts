@@ -5,6 +5,7 @@ import {
   hsnSchema,
   labelSchema,
   unitSchema,
+  warrantyMonthsSchema,
   type ItemInput,
   type Store,
   type TaxRate,
@@ -19,6 +20,12 @@ import type {ImportField} from './fields';
 import {isBareQuantityHeader, normalizeHeader} from './headerAliases';
 import {parseUnit, splitQuantity} from './parseUnit';
 import {readItemCode} from './readItemCode';
+import {
+  matchListColumns,
+  readItemLists,
+  type ItemLists,
+  type ListColumns,
+} from './readItemLists';
 import {readItemTax} from './readItemTax';
 import {omitUndefined, type ParsedRow, type RowReader} from './RowReader';
 
@@ -39,7 +46,9 @@ export interface ItemRowValues {
   barcode?: string;
   sku?: string;
   taxPercent?: Decimal;
+  /** True keeps an item's batches or serial numbers. */
   tracksStock?: boolean;
+  lists: ItemLists;
   openingStock?: Decimal;
 }
 
@@ -133,6 +142,27 @@ function readHsn(reader: RowReader): string | undefined {
   );
 }
 
+function readTracking(reader: RowReader): {
+  stockTracking?: ItemInput['stockTracking'];
+  tracksStock?: boolean;
+} {
+  const text = reader.getText('tracksStock') ?? '';
+  if (/^batch(es)?$/i.test(text)) {
+    return {stockTracking: 'batch'};
+  }
+  return /^serial( numbers?)?$/i.test(text)
+    ? {stockTracking: 'serial'}
+    : {tracksStock: reader.readBoolean('tracksStock', 'notATrackingMode')};
+}
+
+function readWarrantyMonths(reader: RowReader): number | undefined {
+  const months = reader.readNumber('warrantyMonths');
+  return months === undefined
+    ? undefined
+    : (warrantyMonthsSchema.safeParse(Number(months)).data ??
+        reader.addIssue('notWholeMonths', 'warrantyMonths'));
+}
+
 /** Other programs write 0 for an MRP or a cost that was never entered. */
 function readOptionalPrice(
   reader: RowReader,
@@ -148,6 +178,7 @@ export function createItemRowParser(
   taxRates: readonly TaxRate[],
 ): (reader: RowReader) => ParsedRow<ItemRowValues> {
   let previousProduct: {key?: string; fields: ProductFields} = {fields: {}};
+  let listColumns: ListColumns | undefined;
 
   return reader => {
     const productKey = reader.getText('productKey');
@@ -171,6 +202,7 @@ export function createItemRowParser(
       isIndianStore(store),
     );
     const {openingStock, unit} = readStockAndUnit(reader);
+    const {stockTracking, tracksStock} = readTracking(reader);
     const fields = omitUndefined({
       ...productFields,
       ...readNameAndVariant(reader, productFields.name),
@@ -187,12 +219,17 @@ export function createItemRowParser(
       hsn: readHsn(reader),
       unit,
       zeroTaxKind,
+      stockTracking,
+      warrantyMonths: readWarrantyMonths(reader),
+      isQuickPick: reader.readBoolean('isQuickPick'),
     });
     if (!fields.price && !reader.file.settings.defaultPrice) {
       reader.creationIssues.push(reader.createIssue('missingValue', 'price'));
     }
     const barcode = readItemCode(reader, 'code');
     const sku = readItemCode(reader, 'sku');
+    listColumns ??= matchListColumns(reader.file);
+    const {lists, secondaryKeys} = readItemLists(reader, listColumns);
     return {
       name: fields.name,
       keys: [
@@ -201,13 +238,15 @@ export function createItemRowParser(
           : []),
         ...(sku ? [{field: 'sku' as const, key: getCodeKey(sku)}] : []),
       ],
+      secondaryKeys,
       values: {
         fields,
         barcode,
         sku,
         taxPercent,
         openingStock,
-        tracksStock: reader.readBoolean('tracksStock'),
+        tracksStock,
+        lists,
       },
     };
   };

@@ -72,6 +72,11 @@ export const priceRuleSchema = z.object({
   minQty: stockLevelSchema,
   price: priceSchema,
 });
+export type PriceRule = z.infer<typeof priceRuleSchema>;
+
+export const MAX_LIST_LENGTHS = {extraCodes: 20, packs: 5, priceRules: 20};
+
+export const warrantyMonthsSchema = z.int().min(0).max(600);
 
 export const variantSchema = z.object({
   productName: nameSchema,
@@ -100,13 +105,19 @@ export const itemInputSchema = z.object({
   hsn: hsnSchema.nullish(),
   zeroTaxKind: z.enum(ZERO_TAX_KINDS).nullish(),
   stockTracking: z.enum(STOCK_TRACKING_MODES).nullish(),
-  warrantyMonths: z.int().min(0).max(600).nullish(),
+  warrantyMonths: warrantyMonthsSchema.nullish(),
   brand: labelSchema.nullish(),
   author: nameSchema.nullish(),
-  extraCodes: z.array(itemCodeSchema).max(20).nullish(),
+  extraCodes: z
+    .array(itemCodeSchema)
+    .max(MAX_LIST_LENGTHS.extraCodes)
+    .nullish(),
   variant: variantSchema.nullish(),
-  packs: z.array(packSchema).max(5).nullish(),
-  priceRules: z.array(priceRuleSchema).max(20).nullish(),
+  packs: z.array(packSchema).max(MAX_LIST_LENGTHS.packs).nullish(),
+  priceRules: z
+    .array(priceRuleSchema)
+    .max(MAX_LIST_LENGTHS.priceRules)
+    .nullish(),
   /** Shows a quick-pick tile although the item has a barcode. */
   isQuickPick: z.boolean().nullish(),
 });

@@ -39,6 +39,15 @@ const FIELD_CAPABILITIES: Partial<Record<ImportField, Capability>> = {
   productName: 'variants',
   productKey: 'variants',
   priceList: 'packUnits',
+  warrantyMonths: 'serialNumbers',
+  extraCode: 'extraCodes',
+  packUnit: 'packUnits',
+  packQty: 'packUnits',
+  packPrice: 'packUnits',
+  packCode: 'packUnits',
+  rulePriceList: 'packUnits',
+  ruleMinQty: 'packUnits',
+  rulePrice: 'packUnits',
 };
 
 function isFieldUsed(field: ImportField, store: Store): boolean {
@@ -46,7 +55,9 @@ function isFieldUsed(field: ImportField, store: Store): boolean {
   if (field === 'hsn' || field === 'state') {
     return isIndianStore(store);
   }
-  return capability ? store.capabilities.includes(capability) : field !== 'id';
+  return capability
+    ? store.capabilities.includes(capability)
+    : field !== 'id' && field !== 'isQuickPick';
 }
 
 export function useImportSettings(file: UploadedImport): ImportSettingsState {
