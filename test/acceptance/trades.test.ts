@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import {buildAdjustMove} from '../support/builders';
 import {readPrintedLines} from '../support/decodeEscPos';
 import {
@@ -214,15 +214,20 @@ it('hotels: prints only the new lines of a table for the kitchen, and moves no s
       {name: 'Filter coffee', price: '30', stockTracking: 'none'},
     ],
   );
-  async function sendTicket() {
+  async function sendTicket(actWhilePrinting = async () => {}) {
+    let finishPrinting;
     const {writeBytes} = phone.platform.printer;
     const printedBytes = new Promise(resolve =>
-      writeBytes.mockImplementationOnce(async (_address, bytes) =>
-        resolve(bytes),
-      ),
+      writeBytes.mockImplementationOnce((_address, bytes) => {
+        resolve(bytes);
+        return new Promise(resolveWrite => (finishPrinting = resolveWrite));
+      }),
     );
     await press('Send to kitchen (1)');
-    return readPrintedLines(await printedBytes).join('\n');
+    const bytes = await printedBytes;
+    await actWhilePrinting();
+    await act(async () => finishPrinting());
+    return readPrintedLines(bytes).join('\n');
   }
   await runBillCommand('Table');
   await typeText('Table number or name', '4');
@@ -231,8 +236,9 @@ it('hotels: prints only the new lines of a table for the kitchen, and moves no s
   await press('Send to kitchen (1)');
   await press(/^Test printer/);
   await press('Back');
-  expect(await sendTicket()).toMatch(/Table 4[^]*Masala dosa/);
-  await press('Hold');
+  expect(await sendTicket(() => press('Hold'))).toMatch(
+    /Table 4[^]*Masala dosa/,
+  );
 
   await press('Open orders');
   await press(/^Table 4/);

@@ -34,9 +34,10 @@ export function useCartActions({confirm, showMessage}: Feedback): CartActions {
 
   return {
     holdBill() {
-      if (dispatch(holdCart())) {
+      const isHeld = dispatch(holdCart());
+      if (isHeld) {
         showMessage(t('billHeld'), 'success');
-      } else {
+      } else if (isHeld === false) {
         showMessage(t('heldBillsFull'), 'danger');
       }
     },

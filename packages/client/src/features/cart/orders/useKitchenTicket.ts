@@ -3,11 +3,12 @@ import {isNegative} from '@counterfoil/domain/money';
 import type {DocumentContent} from '@counterfoil/domain/receipt';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useAppSelector, useAppStore} from '../../../store';
+import {useAppDispatch, useAppSelector} from '../../../store';
 import {useFormatters} from '../../formatting';
 import {getCurrentTime} from '../../session';
 import {selectPricedCart} from '../state/cartSelectors';
-import {linesTicketed, selectCart} from '../state/cartSlice';
+import {selectCart} from '../state/cartSlice';
+import {recordTicketedLines} from '../state/heldBills';
 
 interface KitchenTicket {
   label: string;
@@ -23,7 +24,7 @@ export function useKitchenTicket(
 ): KitchenTicket {
   const {t} = useTranslation('orders');
   const {formatQty, formatDateTime} = useFormatters();
-  const {dispatch, getState} = useAppStore();
+  const dispatch = useAppDispatch();
   const {order, ticketedLines} = useAppSelector(selectCart);
   const lines = calculateTicketLines(
     useAppSelector(selectPricedCart).lines,
@@ -55,12 +56,8 @@ export function useKitchenTicket(
       return;
     }
     setIsSending(true);
-    // Another cart may have been opened while the printer was connecting.
-    if (
-      (await outputTicket(describeTicket())) &&
-      selectCart(getState()).order === order
-    ) {
-      dispatch(linesTicketed(lines));
+    if (await outputTicket(describeTicket())) {
+      dispatch(recordTicketedLines(order, lines));
     }
     setIsSending(false);
   }

@@ -16,6 +16,7 @@ import {
 import {selectCartCustomer, selectPricedCart} from './cartSelectors';
 import {cartCleared, selectCart, type PendingReturn} from './cartSlice';
 import {selectCartError, selectSettlement} from './checkoutSelectors';
+import {saleWriteEnded, saleWriteStarted} from './pendingSales';
 
 export interface CompletedSale {
   billId: string;
@@ -102,12 +103,17 @@ function completeExchange({
 export function completeSale(): AppThunk<Promise<CompletedSale | null>> {
   return async (dispatch, getState) => {
     const {pendingReturn} = selectCart(getState());
-    if (pendingReturn) {
-      return dispatch(completeExchange(pendingReturn));
+    dispatch(saleWriteStarted());
+    try {
+      if (pendingReturn) {
+        return await dispatch(completeExchange(pendingReturn));
+      }
+      const bill = await dispatch(
+        commitBill({selectDraft: selectBillDraft, actions: [cartCleared()]}),
+      );
+      return bill && {billId: bill.id};
+    } finally {
+      dispatch(saleWriteEnded());
     }
-    const bill = await dispatch(
-      commitBill({selectDraft: selectBillDraft, actions: [cartCleared()]}),
-    );
-    return bill && {billId: bill.id};
   };
 }

@@ -1,12 +1,13 @@
 import {expect, it} from 'vitest';
 import {startCart} from '../../../../../../test/support/startCart';
-import {saveCustomer, saveItem} from '../../outbox';
+import {saveCustomer, saveItem, selectLocalBills} from '../../outbox';
 import {
   cartRestored,
   customerChanged,
   orderChanged,
   selectCart,
 } from './cartSlice';
+import {completeSale} from './completeSale';
 import {
   holdCart,
   recordQuotedPrices,
@@ -33,6 +34,22 @@ it('holds the open cart when another bill is resumed', async () => {
   expect(selectHeldBills(getState()).bills).toMatchObject([
     {cart: {lines: [{itemId: items[1].id}]}},
   ]);
+});
+
+it('neither holds nor resumes a bill while a sale is being stored', async () => {
+  const {dispatch, getState, scanCode, items, heldBillId} =
+    await startWithHeldBill('table');
+  scanCode('B');
+
+  const sale = dispatch(completeSale());
+  dispatch(holdCart());
+  dispatch(resumeHeldBill(heldBillId));
+  await sale;
+
+  expect(selectLocalBills(getState())).toMatchObject([
+    {lines: [{itemId: items[1].id}]},
+  ]);
+  expect(selectHeldBills(getState()).bills).toMatchObject([{id: heldBillId}]);
 });
 
 it.each([

@@ -1,3 +1,4 @@
+import type {OrderedQty} from '@counterfoil/domain/cart';
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import {registerSlice, type AppThunk} from '../../../store';
 import {getCurrentTime} from '../../session';
@@ -6,10 +7,13 @@ import {selectCartCustomer, selectPricedCart} from './cartSelectors';
 import {
   cartCleared,
   cartRestored,
+  linesTicketed,
   selectCart,
   selectHasOpenBill,
   type Cart,
+  type Order,
 } from './cartSlice';
+import {selectIsSalePending} from './pendingSales';
 
 /** The held bills are one stored value, which must stay under 1 MB at 3 bytes per character. */
 const MAX_SERIALIZED_LENGTH = 330_000;
@@ -26,6 +30,14 @@ const heldBillsSlice = createSlice({
   reducers: {
     heldBillAdded(state, {payload}: PayloadAction<HeldBill>) {
       state.bills.unshift(payload);
+    },
+    heldLinesTicketed(
+      state,
+      {payload}: PayloadAction<{id: string; lines: OrderedQty[]}>,
+    ) {
+      state.bills
+        .find(({id}) => id === payload.id)
+        ?.cart.ticketedLines.push(...payload.lines);
     },
     heldBillRemoved(state, {payload: id}: PayloadAction<string>) {
       state.bills = state.bills.filter(bill => bill.id !== id);
@@ -53,10 +65,32 @@ export function recordQuotedPrices(): AppThunk<void> {
   };
 }
 
-/** Moves the open cart, if there is one, to the held bills. Returns false when they are full. */
-export function holdCart(): AppThunk<boolean> {
+/** Adds lines to the ticketedLines of order's cart, which may have been held while the ticket was printing. */
+export function recordTicketedLines(
+  order: Order | null,
+  lines: OrderedQty[],
+): AppThunk<void> {
+  return (dispatch, getState) => {
+    const heldBill = selectHeldBills(getState()).bills.find(
+      ({cart}) => cart.order === order,
+    );
+    if (selectCart(getState()).order === order) {
+      dispatch(linesTicketed(lines));
+    } else if (heldBill) {
+      dispatch(
+        heldBillsSlice.actions.heldLinesTicketed({id: heldBill.id, lines}),
+      );
+    }
+  };
+}
+
+/** Moves the open cart, if there is one, to the held bills. Returns false when they are full, and null while the cart is being sold. */
+export function holdCart(): AppThunk<boolean | null> {
   return (dispatch, getState) => {
     const state = getState();
+    if (selectIsSalePending(state)) {
+      return null;
+    }
     if (
       JSON.stringify([selectHeldBills(state), selectCart(state)]).length >
       MAX_SERIALIZED_LENGTH
@@ -90,7 +124,7 @@ export function resumeHeldBill(id: string): AppThunk<void> {
     const heldBill = selectHeldBills(getState()).bills.find(
       bill => bill.id === id,
     );
-    if (heldBill) {
+    if (heldBill && !selectIsSalePending(getState())) {
       dispatch(moveCartToHeldBills());
       dispatch(
         cartRestored({...heldBill.cart, pricingDate: dispatch(getToday())}),
