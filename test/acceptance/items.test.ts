@@ -2,6 +2,7 @@ import {screen} from '@testing-library/react-native';
 import {
   createTestStore,
   press,
+  selectOption,
   setUpServer,
   startSignedInPhone,
   typeText,
@@ -129,6 +130,25 @@ it('clears a cost and keeps the fields that the form hides', async () => {
     packs: [{unit: 'box', size: '12'}],
   });
   expect(item.cost).toBeUndefined();
+});
+
+it('says what a new unit or "No stock" will do to the stock', async () => {
+  const shop = await createTestStore(server, {
+    capabilities: ['untrackedItems'],
+  });
+  await shop.addItem({unit: 'kg', stockQty: '50'});
+  await startSignedInPhone(server, shop);
+  await press('Items');
+  await press(/Tea 250 g/);
+  await press('Edit item');
+  expect(screen.queryByText(/Nothing is converted/)).toBeNull();
+
+  await selectOption('Unit', 'g');
+  expect(screen.getByText(/50 kg in stock becomes 50 g/)).toBeOnTheScreen();
+  await selectOption('Keep stock', 'No stock (a dish or a service)');
+  expect(
+    screen.getByText('Saving sets the stock of 50 kg to 0.'),
+  ).toBeOnTheScreen();
 });
 
 it('shows a biller an item without its cost or a way to change it', async () => {

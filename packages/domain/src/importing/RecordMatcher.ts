@@ -12,9 +12,9 @@ type RowIdentity = Omit<ParsedRow<unknown>, 'values'>;
 
 function listKeys({
   keys,
-  secondaryKeys = [],
+  secondaryKeys,
 }: RowIdentity): (RowIdentity['keys'][number] & {source?: RowReader})[] {
-  return [...keys, ...secondaryKeys];
+  return secondaryKeys ? [...keys, ...secondaryKeys] : keys;
 }
 
 function getNameKey(name = ''): string {

@@ -101,19 +101,18 @@ export function mergeItem(
     values.fields.stockTracking ?? stored?.stockTracking,
     values.tracksStock,
   );
-  const item = mergeItemLists(
-    mergeCodes(
-      {
-        ...base,
-        ...values.fields,
-        stockTracking,
-        taxRateId: taxRate.id,
-        updatedAt,
-      },
-      values,
-    ),
-    values.lists,
+  const withCodes = mergeCodes(
+    {
+      ...base,
+      ...values.fields,
+      stockTracking,
+      taxRateId: taxRate.id,
+      updatedAt,
+    },
+    values,
   );
+  const {lists} = values;
+  const item = lists ? mergeItemLists(withCodes, lists) : withCodes;
 
   const {price} = item;
   const packCodeIssues = stored ? findPackCodeIssues(stored, values) : [];
@@ -121,7 +120,9 @@ export function mergeItem(
     packCodeIssues.length > 0
       ? packCodeIssues
       : findMrpIssues(item, getChargedTaxPercent(store, taxRate.percent));
-  issues.push(...findListIssues(item, values.lists));
+  if (lists) {
+    issues.push(...findListIssues(item, lists));
+  }
   if (!stored && !values.fields.price) {
     issues.push({code: 'defaultPriceUsed', field: 'price', value: price});
   } else if (values.fields.price && isZero(price)) {

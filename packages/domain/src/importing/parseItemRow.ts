@@ -48,7 +48,7 @@ export interface ItemRowValues {
   taxPercent?: Decimal;
   /** True keeps an item's batches or serial numbers. */
   tracksStock?: boolean;
-  lists: ItemLists;
+  lists?: ItemLists;
   openingStock?: Decimal;
 }
 

@@ -87,7 +87,10 @@ function readPriceRule(group: RowReader): PriceRule | [] {
 export function readItemLists(
   reader: RowReader,
   columns: ListColumns,
-): {lists: ItemLists} & Pick<ParsedRow<unknown>, 'secondaryKeys'> {
+): {lists?: ItemLists} & Pick<ParsedRow<unknown>, 'secondaryKeys'> {
+  if (Object.values(columns).every(groups => groups.length === 0)) {
+    return {};
+  }
   const secondaryKeys: ParsedRow<unknown>['secondaryKeys'] = [];
   const readCode = (
     source: RowReader,

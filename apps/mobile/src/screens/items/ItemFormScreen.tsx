@@ -47,7 +47,14 @@ export function ItemFormScreen({
   return (
     <Screen
       title={t(item ? 'form.editTitle' : 'form.newTitle')}
-      footer={<SubmitFooter form={itemForm} />}>
+      footer={
+        <>
+          {itemForm.stockWarning && (
+            <Banner tone="warning" message={itemForm.stockWarning} />
+          )}
+          <SubmitFooter form={itemForm} />
+        </>
+      }>
       {taxRateOptions.length === 0 && (
         <Banner
           tone="warning"

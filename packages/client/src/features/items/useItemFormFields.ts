@@ -1,5 +1,6 @@
 import {hasCapability} from '@counterfoil/domain/capabilities';
 import {isIndianStore} from '@counterfoil/domain/india';
+import {isZero} from '@counterfoil/domain/money';
 import {
   STOCK_TRACKING_MODES,
   UNITS,
@@ -17,6 +18,7 @@ import {
   selectTaxRates,
   useCurrentStore,
 } from '../catalog';
+import {useFormatters} from '../formatting';
 import type {SelectOption} from '../settings';
 import type {ItemFormValues} from './itemFormValues';
 import {selectNeedsZeroTaxKind} from './selectors';
@@ -45,6 +47,8 @@ type OptionalField =
 export interface ItemFormFields {
   /** A hidden field keeps its value. */
   isVisible: Record<OptionalField, boolean>;
+  /** What saving will do to the stock on hand. */
+  stockWarning: string | null;
   unitOptions: SelectOption[];
   taxRateOptions: SelectOption[];
   zeroTaxKindOptions: SelectOption[];
@@ -71,6 +75,25 @@ function useUnitOptions(item: Item | undefined): SelectOption[] {
     ...UNITS.map(unit => [unit, t(`units.${unit}`)] as const),
   ]);
   return Array.from(labelsByUnit, ([value, label]) => ({value, label}));
+}
+
+function useStockWarning(
+  form: UseFormReturn<ItemFormValues>,
+  item: Item | undefined,
+): string | null {
+  const {t} = useTranslation('items');
+  const {formatQty} = useFormatters();
+  const [unit, stockTracking] = form.watch(['unit', 'stockTracking']);
+  if (!item || isZero(item.stockQty)) {
+    return null;
+  }
+  const qty = formatQty(item.stockQty, item.unit);
+  if (stockTracking === 'none') {
+    return t('form.stockCleared', {qty});
+  }
+  return unit && unit !== item.unit
+    ? t('form.unitChanged', {qty, newQty: formatQty(item.stockQty, unit)})
+    : null;
 }
 
 export function useItemFormFields(
@@ -105,6 +128,7 @@ export function useItemFormFields(
       packs: hasCapability(store, 'packUnits'),
       active: !isNew,
     },
+    stockWarning: useStockWarning(form, item),
     unitOptions: useUnitOptions(item),
     taxRateOptions: useTaxRateOptions(),
     zeroTaxKindOptions: ZERO_TAX_KINDS.map(value => ({

@@ -2,6 +2,7 @@ import type {ItemForm} from '@counterfoil/client/features/items';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
+  Banner,
   DateField,
   DecimalField,
   IntegerField,
@@ -119,6 +120,9 @@ export function MainFields({itemForm}: {itemForm: ItemForm}): ReactElement {
           />
         )}
       </div>
+      {itemForm.stockWarning && (
+        <Banner tone="warning">{itemForm.stockWarning}</Banner>
+      )}
       <SwitchField
         control={control}
         name="priceIncludesTax"
