@@ -8,7 +8,12 @@ import {
 import {buildCancelledSale, buildSalesPush} from '../support/builders';
 import {buildShift} from '../support/buildShift';
 import {readPdfPages} from '../support/readPdfPages';
-import {createTestStore, signInAsBiller, waitUntil} from '../support/server';
+import {
+  createTestStore,
+  signInAsBiller,
+  signInAsMember,
+  waitUntil,
+} from '../support/server';
 
 const TEA_CODE = '8901234567890';
 
@@ -77,4 +82,17 @@ it('updates a closed shift on screen when a bill arrives late and when it is can
 
   await page.getByRole('link', {name: sale.bill.billNo}).waitFor();
   expect(await page.getByRole('main').innerText()).toContain('Cash matches');
+});
+
+it('lets an accountant print a day summary, and offers no PDF that the server would refuse', async () => {
+  const {shop} = await createShop();
+  const shift = buildShift(shop, [['open', '500']]);
+  await shop.owner.push({shiftEntries: shift.entries});
+  const page = await openPage({
+    user: await signInAsMember(server, shop, 'accountant'),
+    path: `/shifts/${shift.id}`,
+  });
+
+  await page.getByRole('button', {name: 'Print summary'}).waitFor();
+  expect(await page.getByRole('button', {name: 'PDF'}).count()).toBe(0);
 });

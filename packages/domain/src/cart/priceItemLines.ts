@@ -6,7 +6,7 @@ import {
 } from '../billing';
 import {hasCapability} from '../capabilities';
 import type {IsoDate} from '../dates';
-import {compareDecimals, sumDecimals, type Decimal} from '../money';
+import {compareDecimals, isZero, sumDecimals, type Decimal} from '../money';
 import type {BatchQty, Item, Store} from '../schemas';
 import {allocateBatches, isBatchExpired} from './allocateBatches';
 import type {CartLine, LineWarning, PricedLine} from './cart';
@@ -46,7 +46,7 @@ function priceLine(
   item: Item,
   listPrice: Decimal,
   taxPercent: Decimal,
-): Omit<PricedLine, 'requiredSerialCount' | 'warnings'> {
+): Omit<PricedLine, 'zeroTaxKind' | 'requiredSerialCount' | 'warnings'> {
   const {id, qty, pack, priceOverride, discount} = cartLine;
   const pricing: LinePricing = {
     qty,
@@ -68,7 +68,6 @@ function priceLine(
     stockUnit: pack ? item.unit : undefined,
     mrp: item.mrp && scaleToPack(item.mrp, pack),
     hsn: item.hsn,
-    zeroTaxKind: item.zeroTaxKind,
     stockTracking: item.stockTracking,
     warrantyMonths: item.warrantyMonths,
     ...pricing,
@@ -108,6 +107,8 @@ export function priceItemLines(
     });
     return {
       ...priceLine(line, item, listPrice, taxPercent),
+      // An item keeps its zeroTaxKind when a rate change or an import moves it to a taxed rate.
+      zeroTaxKind: isZero(ratePercent) ? item.zeroTaxKind : undefined,
       batches: batches.length > 0 ? batches : undefined,
       serialNumbers: hasSerialNumbers ? line.serialNumbers : undefined,
       requiredSerialCount: hasSerialNumbers

@@ -1,6 +1,4 @@
 import {usePaymentReceipt} from '@counterfoil/client/features/credit';
-import {selectRole} from '@counterfoil/client/features/session';
-import {useAppSelector} from '@counterfoil/client/store';
 import type {LedgerEntry} from '@counterfoil/domain/credit';
 import type {Customer} from '@counterfoil/domain/schemas';
 import type {ReactElement} from 'react';
@@ -28,9 +26,8 @@ export function ReceiptDialog({
   onClose,
 }: ReceiptDialogProps): ReactElement {
   const {t} = useTranslation(['credit', 'common', 'delivery']);
-  // The PDF is a POST, which an accountant may not send.
-  const canDownloadPdf = useAppSelector(selectRole) !== 'accountant';
-  const {print, sendWhatsApp, sharePdf, isPreparingPdf} = useDocumentOutput();
+  const {print, sendWhatsApp, sharePdf, isPreparingPdf, canShareContentPdf} =
+    useDocumentOutput();
   const {title, canRefund, amount, syncBadge, details, content} =
     usePaymentReceipt(customer, payment);
   return (
@@ -52,7 +49,7 @@ export function ReceiptDialog({
             onClick={() => sendWhatsApp(content, customer.phone)}>
             {t('delivery:actions.whatsApp')}
           </Button>
-          {canDownloadPdf && (
+          {canShareContentPdf && (
             <Button
               icon={IoDownloadOutline}
               isLoading={isPreparingPdf}

@@ -51,12 +51,14 @@ function OutputButtons({
         onClick={() => output.sendWhatsApp(getContent())}>
         {t('delivery:actions.whatsApp')}
       </Button>
-      <Button
-        icon={IoDownloadOutline}
-        isLoading={output.isPreparingPdf}
-        onClick={() => output.sharePdf(getContent())}>
-        {t('delivery:actions.downloadPdf')}
-      </Button>
+      {output.canShareContentPdf && (
+        <Button
+          icon={IoDownloadOutline}
+          isLoading={output.isPreparingPdf}
+          onClick={() => output.sharePdf(getContent())}>
+          {t('delivery:actions.downloadPdf')}
+        </Button>
+      )}
     </div>
   );
 }

@@ -5,8 +5,9 @@ import {
 } from '@counterfoil/domain/receipt';
 import {useState} from 'react';
 import type {DownloadedFile} from '../../services';
-import {useAppDispatch} from '../../store';
+import {useAppDispatch, useAppSelector} from '../../store';
 import {useCurrentStore} from '../catalog';
+import {selectRole} from '../session';
 import {
   downloadContentPdf,
   downloadStoredPdf,
@@ -30,6 +31,8 @@ interface DocumentSharing {
   ) => Promise<boolean>;
   sharePdf: (source: DocumentContent | StoredDocument) => Promise<void>;
   isPreparingPdf: boolean;
+  /** False for an accountant: the PDF of a DocumentContent needs a POST. */
+  canShareContentPdf: boolean;
 }
 
 /** The methods never reject: they show a failure to the user. */
@@ -42,6 +45,7 @@ export interface DocumentOutput extends DocumentSharing {
 export function useDocumentSharing(channels: SharingChannels): DocumentSharing {
   const dispatch = useAppDispatch();
   const store = useCurrentStore();
+  const role = useAppSelector(selectRole);
   const getErrorMessage = useDeliveryErrorMessage();
   const [isPreparingPdf, setIsPreparingPdf] = useState(false);
 
@@ -76,5 +80,6 @@ export function useDocumentSharing(channels: SharingChannels): DocumentSharing {
       setIsPreparingPdf(false);
     },
     isPreparingPdf,
+    canShareContentPdf: role !== 'accountant',
   };
 }
