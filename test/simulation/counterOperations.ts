@@ -74,7 +74,7 @@ function createLineDraft({random}, device, marker) {
   const line = buildLineDraft(item, {
     name: marker,
     qty: isSerialized ? '1' : random.getDecimal(3, item.unit === 'kg' ? 3 : 0),
-    ...(pack && {unit: pack.unit, packSize: pack.size}),
+    ...(pack && {unit: pack.unit, packSize: pack.size, stockUnit: item.unit}),
     taxPercent: device.selectState(selectTaxRateById, item.taxRateId).percent,
     ...random.pickValue([
       {},
