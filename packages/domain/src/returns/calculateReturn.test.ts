@@ -1,7 +1,12 @@
 import {randomUUID} from 'node:crypto';
 import fc from 'fast-check';
 import {expect, it} from 'vitest';
-import {calculateReturn, getDefaultRefunds} from '.';
+import {
+  calculateReturn,
+  createRefunds,
+  getDefaultRefundMode,
+  getDefaultRefunds,
+} from '.';
 import {buildSale} from '../../../../test/support/builders';
 import {sumMoney} from '../money';
 
@@ -122,6 +127,35 @@ it('refunds the unpaid part to credit before any cash', () => {
     {mode: 'cash', amount: '20.00'},
   ]);
 });
+
+it.each([
+  ['500', {credit: 100}],
+  ['60', {credit: 60, cash: 40}],
+  ['0', {cash: 100}],
+  ['-20', {cash: 100}],
+])(
+  'refunds goods from an exchange to credit, up to a balance of %s',
+  (balance, expected) => {
+    const bill = {
+      grandTotal: '100',
+      paymentMode: 'cash',
+      payments: [{mode: 'cash', amount: '100', exchangeAmount: '100'}],
+      creditNotes: [],
+    };
+    const refunds = createRefunds(
+      bill,
+      '100',
+      getDefaultRefundMode(bill, balance),
+      balance,
+    );
+
+    expect(
+      Object.fromEntries(
+        refunds.map(({mode, amount}) => [mode, Number(amount)]),
+      ),
+    ).toEqual(expected);
+  },
+);
 
 it('adds partial returns up to exactly the original bill', () => {
   const anyLine = fc.record({

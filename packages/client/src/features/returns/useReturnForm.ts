@@ -90,11 +90,23 @@ export function useReturnForm(
   const {shiftPrompt, ensureShift} = useShiftGuard(submit);
   const [creditNoteId] = useState(useCreateId());
   const [outcome, setOutcome] = useState<Outcome>('refund');
-  const [refundMode, setRefundMode] = useState(getDefaultRefundMode(bill));
+  const balance = useAppSelector(
+    state => selectCustomerById(state, bill.customerId)?.balance,
+  );
+  const [chosenMode, setRefundMode] = useState<RefundMode>();
+  const refundModes = listRefundModes(bill, balance);
+  const refundMode =
+    refundModes.find(mode => mode === chosenMode) ??
+    getDefaultRefundMode(bill, balance);
   const [isSubmitAttempted, setIsSubmitAttempted] = useState(false);
   const {lines, calculatedReturn, hasSelection, bulkAction} =
     useReturnLines(bill);
-  const refunds = createRefunds(bill, calculatedReturn.grandTotal, refundMode);
+  const refunds = createRefunds(
+    bill,
+    calculatedReturn.grandTotal,
+    refundMode,
+    balance,
+  );
   const balanceHint = useBalanceHint(bill, refunds);
   const isExchange = outcome === 'exchange';
 
@@ -157,7 +169,7 @@ export function useReturnForm(
     },
     refundMode: {
       label: t(isExchange ? 'fields.differenceMode' : 'fields.refundMode'),
-      options: listRefundModes(bill).map(value => ({
+      options: refundModes.map(value => ({
         value,
         label: t(value === 'asPaid' ? value : `common:paymentModes.${value}`),
       })),
