@@ -332,10 +332,13 @@ it('starts offline, keeps two bills across a reload, and syncs them on reconnect
   ]);
 });
 
-it('gives a discount and prints offline on the first visit, before a service worker is active', async () => {
-  const {page} = await openCounter();
+it('picks a customer, gives a discount and prints offline on the first visit, before a service worker is active', async () => {
+  const {page} = await openCounter({customer: {phone: '+919876543210'}});
   await page.context().setOffline(true);
 
+  await pressKeys(page, 'F4');
+  await page.keyboard.insertText('asha');
+  await page.getByRole('option', {name: '+91 98765 43210'}).click();
   await scanWithKeyboard(page, TEA);
   await pressKeys(page, 'F6');
   await enterText(page, 'Discount', '10');

@@ -2,8 +2,11 @@ import {readdirSync} from 'node:fs';
 import {REJECTION_CODES} from '@counterfoil/domain/schemas';
 import {describe, expect, it} from 'vitest';
 import en from './en';
+import enSales from './en/sales';
 import hi from './hi';
+import hiSales from './hi/sales';
 import ta from './ta';
+import taSales from './ta/sales';
 
 /** Shorter texts, such as "UPI" or "GSTR-1 JSON", may be the same in every language. */
 const ENGLISH_PHRASE = /\b[a-z]{2,} [a-z]{2,} [a-z]{2,}\b/;
@@ -74,6 +77,12 @@ it('registers every namespace file', () => {
       .map(namespace => `${namespace}.json`)
       .sort(),
   ).toEqual(fileNames.sort());
+});
+
+it('has the same sales namespaces in every language', () => {
+  const namespaces = Object.keys(enSales);
+
+  expect([hiSales, taSales].map(Object.keys)).toEqual([namespaces, namespaces]);
 });
 
 it('has both forms of every plural', () => {
