@@ -1,5 +1,10 @@
 import {expect, it} from 'vitest';
-import {createAdjustmentMoves, getStockStatus, getWarrantyEndDate} from '.';
+import {
+  createAdjustmentMoves,
+  getStockStatus,
+  getWarrantyEndDate,
+  splitVariantName,
+} from '.';
 
 it.each([
   ['-1', null, 'negative'],
@@ -40,4 +45,13 @@ it.each([
   expect(
     createAdjustmentMoves(item, {reason, delta: '-5'}, '2027-01-15'),
   ).toMatchObject([{batchNo, delta: '-5'}]);
+});
+
+it.each([
+  ['Shirt (M / Navy)', 'Shirt', 'M / Navy'],
+  ['Shirt m navy', 'Shirt', 'm navy'],
+  ['Renamed (M / Navy)', 'Renamed (M / Navy)', null],
+])('splits the variant name %s', (name, baseName, options) => {
+  const variant = {productName: 'Shirt', size: 'M', colour: 'Navy'};
+  expect(splitVariantName({name, variant})).toEqual({baseName, options});
 });

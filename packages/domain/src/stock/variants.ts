@@ -44,9 +44,13 @@ export function splitVariantName({
   name,
   variant,
 }: Pick<Item, 'name' | 'variant'>): {baseName: string; options: string | null} {
-  const options = variant ? formatVariantOptions(variant) : null;
-  const suffix = ` (${options})`;
-  return options && name.endsWith(suffix)
-    ? {baseName: name.slice(0, -suffix.length), options}
-    : {baseName: name, options: null};
+  if (!variant || !name.startsWith(`${variant.productName} `)) {
+    return {baseName: name, options: null};
+  }
+  // An imported name has no parentheses around its options.
+  const suffix = name.slice(variant.productName.length + 1);
+  return {
+    baseName: variant.productName,
+    options: suffix.replace(/^\((.*)\)$/, '$1'),
+  };
 }

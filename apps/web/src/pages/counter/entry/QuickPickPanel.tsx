@@ -28,14 +28,12 @@ function Tile({item, onSelect}: TileProps): ReactElement {
       title={name}
       onClick={() => onSelect(item)}
       className={clsx(
-        'flex h-19 flex-col justify-between rounded-control border bg-card px-3 py-2 text-left transition hover:border-accent-text focus-visible:-outline-offset-2 active:scale-[0.97]',
+        'flex min-h-19 flex-col justify-between rounded-control border bg-card px-3 py-2 text-left transition hover:border-accent-text focus-visible:-outline-offset-2 active:scale-[0.97]',
         qty !== null && 'border-accent-text',
       )}>
       <span className="leading-tight font-bold wrap-anywhere">
-        <span className={options ? 'line-clamp-1' : 'line-clamp-2'}>
-          {baseName}
-        </span>
-        {options && <span className="line-clamp-1 break-all">{options}</span>}
+        <span className="line-clamp-2">{baseName}</span>
+        {options && <span className="block font-medium">{options}</span>}
       </span>
       <span className="flex items-center justify-between gap-1 text-xs/5 font-bold tabular-nums">
         <span className="text-accent-text">{price}</span>
@@ -86,7 +84,7 @@ export const QuickPickPanel = memo(function QuickPickPanel({
       </div>
       <div
         key={group}
-        className="grid max-h-46 grid-cols-[repeat(auto-fill,minmax(8rem,1fr))] content-start gap-2 overflow-y-auto lg:h-[23dvh] lg:max-h-none">
+        className="grid max-h-46 grid-cols-[repeat(auto-fill,minmax(8rem,1fr))] auto-rows-max content-start gap-2 overflow-y-auto lg:h-[23dvh] lg:max-h-none">
         {items.map(item => (
           <Tile key={item.id} item={item} onSelect={selectItem} />
         ))}
