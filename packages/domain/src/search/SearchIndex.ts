@@ -94,8 +94,8 @@ function mergeDocuments<Row>(
 }
 
 /**
- * Finds the rows in which every word of a query starts a word. The first letters
- * of a name are found by binary search. For other queries, the matches of each
+ * Finds the rows in which every word of a query starts a word. The start
+ * of a name is found by binary search. For other queries, the matches of each
  * typed prefix are cached, so a keystroke filters only the previous one's.
  */
 export class SearchIndex<Row extends NamedRow> {
@@ -110,9 +110,8 @@ export class SearchIndex<Row extends NamedRow> {
 
   setRow(row: Row): void {
     const nameTokens = tokenizeText(row.name);
-    const keywordTokens = tokenizeText(this.config.getKeywords(row)).concat(
-      tokenizeFullNasals(row.name),
-    );
+    const keywordTokens = tokenizeText(this.config.getKeywords(row));
+    keywordTokens.push(...tokenizeFullNasals(row.name));
     // Two spaces end the name, so that "Tea" sorts before "Tea Cup" whatever its keywords.
     const text = ['', nameTokens.join(' '), '', keywordTokens.join(' ')].join(
       ' ',
@@ -185,14 +184,17 @@ export class SearchIndex<Row extends NamedRow> {
     filter: SearchOptions<Row>['filter'],
   ): Row[] {
     const text = tokens.join(' ');
-    if (text.length < MIN_RANKED_QUERY_LENGTH) {
-      const documents = this.sortedDocuments;
-      const prefixMatches = documents.slice(
-        findLowerBound(documents, 'text', ` ${text}`),
-        findLowerBound(documents, 'text', ` ${text}\uffff`),
-      );
+    // The names with this prefix rank first, so enough of them make a scan unnecessary.
+    const prefix =
+      text.length < MIN_RANKED_QUERY_LENGTH ? ` ${text}` : ` ${text} `;
+    const documents = this.sortedDocuments;
+    const prefixMatches = documents.slice(
+      findLowerBound(documents, 'text', prefix),
+      findLowerBound(documents, 'text', `${prefix}\uffff`),
+    );
+    if (text === '' || prefixMatches.length >= limit) {
       const rows = takeRows([prefixMatches], limit, filter);
-      if (rows.length === limit || text === '') {
+      if (text === '' || rows.length === limit) {
         return rows;
       }
     }
