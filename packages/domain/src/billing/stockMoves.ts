@@ -1,5 +1,7 @@
 import Big from 'big.js';
 import {
+  addDecimals,
+  isEqualDecimal,
   isZero,
   negateDecimal,
   subtractDecimals,
@@ -55,9 +57,12 @@ export function calculateStockChanges(
   const changes = lines
     .filter(line => line.stockTracking !== 'none')
     .flatMap(splitLineByBatch);
-  return reason === 'sale'
-    ? changes.map(change => ({...change, delta: negateDecimal(change.delta)}))
-    : changes;
+  if (reason === 'sale') {
+    for (const change of changes) {
+      change.delta = negateDecimal(change.delta);
+    }
+  }
+  return changes;
 }
 
 export function createStockMoves(
@@ -72,25 +77,31 @@ export function createStockMoves(
   }));
 }
 
+/** The key names the item, and the batch if there is one. */
+function sumDeltasByKey(changes: readonly StockChange[]): Map<string, Decimal> {
+  const sums = new Map<string, Decimal>();
+  for (const {itemId, batchNo, delta} of changes) {
+    const key = batchNo ? `${itemId}, batchNo ${batchNo}` : itemId;
+    const sum = sums.get(key);
+    sums.set(key, sum ? addDecimals(sum, delta) : delta);
+  }
+  return sums;
+}
+
 /** Returns a technical message when moves differ from the lines for any item and batch, else null. */
 export function findStockMoveMismatch(
   lines: readonly StockedLine[],
   moves: readonly StockChange[],
   reason: LineMoveReason,
 ): string | null {
-  const differences = new Map<string, Big>();
-  const addDifference = ({itemId, batchNo}: StockChange, delta: Big): void => {
-    const key = batchNo ? `${itemId}, batchNo ${batchNo}` : itemId;
-    differences.set(key, differences.get(key)?.plus(delta) ?? delta);
-  };
-  moves.forEach(move => addDifference(move, new Big(move.delta)));
-  calculateStockChanges(lines, reason).forEach(change =>
-    addDifference(change, new Big(change.delta).neg()),
-  );
-  const mismatch = [...differences].find(
-    ([, difference]) => !isZero(difference),
-  );
-  return mismatch
-    ? `"${reason}" moves differ from the lines by ${toDecimal(mismatch[1])} for itemId ${mismatch[0]}`
-    : null;
+  const actualSums = sumDeltasByKey(moves);
+  const expectedSums = sumDeltasByKey(calculateStockChanges(lines, reason));
+  for (const key of new Set([...actualSums.keys(), ...expectedSums.keys()])) {
+    const actual = actualSums.get(key) ?? '0';
+    const expected = expectedSums.get(key) ?? '0';
+    if (!isEqualDecimal(actual, expected)) {
+      return `"${reason}" moves differ from the lines by ${subtractDecimals(actual, expected)} for itemId ${key}`;
+    }
+  }
+  return null;
 }
