@@ -23,7 +23,7 @@ export const formatIssuedNumberWrite: WriteStep = rowsParameter => `
   issued AS (
     SELECT "counterId" AS counter_id, "counterCode" AS counter_code,
       max("nextBillSeq") AS next_bill_seq, max("nextCreditNoteSeq") AS next_credit_note_seq
-    FROM jsonb_to_recordset(${rowsParameter}) AS document (
+    FROM json_to_recordset(${rowsParameter}) AS document (
       "counterId" uuid, "counterCode" text, "nextBillSeq" integer, "nextCreditNoteSeq" integer)
     WHERE ${formatKeyCondition('"counterId"')}
     GROUP BY 1, 2

@@ -25,7 +25,7 @@ export const formatFigureWrite: WriteStep = rowsParameter => `
       COALESCE(sum("totalSpent"), 0) AS total_spent,
       COALESCE(sum(balance), 0) AS balance,
       max("lastVisitAt") AS last_visit_at
-    FROM jsonb_to_recordset(${rowsParameter}) AS change (
+    FROM json_to_recordset(${rowsParameter}) AS change (
       "customerId" uuid, "visitCount" integer, "totalSpent" numeric, balance numeric, "lastVisitAt" timestamptz)
     WHERE ${formatKeyCondition('"customerId"')}
     GROUP BY 1

@@ -95,7 +95,7 @@ export function prepareConditionalWrite<Name extends string>(
         UPDATE store_clock SET changed_at = ${CHANGED_AT} WHERE store_id = $1 AND changed_at = $4 RETURNING ${NOW}
       ), ${stepQueries}
       SELECT FROM clock`,
-    parameter => `(SELECT ${parameter}::jsonb FROM clock)`,
+    parameter => `(SELECT ${parameter}::json FROM clock)`,
   );
   return async ({db, storeId, changedAt, now, lastChangedAt}, rowsByStep) => {
     const parameters = [storeId, changedAt, now, lastChangedAt];

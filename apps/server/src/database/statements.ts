@@ -1,5 +1,4 @@
 import {CompiledQuery} from 'kysely';
-import {splitIntoBatches} from './rows';
 import type {Db} from './tables';
 
 /** PostgreSQL types by camelCase field name. */
@@ -87,7 +86,7 @@ export function formatJsonArray(query: string): string {
   return `(SELECT coalesce(json_agg(element), '[]') FROM (${query}) AS element)`;
 }
 
-/** Returns an INSERT of the JSON array in rowsParameter for the store id in parameter $1. */
+/** Returns an INSERT of the JSON array in rowsParameter for the store id in $1. Rows that are read once cost less as json than as jsonb. */
 export function formatBulkInsert(
   table: string,
   columnTypes: ColumnTypes,
@@ -99,22 +98,19 @@ export function formatBulkInsert(
   );
   return `
     INSERT INTO ${table} (store_id, ${columns.join(', ')})
-    SELECT $1::uuid, * FROM jsonb_to_recordset(${rowsParameter}) AS source (${definitions.join(', ')})`;
+    SELECT $1::uuid, * FROM json_to_recordset(${rowsParameter}) AS source (${definitions.join(', ')})`;
 }
-
-/** The text of a short statement is collected before V8 moves it to the old generation. */
-const ROWS_PER_STATEMENT = 100;
 
 function prepareBulkWrite(text: string): BulkInsert {
   const execute = prepareStatement(text);
   return async ({db, storeId}, rows) => {
-    for (const batch of splitIntoBatches(rows, ROWS_PER_STATEMENT)) {
-      await execute(db, [storeId, JSON.stringify(batch)]);
+    if (rows.length > 0) {
+      await execute(db, [storeId, JSON.stringify(rows)]);
     }
   };
 }
 
-/** Declares a statement that inserts any number of a store's rows. It ignores fields outside columnTypes. */
+/** Declares one statement that inserts any number of a store's rows. It ignores fields outside columnTypes. */
 export function prepareBulkInsert(
   table: string,
   columnTypes: ColumnTypes,

@@ -56,7 +56,7 @@ export const STOCK_MOVE_STEPS = {
     batch AS (
       INSERT INTO item_batch (store_id, item_id, batch_no, expiry_date, qty)
       SELECT $1, "itemId", "batchNo", min("expiryDate"), trim_scale(sum(delta))
-      FROM jsonb_to_recordset(${rowsParameter}) AS move ("itemId" uuid, "batchNo" text, "expiryDate" date, delta numeric)
+      FROM json_to_recordset(${rowsParameter}) AS move ("itemId" uuid, "batchNo" text, "expiryDate" date, delta numeric)
       GROUP BY "itemId", "batchNo"
       ON CONFLICT (store_id, item_id, batch_no) DO UPDATE SET
         qty = trim_scale(item_batch.qty + excluded.qty),
