@@ -21,7 +21,7 @@ const MAX_CELL_COUNT = 10_000_000;
 const WORKER_YOUNG_GENERATION_MB = 6;
 const SPREADSHEET_PRECISION = 15;
 
-/** The reader takes about four times a workbook's expanded size in memory. */
+/** The reader takes four to six times a workbook's expanded size in memory. */
 const runExclusively = pLimit(1);
 
 type CellValue = string | number | boolean | Date | null;
