@@ -5,7 +5,13 @@ import {getEntryNumber} from '@counterfoil/domain/credit';
 import {sql} from 'kysely';
 import {afterAll, expect, it} from 'vitest';
 import {MIGRATIONS_DIRECTORY} from '../../apps/server/src/paths';
-import {createGstShop, NOVEMBER} from '../support/gstReturns';
+import {
+  createGstShop,
+  DECEMBER,
+  editRow,
+  getPortalJson,
+  NOVEMBER,
+} from '../support/gstReturns';
 import {createGstin} from '../support/months';
 import {pushForRejectionCodes, startTestServer} from '../support/server';
 
@@ -85,4 +91,48 @@ it('links the first stored undo to its payment, and accepts its replay', async (
       ],
     }),
   ).toEqual(['PAYMENT_UNDONE']);
+});
+
+it('keeps the unit of filed and unfiled pack lines after the item changes', async () => {
+  const shop = await createGstShop(server);
+  const {owner, recorder, tea} = shop;
+  const lines = [{item: tea, unit: 'carton', packSize: '12'}];
+  await recorder.addSale('2025-11-10', lines);
+  await recorder.addSale('2025-12-10', lines);
+  await owner.post('/gst/lock', {period: NOVEMBER});
+  await editRow(shop, 'items', tea, {unit: 'kg'});
+
+  await repeatMigration(
+    '0100_bill_line_stock_unit',
+    'ALTER TABLE bill_line DROP COLUMN stock_unit',
+  );
+  await editRow(shop, 'items', tea, {unit: 'g'});
+
+  expect((await getPortalJson(shop, NOVEMBER)).hsn).toMatchObject({
+    hsn_b2c: [{uqc: 'PCS', qty: 12}],
+  });
+  expect((await getPortalJson(shop, DECEMBER)).hsn).toMatchObject({
+    hsn_b2c: [{uqc: 'KGS', qty: 12}],
+  });
+});
+
+it("dates a stored supplier's opening balance on the local day that it was added", async () => {
+  const {owner} = await createGstShop(server);
+  const id = randomUUID();
+  await owner.put(`/suppliers/${id}`, {name: 'Kaveri', openingBalance: '10'});
+
+  await repeatMigration(
+    '0110_supplier_added_date',
+    `ALTER TABLE supplier DROP COLUMN added_date;
+    ALTER TABLE audit_entry DISABLE TRIGGER append_only;
+    UPDATE audit_entry SET at = '2025-11-09T19:00:00Z' WHERE entity_id = '${id}';
+    ALTER TABLE audit_entry ENABLE TRIGGER append_only`,
+  );
+
+  expect(
+    await owner.get('/accounts/day-book', {
+      from: '2025-11-01',
+      to: '2025-11-30',
+    }),
+  ).toMatchObject({rows: [{kind: 'supplierOpening', date: '2025-11-10'}]});
 });
