@@ -41,6 +41,11 @@ function getSales(server, fields = {}) {
   return filterRows(server.bills, {status: 'completed', ...fields});
 }
 
+function getReturns(server) {
+  const saleIds = new Set(getSales(server).map(({id}) => id));
+  return server.creditNotes.filter(note => saleIds.has(note.billId));
+}
+
 /** A confirmed record is stored once and unchanged, a refused one never, and an interrupted one at most once. */
 function checkRecords({attempts}, server) {
   for (const attempt of attempts) {
@@ -138,7 +143,7 @@ function checkStock({devices, purchaseLines}, server) {
     )
       .plus(sumStockUnits(filterRows(purchaseLines, {itemId})))
       .minus(sumStockUnits(getLines(getSales(server), {itemId})))
-      .plus(sumStockUnits(getLines(server.creditNotes, {itemId})));
+      .plus(sumStockUnits(getLines(getReturns(server), {itemId})));
     const stockQty = item.stockTracking === 'none' ? '0' : recountedQty;
     assertFields(
       {stockQty: sumValues(moves, 'delta')},
@@ -204,7 +209,7 @@ function checkCustomers({devices}, server) {
     const getOwnRows = rows =>
       aliases.flatMap(({id}) => filterRows(rows, {customerId: id}));
     const sales = getOwnRows(getSales(server));
-    const notes = getOwnRows(server.creditNotes);
+    const notes = getOwnRows(getReturns(server));
     const sumEntries = kind =>
       sumValues(
         getOwnRows(filterRows(server.customerEntries, {kind})),
@@ -261,7 +266,7 @@ function checkExpectedCash({devices}, server) {
       .minus(sumEntries('cashOut'))
       .minus(sumEntries('expense'))
       .plus(sumPayments(getSales(server, {shiftId}), 'cash'))
-      .minus(sumPayments(filterRows(server.creditNotes, {shiftId}), 'cash'))
+      .minus(sumPayments(filterRows(getReturns(server), {shiftId}), 'cash'))
       .plus(sumCustomerCash('payment'))
       .minus(sumCustomerCash('refund'));
     const summary = summarizeShift(
@@ -271,8 +276,25 @@ function checkExpectedCash({devices}, server) {
   }
 }
 
-function checkOverReturns(_world, {bills, creditNotes, notices}) {
-  for (const {id, billId, qty} of getLines(bills, {})) {
+function checkVoidNotes(_world, {bills, creditNotes, notices}) {
+  for (const {id, billId, noteNo, isVoid} of creditNotes) {
+    const [{status}] = filterRows(bills, {id: billId});
+    const noticeCount = filterRows(notices, {
+      kind: 'voidCreditNote',
+      creditNoteId: id,
+    }).length;
+    assert.deepEqual(
+      {noteNo, isVoid, noticeCount},
+      status === 'cancelled'
+        ? {noteNo, isVoid: true, noticeCount: 1}
+        : {noteNo, isVoid: false, noticeCount: 0},
+    );
+  }
+}
+
+function checkOverReturns(_world, server) {
+  const {creditNotes, notices} = server;
+  for (const {id, billId, qty} of getLines(getSales(server), {})) {
     const returnedQty = sumValues(
       getLines(creditNotes, {billLineId: id}),
       'qty',
@@ -289,7 +311,7 @@ function checkSerialNumbers(_world, server) {
   const getSerialNumbers = documents =>
     getLines(documents, {}).flatMap(line => line.serialNumbers ?? []);
   const sold = getSerialNumbers(getSales(server));
-  const returned = getSerialNumbers(server.creditNotes);
+  const returned = getSerialNumbers(getReturns(server));
   for (const serialNumber of sold) {
     const countMatches = numbers =>
       numbers.filter(other => other === serialNumber).length;
@@ -320,7 +342,7 @@ function checkReport(server, name, keyField, documentKeys, recountRow) {
 
 function checkReports(_world, server) {
   const sales = getSales(server);
-  const notes = server.creditNotes;
+  const notes = getReturns(server);
   const getColumn = (rows, field) => rows.map(row => row[field]);
   const recountSales = fields => ({
     billCount: String(getSales(server, fields).length),
@@ -400,6 +422,7 @@ const INVARIANTS = [
   checkCounts,
   checkCustomers,
   checkExpectedCash,
+  checkVoidNotes,
   checkOverReturns,
   checkSerialNumbers,
   checkReports,

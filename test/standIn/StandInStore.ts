@@ -13,7 +13,7 @@ import {
   negateDecimal,
   sumMoney,
 } from '@counterfoil/domain/money';
-import {pushRequestSchema} from '@counterfoil/domain/schemas';
+import {omitVoidNotes, pushRequestSchema} from '@counterfoil/domain/schemas';
 
 const PULL_PAGE_SIZE = 2000;
 const IMMUTABLE_BILL_FIELDS = [
@@ -127,7 +127,9 @@ export class StandInStore {
     });
     pushTable('creditNotes', request.creditNotes, note => {
       requireRow(this.bills.has(note.billId), 'UNKNOWN_REFERENCE');
-      this.addDocument('creditNotes', note, getMoves(note, 'saleReturn'));
+      const isVoid = this.bills.get(note.billId).status === 'cancelled';
+      const moves = isVoid ? [] : getMoves(note, 'saleReturn');
+      this.addDocument('creditNotes', {...note, isVoid}, moves);
     });
     const adjustments = stockMoves.filter(move => move.reason === 'adjust');
     pushTable('stockMoves', adjustments, move => {
@@ -259,7 +261,7 @@ export class StandInStore {
         row => row.customerId === customerId && row.status !== 'cancelled',
       );
     const bills = getRows('bills');
-    const notes = getRows('creditNotes');
+    const notes = omitVoidNotes(getRows('creditNotes'));
     this.saveRow('customers', {
       ...this.customers.get(customerId),
       visitCount: bills.length,

@@ -1,5 +1,9 @@
 import {addScannedCode, completeSale} from '@counterfoil/client/features/cart';
-import {selectCustomerById} from '@counterfoil/client/features/catalog';
+import {
+  selectCustomerById,
+  selectItemById,
+} from '@counterfoil/client/features/catalog';
+import {selectLocalLedger} from '../../packages/client/src/features/credit/localLedger';
 import {
   addShiftEntry,
   cancelBill,
@@ -7,15 +11,22 @@ import {
   saveCustomer,
   selectLocalBillById,
   selectLocalCreditNotes,
+  selectShiftRecords,
 } from '@counterfoil/client/features/outbox';
 import {signOut} from '@counterfoil/client/features/session';
 import {DAY_MS} from '@counterfoil/domain/dates';
 import {calculateReturn, createRefunds} from '@counterfoil/domain/returns';
+import {summarizeShift} from '@counterfoil/domain/shifts';
 import {randomUUID} from 'node:crypto';
-import {expect, it, onTestFinished} from 'vitest';
+import {describe, expect, it, onTestFinished} from 'vitest';
 import {sellItem, signInClient, VirtualClock} from '../support/client';
 import {createGstShop, getReturn} from '../support/gstReturns';
-import {pullRow, signInAsBiller, startTestServer} from '../support/server';
+import {
+  getNoticeDetails,
+  pullRow,
+  signInAsBiller,
+  startTestServer,
+} from '../support/server';
 import {startReadyDevice, syncDevices} from './devices';
 
 /** Opens a shop with one item, code ITEM, at ₹118 including 18%. The server and its devices share a clock. */
@@ -74,6 +85,93 @@ it('keeps an offline cancellation of a bill that first syncs after its period wa
   expect((await getReturn(shop, '2025-12')).regular.gstr1).toMatchObject({
     total: {taxableAmount: '0.00'},
     series: [{totalCount: 1, cancelledCount: 1}],
+  });
+});
+
+describe('a return that arrives after the cancellation of its bill', () => {
+  async function syncLateReturn(paymentMode, offlineMs = 0) {
+    const shop = await openShop({shiftsEnabled: true});
+    const customer = await shop.addCustomer();
+    const seller = await shop.openCounter();
+    const refunder = await shop.openCounter();
+    const bill = await seller.dispatch(
+      sellItem(shop.item, '1', {customerId: customer.id, paymentMode}),
+    );
+    await refunder.dispatch(addShiftEntry({kind: 'open', amount: '500'}));
+    await syncDevices(seller, refunder);
+    refunder.services.network.set(false);
+    const {creditNote} = await refunder.returnBill(bill);
+    await seller.dispatch(cancelBill(bill, 'Mistake'));
+    await syncDevices(seller);
+    shop.server.clock.advanceBy(offlineMs);
+    shop.clock.advanceBy(offlineMs);
+    refunder.services.network.set(true);
+    await syncDevices(refunder, seller);
+    return {shop, customer, seller, refunder, bill, creditNote};
+  }
+
+  it("reverses the stock and the customer's figures once", async () => {
+    const {shop, customer, seller, refunder} = await syncLateReturn('credit');
+    for (const {getState} of [seller, refunder]) {
+      expect(selectItemById(getState(), shop.item.id).stockQty).toBe('0');
+      expect(selectCustomerById(getState(), customer.id)).toMatchObject({
+        visitCount: 0,
+        totalSpent: '0.00',
+        balance: '0.00',
+      });
+      expect(selectLocalLedger(getState(), customer.id)).toEqual([]);
+    }
+  });
+
+  it('is reported in GSTR-1 only as a cancelled number', async () => {
+    const {shop, bill} = await syncLateReturn('cash');
+    const {regular} = await getReturn(shop, bill.businessDate.slice(0, 7));
+    expect(regular.gstr1).toMatchObject({
+      total: {taxableAmount: '0.00'},
+      series: [
+        {isCreditNote: false, totalCount: 1, cancelledCount: 1},
+        {isCreditNote: true, totalCount: 1, cancelledCount: 1},
+      ],
+    });
+  });
+
+  const UNTOUCHED_DRAWER = {refundTotal: '0.00', expectedCash: '500.00'};
+
+  it('counts in no shift on the server', async () => {
+    const {shop, creditNote} = await syncLateReturn('cash');
+    expect(await shop.owner.get(`/shifts/${creditNote.shiftId}`)).toMatchObject(
+      UNTOUCHED_DRAWER,
+    );
+  });
+
+  it.each([0, 4])(
+    'counts in no shift on a device that was offline for %i days',
+    async dayCount => {
+      const {refunder, creditNote} = await syncLateReturn(
+        'cash',
+        dayCount * DAY_MS,
+      );
+      expect(
+        summarizeShift(
+          selectShiftRecords(refunder.getState(), creditNote.shiftId),
+        ),
+      ).toMatchObject(UNTOUCHED_DRAWER);
+    },
+  );
+
+  it('stays listed, and the owner is told of the refund', async () => {
+    const {shop, creditNote} = await syncLateReturn('cash');
+    expect((await shop.owner.get('/credit-notes')).rows).toMatchObject([
+      {id: creditNote.id, isVoid: true},
+    ]);
+    expect(await getNoticeDetails(shop)).toMatchObject([
+      {
+        kind: 'voidCreditNote',
+        noteNo: creditNote.noteNo,
+        refundTotal: '118.00',
+        counterName: shop.counter.name,
+      },
+    ]);
   });
 });
 

@@ -26,7 +26,7 @@ export async function listRegularCustomers({
       FROM bill WHERE ${isInWindow} AND status = 'completed' GROUP BY customer_id
       UNION ALL
       SELECT customer_id, 0, -sum(grand_total), NULL
-      FROM credit_note WHERE ${isInWindow} GROUP BY customer_id
+      FROM posted_credit_note WHERE ${isInWindow} GROUP BY customer_id
     ), regular AS (
       SELECT coalesce(merged.merged_into_id, activity.customer_id) AS customer_id,
         sum(activity.visit_count)::int AS visit_count,

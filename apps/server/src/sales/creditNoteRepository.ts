@@ -1,8 +1,4 @@
-import type {
-  CreditNote,
-  CreditNoteInput,
-  CreditNoteLine,
-} from '@counterfoil/domain/schemas';
+import type {CreditNote, CreditNoteLine} from '@counterfoil/domain/schemas';
 import {
   getFieldNames,
   groupBy,
@@ -22,7 +18,8 @@ const CREDIT_NOTE_COLUMNS = {
   billId: 'uuid',
   reason: 'text',
   refunds: 'jsonb',
-} satisfies Record<Exclude<keyof CreditNoteInput, 'lines'>, string>;
+  isVoid: 'boolean',
+} satisfies Record<Exclude<keyof CreditNote, 'lines' | 'businessDate'>, string>;
 
 const CREDIT_NOTE_LINE_COLUMNS = {
   ...DOCUMENT_LINE_COLUMNS,

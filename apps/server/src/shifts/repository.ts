@@ -128,7 +128,7 @@ export async function sumPayments(
     GROUP BY 1, 2
     UNION ALL
     SELECT shift_id, refund.mode, 'refunds', sum(refund.amount), 0
-    FROM credit_note, jsonb_to_recordset(refunds) AS refund (mode text, amount numeric)
+    FROM posted_credit_note, jsonb_to_recordset(refunds) AS refund (mode text, amount numeric)
     WHERE ${isInShifts}
     GROUP BY 1, 2
     UNION ALL

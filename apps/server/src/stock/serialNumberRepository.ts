@@ -38,7 +38,7 @@ export async function listSerialNumberEvents(
         note.note_no, NULL, NULL,
         line.item_id, line.name, line.serial_numbers
       FROM credit_note_line line
-      JOIN credit_note note ON note.store_id = line.store_id AND note.id = line.credit_note_id
+      JOIN posted_credit_note note ON note.store_id = line.store_id AND note.id = line.credit_note_id
       WHERE ${hasSerialNumber}
     )
     SELECT serial_number, kind, date, document_id, document_no, party_name, warranty_months, item_id, item_name

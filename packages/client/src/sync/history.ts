@@ -24,19 +24,32 @@ function subtractDuration(time: string, durationMs: number): string {
   return new Date(Date.parse(time) - durationMs).toISOString();
 }
 
-/** Returns the start of the pull window or, if earlier, the time of the open shift's first bill, whose cancellation must arrive. */
+function listShiftBillTimes(data: ReplicaData, shiftId: string): string[] {
+  return [...getAllRows(data.history), ...getAllRows(data.outbox)].flatMap(
+    ({kind, row}) =>
+      kind === 'bill' && row.shiftId === shiftId ? row.createdAt : [],
+  );
+}
+
+/**
+ * Returns the start of the pull window or, if earlier, the time of a document whose server version
+ * must arrive: a bill of the open shift may be cancelled, and a queued credit note may be void.
+ */
 function getBillsFrom(data: ReplicaData, now: string): string {
   const windowStart = subtractDuration(now, BILL_PULL_WINDOW_MS);
   const {latestShift} = data.installation;
-  if (!latestShift?.isOpen) {
-    return windowStart;
-  }
-  const {createdAt: openedAt, shiftId} = latestShift.openingEntry;
-  const earliestTime = subtractDuration(openedAt, MAX_CLOCK_ERROR_MS);
-  return [...getAllRows(data.history), ...getAllRows(data.outbox)]
-    .flatMap(({kind, row}) =>
-      kind === 'bill' && row.shiftId === shiftId ? row.createdAt : [],
-    )
+  const opening = latestShift?.isOpen ? latestShift.openingEntry : null;
+  const earliestTime = subtractDuration(
+    opening?.createdAt ?? now,
+    MAX_CLOCK_ERROR_MS,
+  );
+  const noteTimes = getAllRows(data.outbox).flatMap(({kind, row}) =>
+    kind === 'creditNote' ? row.createdAt : [],
+  );
+  return [
+    ...(opening ? listShiftBillTimes(data, opening.shiftId) : []),
+    ...noteTimes,
+  ]
     .filter(time => time >= earliestTime)
     .reduce((first, time) => (time < first ? time : first), windowStart);
 }

@@ -16,6 +16,12 @@ import type {AppThunk} from '../store';
 import {applyChanges, findMissingRows} from './applyChanges';
 import type {PulledChanges} from './fetchChanges';
 
+/** A cancellation follows its bill and precedes the credit note that it made void. */
+const REPLAY_RANKS: Partial<Record<OutboxRecord['kind'], number>> = {
+  bill: 0,
+  cancellation: 1,
+};
+
 function findNewerRows<Row extends {id: string; updatedAt: string}>(
   held: Table<Row>,
   restored: Table<Row>,
@@ -76,7 +82,7 @@ function findLostRecords(
     ),
     ...getAllRows(held.outbox).filter(({status}) => status === 'acknowledged'),
   ];
-  const getRank = ({kind}: OutboxRecord): number => (kind === 'bill' ? 0 : 1);
+  const getRank = ({kind}: OutboxRecord): number => REPLAY_RANKS[kind] ?? 2;
   return records
     .filter(
       record =>

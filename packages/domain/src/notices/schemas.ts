@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import {idSchema, timestampSchema} from '../validation';
+import {amountSchema, idSchema, timestampSchema} from '../validation';
 
 export const MAX_LISTED_NOTICES = 500;
 
@@ -71,6 +71,13 @@ const noticeDetailsSchema = z.discriminatedUnion('kind', [
     ...creditNoteFields,
     itemName: z.string(),
   }),
+  z.object({
+    kind: z.literal('voidCreditNote'),
+    ...creditNoteFields,
+    refundTotal: amountSchema,
+    counterName: z.string(),
+  }),
+  // Only in stored notices, about a credit note that is not void although its bill is cancelled.
   z.object({kind: z.literal('returnOfCancelledBill'), ...creditNoteFields}),
   // These two arrived after the period of their date was locked.
   z.object({kind: z.literal('lateBill'), ...billFields}),

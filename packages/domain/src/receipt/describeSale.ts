@@ -2,7 +2,12 @@ import {isInterStateSupply} from '../billing';
 import {getLocalDate, type IsoDate} from '../dates';
 import {findIndianState} from '../india';
 import {isPositive} from '../money';
-import type {Bill, BillWithLines, CreditNoteInput} from '../schemas';
+import type {
+  Bill,
+  BillWithLines,
+  CreditNote,
+  CreditNoteInput,
+} from '../schemas';
 import {describeLines} from './describeLines';
 import {
   describeBuyer,
@@ -122,14 +127,14 @@ export function describeBill(
 }
 
 export function describeCreditNote(
-  note: CreditNoteInput,
+  note: CreditNoteInput & Pick<CreditNote, 'isVoid'>,
   bill: Bill,
   timeZone: string,
 ): DocumentContent {
   const {seller, buyer, placeOfSupply} = bill;
   const sale = {...note, seller, buyer, placeOfSupply};
   const billDate = getLocalDate(bill.createdAt, timeZone);
-  return describeSale(sale, {
+  const content = describeSale(sale, {
     title: 'Credit Note',
     fields: removeEmpty([
       {label: 'Note no', value: note.noteNo},
@@ -141,6 +146,13 @@ export function describeCreditNote(
     ]),
     settlementRows: describeRefunds(note.refunds, seller.currency),
   });
+  return note.isVoid
+    ? {
+        ...content,
+        stamp: 'CANCELLED',
+        notes: ['This credit note was cancelled with its bill.'],
+      }
+    : content;
 }
 
 export function describeQuotation(

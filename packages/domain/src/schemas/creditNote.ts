@@ -45,5 +45,14 @@ export type CreditNoteInput = z.infer<typeof creditNoteInputSchema>;
 
 export const creditNoteSchema = creditNoteInputSchema.extend({
   businessDate: dateSchema,
+  /** Set by the server. True when the bill's cancellation arrived first, and so already reversed the sale. */
+  isVoid: z.boolean().optional(),
 });
 export type CreditNote = z.infer<typeof creditNoteSchema>;
+
+/** Returns the notes that count in stock, balances and totals. */
+export function omitVoidNotes<Note extends Pick<CreditNote, 'isVoid'>>(
+  notes: readonly Note[],
+): Note[] {
+  return notes.filter(note => !note.isVoid);
+}

@@ -77,6 +77,7 @@ const CANCELLED_SALES: Source = {...SALES, is_posted: `status = 'cancelled'`};
 const CREDIT_NOTES: Source = {
   ...SALES,
   table: 'credit_note',
+  is_posted: 'NOT is_void',
   kind: `'creditNote'::text`,
   number: 'note_no',
   note: 'reason',

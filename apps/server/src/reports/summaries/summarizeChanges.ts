@@ -45,8 +45,8 @@ const CHANGED_DOCUMENTS = `
   WHERE store_id = ${STORE_ID} AND changed_at > $2 AND sign <> 0
   UNION ALL
   SELECT id, true, 1, business_date, counter_id, shift_id, subtotal, tax_total, grand_total, refunds, supply.*
-  FROM credit_note, LATERAL (
-    SELECT ${BILL_SUPPLY} FROM bill WHERE bill.store_id = ${STORE_ID} AND bill.id = credit_note.bill_id
+  FROM posted_credit_note AS note, LATERAL (
+    SELECT ${BILL_SUPPLY} FROM bill WHERE bill.store_id = ${STORE_ID} AND bill.id = note.bill_id
   ) AS supply
   WHERE store_id = ${STORE_ID} AND changed_at > $2`;
 

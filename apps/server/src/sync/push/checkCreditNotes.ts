@@ -137,6 +137,31 @@ export function checkNewCreditNote(
   );
 }
 
+function describeNoticeSubject(
+  note: CreditNoteInput,
+  bill: BillWithLines,
+): Record<'creditNoteId' | 'noteNo' | 'billId' | 'billNo', string> {
+  return {
+    creditNoteId: note.id,
+    noteNo: note.noteNo,
+    billId: bill.id,
+    billNo: bill.billNo,
+  };
+}
+
+export function flagVoidCreditNote(
+  note: CreditNoteInput,
+  bill: BillWithLines,
+  counterName: string,
+): NoticeDetails {
+  return {
+    kind: 'voidCreditNote',
+    ...describeNoticeSubject(note, bill),
+    refundTotal: note.grandTotal,
+    counterName,
+  };
+}
+
 /** A refund that happened is kept even if another device got there first. Yields what the owner should check. */
 export function* flagCreditNote(
   note: CreditNoteInput,
@@ -145,20 +170,12 @@ export function* flagCreditNote(
   usedNumbers: ReadonlySet<string>,
   isLate: boolean,
 ): Generator<NoticeDetails> {
-  const subject = {
-    creditNoteId: note.id,
-    noteNo: note.noteNo,
-    billId: bill.id,
-    billNo: bill.billNo,
-  };
+  const subject = describeNoticeSubject(note, bill);
   if (usedNumbers.has(note.noteNo)) {
     yield {kind: 'duplicateCreditNoteNumber', ...subject};
   }
   if (isLate) {
     yield {kind: 'lateCreditNote', ...subject};
-  }
-  if (bill.status === 'cancelled') {
-    yield {kind: 'returnOfCancelledBill', ...subject};
   }
   const linesByBillLineId = new Map(
     note.lines.map(line => [line.billLineId, line]),

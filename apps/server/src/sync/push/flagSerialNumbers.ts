@@ -17,7 +17,7 @@ const selectDuplicateSales = prepareStatement<DuplicateSale>(`
     SELECT store_id, bill_id, item_id, name, jsonb_array_elements_text(serial_numbers) AS serial_number
     FROM bill_line WHERE serial_numbers ?| $2::text[]
   ), returned AS MATERIALIZED (
-    SELECT store_id, item_id, jsonb_array_elements_text(serial_numbers) AS serial_number
+    SELECT store_id, credit_note_id, item_id, jsonb_array_elements_text(serial_numbers) AS serial_number
     FROM credit_note_line WHERE serial_numbers ?| $2::text[]
   ), purchased AS MATERIALIZED (
     SELECT store_id, item_id, purchase_line_id, jsonb_array_elements_text(serial_numbers) AS serial_number
@@ -39,7 +39,8 @@ const selectDuplicateSales = prepareStatement<DuplicateSale>(`
     WHERE store_id = $1 AND item_id = unit.item_id AND serial_number = unit.serial_number
   ) + (
     SELECT count(*) FROM returned
-    WHERE store_id = $1 AND item_id = unit.item_id AND serial_number = unit.serial_number)`);
+    JOIN posted_credit_note AS note ON note.store_id = returned.store_id AND note.id = credit_note_id
+    WHERE returned.store_id = $1 AND item_id = unit.item_id AND serial_number = unit.serial_number)`);
 
 const selectOpenNotices = prepareStatement<{id: string}>(`
   SELECT id FROM notice

@@ -85,12 +85,61 @@ it('keeps a serial number that two devices returned and tells the owner', async 
   ]);
 });
 
-it('keeps a return against a bill that was cancelled meanwhile and tells the owner', async () => {
+it('keeps a return against a cancelled bill as void, however it is replayed', async () => {
+  const push = buildCreditNotePush(sale);
   await shop.owner.push(buildSalesPush(buildCancelledSale(sale)));
-  await shop.owner.push(buildCreditNotePush(sale));
+  await shop.owner.push(push);
+  expect(await pushForRejectionCodes(shop.owner, push)).toEqual([]);
+  expect(await getStockQty(shop, item)).toBe('10');
   expect(await getNoticeDetails(shop)).toMatchObject([
-    {kind: 'returnOfCancelledBill'},
+    {kind: 'voidCreditNote'},
   ]);
+});
+
+it('changes no statement, report or book with a void return', async () => {
+  const serialSale = await shop.addSale({
+    customerId: sale.bill.customerId,
+    paymentMode: 'credit',
+    lines: [{item, serialNumbers: ['A1']}],
+  });
+  await shop.owner.push(buildSalesPush(buildCancelledSale(serialSale)));
+  const [{businessDate}] = (await shop.owner.pull()).bills;
+  const range = {from: businessDate, to: businessDate};
+  const readFigures = () =>
+    Promise.all([
+      shop.owner.get('/serial-numbers', {serialNumber: 'A1'}),
+      shop.owner.get('/customers/ageing/totals'),
+      ...[
+        `/customers/${sale.bill.customerId}/statement`,
+        '/reports/sales-by-day',
+        '/reports/tax-summary',
+        '/accounts/day-book/export',
+        '/accounts/trial-balance/export',
+      ].map(path => shop.owner.get(path, {...range, format: 'csv'})),
+    ]);
+  const expected = await readFigures();
+
+  const push = buildCreditNotePush(serialSale, {
+    refundMode: 'credit',
+    serialNumbers: ['A1'],
+  });
+  expect(await pushForRejectionCodes(shop.owner, push)).toEqual([]);
+
+  expect(await readFigures()).toEqual(expected);
+});
+
+it("does not count a void return as a serial number's way back into stock", async () => {
+  const lines = [{item, serialNumbers: ['A1']}];
+  const serialSale = await shop.addSale({lines});
+  await shop.owner.push(buildSalesPush(buildCancelledSale(serialSale)));
+  await shop.owner.push(
+    buildCreditNotePush(serialSale, {serialNumbers: ['A1']}),
+  );
+  await shop.addSale({lines});
+  await shop.addSale({lines});
+  expect(await getNoticeDetails(shop)).toContainEqual(
+    expect.objectContaining({kind: 'duplicateSerialNumber'}),
+  );
 });
 
 it('flags a note number that was issued twice', async () => {

@@ -4,6 +4,7 @@ import {negateDecimal} from '@counterfoil/domain/money';
 import type {NoticeDetails} from '@counterfoil/domain/notices';
 import {
   creditNoteInputSchema,
+  omitVoidNotes,
   type Rejection,
 } from '@counterfoil/domain/schemas';
 import {recordIssuedNumbers} from '../../counters/activity';
@@ -17,7 +18,11 @@ import {
   insertCreditNoteLines,
   insertCreditNotes,
 } from '../../sales/creditNoteRepository';
-import {checkNewCreditNote, flagCreditNote} from './checkCreditNotes';
+import {
+  checkNewCreditNote,
+  flagCreditNote,
+  flagVoidCreditNote,
+} from './checkCreditNotes';
 import {insertDocumentMoves} from './documentMoves';
 import type {PushedCreditNote} from './parsePush';
 import {
@@ -32,7 +37,7 @@ const IMMUTABLE_FIELDS = Object.keys(creditNoteInputSchema.shape);
 
 async function saveCreditNotes(
   transaction: StoreTransaction,
-  notes: (PushedCreditNote & Arrival)[],
+  notes: (PushedCreditNote & Arrival & {isVoid: boolean})[],
 ): Promise<void> {
   const {changedAt} = transaction;
   const rows = notes.map(({lines, moves, ...note}) => ({
@@ -51,10 +56,10 @@ async function saveCreditNotes(
       })),
     ),
   );
-  await insertDocumentMoves(transaction, notes);
+  await insertDocumentMoves(transaction, omitVoidNotes(notes));
   await changeCustomerFigures(
     transaction,
-    rows.map(row => ({
+    omitVoidNotes(rows).map(row => ({
       customerId: row.customerId,
       totalSpent: negateDecimal(row.grandTotal),
       balance: negateDecimal(row.creditAmount),
@@ -114,11 +119,21 @@ export async function pushCreditNotes(
         ...pushed,
         customerId,
         ...describeArrival(transaction, references, pushed),
+        isVoid: bill.status === 'cancelled',
       };
       const isLate = isDateLocked(note.businessDate, transaction.store);
-      notices.push(
-        ...flagCreditNote(note, bill, earlierNotes, usedNumbers, isLate),
-      );
+      if (note.isVoid) {
+        const counter = requireReference(
+          references.counters,
+          'counterId',
+          note.counterId,
+        );
+        notices.push(flagVoidCreditNote(note, bill, counter.name));
+      } else {
+        notices.push(
+          ...flagCreditNote(note, bill, earlierNotes, usedNumbers, isLate),
+        );
+      }
       storedNotes.set(note.id, note);
       usedNumbers.add(note.noteNo);
       return note;

@@ -32,7 +32,9 @@ export function CreditNoteView({
   return (
     <Page
       title={creditNote.noteNo}
-      badge={<Badge tone={view.syncBadge.tone}>{view.syncBadge.label}</Badge>}
+      badge={
+        <Badge tone={view.statusBadge.tone}>{view.statusBadge.label}</Badge>
+      }
       backTo="/returns"
       actions={
         <>
@@ -46,9 +48,7 @@ export function CreditNoteView({
           )}
         </>
       }>
-      {view.rejectionMessage && (
-        <Banner tone="danger">{view.rejectionMessage}</Banner>
-      )}
+      {view.errorMessage && <Banner tone="danger">{view.errorMessage}</Banner>}
       <div className="grid items-start gap-4 xl:grid-cols-[26rem_minmax(0,1fr)] xl:grid-rows-[auto_1fr]">
         <Card className="space-y-4">
           <div role="status" className="flex items-center gap-4">

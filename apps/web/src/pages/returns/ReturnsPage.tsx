@@ -15,6 +15,7 @@ import {
 } from 'react-icons/io5';
 import {useUrlDateRange, useUrlQuery} from '../../hooks/urlState';
 import {
+  Badge,
   ButtonLink,
   DataTable,
   DateRangeControl,
@@ -75,18 +76,21 @@ function useColumns(): Column<CreditNoteRow>[] {
       header: t('common:fields.total'),
       width: 134,
       isNumeric: true,
-      renderCell: ({isUnsynced, grandTotal}) => (
-        <span className="inline-flex items-center gap-1.5 font-bold">
-          {isUnsynced && (
-            <IoCloudUpload
-              role="img"
-              aria-label={t('bills:status.unsynced')}
-              className="text-warning"
-            />
-          )}
-          {formatMoney(grandTotal)}
-        </span>
-      ),
+      renderCell: ({isUnsynced, isVoid, grandTotal}) =>
+        isVoid ? (
+          <Badge tone="danger">{t('bills:status.cancelled')}</Badge>
+        ) : (
+          <span className="inline-flex items-center gap-1.5 font-bold">
+            {isUnsynced && (
+              <IoCloudUpload
+                role="img"
+                aria-label={t('bills:status.unsynced')}
+                className="text-warning"
+              />
+            )}
+            {formatMoney(grandTotal)}
+          </span>
+        ),
     },
   ];
 }

@@ -16,6 +16,7 @@ import {useMergeChoices} from './useMergeChoices';
 /** In display order: what may have cost money comes first. */
 const TOPICS_BY_KIND: Record<NoticeKind, AttentionTopic> = {
   overReturn: 'return',
+  voidCreditNote: 'return',
   returnOfCancelledBill: 'return',
   duplicateSerialNumber: 'item',
   discountAboveLimit: 'bill',
@@ -35,7 +36,7 @@ export function useNoticeGroups(
   notices: readonly Notice[],
 ): AttentionGroup<Command>[] {
   const {t} = useTranslation('attention');
-  const {formatDateTime} = useFormatters();
+  const {formatDateTime, formatMoney} = useFormatters();
   const store = useCurrentStore();
   const getMergeChoices = useMergeChoices(notices);
   const [resolveNotices] = noticesApi.useResolveNoticesMutation();
@@ -67,6 +68,7 @@ export function useNoticeGroups(
       replace: {
         ...details,
         phone: 'phone' in details && formatPhone(details.phone, store),
+        amount: 'refundTotal' in details && formatMoney(details.refundTotal),
         billTime:
           'billCreatedAt' in details && formatDateTime(details.billCreatedAt),
       },

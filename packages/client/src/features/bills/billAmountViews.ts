@@ -14,7 +14,7 @@ import {
   subtractDecimals,
   sumMoney,
 } from '@counterfoil/domain/money';
-import type {DocumentTotals} from '@counterfoil/domain/schemas';
+import {omitVoidNotes, type DocumentTotals} from '@counterfoil/domain/schemas';
 import {listLabeledValues, type LabeledValue} from '../formatting';
 import type {ViewContext} from './viewContext';
 
@@ -47,7 +47,9 @@ export function listPayments(
   const change = calculateChange(bill);
   const discount = sumMoney(bill.lines.map(calculateLineDiscount));
   const savings = calculateSavings(bill.lines);
-  const refundTotal = sumMoney(bill.creditNotes.map(note => note.grandTotal));
+  const refundTotal = sumMoney(
+    omitVoidNotes(bill.creditNotes).map(note => note.grandTotal),
+  );
   return [
     ...listPaymentParts(getBillPayments(bill)).map(({mode, amount}) => ({
       label: t(`common:paymentModes.${mode}`),

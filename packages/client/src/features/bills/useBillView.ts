@@ -8,7 +8,7 @@ import {
   findReturnBlocker,
   getReturnableLines,
 } from '@counterfoil/domain/returns';
-import type {CreditNote} from '@counterfoil/domain/schemas';
+import {omitVoidNotes, type CreditNote} from '@counterfoil/domain/schemas';
 import {useAppSelector} from '../../store';
 import {useCurrentStore} from '../catalog';
 import {joinDetails, listLabeledValues, type LabeledValue} from '../formatting';
@@ -73,6 +73,7 @@ function createCreditNoteView(
   return {
     creditNote,
     caption: joinDetails([
+      creditNote.isVoid ? t('status.cancelled') : null,
       formatDateTime(creditNote.createdAt),
       creditNote.reason,
     ]),
@@ -103,8 +104,8 @@ export function useBillView(bill: BillDetail): BillView {
 
   return {
     createdAt: context.formatDateTime(bill.createdAt),
-    lines: getReturnableLines(bill.lines, bill.creditNotes).map(line =>
-      createLineView(line, context),
+    lines: getReturnableLines(bill.lines, omitVoidNotes(bill.creditNotes)).map(
+      line => createLineView(line, context),
     ),
     totals: listTotals(bill, context),
     sections: [

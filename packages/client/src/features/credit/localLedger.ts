@@ -5,7 +5,7 @@ import type {RootState} from '../../store';
 import {selectTimeZone} from '../catalog';
 import {
   selectLocalBills,
-  selectLocalCreditNotes,
+  selectPostedCreditNotes,
   selectLocalCustomerEntries,
 } from '../outbox';
 
@@ -13,7 +13,7 @@ import {
 export const selectLocalLedger = createSelector(
   [
     selectLocalBills,
-    selectLocalCreditNotes,
+    selectPostedCreditNotes,
     selectLocalCustomerEntries,
     (state: RootState) => state.replica.customers,
     selectTimeZone,

@@ -1,5 +1,6 @@
 import {
   getUndonePaymentId,
+  omitVoidNotes,
   type BillWithLines,
   type ShiftEntry,
 } from '@counterfoil/domain/schemas';
@@ -83,6 +84,12 @@ export const selectLocalCustomerEntries =
   createRecordListSelector('customerEntry');
 const selectLocalShiftEntries = createRecordListSelector('shiftEntry');
 
+/** Returns the local credit notes that count in stock, balances and totals. */
+export const selectPostedCreditNotes = createSelector(
+  [selectLocalCreditNotes],
+  notes => omitVoidNotes(notes),
+);
+
 export function selectHasLocalUndo(
   state: RootState,
   paymentId: string,
@@ -102,7 +109,7 @@ export function selectOpenShift(state: RootState): ShiftEntry | null {
 export const selectShiftRecords = createSelector(
   [
     selectLocalBills,
-    selectLocalCreditNotes,
+    selectPostedCreditNotes,
     selectLocalCustomerEntries,
     selectLocalShiftEntries,
     (_state: RootState, shiftId: string) => shiftId,

@@ -16,8 +16,9 @@ import type {CreditNoteDetail} from './useCreditNote';
 
 interface CreditNoteView {
   total: string;
-  syncBadge: {label: string; tone: 'accent' | 'success'};
-  rejectionMessage: string | null;
+  statusBadge: {label: string; tone: 'accent' | 'success' | 'danger'};
+  /** Says why the note is void, or why the server refused it. */
+  errorMessage: string | null;
   refunds: LabeledValue[];
   lines: {id: string; title: string; subtitle: string; value: string}[];
   totals: LabeledValue[];
@@ -47,12 +48,16 @@ export function useCreditNoteView({
   const isUnsynced = useAppSelector(state =>
     selectIsRecordUnsynced(state, creditNote.id),
   );
+  const syncBadge: CreditNoteView['statusBadge'] = isUnsynced
+    ? {label: t('billing:done.local'), tone: 'accent'}
+    : {label: t('billing:done.synced'), tone: 'success'};
+  const rejectionMessage = useRejectionMessage(creditNote.id);
   return {
     total: formatMoney(creditNote.grandTotal, bill.seller.currency),
-    syncBadge: isUnsynced
-      ? {label: t('billing:done.local'), tone: 'accent'}
-      : {label: t('billing:done.synced'), tone: 'success'},
-    rejectionMessage: useRejectionMessage(creditNote.id),
+    statusBadge: creditNote.isVoid
+      ? {label: t('bills:status.cancelled'), tone: 'danger'}
+      : syncBadge,
+    errorMessage: creditNote.isVoid ? t('void') : rejectionMessage,
     refunds: listPaymentParts(creditNote.refunds).map(({mode, amount}) => ({
       label: t(`refunds.${mode}`),
       value: formatAmount(amount),

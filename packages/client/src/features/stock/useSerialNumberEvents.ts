@@ -6,7 +6,7 @@ import {skipToken} from '@reduxjs/toolkit/query';
 import {useMemo} from 'react';
 import {useAppSelector} from '../../store';
 import {selectIsOnline} from '../../sync';
-import {selectLocalBills, selectLocalCreditNotes} from '../outbox';
+import {selectLocalBills, selectPostedCreditNotes} from '../outbox';
 import {stockApi} from './stockApi';
 
 export interface SerialNumberEvents {
@@ -23,7 +23,7 @@ export function useSerialNumberEvents(
 ): SerialNumberEvents {
   const isOnline = useAppSelector(selectIsOnline);
   const bills = useAppSelector(selectLocalBills);
-  const creditNotes = useAppSelector(selectLocalCreditNotes);
+  const creditNotes = useAppSelector(selectPostedCreditNotes);
   const {currentData, isError, refetch} =
     stockApi.useListSerialNumberEventsQuery(
       isOnline && serialNumber ? serialNumber : skipToken,

@@ -32,7 +32,7 @@ export function CreditNoteBody({
   const {creditNote, bill} = detail;
   return (
     <>
-      <ErrorBanner error={view.rejectionMessage} />
+      <ErrorBanner error={view.errorMessage} />
       <Card>
         <Row gap="lg">
           <IconBox
@@ -47,7 +47,7 @@ export function CreditNoteBody({
             <AppText variant="display" numberOfLines={1} adjustsFontSizeToFit>
               {view.total}
             </AppText>
-            <Badge {...view.syncBadge} />
+            <Badge {...view.statusBadge} />
           </Column>
         </Row>
         {view.refunds.length > 0 && <Divider />}

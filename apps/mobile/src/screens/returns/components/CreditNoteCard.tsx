@@ -32,6 +32,7 @@ export function CreditNoteCard({note}: {note: CreditNoteRow}): ReactElement {
       <AppText variant="caption" color="text" numberOfLines={2}>
         {joinDetails([note.customerName ?? note.billNo, note.reason])}
       </AppText>
+      {note.isVoid && <Badge tone="danger" label={t('status.cancelled')} />}
       {note.isUnsynced && (
         <Badge
           tone="warning"

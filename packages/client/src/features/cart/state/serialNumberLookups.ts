@@ -11,7 +11,7 @@ import {
 } from '@reduxjs/toolkit';
 import {sendRequest} from '../../../services';
 import {registerSlice, type AppThunk, type RootState} from '../../../store';
-import {selectLocalBills, selectLocalCreditNotes} from '../../outbox';
+import {selectLocalBills, selectPostedCreditNotes} from '../../outbox';
 import {cartCleared} from './cartSlice';
 
 const LOOKUP_TIMEOUT_MS = 5000;
@@ -120,7 +120,7 @@ export function selectSerialNumberHistory(
 ): SerialNumberHistory {
   return mergeHistory(
     selectLocalBills(state),
-    selectLocalCreditNotes(state),
+    selectPostedCreditNotes(state),
     selectSerialNumberLookup(state, serialNumber)?.serverEvents ?? null,
     serialNumber,
   );
