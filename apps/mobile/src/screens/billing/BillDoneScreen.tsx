@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {
   AppText,
   Badge,
+  Banner,
   Button,
   Card,
   Column,
@@ -37,6 +38,7 @@ export function BillDoneScreen({
           onPress={() => navigation.popTo('Bill')}
         />
       }>
+      {sale?.warning && <Banner tone="warning" message={sale.warning} />}
       {sale && (
         <Card>
           <Row gap="lg">

@@ -6,7 +6,14 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {IoAdd, IoCheckmarkCircle} from 'react-icons/io5';
 import {useShortcuts} from '../../../hooks/useShortcuts';
-import {Badge, Button, Card, createLazyComponent, IconBox} from '../../../ui';
+import {
+  Badge,
+  Banner,
+  Button,
+  Card,
+  createLazyComponent,
+  IconBox,
+} from '../../../ui';
 import {Figure} from './Figure';
 
 const BillDoneDetails = createLazyComponent(
@@ -59,6 +66,7 @@ export function BillDonePanel({
               <Figure {...view.payout} className="text-success" />
             )}
           </div>
+          {view.warning && <Banner tone="warning">{view.warning}</Banner>}
           <BillDoneDetails sale={sale} view={view} />
         </Card>
       )}

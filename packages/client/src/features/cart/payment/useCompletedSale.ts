@@ -21,12 +21,14 @@ interface CompletedSaleView {
   payout: PaymentFigure | null;
   rows: SummaryRow[];
   syncLabel: string;
+  warning: string | null;
 }
 
 /** Returns null once the device no longer holds the bill. */
 export function useCompletedSale({
   billId,
   exchange,
+  hasLateEdit,
 }: CompletedSale): CompletedSaleView | null {
   const {t} = useTranslation(['billing', 'common']);
   const {formatMoney} = useFormatters();
@@ -79,5 +81,6 @@ export function useCompletedSale({
       ),
     ],
     syncLabel: t(`done.${bill.syncState}`),
+    warning: hasLateEdit ? t('done.lateEdit') : null,
   };
 }

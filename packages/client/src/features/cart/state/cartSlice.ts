@@ -9,7 +9,12 @@ import type {IsoDate} from '@counterfoil/domain/dates';
 import {addDecimals, isPositive} from '@counterfoil/domain/money';
 import type {CalculatedReturn} from '@counterfoil/domain/returns';
 import type {PaymentMode} from '@counterfoil/domain/schemas';
-import {createSlice, original, type PayloadAction} from '@reduxjs/toolkit';
+import {
+  createSlice,
+  original,
+  type Action,
+  type PayloadAction,
+} from '@reduxjs/toolkit';
 import {registerSlice, type RootState} from '../../../store';
 import type {CreditNoteDraft} from '../../outbox';
 
@@ -167,6 +172,15 @@ export const {
   paymentModeChanged,
   placeOfSupplyChanged,
 } = cartSlice.actions;
+
+/** True for an action that changes what the cart would sell or how it is paid. */
+export function isCartEdit(action: Action): boolean {
+  return (
+    action.type.startsWith(`${cartSlice.name}/`) &&
+    !cartCleared.match(action) &&
+    !linesTicketed.match(action)
+  );
+}
 
 export const selectCart = registerSlice(cartSlice, 'store');
 

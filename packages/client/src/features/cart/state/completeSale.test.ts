@@ -1,7 +1,7 @@
 import {calculateChange} from '@counterfoil/domain/billing';
 import {calculateReturn} from '@counterfoil/domain/returns';
 import {v4 as createUuid} from 'uuid';
-import {describe, expect, it} from 'vitest';
+import {describe, expect, it, vi} from 'vitest';
 import {startCart} from '../../../../../../test/support/startCart';
 import {selectCustomerById, selectItemById} from '../../catalog';
 import {
@@ -13,6 +13,7 @@ import {
 import {
   billDiscountChanged,
   customerChanged,
+  lineQtyStepped,
   lineRemoved,
   lineReplaced,
   paymentAmountChanged,
@@ -63,6 +64,63 @@ it('stores the bill and clears the cart in one write', async () => {
   await flushWrites();
   expect(storage.writeCount).toBe(1);
   expect(getLines()).toEqual([]);
+});
+
+describe('a cart edit after Complete', () => {
+  const EDITS = [
+    ['an added item', cart => cart.scanCode('B')],
+    [
+      'a changed qty',
+      cart =>
+        cart.dispatch(
+          lineQtyStepped({lineId: cart.getLines()[0].id, step: '1'}),
+        ),
+    ],
+    [
+      'a removed line',
+      cart => cart.dispatch(lineRemoved(cart.getLines()[0].id)),
+    ],
+    [
+      'a changed payment mode',
+      cart => cart.dispatch(paymentModeChanged('card')),
+    ],
+  ];
+
+  it.each(EDITS)(
+    'leaves %s off the bill and reports it',
+    async (_title, editCart) => {
+      const cart = await startSale();
+      const pendingSale = cart.dispatch(completeSale());
+      editCart(cart);
+      const sale = await pendingSale;
+      expect(selectLocalBills(cart.getState())).toMatchObject([
+        {grandTotal: '100.00', paymentMode: 'cash'},
+      ]);
+      expect(sale.hasLateEdit).toBe(true);
+    },
+  );
+
+  it('is reported when it happens during the write, for that sale only', async () => {
+    const {dispatch, scanCode, services} = await startSale();
+    await dispatch((_dispatch, _getState, {persistence}) =>
+      persistence.saveState(),
+    );
+    vi.spyOn(services.storage, 'setMany').mockImplementationOnce(async () => {
+      scanCode('B');
+    });
+    expect((await dispatch(completeSale())).hasLateEdit).toBe(true);
+    scanCode('B');
+    expect((await dispatch(completeSale())).hasLateEdit).toBe(false);
+  });
+
+  it('stays in the cart when the write fails', async () => {
+    const {dispatch, scanCode, getLines, services} = await startSale();
+    services.storage.failsWrites = true;
+    const pendingSale = dispatch(completeSale());
+    scanCode('B');
+    await expect(pendingSale).rejects.toMatchObject({code: 'STORAGE_WRITE'});
+    expect(getLines()).toHaveLength(2);
+  });
 });
 
 it('gives change of 230 for 500 tendered on a bill of 270', async () => {

@@ -16,10 +16,17 @@ import {
 import {selectCartCustomer, selectPricedCart} from './cartSelectors';
 import {cartCleared, selectCart, type PendingReturn} from './cartSlice';
 import {selectCartError, selectSettlement} from './checkoutSelectors';
-import {saleWriteEnded, saleWriteStarted} from './pendingSales';
+import {
+  saleWriteEnded,
+  saleWriteStarted,
+  selectHasLateEdit,
+  selectIsSalePending,
+} from './pendingSale';
 
 export interface CompletedSale {
   billId: string;
+  /** True when the cart was edited while the bill was being stored. The edit is not on the bill. */
+  hasLateEdit?: boolean;
   exchange?: {
     creditNoteId: string;
     noteNo: string;
@@ -67,6 +74,27 @@ function selectCreditNoteDraft(state: RootState): CreditNoteDraft | null {
     : null;
 }
 
+/** Fixes a draft at its value in state. A change of store while the write waits drops it. */
+function freezeDraft<Draft>(
+  selectDraft: (state: RootState) => Draft | null,
+  state: RootState,
+): (writeState: RootState) => Draft | null {
+  const draft = selectDraft(state);
+  return writeState => (selectIsSalePending(writeState) ? draft : null);
+}
+
+function completePlainSale(): AppThunk<Promise<CompletedSale | null>> {
+  return async (dispatch, getState) => {
+    const bill = await dispatch(
+      commitBill({
+        selectDraft: freezeDraft(selectBillDraft, getState()),
+        actions: [cartCleared()],
+      }),
+    );
+    return bill && {billId: bill.id};
+  };
+}
+
 function completeExchange({
   creditNote,
 }: PendingReturn): AppThunk<Promise<CompletedSale | null>> {
@@ -74,8 +102,8 @@ function completeExchange({
     const {payments, refundDue} = selectSettlement(getState());
     const documents = await dispatch(
       commitCreditNote({
-        selectDraft: selectCreditNoteDraft,
-        selectExchangeDraft: selectBillDraft,
+        selectDraft: freezeDraft(selectCreditNoteDraft, getState()),
+        selectExchangeDraft: freezeDraft(selectBillDraft, getState()),
         actions: [cartCleared()],
       }),
     );
@@ -96,22 +124,22 @@ function completeExchange({
 }
 
 /**
- * Stores the bill, with the credit note of an exchange, and clears the cart in the same write.
- * Resolves to null when the cart has an error, which includes the empty cart that a repeated call finds.
+ * Stores the cart as it is at the call, with the credit note of an exchange, and clears it in the same write.
+ * Resolves to null when the cart has an error or an earlier call is pending.
  * Rejects when the write fails; the cart is then unchanged.
  */
 export function completeSale(): AppThunk<Promise<CompletedSale | null>> {
   return async (dispatch, getState) => {
+    if (selectIsSalePending(getState())) {
+      return null;
+    }
     const {pendingReturn} = selectCart(getState());
     dispatch(saleWriteStarted());
     try {
-      if (pendingReturn) {
-        return await dispatch(completeExchange(pendingReturn));
-      }
-      const bill = await dispatch(
-        commitBill({selectDraft: selectBillDraft, actions: [cartCleared()]}),
+      const sale = await dispatch(
+        pendingReturn ? completeExchange(pendingReturn) : completePlainSale(),
       );
-      return bill && {billId: bill.id};
+      return sale && {...sale, hasLateEdit: selectHasLateEdit(getState())};
     } finally {
       dispatch(saleWriteEnded());
     }

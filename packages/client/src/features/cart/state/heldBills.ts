@@ -13,7 +13,7 @@ import {
   type Cart,
   type Order,
 } from './cartSlice';
-import {selectIsSalePending} from './pendingSales';
+import {selectIsSalePending} from './pendingSale';
 
 /** The held bills are one stored value, which must stay under 1 MB at 3 bytes per character. */
 const MAX_SERIALIZED_LENGTH = 330_000;
