@@ -271,6 +271,38 @@ it('hotels: sends additions and cancellations by WhatsApp from a phone that cann
   ]);
 });
 
+it.each([
+  ['cleared', () => runBillCommand('Clear bill')],
+  [
+    'discarded from the open orders',
+    async () => {
+      await press('Hold');
+      await press('Open orders');
+      await press('Discard Table 4');
+    },
+  ],
+])(
+  'hotels: cancels what the kitchen was sent when a table is %s',
+  async (_title, discardTable) => {
+    const {phone} = await openTrade('hotel', [
+      {name: 'Idli', stockTracking: 'none'},
+    ]);
+    phone.platform.printer = null;
+    await runBillCommand('Table');
+    await typeText('Table number or name', '4');
+    await press('Open table');
+    await addItemToBill('Idli', '3');
+    await press('Send to kitchen (1)');
+    await discardTable();
+    await press('Discard');
+
+    expect(phone.platform.sharing.openWhatsApp.mock.calls).toMatchObject([
+      [{text: expect.stringMatching(/Table 4[^]*Idli.*3/)}],
+      [{text: expect.stringMatching(/Table 4[^]*CANCEL Idli.*3/)}],
+    ]);
+  },
+);
+
 it('stationery: sells a box and pieces from one stock figure', async () => {
   const {phone, completeAndSync, getStockQuantities} = await openTrade(
     'stationery',

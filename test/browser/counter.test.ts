@@ -1,5 +1,6 @@
 import {describe, expect, it} from 'vitest';
 import {
+  capturePrint,
   clickButton,
   findAccessibilityViolations,
   openPath,
@@ -17,6 +18,7 @@ import {
   waitForFigure,
   waitForSearchFocus,
 } from '../support/browser/counterActions';
+import {readPdfPages} from '../support/readPdfPages';
 import {createTestStore, signInAsBiller} from '../support/server';
 
 const TEA = '8901234567890';
@@ -295,6 +297,23 @@ describe('without a mouse', () => {
     expect(ticket).toContain('Soap');
     expect(ticket).not.toContain('Tea');
   });
+});
+
+it('prints a cancellation for the kitchen when a table is discarded', async () => {
+  const {page} = await openCounter({store: {shopType: 'hotel'}});
+  await pressKeys(page, 'Alt+o');
+  await enterText(page, 'Table number or name', '4');
+  await waitForSearchFocus(page);
+  await scanWithKeyboard(page, TEA);
+  await printWithShortcut(page);
+  await page.getByText('Nothing new for the kitchen').waitFor();
+  await pressKeys(page, 'F7', 'F8');
+  await clickButton(page, 'Discard Table 4');
+
+  const [{text}] = await readPdfPages(
+    await capturePrint(page, () => clickButton(page, 'Discard')),
+  );
+  expect(text).toMatch(/Table 4.*CANCEL Tea/);
 });
 
 it('discards a held bill after confirmation', async () => {

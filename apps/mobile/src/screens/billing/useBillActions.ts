@@ -3,7 +3,13 @@ import {
   type CartActions,
 } from '@counterfoil/client/features/cart';
 import {useConfirm, useToast} from '../../components';
+import {useDocumentOutput} from '../delivery';
 
 export function useBillActions(): CartActions {
-  return useCartActions({confirm: useConfirm(), showMessage: useToast()});
+  const {canPrint, print, sendWhatsApp} = useDocumentOutput();
+  return useCartActions({
+    confirm: useConfirm(),
+    showMessage: useToast(),
+    outputTicket: canPrint ? print : sendWhatsApp,
+  });
 }

@@ -1,8 +1,16 @@
+import {calculateTicketLines} from '@counterfoil/domain/cart';
+import type {UnknownAction} from '@reduxjs/toolkit';
 import {useTranslation} from 'react-i18next';
-import {useAppDispatch} from '../../../store';
-import {cartCleared, exchangeCancelled} from '../state/cartSlice';
-import {heldBillRemoved, holdCart} from '../state/heldBills';
+import {useAppStore} from '../../../store';
+import {
+  cartCleared,
+  exchangeCancelled,
+  selectCart,
+  type Cart,
+} from '../state/cartSlice';
+import {heldBillRemoved, holdCart, selectHeldBills} from '../state/heldBills';
 import type {HeldBillRow} from './useHeldBillRows';
+import {useTicketContent, type OutputTicket} from './useTicketContent';
 
 interface Feedback {
   confirm(request: {
@@ -12,6 +20,7 @@ interface Feedback {
     isDestructive: boolean;
   }): Promise<boolean>;
   showMessage(message: string, tone: 'success' | 'danger'): void;
+  outputTicket: OutputTicket;
 }
 
 export interface CartActions {
@@ -21,16 +30,40 @@ export interface CartActions {
   discardHeldBill(row: HeldBillRow): Promise<void>;
 }
 
-export function useCartActions({confirm, showMessage}: Feedback): CartActions {
+export function useCartActions({
+  confirm,
+  showMessage,
+  outputTicket,
+}: Feedback): CartActions {
   const {t} = useTranslation('orders');
-  const dispatch = useAppDispatch();
-  const confirmDiscard = (title: string): Promise<boolean> =>
-    confirm({
+  const {dispatch, getState} = useAppStore();
+  const describeTicket = useTicketContent();
+
+  /** After a confirmation, dispatches discardAction and cancels what the kitchen was sent for cart. */
+  async function discardCart(
+    title: string,
+    cart: Cart | undefined,
+    discardAction: UnknownAction,
+  ): Promise<void> {
+    const cancelledLines = calculateTicketLines([], cart?.ticketedLines ?? []);
+    const needsTicket = cart && cancelledLines.length > 0;
+    const isConfirmed = await confirm({
       title,
-      message: t('discard.message'),
+      message: t(needsTicket ? 'discard.ticketedMessage' : 'discard.message'),
       confirmLabel: t('discard.confirm'),
       isDestructive: true,
     });
+    if (!isConfirmed) {
+      return;
+    }
+    dispatch(discardAction);
+    if (
+      needsTicket &&
+      !(await outputTicket(describeTicket(cart.order, cancelledLines)))
+    ) {
+      showMessage(t('ticket.cancellationFailed'), 'danger');
+    }
+  }
 
   return {
     holdBill() {
@@ -41,16 +74,14 @@ export function useCartActions({confirm, showMessage}: Feedback): CartActions {
         showMessage(t('heldBillsFull'), 'danger');
       }
     },
-    async clearBill() {
-      if (await confirmDiscard(t('discard.openBill'))) {
-        dispatch(cartCleared());
-      }
-    },
+    clearBill: () =>
+      discardCart(t('discard.openBill'), selectCart(getState()), cartCleared()),
     cancelExchange: () => dispatch(exchangeCancelled()),
-    async discardHeldBill({id, title}) {
-      if (await confirmDiscard(t('discard.heldBill', {name: title}))) {
-        dispatch(heldBillRemoved(id));
-      }
-    },
+    discardHeldBill: ({id, title}) =>
+      discardCart(
+        t('discard.heldBill', {name: title}),
+        selectHeldBills(getState()).bills.find(bill => bill.id === id)?.cart,
+        heldBillRemoved(id),
+      ),
   };
 }

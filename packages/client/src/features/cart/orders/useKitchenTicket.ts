@@ -1,14 +1,11 @@
 import {calculateTicketLines} from '@counterfoil/domain/cart';
-import {isNegative} from '@counterfoil/domain/money';
-import type {DocumentContent} from '@counterfoil/domain/receipt';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useAppDispatch, useAppSelector} from '../../../store';
-import {useFormatters} from '../../formatting';
-import {getCurrentTime} from '../../session';
 import {selectPricedCart} from '../state/cartSelectors';
 import {selectCart} from '../state/cartSlice';
 import {recordTicketedLines} from '../state/heldBills';
+import {useTicketContent, type OutputTicket} from './useTicketContent';
 
 interface KitchenTicket {
   label: string;
@@ -19,11 +16,9 @@ interface KitchenTicket {
 }
 
 /** The lines count as sent only when outputTicket resolves to true. */
-export function useKitchenTicket(
-  outputTicket: (content: DocumentContent) => Promise<boolean>,
-): KitchenTicket {
+export function useKitchenTicket(outputTicket: OutputTicket): KitchenTicket {
   const {t} = useTranslation('orders');
-  const {formatQty, formatDateTime} = useFormatters();
+  const describeTicket = useTicketContent();
   const dispatch = useAppDispatch();
   const {order, ticketedLines} = useAppSelector(selectCart);
   const lines = calculateTicketLines(
@@ -32,31 +27,12 @@ export function useKitchenTicket(
   );
   const [isSending, setIsSending] = useState(false);
 
-  function describeTicket(): DocumentContent {
-    const rows = lines.map(({name, qty, unit}) => ({
-      label: isNegative(qty) ? t('ticket.cancelled', {name}) : name,
-      value: formatQty(qty, unit),
-      isEmphasized: true,
-    }));
-    return {
-      title: t('ticket.title'),
-      issuer: {name: t('table.named', {name: order?.name}), details: []},
-      fields: [
-        {
-          label: t('ticket.time'),
-          value: formatDateTime(dispatch(getCurrentTime())),
-        },
-      ],
-      sections: [{rows}],
-    };
-  }
-
   async function sendTicket(): Promise<void> {
     if (isSending || lines.length === 0) {
       return;
     }
     setIsSending(true);
-    if (await outputTicket(describeTicket())) {
+    if (await outputTicket(describeTicket(order, lines))) {
       dispatch(recordTicketedLines(order, lines));
     }
     setIsSending(false);

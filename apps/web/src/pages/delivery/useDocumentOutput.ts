@@ -9,8 +9,7 @@ import type {BillWithLines} from '@counterfoil/domain/schemas';
 import {saveFile} from '../../platform/saveFile';
 import {usePrint, type PaperName} from '../../printing';
 import {useToast} from '../../ui';
-import {PageDocument} from './PageDocument';
-import {RollDocument} from './RollDocument';
+import {renderDocument} from './renderDocument';
 
 function openWhatsApp({
   phone,
@@ -35,8 +34,7 @@ export function usePrintDocument(): (
   const print = usePrint();
   const [{browserPaper}] = usePrintSettings();
   return async (content, paper = browserPaper) => {
-    const Layout = paper === 'a4' ? PageDocument : RollDocument;
-    await print(<Layout content={content} />, paper);
+    await print(renderDocument(content, paper), paper);
     return true;
   };
 }
