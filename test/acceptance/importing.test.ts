@@ -29,7 +29,9 @@ it('imports a picked file and shows its items and its skipped row', async () => 
   const phone = await openImportScreen(await createTestStore(server));
   await chooseFile(phone, 'Name,Price\nFilter Coffee 200 g,160\nRice,');
   await screen.findByText('Before you import');
+  expect(screen.queryByText(/\b0%/)).toBeNull();
   await selectOption('Default tax rate', '5%');
+  await screen.findByText(/Tax rate 5%/);
   await press('Import 1 row');
 
   await screen.findByText(/The import is finished/);

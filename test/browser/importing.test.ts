@@ -52,6 +52,17 @@ it('waits for the unit of the prices and the tax rate when the file leaves them 
   });
 });
 
+it('previews the default tax rate only after it is chosen', async () => {
+  await chooseFile('Name,Price,GST\nTea,118,5\nRice,60,');
+  const rateCells = page.getByRole('cell', {name: /^\d+%$/});
+  await page.getByRole('cell', {name: '₹60'}).waitFor();
+  expect(await rateCells.allTextContents()).toEqual(['5%']);
+
+  await page.getByLabel('Default tax rate').selectOption('18%');
+  await page.getByRole('cell', {name: '18%'}).waitFor();
+  expect(await rateCells.allTextContents()).toEqual(['5%', '18%']);
+});
+
 it('lets the owner change a match and shows the effect in the preview', async () => {
   await chooseFile('Name,Price,Festival rate,GST\nTea,118,99,5');
   await page.getByLabel('Price', {exact: true}).selectOption('Festival rate');

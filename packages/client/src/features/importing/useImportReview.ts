@@ -7,6 +7,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useFormatters} from '../formatting';
 import {useValidateValue} from '../forms';
+import {omitDefaultTax, usesDefaultTax} from './defaultTax';
 import {
   describeIssueWithHint,
   describeSummary,
@@ -48,11 +49,7 @@ function listOpenSettings(preview: ImportPreview | undefined): OpenSetting[] {
   if (preview?.mayUseMinorUnit) {
     names.push('amountUnit');
   }
-  if (
-    preview?.issueGroups.some(
-      ({examples}) => examples[0]?.code === 'defaultTaxUsed',
-    )
-  ) {
+  if (preview?.issueGroups.some(({examples}) => usesDefaultTax(examples))) {
     names.push('defaultTaxPercent');
   }
   return names;
@@ -100,6 +97,10 @@ export function useImportReview(
   const changeCount = preview
     ? preview.counts.created + preview.counts.updated
     : 0;
+  const visiblePreview =
+    preview && !('defaultTaxPercent' in overrides)
+      ? omitDefaultTax(preview)
+      : preview;
 
   return {
     questions,
@@ -111,8 +112,8 @@ export function useImportReview(
     defaultPrice: isItems
       ? {text: priceText, error: defaultPrice.error, setText: setPriceText}
       : null,
-    summary: preview && describeSummary(preview, t, formatters),
-    table: usePreviewTable(file.kind, preview?.rows),
+    summary: visiblePreview && describeSummary(visiblePreview, t, formatters),
+    table: usePreviewTable(file.kind, visiblePreview?.rows),
     isPreviewing: isFetching,
     error: error ?? confirmation.error,
     retryPreview: () => {
