@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 import {
   createTestStore,
   press,
@@ -77,6 +77,46 @@ it('creates a size × colour grid in one step', async () => {
     ['Shirt (M / White)', '899', '0'],
   ]);
   expect(new Set(items.map(item => item.code)).size).toBe(4);
+});
+
+it('adds only the pairs that a product lacks, with the details of its variant', async () => {
+  const shop = await createTestStore(server, {capabilities: ['variants']});
+  const details = {price: '899', hsn: '6205', category: 'Men'};
+  for (const colour of ['Navy', 'White']) {
+    await shop.addItem({
+      ...details,
+      name: `Shirt (M / ${colour})`,
+      variant: {productName: 'Shirt', size: 'M', colour},
+      code: colour,
+      stockQty: '5',
+    });
+  }
+  const phone = await startSignedInPhone(server, shop);
+  await press('Items');
+  await press(/Navy/);
+  await press('Add size or colour');
+  await press('Save');
+  await screen.findByText(/does not have yet/);
+  await typeText('Colours', 'Navy, White, Red');
+  await waitFor(() =>
+    expect(screen.queryByText(/does not have yet/)).toBeNull(),
+  );
+  await typeText('Colours', 'Navy, White');
+  await typeText('Sizes', 'm, L');
+  await typeText('Stock', '3');
+  await press('Save');
+  await screen.findByText('Item saved');
+
+  const items = await pullItems(phone, shop);
+  expect(items).toMatchObject(Array(4).fill(details));
+  expect(
+    items.map(({name, code, stockQty}) => [name, code, stockQty]).sort(),
+  ).toEqual([
+    ['Shirt (L / Navy)', expect.stringMatching(/^04/), '0'],
+    ['Shirt (L / White)', expect.stringMatching(/^04/), '3'],
+    ['Shirt (M / Navy)', 'Navy', '5'],
+    ['Shirt (M / White)', 'White', '5'],
+  ]);
 });
 
 it('keeps the code and stock that were typed before the sizes and colours', async () => {

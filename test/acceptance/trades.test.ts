@@ -106,6 +106,19 @@ it('bakery: sells from tiles, earliest expiry first', async () => {
   ]);
 });
 
+it('bakery: names a batch without a number by its expiry date', async () => {
+  await openTrade('bakery', [
+    {
+      name: 'Milk bread',
+      stockTracking: 'batch',
+      batches: [{batchNo: '2099-01-02', expiryDate: '2099-01-02', qty: '10'}],
+    },
+  ]);
+  await addItemToBill('Milk bread');
+
+  expect(await screen.findByText(/Expires 2 Jan 2099/)).toBeOnTheScreen();
+});
+
 it('mobile phones: requires a valid IMEI and puts it on the invoice', async () => {
   const {phone, completeAndSync} = await openTrade('mobilePhones', [
     {
@@ -362,6 +375,7 @@ it("wholesalers: quotes cartons at the customer's price list, then bills the quo
   );
   await chooseCustomer('Kaveri Traders');
   await addItemToBill('Sunflower oil 1 L');
+  expect(screen.getByText('Price list: Dealer')).toBeOnTheScreen();
   await openLine('Sunflower oil 1 L');
   await typeText('Qty', '5');
   await selectOption('Sold as', '1 carton (12 pcs)');

@@ -113,6 +113,30 @@ it('sells one variant from its own price and stock', async () => {
   expect(await getStockQuantities()).toEqual([5, 4]);
 });
 
+it('adds a size to a product from the page of its variant', async () => {
+  const shop = await createTestStore(server, {shopType: 'garments'});
+  const item = await shop.addItem({
+    name: 'Shirt (M)',
+    variant: {productName: 'Shirt', size: 'M'},
+    price: '899',
+  });
+  const page = await openPage({user: shop.owner, path: `/items/${item.id}`});
+  await clickButton(page, 'Add size or colour');
+  await page.getByRole('textbox', {name: 'Sizes'}).fill('M, L');
+  await page.getByRole('group', {name: 'L', exact: true}).waitFor();
+  await clickButton(page, 'Save');
+
+  await expect
+    .poll(async () => {
+      const {items} = await shop.owner.pull();
+      return items.map(({name, price}) => [name, price]).sort();
+    })
+    .toEqual([
+      ['Shirt (L)', '899'],
+      ['Shirt (M)', '899'],
+    ]);
+});
+
 it('sells a phone by its IMEI alone with a repair that has no stock, then warns that the IMEI is sold', async () => {
   const {page, completeBill, getStockQuantities} = await openTrade(
     'mobilePhones',
@@ -177,6 +201,7 @@ it("shares a quotation for cartons at the customer's price list, and bills it", 
   );
   await pressKeys(page, 'F4');
   await enterText(page, 'Customer', 'kaveri');
+  await page.getByText('Price list: Dealer').waitFor();
   await scanWithKeyboard(page, 'OIL-CARTON');
   await scanWithKeyboard(page, 'OIL-CARTON');
   await pressKeys(page, 'Alt+q');

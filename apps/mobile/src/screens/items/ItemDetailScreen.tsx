@@ -3,6 +3,7 @@ import {
   useFormatters,
 } from '@counterfoil/client/features/formatting';
 import {
+  selectCanAddVariants,
   useItem,
   useItemDetails,
   useStockBadge,
@@ -14,7 +15,7 @@ import {
 } from '@counterfoil/client/features/stock';
 import {useAppSelector} from '@counterfoil/client/store';
 import type {Item} from '@counterfoil/domain/schemas';
-import {useState, type ReactElement} from 'react';
+import {useState, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   AppText,
@@ -72,7 +73,13 @@ function StockMoveCard({move}: {move: StockMoveView}): ReactElement {
   );
 }
 
-function SummaryWithMoves({item}: {item: Item}): ReactElement {
+function SummaryWithMoves({
+  item,
+  children,
+}: {
+  item: Item;
+  children: ReactNode;
+}): ReactElement {
   const {t} = useTranslation('stock');
   const {rows, error, onRetry, onLoadMore, isLoadingMore} =
     useStockHistory(item);
@@ -88,6 +95,7 @@ function SummaryWithMoves({item}: {item: Item}): ReactElement {
       header={
         <>
           <ItemSummary item={item} />
+          {children}
           <Section title={t('history.title')}>{null}</Section>
         </>
       }
@@ -109,6 +117,9 @@ export function ItemDetailScreen({
   const {itemId} = route.params;
   const item = useItem(itemId);
   const isOwner = useAppSelector(selectIsOwner);
+  const canAddVariants = useAppSelector(state =>
+    selectCanAddVariants(state, item),
+  );
   const [isAdjusting, setIsAdjusting] = useState(false);
 
   if (!item || !isOwner) {
@@ -157,7 +168,18 @@ export function ItemDetailScreen({
           />
         )
       }>
-      <SummaryWithMoves item={item} />
+      <SummaryWithMoves item={item}>
+        {canAddVariants && (
+          <Button
+            variant="secondary"
+            icon="add"
+            label={t('variants.add')}
+            onPress={() =>
+              navigation.navigate('ItemForm', {sourceItemId: itemId})
+            }
+          />
+        )}
+      </SummaryWithMoves>
       {isAdjusting && (
         <AdjustmentSheet item={item} onClose={() => setIsAdjusting(false)} />
       )}

@@ -31,8 +31,10 @@ export function ItemFormScreen({
   const showToast = useToast();
   const returnResult = useReturnResult<'ItemForm'>();
   const item = useItem(params.itemId);
+  const sourceItem = useItem(params.sourceItemId);
   const itemForm = useItemForm({
     item,
+    sourceItem,
     code: params.code,
     name: params.name,
     onSaved: savedItem => {
@@ -46,7 +48,7 @@ export function ItemFormScreen({
 
   return (
     <Screen
-      title={t(item ? 'form.editTitle' : 'form.newTitle')}
+      title={itemForm.title}
       footer={
         <>
           {itemForm.stockWarning && (
@@ -65,11 +67,12 @@ export function ItemFormScreen({
           }}
         />
       )}
+      {sourceItem && <VariantFields itemForm={itemForm} />}
       <TextField
         control={control}
         name="name"
         label={t('fields.name')}
-        autoFocus={!item}
+        autoFocus={!item && !sourceItem}
         autoCapitalize="words"
       />
       {isVisible.code && (
@@ -133,7 +136,9 @@ export function ItemFormScreen({
         )}
       </RowGroup>
       <ItemStockFields itemForm={itemForm} />
-      {isVisible.variants && <VariantFields itemForm={itemForm} />}
+      {isVisible.variants && !sourceItem && (
+        <VariantFields itemForm={itemForm} />
+      )}
       <Button
         variant="ghost"
         icon={areDetailsOpen ? 'chevron-up' : 'chevron-down'}

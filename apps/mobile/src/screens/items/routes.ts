@@ -9,7 +9,12 @@ import {ItemsScreen} from './ItemsScreen';
 export type ItemsParams = {
   Items: undefined;
   ItemDetail: {itemId: string};
-  ItemForm: {itemId?: string; code?: string; name?: string};
+  ItemForm: {
+    itemId?: string;
+    sourceItemId?: string;
+    code?: string;
+    name?: string;
+  };
   ItemPicker: undefined;
   ItemScanner: undefined;
 };

@@ -1,11 +1,16 @@
 import {useFormatters} from '@counterfoil/client/features/formatting';
-import {useItem, useItemDetails} from '@counterfoil/client/features/items';
+import {
+  selectCanAddVariants,
+  useItem,
+  useItemDetails,
+} from '@counterfoil/client/features/items';
 import {selectRole} from '@counterfoil/client/features/session';
 import {useAppSelector} from '@counterfoil/client/store';
 import type {Item} from '@counterfoil/domain/schemas';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
+  IoAdd,
   IoCreateOutline,
   IoCubeOutline,
   IoPricetagsOutline,
@@ -20,6 +25,7 @@ import {
   EmptyState,
   KeyValueList,
   Page,
+  useToast,
 } from '../../ui';
 import {AdjustmentDialog} from '../stock/AdjustmentDialog';
 import {ItemFormDialog} from './ItemFormDialog';
@@ -50,8 +56,12 @@ function SummaryCard({item}: {item: Item}): ReactElement {
 
 function OwnerActions({item}: {item: Item}): ReactElement {
   const {t} = useTranslation(['items', 'stock']);
-  const [openDialog, setOpenDialog] = useState<'form' | 'adjustment' | null>(
-    null,
+  const [openDialog, setOpenDialog] = useState<
+    'form' | 'variants' | 'adjustment' | null
+  >(null);
+  const showToast = useToast();
+  const canAddVariants = useAppSelector(state =>
+    selectCanAddVariants(state, item),
   );
   const closeDialog = (): void => setOpenDialog(null);
   return (
@@ -68,6 +78,11 @@ function OwnerActions({item}: {item: Item}): ReactElement {
           {t('stock:adjust.title')}
         </Button>
       )}
+      {canAddVariants && (
+        <Button icon={IoAdd} onClick={() => setOpenDialog('variants')}>
+          {t('variants.add')}
+        </Button>
+      )}
       <Button
         variant="primary"
         icon={IoCreateOutline}
@@ -78,6 +93,16 @@ function OwnerActions({item}: {item: Item}): ReactElement {
         <ItemFormDialog
           item={item}
           onSaved={closeDialog}
+          onClose={closeDialog}
+        />
+      )}
+      {openDialog === 'variants' && (
+        <ItemFormDialog
+          sourceItem={item}
+          onSaved={() => {
+            closeDialog();
+            showToast(t('saved'));
+          }}
           onClose={closeDialog}
         />
       )}

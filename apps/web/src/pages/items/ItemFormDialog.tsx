@@ -12,6 +12,8 @@ import {VariantFieldset} from './form/VariantFieldset';
 interface ItemFormDialogProps {
   /** Absent, the dialog creates an item. */
   item?: Item;
+  /** A variant of the product that the dialog adds sizes or colours to. */
+  sourceItem?: Item;
   /** The scanned code of a new item. */
   code?: string | null;
   /** The typed name of a new item. */
@@ -33,7 +35,7 @@ export function ItemFormDialog({
   return (
     <FormDialog
       size="large"
-      title={t(options.item ? 'form.editTitle' : 'form.newTitle')}
+      title={itemForm.title}
       formState={itemForm}
       errorMessage={itemForm.errorMessage}
       onSubmit={itemForm.submit}

@@ -21,13 +21,12 @@ export interface BillLineView {
 /** Lists the pack size, batches and serial numbers of a bill line or a credit note line. */
 export function listStockDetails(
   {packSize, batches, serialNumbers}: BillLine | CreditNoteLine,
-  {t, formatQty}: ViewContext,
+  {t, formatBatch, formatQty}: ViewContext,
 ): string[] {
-  const batchList = batches?.map(({batchNo}) => batchNo).join(', ');
   const serialNumberList = serialNumbers?.join(', ');
   return removeEmpty([
     packSize && t('line.packSize', {size: formatQty(packSize)}),
-    batchList && t('line.batches', {batches: batchList}),
+    ...(batches ?? []).map(formatBatch),
     serialNumberList &&
       t('line.serialNumbers', {serialNumbers: serialNumberList}),
   ]);

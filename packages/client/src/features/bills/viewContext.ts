@@ -2,12 +2,18 @@ import {formatMoney, type Decimal} from '@counterfoil/domain/money';
 import type {Bill} from '@counterfoil/domain/schemas';
 import type {TFunction} from 'i18next';
 import {useTranslation} from 'react-i18next';
-import {useFormatters, type Formatters} from '../formatting';
+import {
+  useFormatBatch,
+  useFormatters,
+  type FormatBatch,
+  type Formatters,
+} from '../formatting';
 
 export interface ViewContext extends Formatters {
   t: TFunction<['bills', 'common']>;
   /** Formats in the currency of the bill, which the store may have changed since. */
   formatAmount: (amount: Decimal) => string;
+  formatBatch: FormatBatch;
 }
 
 export function useViewContext({seller}: Bill): ViewContext {
@@ -15,6 +21,7 @@ export function useViewContext({seller}: Bill): ViewContext {
   return {
     ...useFormatters(),
     t,
+    formatBatch: useFormatBatch(),
     formatAmount: amount => formatMoney(amount, seller.currency, {fixed: true}),
   };
 }

@@ -1,6 +1,7 @@
 export {useAddressHint} from './customer/useAddressHint';
 export {useCreditText} from './customer/useCreditText';
 export {useCustomerDetails} from './customer/useCustomerDetails';
+export {usePriceListText} from './customer/usePriceListText';
 export {usePlaceOfSupply} from './customer/usePlaceOfSupply';
 export {useQuickAddCustomer} from './customer/useQuickAddCustomer';
 export {useDiscountField} from './items/discountFields';

@@ -1,3 +1,4 @@
 export * from './createFormatters';
 export * from './displayValues';
+export * from './useFormatBatch';
 export * from './useFormatters';

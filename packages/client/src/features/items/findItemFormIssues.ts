@@ -1,16 +1,13 @@
 import {getCodeKey} from '@counterfoil/domain/barcodes';
 import {isPriceAboveMrp} from '@counterfoil/domain/billing';
 import {multiplyDecimals} from '@counterfoil/domain/money';
-import {
-  createVariantGrid,
-  formatVariantName,
-  MAX_VARIANT_COUNT,
-} from '@counterfoil/domain/stock';
+import {formatVariantName, MAX_VARIANT_COUNT} from '@counterfoil/domain/stock';
 import {describeRule, nameSchema} from '@counterfoil/domain/validation';
 import type {TFunction} from 'i18next';
 import type {RootState} from '../../store';
 import {selectItemsWithCode} from '../catalog';
 import type {ItemFormValues} from './itemFormValues';
+import {selectNewPairs} from './productVariants';
 import {selectChargedTaxPercent} from './selectors';
 
 interface FormIssue {
@@ -88,10 +85,17 @@ function findPriceIssues(
 }
 
 function findVariantIssues(
-  {name, sizes = '', colours = '', variants}: ItemFormValues,
+  values: ItemFormValues,
+  state: RootState,
   t: TFunction<'items'>,
+  isAddingVariants: boolean,
 ): FormIssue[] {
-  if (createVariantGrid(sizes, colours).length > MAX_VARIANT_COUNT) {
+  const {name, variants} = values;
+  const pairs = selectNewPairs(state, values, isAddingVariants ? name : null);
+  if (isAddingVariants && pairs.length === 0) {
+    return [{path: ['sizes'], message: t('variants.noNewPairs')}];
+  }
+  if (pairs.length > MAX_VARIANT_COUNT) {
     return [
       {
         path: ['sizes'],
@@ -114,10 +118,11 @@ export function findItemFormIssues(
   values: ItemFormValues,
   state: RootState,
   t: TFunction<'items'>,
+  isAddingVariants: boolean,
 ): FormIssue[] {
   return [
     ...findCodeIssues(values, state, t),
     ...findPriceIssues(values, state),
-    ...findVariantIssues(values, t),
+    ...findVariantIssues(values, state, t, isAddingVariants),
   ];
 }

@@ -96,3 +96,20 @@ export function createItemFormValues(
     variants: [],
   };
 }
+
+/** Copies what the variants of a product share. A code identifies one item, so none is copied. */
+export function createVariantFormValues(
+  source: Item,
+  product: Pick<ItemFormValues, 'id' | 'name' | 'sizes' | 'colours'>,
+): ItemFormValues {
+  return {
+    ...createItemFormValues({
+      ...source,
+      active: true,
+      code: null,
+      extraCodes: null,
+      packs: source.packs?.map(pack => ({...pack, code: ''})),
+    }),
+    ...product,
+  };
+}

@@ -1,8 +1,10 @@
 import {getCodeKey} from '@counterfoil/domain/barcodes';
 import {getChargedTaxPercent} from '@counterfoil/domain/billing';
+import {hasCapability} from '@counterfoil/domain/capabilities';
 import {isIndianStore} from '@counterfoil/domain/india';
 import {createInStoreCode} from '@counterfoil/domain/labels';
 import {isZero, toDecimal, type Decimal} from '@counterfoil/domain/money';
+import type {Item} from '@counterfoil/domain/schemas';
 import type {RootState} from '../../store';
 import {selectItemsWithCode, selectStore, selectTaxRateById} from '../catalog';
 
@@ -33,6 +35,14 @@ export function selectNeedsZeroTaxKind(
   return Boolean(
     store && isIndianStore(store) && taxRate && isZero(taxRate.percent),
   );
+}
+
+export function selectCanAddVariants(
+  state: RootState,
+  item: Item | undefined,
+): boolean {
+  const store = selectStore(state);
+  return Boolean(item?.variant && store && hasCapability(store, 'variants'));
 }
 
 /** Returns a function that creates in-store codes that differ from the catalog's and from each other. */

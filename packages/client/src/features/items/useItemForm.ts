@@ -1,6 +1,6 @@
 import {getItemCodeFromScan} from '@counterfoil/domain/scanning';
 import type {Item} from '@counterfoil/domain/schemas';
-import {createVariantGrid, MAX_VARIANT_COUNT} from '@counterfoil/domain/stock';
+import {MAX_VARIANT_COUNT} from '@counterfoil/domain/stock';
 import {useEffect, useState} from 'react';
 import {
   useFieldArray,
@@ -19,11 +19,13 @@ import {useSubmitForm, type SubmitForm} from '../forms';
 import {findItemFormIssues} from './findItemFormIssues';
 import {
   createItemFormValues,
+  createVariantFormValues,
   itemFormSchema,
   type ItemFormValues,
   type VariantRow,
 } from './itemFormValues';
 import {mergeVariantRows} from './mergeVariantRows';
+import {selectNewPairs, selectProductOptions} from './productVariants';
 import {saveItemForm} from './saveItemForm';
 import {useFormErrorMessage} from './useFormErrorMessage';
 import {useItemFormFields, type ItemFormFields} from './useItemFormFields';
@@ -45,6 +47,8 @@ export type ItemCodeField = Extract<FieldPath<ItemFormValues>, `${string}code`>;
 interface ItemFormOptions {
   /** Absent, the form creates an item. */
   item?: Item;
+  /** A variant of the product that the form adds sizes or colours to. */
+  sourceItem?: Item;
   /** The scanned or typed code of a new item. */
   code?: string | null;
   /** The initial name of a new item. */
@@ -54,6 +58,8 @@ interface ItemFormOptions {
 }
 
 export interface ItemForm extends SubmitForm<ItemFormValues>, ItemFormFields {
+  title: string;
+  variantHint: string;
   /** id changes whenever the rows are replaced; use it as the React key. */
   variantRows: (VariantRow & {id: string})[];
   areDetailsOpen: boolean;
@@ -61,20 +67,31 @@ export interface ItemForm extends SubmitForm<ItemFormValues>, ItemFormFields {
   setScannedCode(field: ItemCodeField, scannedValue: string): void;
 }
 
-/** Keeps one row for each size and colour. While there are rows, the first holds the item's code and opening stock. */
-function useVariantRows({
-  control,
-  watch,
-  getValues,
-  setValue,
-}: UseFormReturn<ItemFormValues>): ItemForm['variantRows'] {
+/** Keeps one row for each new size and colour pair. While there are rows, the first holds the item's code and opening stock. */
+function useVariantRows(
+  {
+    control,
+    watch,
+    getFieldState,
+    getValues,
+    setValue,
+    trigger,
+  }: UseFormReturn<ItemFormValues>,
+  isAddingVariants: boolean,
+): ItemForm['variantRows'] {
+  const {getState} = useAppStore();
   const createId = useCreateId();
   const {fields, replace} = useFieldArray({control, name: 'variants'});
-  const [sizes = '', colours = ''] = watch(['sizes', 'colours']);
+  const [sizes, colours] = watch(['sizes', 'colours']);
+  const productName = isAddingVariants ? watch('name') : null;
 
   useEffect(() => {
     const {variants, code, openingStock} = getValues();
-    const grid = createVariantGrid(sizes, colours).slice(0, MAX_VARIANT_COUNT);
+    const grid = selectNewPairs(
+      getState(),
+      {sizes, colours},
+      productName,
+    ).slice(0, MAX_VARIANT_COUNT);
     const rows = mergeVariantRows(variants, grid, createId);
     const [previousFirstRow] = variants;
     const [firstRow] = rows;
@@ -89,13 +106,29 @@ function useVariantRows({
     if (previousFirstRow || firstRow) {
       replace(rows);
     }
-  }, [colours, createId, getValues, replace, setValue, sizes]);
+    // The error of sizes also depends on colours and productName.
+    if (getFieldState('sizes').invalid) {
+      void trigger('sizes');
+    }
+  }, [
+    colours,
+    createId,
+    getFieldState,
+    getState,
+    getValues,
+    productName,
+    replace,
+    setValue,
+    sizes,
+    trigger,
+  ]);
 
   return fields;
 }
 
 export function useItemForm({
   item,
+  sourceItem,
   code,
   name,
   onSaved,
@@ -107,22 +140,39 @@ export function useItemForm({
   const [firstRate, secondRate] = useAppSelector(selectTaxRates);
   const [newId] = useState(useCreateId());
   const [areDetailsOpen, setAreDetailsOpen] = useState(false);
+  const [variantDefaults] = useState(
+    () =>
+      sourceItem?.variant &&
+      createVariantFormValues(sourceItem, {
+        id: newId,
+        name: sourceItem.variant.productName,
+        ...selectProductOptions(getState(), sourceItem.variant.productName),
+      }),
+  );
+  const isAddingVariants = Boolean(variantDefaults);
 
   const submitForm = useSubmitForm<ItemFormValues>({
     schema: itemFormSchema.superRefine((values, context) => {
-      for (const issue of findItemFormIssues(values, getState(), t)) {
+      for (const issue of findItemFormIssues(
+        values,
+        getState(),
+        t,
+        isAddingVariants,
+      )) {
         context.addIssue({code: 'custom', ...issue});
       }
     }),
-    defaultValues: createItemFormValues(
-      item ?? {
-        id: newId,
-        name,
-        code: code && getItemCodeFromScan(code, store),
-        // A preselected rate among several would go unnoticed when it is the wrong one.
-        taxRateId: secondRate ? undefined : firstRate?.id,
-      },
-    ),
+    defaultValues:
+      variantDefaults ??
+      createItemFormValues(
+        item ?? {
+          id: newId,
+          name,
+          code: code && getItemCodeFromScan(code, store),
+          // A preselected rate among several would go unnoticed when it is the wrong one.
+          taxRateId: secondRate ? undefined : firstRate?.id,
+        },
+      ),
     onSubmit: async values => {
       const [savedItem] = await dispatch(saveItemForm(values));
       if (savedItem) {
@@ -131,11 +181,17 @@ export function useItemForm({
     },
   });
   const {form} = submitForm;
-  const variantRows = useVariantRows(form);
+  const variantRows = useVariantRows(form, isAddingVariants);
+  const newTitle = t(isAddingVariants ? 'variants.add' : 'form.newTitle');
 
   return {
     ...submitForm,
-    ...useItemFormFields(form, {item, hasVariants: variantRows.length > 0}),
+    ...useItemFormFields(form, {
+      item,
+      hasVariants: isAddingVariants || variantRows.length > 0,
+    }),
+    title: item ? t('form.editTitle') : newTitle,
+    variantHint: t(isAddingVariants ? 'variants.addHint' : 'variants.hint'),
     errorMessage: useFormErrorMessage(submitForm),
     variantRows,
     areDetailsOpen,

@@ -35,6 +35,7 @@ type OptionalField =
   | 'zeroTaxKind'
   | 'stockTracking'
   | 'openingStock'
+  | 'variantStock'
   | 'openingBatch'
   | 'reorderLevel'
   | 'warranty'
@@ -109,6 +110,7 @@ export function useItemFormFields(
       hasCapability(store, CAPABILITY_BY_TRACKING_MODE[mode]),
   );
   const isNew = item === undefined;
+  const hasOpeningStock = isNew && stockTracking !== 'none';
 
   return {
     isVisible: {
@@ -118,7 +120,8 @@ export function useItemFormFields(
         selectNeedsZeroTaxKind(state, taxRateId),
       ),
       stockTracking: trackingModes.length > 0,
-      openingStock: isNew && stockTracking !== 'none',
+      openingStock: hasOpeningStock && !hasVariants,
+      variantStock: hasOpeningStock,
       openingBatch: isNew && stockTracking === 'batch',
       reorderLevel: stockTracking !== 'none',
       warranty: stockTracking === 'serial',

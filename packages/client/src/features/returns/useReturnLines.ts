@@ -21,6 +21,7 @@ import {shallowEqual} from 'react-redux';
 import {useAppSelector, useCreateId} from '../../store';
 import {createLineView, useViewContext, type BillLineView} from '../bills';
 import {selectItemById} from '../catalog';
+import type {FormatBatch} from '../formatting';
 import type {Choice} from './choice';
 
 /** A larger or fractional count is quicker to type than to step through. */
@@ -108,25 +109,27 @@ function createQtyField(
 function listChoices(
   {returnable, input, setInput, units, unit, qtyText, maxQty}: LineState,
   t: Translate,
+  formatBatch: FormatBatch,
 ): Choice[] {
   // A return of all that is left goes back to every batch.
-  const batchNos =
-    qtyText === maxQty
-      ? []
-      : returnable.remainingBatches.map(({batchNo}) => batchNo);
-  const createOptions = (values: string[]): Choice['options'] =>
-    values.map(value => ({value, label: value}));
+  const batches = qtyText === maxQty ? [] : returnable.remainingBatches;
   const choices: Choice[] = [
     {
       label: t('fields.unit'),
-      options: createOptions(units),
+      options: units.map(value => ({value, label: value})),
       value: unit,
       onChange: value => setInput({batchNo: input?.batchNo, unit: value}),
     },
     {
       label: t('fields.batch'),
-      options: createOptions(batchNos),
-      value: input?.batchNo ?? batchNos[0] ?? '',
+      options: batches.map(batch => ({
+        value: batch.batchNo,
+        label:
+          batch.batchNo === batch.expiryDate
+            ? formatBatch(batch)
+            : batch.batchNo,
+      })),
+      value: input?.batchNo ?? batches[0]?.batchNo ?? '',
       onChange: batchNo => setInput({...input, batchNo}),
     },
   ];
@@ -155,7 +158,11 @@ function listSerialNumberOptions({
   }));
 }
 
-function createLineControls(state: LineState, t: Translate): LineControls {
+function createLineControls(
+  state: LineState,
+  t: Translate,
+  formatBatch: FormatBatch,
+): LineControls {
   const {input, setInput, maxQty, unit, serialNumbers, error} = state;
   const isReturnable = isPositive(maxQty);
   const hasParts = !serialNumbers && (maxQty !== '1' || isDivisibleUnit(unit));
@@ -167,7 +174,7 @@ function createLineControls(state: LineState, t: Translate): LineControls {
       input && (hasParts || (error && !serialNumbers))
         ? createQtyField(state, t)
         : null,
-    choices: input ? listChoices(state, t) : [],
+    choices: input ? listChoices(state, t, formatBatch) : [],
     serialNumbers: isReturnable ? listSerialNumberOptions(state) : [],
     error:
       input && error ? t(`errors.${error}`, {qty: maxQty, unit}) : undefined,
@@ -219,7 +226,7 @@ export function useReturnLines(bill: BillDetail): ReturnLines {
   );
   const lines = states.map(state => ({
     ...createLineView(state.returnable, context),
-    ...createLineControls(state, t),
+    ...createLineControls(state, t, context.formatBatch),
     refund: refundsByLineId.get(state.returnable.line.id),
   }));
   const isAllSelected = lines.every(

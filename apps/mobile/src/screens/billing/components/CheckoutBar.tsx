@@ -15,6 +15,7 @@ import {ShiftEntrySheet} from '../../shifts';
 import {useCustomerChooser} from '../useCustomerChooser';
 import {CustomerButton} from './CustomerButton';
 import {CustomerDues} from './CustomerDues';
+import {CustomerPriceList} from './CustomerPriceList';
 import {SalePill} from './SalePill';
 
 interface CheckoutBarProps {
@@ -82,6 +83,7 @@ const SaleOptions = memo(function SaleOptions({
 }): ReactElement {
   return (
     <>
+      <CustomerPriceList />
       <CustomerDues />
       <Row wrap gap="sm">
         <CustomerButton />

@@ -16,7 +16,7 @@ export function ItemStockFields({
   itemForm: ItemForm;
 }): ReactElement {
   const {t} = useTranslation('items');
-  const {control, isVisible, stockTrackingOptions, variantRows} = itemForm;
+  const {control, isVisible, stockTrackingOptions} = itemForm;
   return (
     <>
       {isVisible.stockTracking && (
@@ -30,7 +30,7 @@ export function ItemStockFields({
       )}
       {isVisible.reorderLevel && (
         <FieldRow>
-          {isVisible.openingStock && variantRows.length === 0 && (
+          {isVisible.openingStock && (
             <DecimalField
               flex
               control={control}

@@ -30,7 +30,7 @@ export function VariantFields({itemForm}: {itemForm: ItemForm}): ReactElement {
         name="colours"
         label={t('variants.colours')}
         placeholder={t('variants.coloursExample')}
-        hint={t('variants.hint')}
+        hint={itemForm.variantHint}
         autoCapitalize="words"
       />
       {variantRows.map((row, index) => (
@@ -45,7 +45,7 @@ export function VariantFields({itemForm}: {itemForm: ItemForm}): ReactElement {
               prefix={currencySymbol}
               placeholder={form.watch('price')}
             />
-            {isVisible.openingStock && (
+            {isVisible.variantStock && (
               <DecimalField
                 flex
                 control={control}

@@ -2,6 +2,7 @@ import {
   customerChanged,
   selectCartCustomer,
   useCreditText,
+  usePriceListText,
 } from '@counterfoil/client/features/cart';
 import {selectCustomerSearchResults} from '@counterfoil/client/features/catalog';
 import {useAppDispatch, useAppSelector} from '@counterfoil/client/store';
@@ -108,6 +109,7 @@ export function CustomerField({
   const dispatch = useAppDispatch();
   const customer = useAppSelector(selectCartCustomer);
   const creditText = useCreditText(customer);
+  const priceListText = usePriceListText(customer);
   const fieldRef = useRef<HTMLDivElement>(null);
   const focusField = (): void =>
     fieldRef.current?.querySelector<HTMLElement>('input, button')?.focus();
@@ -125,6 +127,7 @@ export function CustomerField({
           <IconBox icon={IoPersonOutline} />
           <div className="min-w-0 flex-1">
             <TwoLineCell primary={customer.name} secondary={customer.taxId} />
+            <p className="text-xs text-secondary">{priceListText}</p>
             <p className="text-xs font-semibold text-warning">{creditText}</p>
           </div>
           <IconButton

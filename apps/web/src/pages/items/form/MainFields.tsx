@@ -76,7 +76,7 @@ export function MainFields({itemForm}: {itemForm: ItemForm}): ReactElement {
             options={itemForm.stockTrackingOptions}
           />
         )}
-        {isVisible.openingStock && itemForm.variantRows.length === 0 && (
+        {isVisible.openingStock && (
           <DecimalField
             control={control}
             name="openingStock"

@@ -31,7 +31,7 @@ export function VariantFieldset({
           placeholder={t('variants.coloursExample')}
         />
       </FieldGrid>
-      <p className="text-xs text-secondary">{t('variants.hint')}</p>
+      <p className="text-xs text-secondary">{itemForm.variantHint}</p>
       {itemForm.variantRows.map((row, index) => (
         <div
           key={row.id}
@@ -48,7 +48,7 @@ export function VariantFieldset({
             label={t('common:fields.price')}
             placeholder={itemForm.form.watch('price')}
           />
-          {itemForm.isVisible.openingStock && (
+          {itemForm.isVisible.variantStock && (
             <DecimalField
               isLabelHidden={index > 0}
               control={control}

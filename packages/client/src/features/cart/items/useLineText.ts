@@ -2,7 +2,7 @@ import {calculateLineDiscount} from '@counterfoil/domain/billing';
 import {findLineError, type PricedLine} from '@counterfoil/domain/cart';
 import {isEqualDecimal, isPositive, toDecimal} from '@counterfoil/domain/money';
 import {useTranslation} from 'react-i18next';
-import {useFormatters} from '../../formatting';
+import {useFormatBatch, useFormatters} from '../../formatting';
 import {useSerialNumberFlags} from './useSerialNumberFlags';
 
 interface LineFlag {
@@ -32,6 +32,7 @@ function preventWrapping(phrase: string): string {
 export function useLineText(line: PricedLine): LineText {
   const {t} = useTranslation('billing');
   const {formatMoney, formatQty} = useFormatters();
+  const formatBatch = useFormatBatch();
   const {mrp, unitPrice, batches, serialNumbers} = line;
   const discount = calculateLineDiscount(line);
   const error = findLineError(line);
@@ -48,10 +49,7 @@ export function useLineText(line: PricedLine): LineText {
       preventWrapping(t('line.mrp', {amount: formatMoney(mrp)})),
     isPositive(discount) &&
       preventWrapping(t('line.discount', {amount: formatMoney(discount)})),
-    batches &&
-      t('line.batch', {
-        batchNo: batches.map(batch => batch.batchNo).join(', '),
-      }),
+    ...(batches ?? []).map(formatBatch).map(preventWrapping),
     serialNumbers?.join(', '),
   ];
   const tax = isPositive(line.taxPercent)
