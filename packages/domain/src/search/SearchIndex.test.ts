@@ -68,3 +68,19 @@ it('applies the limit after the filter', () => {
 
   expect(rows.map(({id}) => id)).toEqual(['2', '3']);
 });
+
+it('returns the start of the full ranking for any limit', () => {
+  const property = fc.property(
+    fc.array(textArbitrary, {size: 'large'}),
+    textArbitrary,
+    fc.integer({min: 1, max: 4}),
+    (names, query, limit) => {
+      const index = new SearchIndex({getKeywords: () => ''});
+      names.forEach((name, id) => index.setRow({id: String(id), name}));
+      expect(index.search(query, {limit})).toEqual(
+        index.search(query).slice(0, limit),
+      );
+    },
+  );
+  fc.assert(property, {seed: 1, numRuns: 200});
+});

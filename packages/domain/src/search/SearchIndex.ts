@@ -1,12 +1,15 @@
 import {findLowerBound} from './findLowerBound';
-import {createSpanningPattern, rankMatches} from './rankMatches';
+import {
+  createBestMatchTest,
+  createSpanningPattern,
+  listNamePrefixes,
+  rankMatches,
+} from './rankMatches';
 import {tokenizeFullNasals, tokenizeText} from './tokenizeText';
 
 /** Bounds the memory of the cached match lists, as a multiple of the row count. */
 const MAX_CACHED_MATCHES_PER_ROW = 40;
 const MAX_QUERY_LENGTH = 200;
-/** A shorter query is the start of a name rather than a word. */
-const MIN_RANKED_QUERY_LENGTH = 3;
 const SPACE_BETWEEN_WORDS = /([^\d ]) (?=[^\d ])/g;
 
 interface NamedRow {
@@ -53,23 +56,28 @@ function createInitialsMask(tokens: readonly string[]): number {
   );
 }
 
+/** Returns the bits that the initialsMask of every match has. A term without the leading space can match inside a token. */
+function createTermsMask(terms: readonly string[]): number {
+  return createInitialsMask(
+    terms.flatMap(term => (term.startsWith(' ') ? term.slice(1) : [])),
+  );
+}
+
+/** Returns the first limit distinct rows of groups that isAccepted accepts. It reads no later group. */
 function takeRows<Row>(
-  groups: readonly SearchDocument<Row>[][],
+  groups: Iterable<readonly SearchDocument<Row>[]>,
   limit: number,
-  filter: SearchOptions<Row>['filter'],
+  isAccepted: (document: SearchDocument<Row>) => boolean,
 ): Row[] {
-  const rows: Row[] = [];
+  const rows = new Set<Row>();
   for (const documents of groups) {
-    for (const {row} of documents) {
-      if (rows.length >= limit) {
-        return rows;
-      }
-      if (filter?.(row) ?? true) {
-        rows.push(row);
+    for (const document of documents) {
+      if (isAccepted(document) && rows.add(document.row).size >= limit) {
+        return [...rows];
       }
     }
   }
-  return rows;
+  return [...rows];
 }
 
 /** Both lists must be sorted. The removed documents of left are omitted. */
@@ -101,6 +109,8 @@ function mergeDocuments<Row>(
 export class SearchIndex<Row extends NamedRow> {
   private readonly documentsById = new Map<string, SearchDocument<Row>>();
   private readonly matchesByTerm = new Map<string, SearchDocument<Row>[]>();
+  /** Keeps the words of removed rows, which can only make a search slower. */
+  private readonly knownWords = new Set<string>();
   private cachedMatchCount = 0;
   private sortedDocuments: SearchDocument<Row>[] = [];
   private addedDocuments: SearchDocument<Row>[] = [];
@@ -122,8 +132,11 @@ export class SearchIndex<Row extends NamedRow> {
       return;
     }
     this.deleteRow(row.id);
-    const initialsMask =
-      createInitialsMask(nameTokens) | createInitialsMask(keywordTokens);
+    const tokens = nameTokens.concat(keywordTokens);
+    for (const token of tokens) {
+      this.knownWords.add(token);
+    }
+    const initialsMask = createInitialsMask(tokens);
     const added = {row, text, initialsMask, isRemoved: false};
     this.documentsById.set(row.id, added);
     this.addedDocuments.push(added);
@@ -183,34 +196,53 @@ export class SearchIndex<Row extends NamedRow> {
     limit: number,
     filter: SearchOptions<Row>['filter'],
   ): Row[] {
-    const text = tokens.join(' ');
-    // The names with this prefix rank first, so enough of them make a scan unnecessary.
-    const prefix =
-      text.length < MIN_RANKED_QUERY_LENGTH ? ` ${text}` : ` ${text} `;
-    const documents = this.sortedDocuments;
-    const prefixMatches = documents.slice(
-      findLowerBound(documents, 'text', prefix),
-      findLowerBound(documents, 'text', `${prefix}\uffff`),
-    );
-    if (text === '' || prefixMatches.length >= limit) {
-      const rows = takeRows([prefixMatches], limit, filter);
-      if (text === '' || rows.length === limit) {
-        return rows;
-      }
-    }
     const terms = tokens.map(token =>
       this.config.matchesInsideNumbers && /^\d/.test(token)
         ? token
         : ` ${token}`,
     );
-    const longestTerm = terms.reduce((longest, term) =>
-      term.length > longest.length ? term : longest,
+    const longestTerm = terms.reduce(
+      (longest, term) => (term.length > longest.length ? term : longest),
+      '',
     );
-    return takeRows(
-      rankMatches(this.getMatches(longestTerm), terms),
+    const passesFilter = ({row}: SearchDocument<Row>): boolean =>
+      filter?.(row) ?? true;
+    if (terms.length === 0) {
+      return takeRows([this.sortedDocuments], limit, passesFilter);
+    }
+    // Enough matches with the most whole words make ranking the others unnecessary.
+    const termsMask = createTermsMask(terms);
+    const isBestMatch = createBestMatchTest(terms, this.knownWords);
+    const bestRows = takeRows(
+      this.generateCandidates(tokens, longestTerm),
       limit,
-      filter,
+      document =>
+        (document.initialsMask & termsMask) === termsMask &&
+        isBestMatch(document.text) &&
+        passesFilter(document),
     );
+    if (bestRows.length >= limit) {
+      return bestRows;
+    }
+    const candidates = this.getMatches(longestTerm).filter(
+      ({initialsMask}) => (initialsMask & termsMask) === termsMask,
+    );
+    return takeRows(rankMatches(candidates, terms), limit, passesFilter);
+  }
+
+  /** Yields the documents with each name prefix, and then all that match term. */
+  private *generateCandidates(
+    tokens: string[],
+    term: string,
+  ): Generator<SearchDocument<Row>[]> {
+    const documents = this.sortedDocuments;
+    for (const prefix of new Set(listNamePrefixes(tokens))) {
+      yield documents.slice(
+        findLowerBound(documents, 'text', prefix),
+        findLowerBound(documents, 'text', `${prefix}\uffff`),
+      );
+    }
+    yield this.getMatches(term);
   }
 
   private clearCache(): void {
@@ -225,10 +257,7 @@ export class SearchIndex<Row extends NamedRow> {
     let matches = this.matchesByTerm.get(term);
     if (!matches) {
       const pattern = createSpanningPattern(term);
-      // A term without the leading space can match inside a token.
-      const termMask = term.startsWith(' ')
-        ? createInitialsMask([term.slice(1)])
-        : 0;
+      const termMask = createTermsMask([term]);
       matches = this.getMatches(term.slice(0, -1)).filter(
         ({initialsMask, text}) =>
           (initialsMask & termMask) === termMask && pattern.test(text),

@@ -13,6 +13,29 @@ function createWholeWordPattern(token: string): RegExp {
   return new RegExp(`${start} ${token}(?: |$)`);
 }
 
+/** A query of one short word is the start of a name, so its whole-word matches do not rank first. */
+function listRankedWords(tokens: readonly string[]): readonly string[] {
+  return SHORT_WORD.test(tokens.join(' ')) ? [] : tokens;
+}
+
+/** Returns the starts of a text that rank it higher, best first. */
+export function listNamePrefixes(tokens: readonly string[]): string[] {
+  return [` ${tokens.join(' ')}`, ` ${tokens[0] ?? ''}`];
+}
+
+/** Returns a test for the matches with the most whole words possible. knownWords must hold every word of every text. */
+export function createBestMatchTest(
+  terms: readonly string[],
+  knownWords: ReadonlySet<string>,
+): (text: string) => boolean {
+  const wordPatterns = listRankedWords(terms.map(term => term.trim()))
+    .filter(word => knownWords.has(word))
+    .map(createWholeWordPattern);
+  return text =>
+    terms.every(term => text.includes(term)) &&
+    wordPatterns.every(pattern => pattern.test(text));
+}
+
 /**
  * Groups the candidates whose text matches every term, best first: by the number of terms that are whole
  * words, then by whether text starts with all the terms or with the first. Those in which a term spans
@@ -23,11 +46,8 @@ export function rankMatches<Candidate extends {text: string}>(
   terms: readonly string[],
 ): Candidate[][] {
   const tokens = terms.map(term => term.trim());
-  const namePrefixes = [` ${tokens.join(' ')}`, ` ${tokens[0]}`, ''];
-  const isLoneShortWord = SHORT_WORD.test(tokens.join(' '));
-  const wordPatterns = isLoneShortWord
-    ? []
-    : tokens.map(createWholeWordPattern);
+  const namePrefixes = [...listNamePrefixes(tokens), ''];
+  const wordPatterns = listRankedWords(tokens).map(createWholeWordPattern);
   const spanningPatterns = tokens.some(
     ({length}) => length >= MIN_SPANNING_LENGTH,
   )
