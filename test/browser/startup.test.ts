@@ -70,6 +70,17 @@ it("loads the counter in a few files, and the dashboard without the counter's ch
   expect(urls.length).toBeLessThanOrEqual(MAX_COUNTER_SCRIPT_COUNT);
 });
 
+it("keeps the phone number formats out of the counter's chunk", async () => {
+  const {owner} = await createTestStore(server);
+  const page = await openPage({user: owner});
+  await openPath(page, '/counter');
+  const urls = await listScriptUrls(page);
+
+  const response = await fetch(urls.find(url => url.includes('/counter-')));
+
+  expect(await response.text()).not.toContain('country_calling_codes');
+});
+
 it('translates the pages behind the sign-in into a language chosen before it', async () => {
   const {owner} = await createTestStore(server);
   const page = await openPage({path: '/bills'});

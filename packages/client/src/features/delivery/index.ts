@@ -7,4 +7,5 @@ export * from './useDeliveryErrorMessage';
 export * from './useDuesReminder';
 export * from './useFileDownload';
 export * from './useSmsSettingsForm';
+export * from './useTestPage';
 export * from './useUpiQrCode';

@@ -1,14 +1,7 @@
-import {
-  describeSeller,
-  type DocumentContent,
-} from '@counterfoil/domain/receipt';
 import type {ThermalPaperName} from '@counterfoil/domain/thermal';
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import {useEffect, useRef} from 'react';
-import {useTranslation} from 'react-i18next';
-import {LANGUAGE_NAMES} from '../../locales';
 import {registerSlice, useAppDispatch, useAppSelector} from '../../store';
-import {useCurrentStore} from '../catalog';
 
 export interface PrintSettings {
   isAutomatic: boolean;
@@ -63,22 +56,4 @@ export function useAutomaticPrint(
       }
     }
   });
-}
-
-/** Returns a page that shows the paper's edges and each script. */
-export function useTestPage(): DocumentContent {
-  const {t} = useTranslation('delivery');
-  return {
-    title: t('printer.testTitle'),
-    issuer: describeSeller(useCurrentStore()),
-    fields: [],
-    sections: [
-      {
-        rows: Object.values(LANGUAGE_NAMES).map(label => ({
-          label,
-          value: '1234567890',
-        })),
-      },
-    ],
-  };
 }
