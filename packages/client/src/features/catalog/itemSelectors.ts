@@ -23,7 +23,7 @@ export interface ItemMatch {
   pack: Pack | null;
 }
 
-function selectItemTable(state: RootState): Table<Item> {
+export function selectItemTable(state: RootState): Table<Item> {
   return state.replica.items;
 }
 

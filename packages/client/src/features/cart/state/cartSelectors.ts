@@ -3,56 +3,24 @@ import {
   isBuyerAddressMissing,
   type BillParties,
 } from '@counterfoil/domain/billing';
-import {
-  priceItemLines,
-  type CartLine,
-  type PricedLine,
-} from '@counterfoil/domain/cart';
-import type {IsoDate} from '@counterfoil/domain/dates';
+import type {PricedLine} from '@counterfoil/domain/cart';
 import type {Decimal} from '@counterfoil/domain/money';
-import type {Customer, Item, Store} from '@counterfoil/domain/schemas';
-import {createSelector, lruMemoize, weakMapMemoize} from '@reduxjs/toolkit';
+import type {Customer} from '@counterfoil/domain/schemas';
+import {createSelector, lruMemoize} from '@reduxjs/toolkit';
 import {shallowEqual} from 'react-redux';
 import type {RootState} from '../../../store';
 import {
   selectCustomerById,
-  selectItemById,
+  selectItemTable,
   selectStore,
-  selectTaxRateById,
+  selectTaxRates,
 } from '../../catalog';
 import {selectIsOwner} from '../../session';
 import {selectCart, type Cart} from './cartSlice';
+import {createLinePricer} from './createLinePricer';
 import {priceCart, summarizeLines, type PricedCart} from './priceCart';
 
-const groupLinesByItemId = weakMapMemoize((lines: CartLine[]) => {
-  const groups = new Map<string, [CartLine, ...CartLine[]]>();
-  for (const line of lines) {
-    const group = groups.get(line.itemId);
-    groups.set(line.itemId, group ? [...group, line] : [line]);
-  }
-  return groups;
-});
-
-/**
- * Each line is a separate cache key, so a scan reprices only the scanned item. A line
- * comes first, because the cache's nested maps would otherwise live as long as the item.
- */
-const priceLineGroup = weakMapMemoize(
-  (
-    firstLine: CartLine,
-    item: Item,
-    store: Store,
-    ratePercent: Decimal,
-    priceList: string | null,
-    today: IsoDate,
-    ...otherLines: CartLine[]
-  ) =>
-    priceItemLines([firstLine, ...otherLines], item, ratePercent, {
-      store,
-      priceList,
-      today,
-    }),
-);
+const getLinePricer = lruMemoize(createLinePricer);
 
 export function selectCustomerOfCart(
   state: RootState,
@@ -63,27 +31,14 @@ export function selectCustomerOfCart(
 
 /** Omits a line whose item the catalog does not hold. */
 export function selectLinesOfCart(state: RootState, cart: Cart): PricedLine[] {
-  const store = selectStore(state);
-  const priceList = selectCustomerOfCart(state, cart)?.priceList ?? null;
-  const linesById = new Map<string, PricedLine>();
-  for (const [itemId, [firstLine, ...otherLines]] of groupLinesByItemId(
-    cart.lines,
-  )) {
-    const item = selectItemById(state, itemId);
-    const taxRate = item && selectTaxRateById(state, item.taxRateId);
-    if (store && taxRate) {
-      priceLineGroup(
-        firstLine,
-        item,
-        store,
-        taxRate.percent,
-        priceList,
-        cart.pricingDate,
-        ...otherLines,
-      ).forEach(line => linesById.set(line.id, line));
-    }
-  }
-  return cart.lines.flatMap(line => linesById.get(line.id) ?? []);
+  const priceLines = getLinePricer(
+    selectItemTable(state),
+    selectTaxRates(state),
+    selectStore(state),
+    selectCustomerOfCart(state, cart)?.priceList ?? null,
+    cart.pricingDate,
+  );
+  return priceLines(cart.lines);
 }
 
 const selectLinesBeforeBillDiscount = lruMemoize(
