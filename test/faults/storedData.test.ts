@@ -136,3 +136,23 @@ it("dates a stored supplier's opening balance on the local day that it was added
     }),
   ).toMatchObject({rows: [{kind: 'supplierOpening', date: '2025-11-10'}]});
 });
+
+it('keeps the credit notes of a stored filing under the GSTIN that they were filed with', async () => {
+  const shop = await createGstShop(server);
+  const taxId = createGstin('33', 'AABCM5678B');
+  const customer = await shop.addCustomer({taxId: 'INVALID'});
+  const sale = await shop.sellTea('2025-11-10', {customer});
+  await shop.owner.post('/gst/lock', {period: NOVEMBER});
+  await editRow(shop, 'customers', customer, {taxId});
+  await shop.recorder.addCreditNote('2025-12-03', sale);
+  await shop.owner.post('/gst/lock', {period: DECEMBER});
+
+  await repeatMigration(
+    '0120_notes_follow_filed_bills',
+    'ALTER TABLE gst_filing DROP COLUMN follows_filed_bills',
+  );
+
+  expect((await getPortalJson(shop, DECEMBER)).cdnr).toMatchObject([
+    {ctin: taxId},
+  ]);
+});

@@ -101,6 +101,7 @@ export async function lockPeriod(
       receivedThrough: sql`LEAST(${receivedThrough ?? null}::timestamptz, ${changedAt})`,
       lockedAt: now,
       lockedBy: actor.email,
+      followsFiledBills: true,
     })
     .execute();
   await sql`

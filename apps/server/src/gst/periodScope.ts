@@ -80,7 +80,7 @@ function listFilings(db: Db, storeId: string): Promise<FilingRow[]> {
   return db
     .selectFrom('gstFiling')
     .select(['storeId', 'toDate', 'fromDate', 'period', 'earliestDate'])
-    .select(['gstin', 'lockedAt', 'lockedBy'])
+    .select(['gstin', 'lockedAt', 'lockedBy', 'followsFiledBills'])
     .select(formatClockValue(sql`received_through`).as('receivedThrough'))
     .where('storeId', '=', storeId)
     .orderBy('toDate')

@@ -53,10 +53,13 @@ export function getCorrectedGstins({
   );
 }
 
-/** The bill's GSTIN if it is valid. If it is not, the customer's if that is valid, else null. */
+/** The bill's GSTIN if it is valid. If it is not, the one that it was filed with, else the customer's if that is valid, else null. */
 function getBuyerGstin(scope: ReturnScope): RawBuilder<string | null> {
+  const filedGstins = toJsonb(scope.filedGstins);
   return sql`CASE
-    WHEN buyer->>'taxId' = ANY(${scope.invalidTaxIds}) THEN ${toJsonb(getCorrectedGstins(scope))}->>customer_id::text
+    WHEN buyer->>'taxId' = ANY(${scope.invalidTaxIds}) THEN CASE
+      WHEN ${filedGstins} ? bill_id::text THEN ${filedGstins}->>bill_id::text
+      ELSE ${toJsonb(getCorrectedGstins(scope))}->>customer_id::text END
     ELSE nullif(buyer->>'taxId', '') END`;
 }
 

@@ -15,6 +15,8 @@ export interface FilingRow extends FilingKey {
   lockedAt: string;
   /** The owner's email address. */
   lockedBy: string;
+  /** False for a return that was locked while credit notes ignored FiledBills. */
+  followsFiledBills: boolean;
 }
 
 export interface DownloadRow {

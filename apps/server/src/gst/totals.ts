@@ -7,7 +7,7 @@ import type {
   Turnover,
 } from '@counterfoil/domain/gstReturns';
 import {sql, type RawBuilder} from 'kysely';
-import type {Db} from '../database';
+import {toJsonb, type Db} from '../database';
 import {selectHsnCorrections} from './hsnCorrections';
 import type {ReturnScope} from './parties';
 import {matchPeriod, selectItemDetails, type PeriodScope} from './periodScope';
@@ -54,9 +54,10 @@ function readSingleRow<Row>(db: Db, query: RawBuilder<Row>): Promise<Row> {
 /** Sums the lines by every column that a section groups by. OFFSET 0 classifies a document once, not once per line. */
 function selectLineGroups(scope: ReturnScope): RawBuilder<unknown> {
   const correctedItemIds = sql`ARRAY(SELECT item_id FROM (${selectHsnCorrections(scope)}) AS correction)`;
+  const filedHsn = sql`CASE WHEN is_credit_note THEN ${toJsonb(scope.filedHsnCodes)}->>concat(bill_id, item_id) END`;
   return sql`
     SELECT section, is_registered, is_inter_state, place_of_supply, tax_percent, zero_tax_kind,
-      hsn AS line_hsn, CASE WHEN pack_size IS NULL THEN unit ELSE stock_unit END AS line_unit,
+      coalesce(${filedHsn}, hsn) AS line_hsn, CASE WHEN pack_size IS NULL THEN unit ELSE stock_unit END AS line_unit,
       CASE WHEN hsn IS NULL OR pack_size IS NOT NULL AND stock_unit IS NULL OR item_id = ANY(${correctedItemIds}) THEN item_id END AS item_id,
       sign * sum(qty * coalesce(pack_size, 1)) AS qty,
       sign * sum(taxable_amount) AS taxable_amount, sign * sum(tax_amount) AS tax_amount
