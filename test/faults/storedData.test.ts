@@ -3,13 +3,14 @@ import {readFile} from 'node:fs/promises';
 import {join} from 'node:path';
 import {getEntryNumber} from '@counterfoil/domain/credit';
 import {sql} from 'kysely';
-import {afterAll, expect, it} from 'vitest';
+import {afterAll, describe, expect, it} from 'vitest';
 import {MIGRATIONS_DIRECTORY} from '../../apps/server/src/paths';
 import {
   createGstShop,
   DECEMBER,
   editRow,
   getPortalJson,
+  getReturn,
   NOVEMBER,
 } from '../support/gstReturns';
 import {createGstin} from '../support/months';
@@ -18,9 +19,13 @@ import {pushForRejectionCodes, startTestServer} from '../support/server';
 const server = await startTestServer();
 afterAll(() => server.close());
 
+function readMigration(name) {
+  return readFile(join(MIGRATIONS_DIRECTORY, `${name}.sql`), 'utf8');
+}
+
 /** Runs downgradeSql, which restores the earlier schema and data, then the migration. */
 async function repeatMigration(name, downgradeSql) {
-  const text = await readFile(join(MIGRATIONS_DIRECTORY, `${name}.sql`));
+  const text = await readMigration(name);
   await sql.raw(`${downgradeSql}; ${text}`).execute(server.db);
 }
 
@@ -155,4 +160,51 @@ it('keeps the credit notes of a stored filing under the GSTIN that they were fil
   expect((await getPortalJson(shop, DECEMBER)).cdnr).toMatchObject([
     {ctin: taxId},
   ]);
+});
+
+describe('the credit notes from before void ones existed', () => {
+  async function addVoidColumn() {
+    await repeatMigration(
+      '0111_void_credit_notes',
+      'ALTER TABLE credit_note DROP COLUMN is_void CASCADE',
+    );
+    // CASCADE also dropped the views of this later migration.
+    await repeatMigration('0121_void_refunds', 'SELECT');
+  }
+
+  it("still count in GSTR-1 and in the customer's statement", async () => {
+    const shop = await createGstShop(server);
+    const customer = await shop.addCustomer();
+    const sale = await shop.sellTea('2025-11-10', {
+      customer,
+      paymentMode: 'credit',
+    });
+    await shop.recorder.addCreditNote('2025-12-03', sale);
+
+    await addVoidColumn();
+
+    const {gstr1} = (await getReturn(shop, DECEMBER)).regular;
+    const statement = await shop.owner.get(
+      `/customers/${customer.id}/statement`,
+      {from: '2025-11-01', to: '2025-12-31'},
+    );
+    expect(gstr1.total.taxableAmount).toBe('-100.00');
+    expect(statement.entries.map(({kind}) => kind)).toEqual(['sale', 'return']);
+  });
+
+  it('leave a locked return unchanged when their bill is cancelled', async () => {
+    const shop = await createGstShop(server);
+    const sale = await shop.sellTea('2025-11-10');
+    await shop.recorder.addCreditNote('2025-11-11', sale);
+    await sql`UPDATE bill SET status = 'cancelled' WHERE id = ${sale.bill.id}`.execute(
+      server.db,
+    );
+    await shop.owner.post('/gst/lock', {period: NOVEMBER});
+    const filedJson = await getPortalJson(shop);
+
+    await addVoidColumn();
+
+    expect(filedJson.b2cs).toMatchObject([{txval: -100}]);
+    expect(await getPortalJson(shop)).toEqual(filedJson);
+  });
 });

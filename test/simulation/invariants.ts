@@ -261,12 +261,22 @@ function checkExpectedCash({devices}, server) {
         }),
         'amount',
       );
+    const retainedCash = sumValues(
+      filterRows(server.bills, {shiftId, status: 'cancelled'}),
+      bill => {
+        const notes = filterRows(server.creditNotes, {billId: bill.id});
+        const paid = sumPayments([bill], 'cash');
+        const refunded = sumPayments(notes, 'cash');
+        return paid.lt(refunded) ? paid : refunded;
+      },
+    );
     const expectedCash = sumEntries('open')
       .plus(sumEntries('cashIn'))
       .minus(sumEntries('cashOut'))
       .minus(sumEntries('expense'))
       .plus(sumPayments(getSales(server, {shiftId}), 'cash'))
-      .minus(sumPayments(filterRows(getReturns(server), {shiftId}), 'cash'))
+      .plus(retainedCash)
+      .minus(sumPayments(filterRows(server.creditNotes, {shiftId}), 'cash'))
       .plus(sumCustomerCash('payment'))
       .minus(sumCustomerCash('refund'));
     const summary = summarizeShift(

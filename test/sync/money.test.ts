@@ -94,6 +94,7 @@ describe('a return that arrives after the cancellation of its bill', () => {
     const customer = await shop.addCustomer();
     const seller = await shop.openCounter();
     const refunder = await shop.openCounter();
+    await seller.dispatch(addShiftEntry({kind: 'open', amount: '0'}));
     const bill = await seller.dispatch(
       sellItem(shop.item, '1', {customerId: customer.id, paymentMode}),
     );
@@ -135,17 +136,24 @@ describe('a return that arrives after the cancellation of its bill', () => {
     });
   });
 
-  const UNTOUCHED_DRAWER = {refundTotal: '0.00', expectedCash: '500.00'};
+  const REFUNDING_DRAWER = {refundTotal: '0.00', expectedCash: '382.00'};
 
-  it('counts in no shift on the server', async () => {
+  it("leaves the bill's cash in the drawer of the device that took it", async () => {
+    const {seller, bill} = await syncLateReturn('cash');
+    expect(
+      summarizeShift(selectShiftRecords(seller.getState(), bill.shiftId)),
+    ).toMatchObject({salesTotal: '0.00', expectedCash: '118.00'});
+  });
+
+  it("comes out of the refunding shift's cash on the server", async () => {
     const {shop, creditNote} = await syncLateReturn('cash');
     expect(await shop.owner.get(`/shifts/${creditNote.shiftId}`)).toMatchObject(
-      UNTOUCHED_DRAWER,
+      REFUNDING_DRAWER,
     );
   });
 
   it.each([0, 4])(
-    'counts in no shift on a device that was offline for %i days',
+    'comes out of the cash of a device that was offline for %i days',
     async dayCount => {
       const {refunder, creditNote} = await syncLateReturn(
         'cash',
@@ -155,7 +163,7 @@ describe('a return that arrives after the cancellation of its bill', () => {
         summarizeShift(
           selectShiftRecords(refunder.getState(), creditNote.shiftId),
         ),
-      ).toMatchObject(UNTOUCHED_DRAWER);
+      ).toMatchObject(REFUNDING_DRAWER);
     },
   );
 

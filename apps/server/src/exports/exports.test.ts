@@ -101,5 +101,11 @@ it('leaves out of the archive only internal and derived tables', async () => {
     .map(({name}) => name);
   expect(
     omittedNames.filter(name => !/summary|^import_|^sms_/.test(name)),
-  ).toEqual(['gst_download', 'item_code', 'session', 'store_clock']);
+  ).toEqual([
+    'gst_download',
+    'item_code',
+    'session',
+    'store_clock',
+    'tally_voucher',
+  ]);
 });

@@ -134,7 +134,13 @@ export async function sumPayments(
     UNION ALL
     SELECT shift_id, payment_mode, CASE kind WHEN 'payment' THEN 'collections' ELSE 'balanceRefunds' END, sum(amount), 0
     FROM customer_entry WHERE ${isInShifts} AND kind <> 'opening'
-    GROUP BY 1, 2, 3`.execute(db);
+    GROUP BY 1, 2, 3
+    UNION ALL
+    SELECT shift_id, payment_mode, 'retainedPayments', amount, 0 FROM retained_payment WHERE ${isInShifts}
+    UNION ALL
+    SELECT shift_id, payment_mode, 'voidRefunds', amount, 0 FROM void_refund WHERE ${isInShifts}`.execute(
+    db,
+  );
   return rows;
 }
 

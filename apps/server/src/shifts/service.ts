@@ -35,6 +35,8 @@ function buildShift(
       refunds: totalsBySource.get('refunds') ?? [],
       collections: totalsBySource.get('collections') ?? [],
       balanceRefunds: totalsBySource.get('balanceRefunds') ?? [],
+      retainedPayments: totalsBySource.get('retainedPayments') ?? [],
+      voidRefunds: totalsBySource.get('voidRefunds') ?? [],
     }),
   };
 }

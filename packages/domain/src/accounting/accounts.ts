@@ -27,6 +27,7 @@ export const ACCOUNT_NAMES = {
   cashDifferences: 'Cash Short or Over',
   roundOff: 'Round Off',
   cashTransfers: 'Cash In and Out',
+  voidRefunds: 'Refunds on Cancelled Bills',
   openingBalances: 'Opening Balances',
 } as const;
 

@@ -13,6 +13,7 @@ import type {
   JournalKind,
   PurchaseDocument,
   SaleDocument,
+  SettlementDocument,
   TaxedAmounts,
 } from './documents';
 
@@ -85,6 +86,13 @@ function postPurchase(purchase: PurchaseDocument, account: Account): Posting[] {
   ];
 }
 
+function postReceipt(
+  {total, payments}: SettlementDocument,
+  account: Account,
+): Posting[] {
+  return [creditAccount(account, total), ...debitPayments(payments)];
+}
+
 function postDocument(document: AccountingDocument): Posting[] {
   switch (document.kind) {
     case 'sale':
@@ -98,23 +106,17 @@ function postDocument(document: AccountingDocument): Posting[] {
     case 'purchaseReturn':
       return reversePostings(postPurchase(document, 'purchaseReturns'));
     case 'customerPayment':
-      return [
-        creditAccount('customers', document.total),
-        ...debitPayments(document.payments),
-      ];
+      return postReceipt(document, 'customers');
     case 'customerRefund':
-      return reversePostings(
-        postDocument({...document, kind: 'customerPayment'}),
-      );
+      return reversePostings(postReceipt(document, 'customers'));
     case 'supplierRefund':
-      return [
-        creditAccount('suppliers', document.total),
-        ...debitPayments(document.payments),
-      ];
+      return postReceipt(document, 'suppliers');
     case 'supplierPayment':
-      return reversePostings(
-        postDocument({...document, kind: 'supplierRefund'}),
-      );
+      return reversePostings(postReceipt(document, 'suppliers'));
+    case 'retainedPayment':
+      return postReceipt(document, 'voidRefunds');
+    case 'voidRefund':
+      return reversePostings(postReceipt(document, 'voidRefunds'));
     default: {
       const [debited, credited] = JOURNAL_ACCOUNTS[document.kind];
       return [

@@ -13,6 +13,8 @@ export const DOCUMENT_KIND_NAMES = {
   customerRefund: 'Paid back to customer',
   supplierPayment: 'Payment to supplier',
   supplierRefund: 'Refund from supplier',
+  retainedPayment: 'Received for a cancelled bill',
+  voidRefund: 'Refund on a cancelled bill',
   customerOpening: 'Customer opening balance',
   supplierOpening: 'Supplier opening balance',
   openingStock: 'Opening stock',
@@ -54,9 +56,14 @@ export interface PurchaseDocument extends TaxedAmounts {
   hasInputCredit: boolean;
 }
 
-interface SettlementDocument {
+export interface SettlementDocument {
   kind:
-    'customerPayment' | 'customerRefund' | 'supplierPayment' | 'supplierRefund';
+    | 'customerPayment'
+    | 'customerRefund'
+    | 'supplierPayment'
+    | 'supplierRefund'
+    | 'retainedPayment'
+    | 'voidRefund';
   total: Decimal;
   payments: readonly DocumentPayment[];
 }

@@ -36,6 +36,8 @@ const FIGURE_LABELS: Record<ShiftFigureName, string> = {
   collections: 'Dues collected',
   refunds: 'Refunds',
   balanceRefunds: 'Paid back',
+  retainedPayments: 'Taken for cancelled bills',
+  voidRefunds: 'Refunds on cancelled bills',
   cashIn: 'Cash in',
   cashOut: 'Cash out',
   expenses: 'Expenses',
@@ -164,7 +166,7 @@ export function describeShift(
       describeDrawer(shift, formatAmount),
       describeEntries(shift, formatAmount),
       {
-        heading: 'Cancelled bills (not counted)',
+        heading: 'Cancelled bills (not in sales)',
         rows: cancelledBills.map(({billNo, grandTotal}) => ({
           label: billNo,
           value: formatAmount(grandTotal),

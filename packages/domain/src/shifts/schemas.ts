@@ -10,7 +10,11 @@ const shiftModeTotalsSchema = z.object({
   collections: z.string(),
   /** Customer entries of kind "refund". refunds are those of credit notes. */
   balanceRefunds: z.string(),
-  /** sales − refunds + collections − balanceRefunds */
+  /** What the shift took for cancelled bills, as far as void credit notes paid it back. */
+  retainedPayments: z.string(),
+  /** What the shift paid out on void credit notes. */
+  voidRefunds: z.string(),
+  /** sales − refunds + collections − balanceRefunds + retainedPayments − voidRefunds */
   net: z.string(),
 });
 export type ShiftModeTotals = z.infer<typeof shiftModeTotalsSchema>;

@@ -1,6 +1,7 @@
 import {getBillPayments, sumPaymentsByMode} from '../billing';
 import {
   compareDecimals,
+  getMinDecimal,
   isZero,
   negateDecimal,
   subtractDecimals,
@@ -9,9 +10,10 @@ import {
   type Decimal,
 } from '../money';
 import {
+  omitVoidNotes,
   PAYMENT_MODES,
   type BillInput,
-  type CreditNoteInput,
+  type CreditNote,
   type CustomerEntry,
   type Payment,
   type PaymentMode,
@@ -23,19 +25,29 @@ import type {ShiftModeTotals, ShiftSummary} from './schemas';
 
 type DrawerEntry = Pick<ShiftEntry, 'kind' | 'amount'>;
 
+type ShiftBill = Pick<
+  BillInput,
+  'id' | 'status' | 'paymentMode' | 'payments' | 'grandTotal'
+>;
+type ShiftCreditNote = Pick<CreditNote, 'billId' | 'refunds' | 'isVoid'>;
+
 /** The records that share one shiftId. */
 export interface ShiftRecords {
   shiftEntries: readonly DrawerEntry[];
-  bills: readonly Pick<
-    BillInput,
-    'status' | 'paymentMode' | 'payments' | 'grandTotal'
-  >[];
-  creditNotes: readonly Pick<CreditNoteInput, 'refunds'>[];
+  bills: readonly ShiftBill[];
+  creditNotes: readonly ShiftCreditNote[];
   customerEntries: readonly CustomerEntry[];
+  /** The void credit notes of any shift. Only those of bills count. */
+  allVoidNotes?: readonly ShiftCreditNote[];
 }
 
 export type PaymentSource =
-  'sales' | 'refunds' | 'collections' | 'balanceRefunds';
+  | 'sales'
+  | 'refunds'
+  | 'collections'
+  | 'balanceRefunds'
+  | 'retainedPayments'
+  | 'voidRefunds';
 
 /** The payments of a shift, one by one or already summed by mode. */
 export interface ShiftPayments extends Record<PaymentSource, Payment[]> {
@@ -51,16 +63,20 @@ export function summarizeShiftPayments(
     const refunds = sumPaymentsByMode(payments.refunds, mode);
     const collections = sumPaymentsByMode(payments.collections, mode);
     const balanceRefunds = sumPaymentsByMode(payments.balanceRefunds, mode);
+    const retainedPayments = sumPaymentsByMode(payments.retainedPayments, mode);
+    const voidRefunds = sumPaymentsByMode(payments.voidRefunds, mode);
     return {
       mode,
       sales,
       refunds,
       collections,
       balanceRefunds,
+      retainedPayments,
+      voidRefunds,
       net: toMoney(
         subtractDecimals(
-          sumMoney([sales, collections]),
-          sumMoney([refunds, balanceRefunds]),
+          sumMoney([sales, collections, retainedPayments]),
+          sumMoney([refunds, balanceRefunds, voidRefunds]),
         ),
       ),
     };
@@ -99,12 +115,37 @@ export function summarizeShiftPayments(
   };
 }
 
-/** A cancelled bill counts nowhere: its money is taken to have gone back from the same drawer. */
+/** A void credit note changes no balance, so its refund to credit does not count. */
+function listVoidRefunds(notes: readonly ShiftCreditNote[]): Payment[] {
+  return notes
+    .flatMap(note => (note.isVoid ? note.refunds : []))
+    .filter(({mode}) => mode !== 'credit');
+}
+
+/** Returns the part of each payment of a cancelled bill that its void credit notes paid back in the same mode. */
+function listRetainedPayments(
+  bill: ShiftBill,
+  notes: readonly ShiftCreditNote[],
+): Payment[] {
+  const refunds = listVoidRefunds(
+    notes.filter(note => note.billId === bill.id),
+  );
+  return PAYMENT_MODES.map(mode => ({
+    mode,
+    amount: getMinDecimal(
+      sumPaymentsByMode(getBillPayments(bill), mode),
+      sumPaymentsByMode(refunds, mode),
+    ),
+  }));
+}
+
+/** A cancelled bill's money is taken to have gone back from the same drawer, unless a void credit note refunded it. */
 export function summarizeShift({
   shiftEntries,
   bills,
   creditNotes,
   customerEntries,
+  allVoidNotes = [],
 }: ShiftRecords): ShiftSummary {
   const completedBills = bills.filter(bill => bill.status === 'completed');
   const listSettlements = (kind: SettlementKind): Payment[] =>
@@ -116,9 +157,13 @@ export function summarizeShift({
   return summarizeShiftPayments(shiftEntries, {
     billCount: completedBills.length,
     sales: completedBills.flatMap(getBillPayments),
-    refunds: creditNotes.flatMap(note => note.refunds),
+    refunds: omitVoidNotes(creditNotes).flatMap(note => note.refunds),
     collections: listSettlements('payment'),
     balanceRefunds: listSettlements('refund'),
+    retainedPayments: bills
+      .filter(bill => bill.status === 'cancelled')
+      .flatMap(bill => listRetainedPayments(bill, allVoidNotes)),
+    voidRefunds: listVoidRefunds(creditNotes),
   });
 }
 
@@ -139,6 +184,8 @@ export function listModeFigures(totals: ShiftModeTotals): ShiftFigure[] {
     ['collections', totals.collections],
     ['refunds', negateDecimal(totals.refunds)],
     ['balanceRefunds', negateDecimal(totals.balanceRefunds)],
+    ['retainedPayments', totals.retainedPayments],
+    ['voidRefunds', negateDecimal(totals.voidRefunds)],
   ]);
 }
 

@@ -60,6 +60,7 @@ const LEDGER_CLASSES: Record<Account, [group: string, dutyHead?: string]> = {
   cashDifferences: ['Indirect Expenses'],
   roundOff: ['Indirect Expenses'],
   cashTransfers: ['Suspense A/c'],
+  voidRefunds: ['Suspense A/c'],
   openingBalances: ['Capital Account'],
 };
 
@@ -74,6 +75,8 @@ export const VOUCHER_TYPES: Record<DocumentKind, string> = {
   customerRefund: 'Payment',
   supplierPayment: 'Payment',
   supplierRefund: 'Receipt',
+  retainedPayment: 'Receipt',
+  voidRefund: 'Payment',
   customerOpening: 'Journal',
   supplierOpening: 'Journal',
   openingStock: 'Journal',
@@ -125,6 +128,24 @@ function formatLedgerEntry({ledgerName, amount}: LedgerEntry): string {
   return `<ALLLEDGERENTRIES.LIST>${content}</ALLLEDGERENTRIES.LIST>`;
 }
 
+function formatTallyDate(date: IsoDate): string {
+  return date.replaceAll('-', '');
+}
+
+export function formatDeletion({
+  remoteId,
+  type,
+  date,
+}: Pick<TallyVoucher, 'remoteId' | 'type' | 'date'>): string {
+  const header = formatElements({
+    DATE: formatTallyDate(date),
+    VOUCHERTYPENAME: type,
+  });
+  return formatMessage(
+    `<VOUCHER REMOTEID="${remoteId}" VCHTYPE="${type}" ACTION="Delete">${header}</VOUCHER>`,
+  );
+}
+
 /** Returns "" for a voucher without entries, which Tally would refuse. */
 export function formatVoucher({
   remoteId,
@@ -136,7 +157,7 @@ export function formatVoucher({
   if (entries.length === 0) {
     return '';
   }
-  const compactDate = date.replaceAll('-', '');
+  const compactDate = formatTallyDate(date);
   const header = formatElements({
     DATE: compactDate,
     EFFECTIVEDATE: compactDate,

@@ -13,6 +13,13 @@ import {generatePartyBalances} from '../books/partyBalances';
 import {listAccountBalances} from '../books/trialBalance';
 import {generateVouchers, type Voucher} from '../vouchers/repository';
 import {
+  listRemovedVouchers,
+  REMOVABLE_KINDS,
+  saveExportedVouchers,
+  type ExportedVoucher,
+} from './exportedVouchers';
+import {
+  formatDeletion,
   formatLedger,
   formatVoucher,
   generateEnvelope,
@@ -110,11 +117,22 @@ function formatDocumentVoucher({store}: RangeQuery, voucher: Voucher): string {
   });
 }
 
+/** Ends with the deletion of each voucher that an earlier export held and that no longer exists. */
 async function* generateDocumentVouchers(
   query: RangeQuery,
 ): AsyncGenerator<string> {
+  const removableVouchers: ExportedVoucher[] = [];
   for await (const voucher of generateVouchers(query)) {
+    const {id, kind, date} = voucher;
+    if (REMOVABLE_KINDS.includes(kind)) {
+      removableVouchers.push({id, kind, date});
+    }
     yield formatDocumentVoucher(query, voucher);
+  }
+  await saveExportedVouchers(query, removableVouchers);
+  const removedVouchers = await listRemovedVouchers(query, removableVouchers);
+  for (const {id, kind, date} of removedVouchers) {
+    yield formatDeletion({remoteId: id, type: VOUCHER_TYPES[kind], date});
   }
 }
 

@@ -87,6 +87,23 @@ const CREDIT_NOTES: Source = {
   ...selectByMode(mode => `sum_payments(refunds, ${mode})`),
 };
 
+const VOID_REFUNDS: Source = {
+  table: 'void_refund',
+  kind: `'voidRefund'::text`,
+  number: 'number',
+  customer_id: 'customer_id',
+  total: 'amount',
+  ...SETTLED_AMOUNTS,
+};
+
+const RETAINED_PAYMENTS: Source = {
+  ...VOID_REFUNDS,
+  table: 'retained_payment',
+  kind: `'retainedPayment'::text`,
+  // It follows the bill's sale and cancellation.
+  at: `created_at + interval '1 microsecond'`,
+};
+
 const IN_SHIFT = 'store_id = closing.store_id AND shift_id = closing.shift_id';
 
 // Equals the cashDifference of the domain's summarizeShift. It is posted with the shift's last "close" entry.
@@ -97,6 +114,8 @@ const CASH_DIFFERENCES: Source = {
       UNION ALL SELECT -amount FROM shift_cash_summary WHERE ${IN_SHIFT}
       UNION ALL SELECT CASE kind WHEN 'payment' THEN -amount ELSE amount END
       FROM customer_entry WHERE ${IN_SHIFT} AND payment_mode = 'cash'
+      UNION ALL SELECT amount FROM void_refund WHERE ${IN_SHIFT} AND payment_mode = 'cash'
+      UNION ALL SELECT -amount FROM retained_payment WHERE ${IN_SHIFT} AND payment_mode = 'cash'
     ) AS part) AS shift`,
   is_posted: `kind = 'close' AND difference <> 0 AND NOT EXISTS (
     SELECT FROM shift_entry
@@ -109,6 +128,8 @@ const CASH_DIFFERENCES: Source = {
 /** The documents that the summary tables do not hold. */
 const UNSUMMARIZED_SOURCES: Source[] = [
   {...CANCELLED_SALES, kind: `'cancellation'::text`, note: 'cancel_reason'},
+  RETAINED_PAYMENTS,
+  VOID_REFUNDS,
   {
     table: 'purchase',
     kind: `CASE kind WHEN 'purchase' THEN kind ELSE 'purchaseReturn' END`,

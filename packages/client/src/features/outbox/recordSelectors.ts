@@ -109,7 +109,7 @@ export function selectOpenShift(state: RootState): ShiftEntry | null {
 export const selectShiftRecords = createSelector(
   [
     selectLocalBills,
-    selectPostedCreditNotes,
+    selectLocalCreditNotes,
     selectLocalCustomerEntries,
     selectLocalShiftEntries,
     (_state: RootState, shiftId: string) => shiftId,
@@ -122,6 +122,7 @@ export const selectShiftRecords = createSelector(
       creditNotes: filterRecords(creditNotes),
       customerEntries: filterRecords(customerEntries),
       shiftEntries: filterRecords(shiftEntries),
+      allVoidNotes: creditNotes.filter(note => note.isVoid),
     };
   },
 );
