@@ -8,6 +8,7 @@ import {expect, it} from 'vitest';
 import writeWorkbook from 'write-excel-file/node';
 import {readTable} from './readTable';
 
+const STORE_ID = 'store';
 const SHEET_PATH = 'xl/worksheets/sheet1.xml';
 const CLEAN_FILE = 'Barcode,Name,Price\n054028367911,Ching’s Café,20.50\n';
 const CLEAN_TABLE = [
@@ -16,7 +17,7 @@ const CLEAN_TABLE = [
 ];
 
 async function readRows(content) {
-  const table = await readTable('items', Buffer.from(content));
+  const table = await readTable(STORE_ID, 'items', Buffer.from(content));
   return {
     ...table,
     rows: table.getChunks().flatMap(chunk => JSON.parse(chunk)),
@@ -112,7 +113,7 @@ it('reads the sheet that has the most known headers', async () => {
     {sheet: 'Read me', data: [['Fill in the next sheet']]},
     {sheet: 'Stock', data: CLEAN_TABLE},
   ]).toBuffer();
-  expect(await readTable('items', bytes)).toMatchObject({
+  expect(await readTable(STORE_ID, 'items', bytes)).toMatchObject({
     sheetName: 'Stock',
     headers: CLEAN_TABLE[0],
   });

@@ -40,9 +40,13 @@ function isDataRow(cells: string[], headers: string[]): boolean {
   );
 }
 
-async function readSheets(kind: ImportKind, bytes: Buffer): Promise<Sheet[]> {
+async function readSheets(
+  storeId: string,
+  kind: ImportKind,
+  bytes: Buffer,
+): Promise<Sheet[]> {
   if (bytes.subarray(0, ZIP_SIGNATURE.length).equals(ZIP_SIGNATURE)) {
-    return readWorkbook(bytes);
+    return readWorkbook(storeId, bytes);
   }
   return bytes.length === 0 ? [] : [await readCsv(kind, bytes)];
 }
@@ -117,11 +121,12 @@ class SourceTable {
 
 /** Reads the header and the filled rows of a CSV file, or of the workbook's sheet with the most known headers. */
 export async function readTable(
+  storeId: string,
   kind: ImportKind,
   bytes: Buffer,
 ): Promise<SourceTable> {
   const [{name = null, firstRows = [], rowIndex = 0, readRows} = {}] = (
-    await readSheets(kind, bytes)
+    await readSheets(storeId, kind, bytes)
   )
     .map(sheet => ({...sheet, ...findHeaderRow(kind, sheet.firstRows)}))
     .sort(compareHeaderRows);

@@ -4,25 +4,26 @@ import {Worker} from 'node:worker_threads';
 import {
   HEADER_SEARCH_ROW_COUNT,
   MAX_WORKBOOK_EXPANDED_BYTES,
+  MEGABYTE,
 } from '@counterfoil/domain/importing';
 import {toDecimal} from '@counterfoil/domain/money';
 import {unzipSync} from 'fflate';
-import pLimit from 'p-limit';
 import {WORKBOOK_WORKER_PATH} from '../paths';
 import {iterateWithoutBlocking} from '../scheduling/iterateWithoutBlocking';
 import {createUnreadableFileError, createWorkbookTooLargeError} from './errors';
 import type {Sheet} from './Sheet';
+import {WorkbookQueue} from './WorkbookQueue';
 
 // These bound a workbook whose declared sizes are false, or that has one cell far from A1.
 const WORKER_HEAP_MB = 512;
-const WORKER_TIMEOUT_MS = 120_000;
+const BASE_TIMEOUT_MS = 10_000;
+const TIMEOUT_MS_PER_MEGABYTE = 250;
 const MAX_CELL_COUNT = 10_000_000;
 
-const WORKER_YOUNG_GENERATION_MB = 6;
+const WORKER_YOUNG_GENERATION_MB = 3;
 const SPREADSHEET_PRECISION = 15;
 
-/** The reader takes four to six times a workbook's expanded size in memory. */
-const runExclusively = pLimit(1);
+const queue = new WorkbookQueue();
 
 type CellValue = string | number | boolean | Date | null;
 
@@ -85,7 +86,13 @@ function getExpandedSize(bytes: Buffer): number {
 }
 
 /** Resolves to null when the workbook exceeds the worker's limits. */
-async function parseInWorker(bytes: Buffer): Promise<WorkerSheet[] | null> {
+async function parseInWorker(
+  bytes: Buffer,
+  expandedSize: number,
+): Promise<WorkerSheet[] | null> {
+  const timeoutMs =
+    BASE_TIMEOUT_MS +
+    Math.ceil(expandedSize / MEGABYTE) * TIMEOUT_MS_PER_MEGABYTE;
   const worker = new Worker(WORKBOOK_WORKER_PATH, {
     workerData: {bytes, maxCellCount: MAX_CELL_COUNT},
     resourceLimits: {
@@ -96,7 +103,7 @@ async function parseInWorker(bytes: Buffer): Promise<WorkerSheet[] | null> {
   });
   try {
     const [sheets] = await once(worker, 'message', {
-      signal: AbortSignal.timeout(WORKER_TIMEOUT_MS),
+      signal: AbortSignal.timeout(timeoutMs),
     });
     return sheets as WorkerSheet[] | null;
   } catch (error) {
@@ -111,11 +118,17 @@ async function parseInWorker(bytes: Buffer): Promise<WorkerSheet[] | null> {
 }
 
 /** Parses off the main thread, so that pushes are answered meanwhile. */
-export async function readWorkbook(bytes: Buffer): Promise<Sheet[]> {
+export async function readWorkbook(
+  storeId: string,
+  bytes: Buffer,
+): Promise<Sheet[]> {
+  const expandedSize = getExpandedSize(bytes);
   const sheets =
-    getExpandedSize(bytes) > MAX_WORKBOOK_EXPANDED_BYTES
+    expandedSize > MAX_WORKBOOK_EXPANDED_BYTES
       ? null
-      : await runExclusively(() => parseInWorker(bytes));
+      : await queue.runTask(storeId, expandedSize, () =>
+          parseInWorker(bytes, expandedSize),
+        );
   if (!sheets) {
     throw createWorkbookTooLargeError();
   }

@@ -44,7 +44,7 @@ export async function uploadImport(
   kind: ImportKind,
   bytes: Buffer,
 ): Promise<UploadedImport> {
-  const table = await readTable(kind, bytes);
+  const table = await readTable(storeId, kind, bytes);
   const {sheetName, headers, sample, rowCount} = table;
   const mapping = matchColumns(kind, headers, sample);
   const numericCells = sample.flatMap(cells =>
