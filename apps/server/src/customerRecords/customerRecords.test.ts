@@ -125,6 +125,112 @@ describe('merge', () => {
     });
   });
 
+  const getLaterTime = () => new Date(Date.now() + 1000).toISOString();
+
+  it("fills the survivor's blank fields from the duplicate", async () => {
+    const details = {
+      phone: '+919876500000',
+      address: '4 Mint Street',
+      taxId: '27AAPFU0939F1ZV',
+      stateCode: '27',
+      creditLimit: '0.00',
+      priceList: 'Dealer',
+      optInOffers: true,
+    };
+    const survivor = await shop.addCustomer({name: 'Ravi', phone: null});
+
+    expect(
+      await mergeCustomer(await shop.addCustomer(details), survivor),
+    ).toMatchObject({name: 'Ravi', ...details});
+    expect(await getNoticeDetails(shop)).toEqual([]);
+  });
+
+  it.each([
+    ['500', '500.00'],
+    ['2000', '1000.00'],
+    [null, '1000.00'],
+  ])(
+    'keeps the lower of the credit limits 1000 and %s',
+    async (creditLimit, expectedLimit) => {
+      const duplicate = await shop.addCustomer({creditLimit});
+      expect(await mergeCustomer(duplicate, customer)).toMatchObject({
+        creditLimit: expectedLimit,
+      });
+    },
+  );
+
+  it('takes the state from the customer whose GSTIN it keeps', async () => {
+    const survivor = await shop.addCustomer({stateCode: '33'});
+    const registration = {taxId: '27AAPFU0939F1ZV', stateCode: '27'};
+    expect(
+      await mergeCustomer(await shop.addCustomer(registration), survivor),
+    ).toMatchObject(registration);
+  });
+
+  it("records the duplicate's discarded values in the audit log", async () => {
+    const survivor = await shop.addCustomer({priceList: 'Retail'});
+    await mergeCustomer(
+      await shop.addCustomer({priceList: 'Dealer'}),
+      survivor,
+    );
+
+    const {rows} = await shop.owner.get('/audit');
+    expect(rows[0].changes).toContainEqual({
+      field: 'priceList',
+      oldValue: 'Dealer',
+      newValue: 'Retail',
+    });
+  });
+
+  it('keeps consent that was given for the shared phone', async () => {
+    const {phone} = customer;
+    const duplicate = await shop.addCustomer({phone, optInOffers: true});
+    await shop.addCustomer({...customer, updatedAt: getLaterTime()});
+    expect(await mergeCustomer(duplicate, customer)).toMatchObject({
+      optInOffers: true,
+    });
+  });
+
+  it('keeps a later withdrawal of consent for the shared phone', async () => {
+    const consent = {phone: '+919876500000', optInOffers: true};
+    const survivor = await shop.addCustomer(consent);
+    const duplicate = await shop.addCustomer(consent);
+    await shop.addCustomer({
+      ...duplicate,
+      optInOffers: false,
+      updatedAt: getLaterTime(),
+    });
+    expect(await mergeCustomer(duplicate, survivor)).toMatchObject({
+      optInOffers: false,
+    });
+  });
+
+  it('does not carry consent to another phone', async () => {
+    const duplicate = await shop.addCustomer({
+      phone: '+919876500000',
+      optInOffers: true,
+    });
+    expect(await mergeCustomer(duplicate, customer)).toMatchObject({
+      optInOffers: false,
+    });
+  });
+
+  it('applies a late edit of the duplicate to the survivor', async () => {
+    const duplicate = await shop.addCustomer({name: 'Duplicate'});
+    await mergeCustomer(duplicate, customer);
+    const changes = {creditLimit: '300.00', address: '4 Mint Street'};
+    await shop.addCustomer({
+      ...duplicate,
+      ...changes,
+      updatedAt: getLaterTime(),
+    });
+
+    expect(await pullRow(shop, 'customers', customer)).toMatchObject({
+      name: customer.name,
+      ...changes,
+    });
+  });
+
   it('refuses to merge a customer into itself', async () => {
     await expect(mergeCustomer(customer, customer)).rejects.toMatchObject({
       status: 400,

@@ -1,10 +1,14 @@
 import type {Customer} from '@counterfoil/domain/schemas';
 import {sql} from 'kysely';
+import {pickFields} from '../audit/compareValues';
 import {recordAudit} from '../audit/recordAudit';
 import type {StoreTransaction} from '../database';
 import {HttpError, requireFound} from '../http';
+import {createCustomerEdit} from './createCustomerEdit';
 import {changeCustomerFigures} from './figures';
+import {mergeDetails} from './mergeDetails';
 import {findCustomers} from './repository';
+import {upsertCustomers} from './upsertCustomers';
 
 /** Returns the customer with id or, if it was merged, the one that it was merged into. */
 export async function getSurvivingCustomer(
@@ -53,7 +57,7 @@ async function resolveMergedNotices(
   );
 }
 
-/** Moves a customer's figures to another and returns that one. Documents keep their customerId. */
+/** Moves a customer's figures and details to another and returns that one. Documents keep their customerId. */
 export async function mergeCustomers(
   transaction: StoreTransaction,
   sourceId: string,
@@ -76,14 +80,27 @@ export async function mergeCustomers(
   await changeCustomerFigures(transaction, [
     {customerId: target.id, visitCount, totalSpent, balance, lastVisitAt},
   ]);
+  const details = await mergeDetails(transaction, source, target);
+  const edit = createCustomerEdit(target, details, transaction.now);
+  await upsertCustomers(transaction, edit ? [edit] : []);
   await resolveMergedNotices(transaction, target.id);
+  // Of these fields, recordAudit keeps those whose values the merge discarded.
+  const filledFields = Object.keys(details).filter(field =>
+    Reflect.get(source, field),
+  );
   await recordAudit(transaction, [
     {
       entity: 'customer',
       entityId: source.id,
       entityName: source.name,
       action: 'merge',
-      newValues: {mergedIntoId: target.id, name: target.name, balance},
+      oldValues: pickFields(source, filledFields),
+      newValues: {
+        mergedIntoId: target.id,
+        name: target.name,
+        balance,
+        ...pickFields(details, filledFields),
+      },
     },
   ]);
   return getSurvivingCustomer(transaction, target.id);

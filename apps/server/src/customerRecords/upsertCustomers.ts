@@ -1,35 +1,21 @@
+import {pickOwnerFields} from '@counterfoil/domain/customers';
 import type {NoticeDetails} from '@counterfoil/domain/notices';
-import {normalizePhone} from '@counterfoil/domain/phone';
-import type {Customer, CustomerInput} from '@counterfoil/domain/schemas';
-import {
-  groupBy,
-  indexById,
-  type StoreRow,
-  type StoreTransaction,
-} from '../database';
+import type {CustomerEdit} from '@counterfoil/domain/schemas';
+import {findChangedFields, pickFields} from '../audit/compareValues';
+import {recordAudit} from '../audit/recordAudit';
+import {groupBy, indexById, type StoreTransaction} from '../database';
 import {addNotices} from '../notices/repository';
-import {selectWinningEdits} from '../sync/lastWriterWins';
+import {AUDITED_FIELDS, selectWinningEdits} from '../sync/lastWriterWins';
+import {createCustomerEdit} from './createCustomerEdit';
 import {
-  findCustomers,
+  findCustomerRows,
   findPhoneHolders,
+  getPhoneKey,
   saveCustomers,
+  type CustomerRow,
   type PhoneHolder,
 } from './repository';
-
-function getPhoneKey({phone}: CustomerInput, store: StoreRow): string | null {
-  return phone ? (normalizePhone(phone, store) ?? phone) : null;
-}
-
-function preserveOwnerFields(
-  customer: CustomerInput,
-  stored: Customer | undefined,
-): CustomerInput {
-  return {
-    ...customer,
-    creditLimit: stored?.creditLimit,
-    priceList: stored?.priceList,
-  };
-}
+import {resolveOwnerFields} from './resolveOwnerFields';
 
 /** newHolders are saved customers whose phone is new. Returns a notice for each that shares it with an earlier one. */
 async function findDuplicatePhones(
@@ -64,34 +50,85 @@ async function findDuplicatePhones(
   });
 }
 
+/** Returns the rows to save, and audits them. */
+async function selectWinningRows(
+  transaction: StoreTransaction,
+  inputs: readonly CustomerEdit[],
+  storedCustomers: ReadonlyMap<string, CustomerRow>,
+): Promise<CustomerRow[]> {
+  const {edits, updatedRows} = resolveOwnerFields(
+    transaction,
+    inputs,
+    storedCustomers,
+  );
+  await recordAudit(
+    transaction,
+    Array.from(updatedRows.values(), row => ({
+      entity: 'customer',
+      entityId: row.id,
+      entityName: row.name,
+      action: 'update',
+      oldValues: storedCustomers.get(row.id),
+      newValues: pickOwnerFields(row),
+    })),
+  );
+  const winners = await selectWinningEdits(
+    transaction,
+    'customer',
+    edits,
+    new Map([...storedCustomers, ...updatedRows]),
+  );
+  return [...indexById([...updatedRows.values(), ...winners]).values()];
+}
+
+/** Returns the edits that repeat the changes to merged customers on the customers that they were merged into. */
+async function createSurvivorEdits(
+  {db, storeId, now}: StoreTransaction,
+  rows: readonly CustomerRow[],
+  storedCustomers: ReadonlyMap<string, CustomerRow>,
+): Promise<CustomerEdit[]> {
+  const changesBySurvivorId = new Map<string, Partial<CustomerEdit>>();
+  for (const row of rows) {
+    const stored = storedCustomers.get(row.id);
+    if (stored?.mergedIntoId) {
+      changesBySurvivorId.set(stored.mergedIntoId, {
+        ...changesBySurvivorId.get(stored.mergedIntoId),
+        ...pickFields(
+          row,
+          findChangedFields(stored, row, AUDITED_FIELDS.customer),
+        ),
+      });
+    }
+  }
+  if (changesBySurvivorId.size === 0) {
+    return [];
+  }
+  const survivors = await findCustomerRows(db, storeId, [
+    ...changesBySurvivorId.keys(),
+  ]);
+  return survivors.flatMap(
+    row =>
+      createCustomerEdit(row, changesBySurvivorId.get(row.id) ?? {}, now) ?? [],
+  );
+}
+
 /** Saves customers by last writer wins. A biller's edit leaves creditLimit and priceList as they are. */
 export async function upsertCustomers(
   transaction: StoreTransaction,
-  inputs: readonly CustomerInput[],
+  inputs: readonly CustomerEdit[],
 ): Promise<void> {
   if (inputs.length === 0) {
     return;
   }
-  const {db, storeId, store, actor, changedAt} = transaction;
+  const {db, storeId, store, changedAt} = transaction;
   const storedCustomers = indexById(
-    await findCustomers(
+    await findCustomerRows(
       db,
       storeId,
       inputs.map(customer => customer.id),
     ),
   );
-  const edits =
-    actor.role === 'owner'
-      ? inputs
-      : inputs.map(customer =>
-          preserveOwnerFields(customer, storedCustomers.get(customer.id)),
-        );
-  const winners = await selectWinningEdits(
-    transaction,
-    'customer',
-    edits,
-    storedCustomers,
-  );
+  const winners = await selectWinningRows(transaction, inputs, storedCustomers);
   const rows = winners.map(customer => ({
     ...customer,
     phoneKey: getPhoneKey(customer, store),
@@ -109,5 +146,9 @@ export async function upsertCustomers(
   await addNotices(
     transaction,
     await findDuplicatePhones(transaction, newHolders),
+  );
+  await upsertCustomers(
+    transaction,
+    await createSurvivorEdits(transaction, rows, storedCustomers),
   );
 }

@@ -59,7 +59,7 @@ function toColumnName(field: string): string {
   return field.replace(/[A-Z]/g, letter => `_${letter.toLowerCase()}`);
 }
 
-function formatJsonValue(column: string, type: string): string {
+export function formatJsonValue(column: string, type: string): string {
   if (type === 'timestamptz') {
     return `to_char(${column} AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
   }

@@ -106,7 +106,8 @@ export interface Tables {
   itemCode: {storeId: string; codeKey: string; itemId: string};
   itemBatch: StoreScoped<BatchQty> & {itemId: string};
   stockMove: StoreScoped<StockMove> & {businessDate: IsoDate};
-  customer: StoreScoped<Customer> & Pulled & {phoneKey: string | null};
+  customer: StoreScoped<Customer> &
+    Pulled & {phoneKey: string | null; ownerFieldsUpdatedAt: string | null};
   bill: DocumentRow<Omit<Bill, 'syncState'>> & {cancelledAt: string | null};
   billLine: StoreScoped<BillLine> & {lineIndex: number};
   creditNote: DocumentRow<Omit<CreditNote, 'lines'>>;

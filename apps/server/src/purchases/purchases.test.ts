@@ -45,6 +45,21 @@ describe('a purchase', () => {
     expect(await pullItem(item)).toMatchObject({stockQty: '20', cost: '50'});
   });
 
+  it('keeps the unit that a pack held after the item changes its unit', async () => {
+    const item = await shop.addItem({unit: 'kg'});
+    const pack = {unit: 'bag', size: '25'};
+    const purchase = await postPurchase(buildPurchase([{item, pack}]));
+    const updatedAt = new Date(Date.now() + 1000).toISOString();
+    await shop.owner.push({items: [{...item, unit: 'g', updatedAt}]});
+
+    expect(
+      (await postPurchase(buildPurchaseReturn(purchase, [{item}]))).lines,
+    ).toMatchObject([{unit: 'kg'}]);
+    expect(
+      (await shop.owner.get(`/purchases/${purchase.id}`)).lines,
+    ).toMatchObject([{unit: 'bag', stockUnit: 'kg'}]);
+  });
+
   it('applies concurrent retries once', async () => {
     const item = await shop.addItem();
     const body = buildPurchase([{item}]);

@@ -49,6 +49,7 @@ const insertPurchaseLines = prepareBulkInsert('purchase_line', {
   hsn: 'text',
   zeroTaxKind: 'text',
   unit: 'text',
+  stockUnit: 'text',
   packSize: 'numeric',
   qty: 'numeric',
   cost: 'numeric',
@@ -70,8 +71,9 @@ const selectDetailLines = prepareStatement<
     WHERE purchase.store_id = $1 AND purchase.linked_purchase_id = $2
     GROUP BY purchase_line_id
   )
-  SELECT line.*,
-    CASE WHEN line.pack_size IS NULL THEN line.unit ELSE item.unit END AS stock_unit,
+  SELECT line.id, item_id, line.purchase_line_id, line.name, line.hsn, line.zero_tax_kind, line.unit, pack_size,
+    line.qty, line.cost, tax_percent, tax_amount, line_total, batch_no, expiry_date, line.serial_numbers,
+    CASE WHEN pack_size IS NULL THEN line.unit ELSE COALESCE(stock_unit, item.unit) END AS stock_unit,
     COALESCE(returned.qty, 0) AS returned_qty,
     COALESCE(returned.serial_numbers, '[]') AS returned_serial_numbers
   FROM purchase_line line

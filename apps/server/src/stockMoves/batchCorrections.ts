@@ -33,7 +33,7 @@ const selectItemBatches = prepareStatement<{
   FROM unnest($2::uuid[]) AS changed (item_id),
     LATERAL (SELECT id, stock_qty FROM item WHERE store_id = ${STORE_ID} AND id = changed.item_id OFFSET 0) AS item`);
 
-/** Returns the corrections to insert with moves. Each takes the time of its item's last move that needs one. */
+/** Returns the corrections to insert with moves. */
 export async function createBatchCorrections(
   {db, storeId}: StoreTransaction,
   moves: readonly StockMove[],
@@ -42,18 +42,16 @@ export async function createBatchCorrections(
   if (causes.length === 0) {
     return [];
   }
-  const causesByItemId = new Map(causes.map(move => [move.itemId, move]));
   const movesByItemId = groupBy(moves, move => move.itemId);
   const items = await selectItemBatches(db, [
     storeId,
-    [...causesByItemId.keys()],
+    [...new Set(causes.map(move => move.itemId))],
     causes.flatMap(
       move => (move.adjustmentReason === 'expiry' && move.batchNo) || [],
     ),
   ]);
-  return items.flatMap(({id: itemId, stockQty, batches}) => {
-    const {id: refId, at} = causesByItemId.get(itemId) as StockMove;
-    return calculateBatchCorrections(
+  return items.flatMap(({id: itemId, stockQty, batches}) =>
+    calculateBatchCorrections(
       stockQty,
       batches,
       movesByItemId.get(itemId) ?? [],
@@ -63,8 +61,6 @@ export async function createBatchCorrections(
       itemId,
       reason: 'adjust',
       adjustmentReason: 'batchCorrection',
-      refId,
-      at,
-    }));
-  });
+    })),
+  );
 }

@@ -1,9 +1,8 @@
 import type {StockChange} from '@counterfoil/domain/billing';
-import {addDecimals, type Decimal} from '@counterfoil/domain/money';
+import type {Decimal} from '@counterfoil/domain/money';
 import type {StockMove} from '@counterfoil/domain/schemas';
 import {splitCountCorrection} from '@counterfoil/domain/stock';
 import {v7 as createId} from 'uuid';
-import type {AuditEvent} from '../audit/recordAudit';
 import {
   formatJsonArray,
   groupBy,
@@ -13,7 +12,7 @@ import {
 } from '../database';
 import {attachBatches, findItems} from '../items/repository';
 
-/** An item whose earliest new move, at firstMoveAt, is not later than its latest count. */
+/** An item whose earliest new move, at firstMoveAt, is not later than its latest count or whole-batch write-off. */
 export interface CountedItem {
   itemId: string;
   firstMoveAt: string;
@@ -53,11 +52,11 @@ const selectCountMismatches = prepareStatement<CountMismatch>(`
     GROUP BY batch_no ORDER BY 2, 1`)} AS count_changes
   FROM mismatch WHERE delta <> 0 ORDER BY at`);
 
-/** Returns the moves that make each count equal the sum of its item's moves up to its time, and their audit events. */
+/** Returns the moves that make each count equal the sum of its item's moves up to its time. */
 export async function createCountCorrections(
   transaction: StoreTransaction,
   countedItems: readonly CountedItem[],
-): Promise<{moves: StockMove[]; events: AuditEvent[]}> {
+): Promise<StockMove[]> {
   const {db, storeId} = transaction;
   const mismatchesByItemId = groupBy(
     await selectCountMismatches(db, [
@@ -68,34 +67,19 @@ export async function createCountCorrections(
     mismatch => mismatch.itemId,
   );
   const items = await findItems(db, storeId, [...mismatchesByItemId.keys()]);
-  const adjustmentReason = 'countCorrection';
-  const moves: StockMove[] = [];
-  const events: AuditEvent[] = [];
-
-  for (const item of await attachBatches(db, storeId, items)) {
-    let {stockQty} = item;
-    for (const mismatch of mismatchesByItemId.get(item.id) ?? []) {
-      const {id: refId, at, delta, countChanges} = mismatch;
-      splitCountCorrection(item, delta, countChanges).forEach(change =>
-        moves.push({
-          ...change,
-          id: createId(),
-          reason: 'adjust',
-          adjustmentReason,
-          refId,
-          at,
-        }),
-      );
-      stockQty = addDecimals(stockQty, delta);
-    }
-    events.push({
-      entity: 'item',
-      entityId: item.id,
-      entityName: item.name,
-      action: 'adjust',
-      oldValues: {stockQty: item.stockQty},
-      newValues: {stockQty, adjustmentReason},
-    });
-  }
-  return {moves, events};
+  return (await attachBatches(db, storeId, items)).flatMap(item =>
+    (mismatchesByItemId.get(item.id) ?? []).flatMap(
+      ({id: refId, at, delta, countChanges}) =>
+        splitCountCorrection(item, delta, countChanges).map<StockMove>(
+          change => ({
+            ...change,
+            id: createId(),
+            reason: 'adjust',
+            adjustmentReason: 'countCorrection',
+            refId,
+            at,
+          }),
+        ),
+    ),
+  );
 }

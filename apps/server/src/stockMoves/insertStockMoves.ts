@@ -17,6 +17,8 @@ import {getBusinessDate} from '../stores/businessDate';
 import {createBatchCorrections} from './batchCorrections';
 import {clampMoveTimes} from './clampMoveTimes';
 import {createCountCorrections, type CountedItem} from './countCorrections';
+import {describeCorrections} from './describeCorrections';
+import {createWriteOffCorrections} from './writeOffCorrections';
 
 /** businessDate defaults to the day of `at`. A document's moves take the document's date. */
 export type DatedStockMove = StockMove & {businessDate?: IsoDate};
@@ -34,23 +36,29 @@ const STOCK_MOVE_COLUMNS = {
   batchNo: 'text',
   expiryDate: 'date',
   countedQty: 'numeric',
+  isWholeBatch: 'boolean',
 } satisfies Record<keyof DatedStockMove, string>;
+
+/** The time of an item's latest count or whole-batch write-off, which is a count of one batch. */
+export const COUNTED_AT = 'GREATEST(item.counted_at, item.written_off_at)';
 
 /** Both steps take rows from listStockMoveRows. */
 export const STOCK_MOVE_STEPS = {
   moves: rowsParameter => `
     move AS (
       ${formatBulkInsert('stock_move', STOCK_MOVE_COLUMNS, rowsParameter)}
-      RETURNING item_id, delta, at, counted_qty
+      RETURNING item_id, delta, at, counted_qty, is_whole_batch
     ), updated_item AS (
       UPDATE item SET stock_qty = trim_scale(stock_qty + total.delta), changed_at = ${CHANGED_AT},
-        counted_at = GREATEST(item.counted_at, total.counted_at)
+        counted_at = GREATEST(item.counted_at, total.counted_at),
+        written_off_at = GREATEST(item.written_off_at, total.written_off_at)
       FROM (
-        SELECT item_id, sum(delta) AS delta, max(at) FILTER (WHERE counted_qty IS NOT NULL) AS counted_at
+        SELECT item_id, sum(delta) AS delta, max(at) FILTER (WHERE counted_qty IS NOT NULL) AS counted_at,
+          max(at) FILTER (WHERE is_whole_batch) AS written_off_at
         FROM move WHERE ${formatKeyCondition('item_id')} GROUP BY item_id
       ) AS total
       WHERE item.store_id = ${STORE_ID} AND item.id = total.item_id
-      RETURNING item.id, item.counted_at
+      RETURNING item.id, ${COUNTED_AT} AS counted_at
     )`,
   batchMoves: rowsParameter => `
     batch AS (
@@ -74,7 +82,7 @@ export function listStockMoveRows(
   return {moves, batchMoves: moves.filter(move => move.batchNo)};
 }
 
-/** Returns the items for correctCounts: those with a move that is not later than their latest count. */
+/** Returns the items for correctCounts: those with a move that is not later than their COUNTED_AT. */
 export function findCountedItems(
   items: ReadonlyMap<string, {countedAt: string | null}>,
   moves: readonly StockMove[],
@@ -127,14 +135,31 @@ export async function insertStockMoves(
   await correctCounts(transaction, findCountedItems(indexById(items), rows));
 }
 
-/** Keeps each count true after moves that are not later than it have been inserted. */
+async function insertCorrections(
+  transaction: StoreTransaction,
+  corrections: readonly StockMove[],
+): Promise<void> {
+  if (corrections.length > 0) {
+    const events = await describeCorrections(transaction, corrections);
+    await recordAudit(transaction, events);
+    await insertStockMoves(transaction, corrections);
+  }
+}
+
+/** Keeps each count and whole-batch write-off true after moves that are not later than it have been inserted. */
 export async function correctCounts(
   transaction: StoreTransaction,
   items: readonly CountedItem[],
 ): Promise<void> {
   if (items.length > 0) {
-    const {moves, events} = await createCountCorrections(transaction, items);
-    await insertStockMoves(transaction, moves);
-    await recordAudit(transaction, events);
+    // Counts go first: a write-off's correction is never reversed, and an earlier count can make it unnecessary.
+    await insertCorrections(
+      transaction,
+      await createCountCorrections(transaction, items),
+    );
+    await insertCorrections(
+      transaction,
+      await createWriteOffCorrections(transaction, items),
+    );
   }
 }

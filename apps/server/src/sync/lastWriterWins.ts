@@ -12,7 +12,7 @@ interface Edit {
   updatedAt: string;
 }
 
-const AUDITED_FIELDS = {
+export const AUDITED_FIELDS = {
   item: Object.keys(itemInputSchema.omit({id: true, updatedAt: true}).shape),
   customer: Object.keys(
     customerInputSchema.omit({id: true, updatedAt: true}).shape,

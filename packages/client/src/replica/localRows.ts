@@ -1,11 +1,14 @@
 import {getBillPayments, sumPaymentsByMode} from '@counterfoil/domain/billing';
+import {pickOwnerFields} from '@counterfoil/domain/customers';
 import {addDecimals, negateDecimal, sumMoney} from '@counterfoil/domain/money';
 import {
   getBalanceChange,
   type Customer,
+  type CustomerInput,
   type Item,
 } from '@counterfoil/domain/schemas';
 import {createTableIndex} from './createTableIndex';
+import {getOwnerEditEntryId} from './outboxEntries';
 import {addBatchQty, getOutboxIndex} from './outboxIndex';
 import {getRow} from './table';
 import type {OutboxEntry, ReplicaData} from './types';
@@ -108,18 +111,36 @@ function applyCustomerChange(
   };
 }
 
+/** Returns the customer with its queued edits, or undefined when it has none. */
+function getEditedCustomer(
+  {outbox, pulledCustomers}: ReplicaData,
+  id: string,
+): CustomerInput | undefined {
+  const [edit, ownerEdit] = [id, getOwnerEditEntryId(id)].map(entryId => {
+    const entry = getRow(outbox, entryId);
+    return entry?.kind === 'customer' ? entry.row : undefined;
+  });
+  const pulled = getRow(pulledCustomers, id);
+  if (!edit) {
+    return ownerEdit && pulled && {...pulled, ...pickOwnerFields(ownerEdit)};
+  }
+  const {keepsOwnerFields, ...row} = edit;
+  return keepsOwnerFields
+    ? {...row, ...pickOwnerFields(ownerEdit ?? pulled)}
+    : row;
+}
+
 /** Returns the pulled customer with the outbox's edit, sales, returns and payments applied. */
 export function deriveCustomer(
   data: ReplicaData,
   id: string,
 ): Customer | undefined {
   const pulled = getRow(data.pulledCustomers, id);
-  const entry = getRow(data.outbox, id);
+  const edited = getEditedCustomer(data, id);
   const {visitCount, totalSpent, balance, lastVisitAt, mergedIntoId} =
     pulled ?? NEW_CUSTOMER_FIGURES;
   const figures = {visitCount, totalSpent, balance, lastVisitAt, mergedIntoId};
-  const customer =
-    entry?.kind === 'customer' ? {...entry.row, ...figures} : pulled;
+  const customer = edited ? {...edited, ...figures} : pulled;
   const {entriesByCustomerId} = getOutboxIndex(data.outbox);
   const mergedIds = getMergedIdIndex(data.pulledCustomers).get(id) ?? [];
   const entries = [id, ...mergedIds].flatMap(

@@ -6,11 +6,15 @@ import {
   type Role,
   type StockMove,
 } from '@counterfoil/domain/schemas';
-import {updateTable} from './table';
+import {getRow, updateTable} from './table';
 import type {OutboxEntry, OutboxRecord, ReplicaData} from './types';
 
 export function getCancellationEntryId(billId: string): string {
   return `cancel-${billId}`;
+}
+
+export function getOwnerEditEntryId(customerId: string): string {
+  return `owner-${customerId}`;
 }
 
 /** A cancellation has its own entry, so that a biller can still upload the sale and a refusal reverts only the cancellation. */
@@ -32,6 +36,19 @@ export function canRolePush(role: Role | null, record: OutboxRecord): boolean {
   return role === 'owner' || (role === 'biller' && !isOwnerOnly);
 }
 
+/** Returns the owner-only entries that entries would replace without their change, under ids of their own. */
+function preserveOwnerEdits(
+  {outbox}: ReplicaData,
+  entries: readonly OutboxEntry[],
+): OutboxEntry[] {
+  return entries.flatMap(({id, kind, isOwnerOnly}) => {
+    const replaced = kind === 'customer' && !isOwnerOnly && getRow(outbox, id);
+    return replaced && replaced.isOwnerOnly
+      ? {...replaced, id: getOwnerEditEntryId(id)}
+      : [];
+  });
+}
+
 /** Queues records as pending. A record replaces an earlier entry with the same id. */
 export function addOutboxRecords(
   data: ReplicaData,
@@ -45,7 +62,10 @@ export function addOutboxRecords(
   }));
   return {
     ...data,
-    outbox: updateTable(data.outbox, entries),
+    outbox: updateTable(data.outbox, [
+      ...preserveOwnerEdits(data, entries),
+      ...entries,
+    ]),
     nextEntrySequence: data.nextEntrySequence + entries.length,
   };
 }

@@ -48,7 +48,8 @@ function getItemIds(entry: OutboxEntry): string[] {
 
 /** A document of a merged customer also changes the customer that it was merged into. */
 function getCustomerIds(data: ReplicaData, entry: OutboxEntry): string[] {
-  const id = entry.kind === 'customer' ? entry.id : getEntryCustomerId(entry);
+  const id =
+    entry.kind === 'customer' ? entry.row.id : getEntryCustomerId(entry);
   return id ? [id, getRow(data.pulledCustomers, id)?.mergedIntoId ?? id] : [];
 }
 

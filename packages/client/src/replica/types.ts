@@ -5,7 +5,7 @@ import type {
   CreditNote,
   Customer,
   CustomerEntry,
-  CustomerInput,
+  CustomerEdit,
   Item,
   ItemInput,
   Rejection,
@@ -28,7 +28,7 @@ export type LedgerRecord =
 export type OutboxRecord = (
   | LedgerRecord
   | {kind: 'item'; row: ItemInput}
-  | {kind: 'customer'; row: CustomerInput}
+  | {kind: 'customer'; row: CustomerEdit}
   | {kind: 'cancellation'; row: BillWithLines}
 ) & {
   /** The stock moves of a bill, a cancellation or a credit note. */
@@ -47,7 +47,7 @@ export type RecordRow<Kind extends RecordKind> = {
 }[Kind];
 
 export type OutboxEntry = OutboxRecord & {
-  /** The row's id, except for a cancellation: see getEntryId. */
+  /** The row's id, except for a cancellation (see getEntryId) and an owner's edit that a later edit followed (see preserveOwnerEdits). */
   id: string;
   /** Orders the entries as they were queued, whatever the clock did. */
   sequence: number;

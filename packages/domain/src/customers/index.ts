@@ -1,1 +1,2 @@
 export * from './customerForm';
+export * from './ownerFields';

@@ -1,2 +1,3 @@
+export * from './getUpdatedAt';
 export * from './isoDate';
 export * from './timeZone';

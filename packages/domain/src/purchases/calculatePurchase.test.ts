@@ -33,7 +33,6 @@ function buildPurchase(
 ) {
   const lines = lineOverrides.map(overrides => ({
     ...buildLine(overrides, costIncludesTax),
-    stockUnit: ITEM.unit,
     returnedQty: '0',
     returnedSerialNumbers: [],
     soldSerialNumbers: [],

@@ -39,6 +39,7 @@ export function createPurchaseLine(
     hsn: item.hsn ?? null,
     zeroTaxKind: item.zeroTaxKind ?? null,
     unit: pack?.unit ?? item.unit,
+    stockUnit: item.unit,
     packSize: pack?.size ?? null,
     qty,
     cost,

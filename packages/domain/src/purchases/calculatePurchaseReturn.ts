@@ -152,19 +152,14 @@ export function calculatePurchaseReturn(
           `serialNumbers for itemId ${request.itemId} must name the returned units`,
         );
       }
-      const {
-        stockUnit,
-        returnedQty,
-        returnedSerialNumbers,
-        soldSerialNumbers,
-        ...line
-      } = source;
+      const {returnedQty, returnedSerialNumbers, soldSerialNumbers, ...line} =
+        source;
       lines.push({
         ...line,
         ...calculateCredit(source, {...request, qty}, purchase.costIncludesTax),
         id: unassignedQty === request.qty ? request.id : createId(),
         purchaseLineId: source.id,
-        unit: stockUnit,
+        unit: line.stockUnit,
         packSize: null,
         qty,
         serialNumbers,

@@ -133,6 +133,8 @@ const purchaseLineSchema = z.object({
   hsn: z.string().nullable(),
   zeroTaxKind: z.enum(ZERO_TAX_KINDS).nullable(),
   unit: unitSchema,
+  /** The item's own unit at the time of the purchase. */
+  stockUnit: unitSchema,
   /** Stock units per purchased unit, when the line buys packs. */
   packSize: qtySchema.nullable(),
   qty: qtySchema,
@@ -149,8 +151,7 @@ export type PurchaseLine = z.infer<typeof purchaseLineSchema>;
 export const purchaseDetailSchema = purchaseSchema.extend({
   lines: z.array(
     purchaseLineSchema.extend({
-      /** The item's own unit, in which returnedQty is counted. */
-      stockUnit: unitSchema,
+      /** Counted in stockUnit. */
       returnedQty: stockDeltaSchema,
       returnedSerialNumbers: z.array(labelSchema),
       /** The units that were sold and are not in stock again, which cannot be returned to the supplier. */

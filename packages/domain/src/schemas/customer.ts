@@ -14,7 +14,7 @@ import {
   taxIdSchema,
 } from './store';
 
-/** A customer as a device pushes it. */
+/** The fields of a customer that a member enters. */
 export const customerInputSchema = z.object({
   id: idSchema,
   name: nameSchema,
@@ -28,6 +28,13 @@ export const customerInputSchema = z.object({
   priceList: labelSchema.nullish(),
 });
 export type CustomerInput = z.infer<typeof customerInputSchema>;
+
+/** A customer as a device pushes it. */
+export const customerEditSchema = customerInputSchema.extend({
+  /** True when the edit did not change creditLimit or priceList. The server then keeps its own. */
+  keepsOwnerFields: z.boolean().nullish(),
+});
+export type CustomerEdit = z.infer<typeof customerEditSchema>;
 
 export const customerSchema = customerInputSchema.extend({
   /** The number of completed bills. */

@@ -20,7 +20,7 @@ const STOCK_MOVE_REASONS = [
   'saleReturn',
 ] as const;
 
-/** The server writes "countCorrection" (see countedQty) and "batchCorrection" (see calculateBatchCorrections). */
+/** The server writes "countCorrection" (see countedQty) and "batchCorrection" (see isWholeBatch and calculateBatchCorrections). */
 const ADJUSTMENT_REASONS = [
   'opening',
   'count',
@@ -46,5 +46,7 @@ export const stockMoveSchema = z.object({
   expiryDate: dateSchema.nullish(),
   /** The qty on the shelf at `at`. The server adds corrections so that the item's moves up to `at` always sum to it. */
   countedQty: stockLevelSchema.nullish(),
+  /** Set on a write-off of all that was left of batchNo. The server reduces it by earlier sales that its device lacked. */
+  isWholeBatch: z.boolean().nullish(),
 });
 export type StockMove = z.infer<typeof stockMoveSchema>;

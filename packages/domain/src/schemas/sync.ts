@@ -3,7 +3,7 @@ import {timestampSchema} from '../validation';
 import {billInputSchema, billLineSchema, billSchema} from './bill';
 import {counterSchema} from './counter';
 import {creditNoteInputSchema, creditNoteSchema} from './creditNote';
-import {customerInputSchema, customerSchema} from './customer';
+import {customerEditSchema, customerSchema} from './customer';
 import {customerEntrySchema} from './customerEntry';
 import {itemInputSchema, itemSchema} from './item';
 import {memberSchema} from './member';
@@ -26,7 +26,7 @@ export const MAX_PUSH_ROWS = {
 export const pushRequestSchema = z
   .object({
     items: z.array(itemInputSchema),
-    customers: z.array(customerInputSchema),
+    customers: z.array(customerEditSchema),
     bills: z.array(billInputSchema),
     billLines: z.array(billLineSchema),
     stockMoves: z.array(stockMoveSchema),

@@ -18,6 +18,7 @@ export interface RecordedBatch extends BatchQty {
 }
 
 type BatchChange = Omit<StockChange, 'itemId'>;
+type BatchCorrection = BatchChange & Pick<StockMove, 'refId' | 'at'>;
 
 function isWriteOff({adjustmentReason, batchNo, delta}: StockMove): boolean {
   return adjustmentReason === 'expiry' && !!batchNo && isNegative(delta);
@@ -30,7 +31,8 @@ export function needsBatchCorrection(move: StockMove): boolean {
     reason === 'purchase' ||
     (reason === 'adjust' &&
       adjustmentReason !== 'opening' &&
-      adjustmentReason !== 'countCorrection');
+      adjustmentReason !== 'countCorrection' &&
+      adjustmentReason !== 'batchCorrection');
   return isWriteOff(move) || (addsNewStock && isPositive(delta));
 }
 
@@ -63,13 +65,14 @@ function sumDeltas(moves: readonly StockMove[]): Decimal {
 /**
  * Returns the changes to store with one item's new moves. stockQty and batches are from before those moves.
  * What the batches hold beyond stockQty leaves them, so that new stock cannot refill a used-up batch.
- * A batch that several devices wrote off returns to 0.
+ * A batch that several devices wrote off returns to 0. A change takes the time of its batch's
+ * last write-off among moves or, without one, of the last move for which needsBatchCorrection is true.
  */
 export function calculateBatchCorrections(
   stockQty: Decimal,
   batches: RecordedBatch[],
   moves: readonly StockMove[],
-): BatchChange[] {
+): BatchCorrection[] {
   const repeatedBatches = batches.filter(batch =>
     isWrittenOffAgain(batch, moves),
   );
@@ -82,8 +85,12 @@ export function calculateBatchCorrections(
     stockQty: subtractDecimals(stockQty, negativeQty),
     batches,
   });
+  const causes = moves.filter(needsBatchCorrection).reverse();
   return batches.flatMap(batch => {
     const {batchNo, expiryDate} = batch;
+    const {id: refId, at} = (causes.find(
+      move => move.batchNo === batchNo && isWriteOff(move),
+    ) ?? causes[0]) as StockMove;
     const qty =
       batchesInStock.find(other => other.batchNo === batchNo)?.qty ??
       getMinDecimal(batch.qty, '0');
@@ -101,6 +108,6 @@ export function calculateBatchCorrections(
     if (isPositive(repeatedQty)) {
       changes.push({batchNo, expiryDate, delta: repeatedQty});
     }
-    return changes;
+    return changes.map(change => ({...change, refId, at}));
   });
 }

@@ -5,3 +5,4 @@ export * from './stockHistory';
 export * from './stockStatus';
 export * from './taxRateChange';
 export * from './variants';
+export * from './writeOffCorrections';

@@ -4,7 +4,7 @@ import {
   billLineSchema,
   creditNoteInputSchema,
   customerEntrySchema,
-  customerInputSchema,
+  customerEditSchema,
   isOwnerOnlyEntry,
   itemInputSchema,
   MAX_LINES_PER_BILL,
@@ -14,7 +14,7 @@ import {
   type BillLine,
   type CreditNoteInput,
   type CustomerEntry,
-  type CustomerInput,
+  type CustomerEdit,
   type ItemInput,
   type PushTable,
   type Rejection,
@@ -35,7 +35,7 @@ export type PushedCreditNote = CreditNoteInput & {moves: StockMove[]};
 /** The rows of a push that are valid in themselves. Each document holds its lines and moves. */
 export interface PushedRows {
   items: ItemInput[];
-  customers: CustomerInput[];
+  customers: CustomerEdit[];
   /** Adjustments only. */
   stockMoves: StockMove[];
   bills: PushedBill[];
@@ -175,7 +175,7 @@ export function parsePush(request: RawPush, role: Role): ParsedPush {
   const rows = {
     items: parseTable('items', row => parseItem(row, role)),
     customers: parseTable('customers', row =>
-      parseRow(customerInputSchema, row),
+      parseRow(customerEditSchema, row),
     ),
     stockMoves: parseTable(
       'stockMoves',

@@ -59,6 +59,8 @@ export async function pushAdjustments(
         at,
         countedQty,
         cost: pushed.cost ?? stored.cost,
+        // A server from before isWholeBatch stored the move without it.
+        isWholeBatch: stored.isWholeBatch,
       });
       return null;
     }

@@ -7,7 +7,7 @@ import type {
 } from '@counterfoil/domain/schemas';
 import {
   formatJsonArray,
-  formatJsonFields,
+  formatJsonValue,
   indexById,
   prepareJsonQuery,
   STORE_ID,
@@ -15,6 +15,7 @@ import {
   type StoreTransaction,
 } from '../../database';
 import type {Actor} from '../../http';
+import {COUNTED_AT} from '../../stockMoves/insertStockMoves';
 import {getBusinessDate} from '../../stores/businessDate';
 import {requireReference, RowError} from './rejections';
 
@@ -35,7 +36,7 @@ interface ReferencedRows {
   /** id is the userId. */
   members: {id: string; role: Role};
   customers: Buyer & {id: string};
-  /** countedAt is the time of the item's latest stock count. */
+  /** countedAt is the item's COUNTED_AT. */
   items: Pick<Item, 'id' | 'active' | 'unit'> & {countedAt: string | null};
   /** The stored moves whose ids the records use. */
   moves: {id: string};
@@ -80,7 +81,7 @@ const LOOKUPS: Record<keyof ReferencedRows, string> = {
   ),
   items: formatLookup(
     'item',
-    `id, active, unit, ${formatJsonFields({countedAt: 'timestamptz'})}`,
+    `id, active, unit, ${formatJsonValue(COUNTED_AT, 'timestamptz')} AS "countedAt"`,
     'id',
     '$5::uuid[]',
   ),

@@ -1,5 +1,7 @@
 import {getCodeKey, getItemCodes} from '@counterfoil/domain/barcodes';
-import {isZero, toDecimal} from '@counterfoil/domain/money';
+import {hasSameOwnerFields} from '@counterfoil/domain/customers';
+import {getUpdatedAt} from '@counterfoil/domain/dates';
+import {isZero} from '@counterfoil/domain/money';
 import {
   customerInputSchema,
   itemInputSchema,
@@ -40,13 +42,6 @@ export type ItemAdjustment = Omit<StockAdjustment, 'itemId'>;
 export interface ItemChange {
   item: ItemDraft;
   adjustments?: readonly ItemAdjustment[];
-}
-
-/** An edit must win over the version that it was made from, also when that came from a faster clock. */
-function getUpdatedAt(now: string, existing?: {updatedAt: string}): string {
-  return existing && existing.updatedAt >= now
-    ? new Date(Date.parse(existing.updatedAt) + 1).toISOString()
-    : now;
 }
 
 /** Checks the codes of items against each other and against the rest of the catalog. */
@@ -148,30 +143,26 @@ export function adjustStock(
   );
 }
 
-function changesOwnerFields(state: RootState, row: CustomerInput): boolean {
-  const formatFields = ({
-    creditLimit,
-    priceList,
-  }: Partial<CustomerInput> = {}): string =>
-    `${creditLimit ? toDecimal(creditLimit) : ''} ${priceList ?? ''}`;
-  const pulled = getRow(state.replica.data.pulledCustomers, row.id);
-  return formatFields(row) !== formatFields(pulled);
-}
-
 export function saveCustomer(
   draft: CustomerDraft,
 ): AppThunk<Promise<Customer>> {
   return async (dispatch, getState) => {
     const savedRow = await dispatch(
       queueRecords(({state, now, createId, records}) => {
+        const id = draft.id ?? createId();
+        const existing = getRow(state.replica.customers, id);
         const row = parseRow(customerInputSchema, {
           ...draft,
-          id: draft.id ?? createId(),
-          updatedAt: getUpdatedAt(now, selectCustomerById(state, draft.id)),
+          id,
+          updatedAt: getUpdatedAt(now, existing),
         });
         const isOwnerOnly =
-          selectIsOwner(state) && changesOwnerFields(state, row);
-        records.push({kind: 'customer', row, isOwnerOnly});
+          selectIsOwner(state) && !hasSameOwnerFields(row, existing);
+        records.push({
+          kind: 'customer',
+          row: {...row, keepsOwnerFields: !isOwnerOnly},
+          isOwnerOnly,
+        });
         return row;
       }),
     );

@@ -4,3 +4,4 @@ export * from './useSerialNumberLookup';
 export * from './useStockCount';
 export * from './useStockHistory';
 export * from './useTaxRateChangeForm';
+export * from './writeOffBatch';

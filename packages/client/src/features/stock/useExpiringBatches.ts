@@ -1,17 +1,15 @@
 import {listBatchesInStock} from '@counterfoil/domain/cart';
 import {countDaysBetween} from '@counterfoil/domain/dates';
-import {negateDecimal} from '@counterfoil/domain/money';
 import type {BatchQty, Item} from '@counterfoil/domain/schemas';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {createTableIndex} from '../../replica';
-import {useAppDispatch, useAppSelector, type AppThunk} from '../../store';
-import {selectItemById} from '../catalog';
+import {useAppDispatch, useAppSelector} from '../../store';
 import {useFormatters, type StatusBadge} from '../formatting';
-import {adjustStock} from '../outbox';
 import {selectIsOwner, useToday} from '../session';
 import type {SelectOption} from '../settings';
 import {useConfirmedWrite, type Feedback} from './useConfirmedWrite';
+import {writeOffBatch} from './writeOffBatch';
 
 /** Day counts. The first is the default. */
 export const EXPIRY_WINDOWS = ['30', '7', '90'] as const;
@@ -61,33 +59,6 @@ function listDatedBatches(item: Item, today: string): ExpiringBatch[] {
   );
 }
 
-/** Reads the qty again, because a sale can arrive while the confirmation is open. */
-function writeOffBatch({
-  item: {id: itemId},
-  batchNo,
-  expiryDate,
-}: ExpiringBatch): AppThunk<Promise<void>> {
-  return async (dispatch, getState) => {
-    const item = selectItemById(getState(), itemId);
-    const batch =
-      item &&
-      listBatchesInStock(item).find(candidate => candidate.batchNo === batchNo);
-    if (batch) {
-      await dispatch(
-        adjustStock([
-          {
-            itemId,
-            batchNo,
-            expiryDate,
-            delta: negateDecimal(batch.qty),
-            adjustmentReason: 'expiry',
-          },
-        ]),
-      );
-    }
-  };
-}
-
 /** Lists the batches in stock that have expired or expire within expiryWindow, earliest first. */
 export function useExpiringBatches(
   expiryWindow: ExpiryWindow,
@@ -112,7 +83,7 @@ export function useExpiringBatches(
         confirmLabel: t('expiring.writeOff'),
         isDestructive: true,
       },
-      () => dispatch(writeOffBatch(batch)),
+      () => dispatch(writeOffBatch(batch.item.id, batch.batchNo)),
       t('adjust.saved'),
     );
 
