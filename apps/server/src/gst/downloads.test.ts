@@ -117,3 +117,15 @@ it('matches again after the accountant downloads the CSV files', async () => {
 
   expect(await getOutdatedDownload()).toBeNull();
 });
+
+it("stays current when the period of a credit note's bill is locked", async () => {
+  const buyer = await shop.addCustomer({taxId: 'INVALID'});
+  const earlierSale = await shop.sellTea('2025-10-10', {customer: buyer});
+  await editRow(shop, 'customers', buyer, {taxId: OTHER_GSTIN});
+  await shop.recorder.addCreditNote(DATE, earlierSale);
+  await downloadReturn();
+
+  await shop.owner.post('/gst/lock', {period: '2025-10'});
+
+  expect(await getOutdatedDownload()).toBeNull();
+});

@@ -10,11 +10,21 @@ import {MAX_FINDING_ROWS} from './totals';
 
 export type DownloadSnapshot = Omit<DownloadRow, 'downloadedAt'>;
 
+/** Returns each distinct [customerId, gstin] that the return reports in place of an invalid GSTIN, sorted. */
+function listReplacedGstins(scope: ReturnScope): (string | null)[][] {
+  const pairs = [
+    ...Object.entries(getCorrectedGstins(scope)),
+    ...scope.filedBuyers
+      .filter(({gstin}) => gstin)
+      .map(({customerId, gstin}) => [customerId, gstin]),
+  ];
+  return [...new Map(pairs.map(pair => [pair.join(), pair])).values()].sort();
+}
+
 /** The summary counts every document. Of a listed document, only the buyer's corrected GSTIN can change. */
 function hashReturn(scope: ReturnScope, summary: Gstr1): string {
-  const buyerGstins = Object.entries(getCorrectedGstins(scope)).sort();
   return createHash('sha256')
-    .update(JSON.stringify([scope.gstin, summary, buyerGstins]))
+    .update(JSON.stringify([scope.gstin, summary, listReplacedGstins(scope)]))
     .digest('base64url');
 }
 

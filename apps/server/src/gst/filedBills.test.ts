@@ -137,3 +137,16 @@ describe('a credit note on a bill that was filed with a corrected HSN code', () 
     ]);
   });
 });
+
+it('deducts a credit note from the code that its bill took from the item', async () => {
+  const soap = await shop.recorder.addItem({name: 'Soap', price: '118'});
+  const soapSale = await shop.recorder.addSale('2025-11-10', [{item: soap}]);
+  await editRow(shop, 'items', soap, {hsn: '3401'});
+  await lockPeriod(NOVEMBER);
+  await editRow(shop, 'items', soap, {hsn: '3402'});
+  await shop.recorder.addCreditNote('2025-12-03', soapSale);
+
+  expect((await getPortalJson(shop, DECEMBER)).hsn.hsn_b2c).toMatchObject([
+    {hsn_sc: '3401', txval: -100},
+  ]);
+});

@@ -251,3 +251,23 @@ it('leaves a bill that arrived between the download and the lock as not yet file
   expect(await getPortalJson(shop)).toEqual(filedJson);
   expect(await listLateDocuments()).toEqual([['INV-A-00002', null]]);
 });
+
+it('gives input credit to an unlocked purchase when its supplier is saved again', async () => {
+  const {id, name} = await shop.recorder.addSupplier({name: 'Kaveri'});
+  const saveSupplier = () =>
+    shop.owner.put(`/suppliers/${id}`, {
+      name,
+      taxId: createGstin('29'),
+      openingBalance: '0',
+    });
+  await shop.recorder.addPurchase(DATE, {name}, [{item: shop.tea}]);
+  await lockPeriod();
+  await saveSupplier();
+  await unlockPeriod();
+
+  await saveSupplier();
+
+  expect((await shop.owner.get('/purchases')).rows).toMatchObject([
+    {hasInputCredit: true},
+  ]);
+});

@@ -100,7 +100,7 @@ export async function loadReturnScope(
     corrections: await listCorrections(
       scope,
       invalidTaxIds,
-      Object.keys(filedBills.filedGstins),
+      filedBills.filedBuyers.map(({billId}) => billId),
     ),
   };
 }

@@ -240,3 +240,15 @@ describe('a return with 1,010 B2B bills of 10 rates', () => {
     expect(countRows('b2b,sez,de_part2.csv')).toBe(100);
   });
 });
+
+it("reports a credit note from a slow clock on its bill's date", async () => {
+  const shop = await createGstShop(server);
+  const customer = await shop.addCustomer({taxId: createGstin('29')});
+  const sale = await shop.sellTea('2025-11-10', {customer});
+
+  await shop.recorder.addCreditNote('2020-01-01', sale);
+
+  expect((await getPortalJson(shop)).cdnr).toMatchObject([
+    {nt: [{nt_dt: '10-11-2025'}]},
+  ]);
+});

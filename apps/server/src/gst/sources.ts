@@ -55,7 +55,11 @@ export function getCorrectedGstins({
 
 /** The bill's GSTIN if it is valid. If it is not, the one that it was filed with, else the customer's if that is valid, else null. */
 function getBuyerGstin(scope: ReturnScope): RawBuilder<string | null> {
-  const filedGstins = toJsonb(scope.filedGstins);
+  const filedGstins = toJsonb(
+    Object.fromEntries(
+      scope.filedBuyers.map(({billId, gstin}) => [billId, gstin]),
+    ),
+  );
   return sql`CASE
     WHEN buyer->>'taxId' = ANY(${scope.invalidTaxIds}) THEN CASE
       WHEN ${filedGstins} ? bill_id::text THEN ${filedGstins}->>bill_id::text

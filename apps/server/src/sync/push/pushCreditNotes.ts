@@ -115,10 +115,16 @@ export async function pushCreditNotes(
       checkNewCreditNote(pushed, bill, earlierNotes.length);
       claimReferences(references, pushed);
 
+      const arrival = describeArrival(transaction, references, pushed);
       const note = {
         ...pushed,
         customerId,
-        ...describeArrival(transaction, references, pushed),
+        ...arrival,
+        // A slow clock must not report a return before its sale.
+        businessDate:
+          arrival.businessDate < bill.businessDate
+            ? bill.businessDate
+            : arrival.businessDate,
         isVoid: bill.status === 'cancelled',
       };
       const isLate = isDateLocked(note.businessDate, transaction.store);
