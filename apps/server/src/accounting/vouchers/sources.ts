@@ -108,14 +108,16 @@ const IN_SHIFT = 'store_id = closing.store_id AND shift_id = closing.shift_id';
 
 // Equals the cashDifference of the domain's summarizeShift. It is posted with the shift's last "close" entry.
 const CASH_DIFFERENCES: Source = {
-  table: `shift_entry AS closing, LATERAL (
-    SELECT sum(amount) AS difference FROM (
+  // No index finds the retained payments of one shift, so they are summed once for all shifts.
+  table: `shift_entry AS closing LEFT JOIN (
+    SELECT store_id, shift_id, sum(amount) AS retained_cash FROM retained_payment WHERE payment_mode = 'cash' GROUP BY 1, 2
+  ) AS retained USING (store_id, shift_id), LATERAL (
+    SELECT sum(amount) - coalesce(retained_cash, 0) AS difference FROM (
       SELECT CASE WHEN kind IN ('open', 'cashIn') THEN -amount ELSE amount END FROM shift_entry WHERE ${IN_SHIFT}
       UNION ALL SELECT -amount FROM shift_cash_summary WHERE ${IN_SHIFT}
       UNION ALL SELECT CASE kind WHEN 'payment' THEN -amount ELSE amount END
       FROM customer_entry WHERE ${IN_SHIFT} AND payment_mode = 'cash'
       UNION ALL SELECT amount FROM void_refund WHERE ${IN_SHIFT} AND payment_mode = 'cash'
-      UNION ALL SELECT -amount FROM retained_payment WHERE ${IN_SHIFT} AND payment_mode = 'cash'
     ) AS part) AS shift`,
   is_posted: `kind = 'close' AND difference <> 0 AND NOT EXISTS (
     SELECT FROM shift_entry
