@@ -14,6 +14,7 @@ import {
   NOVEMBER,
 } from '../support/gstReturns';
 import {createGstin} from '../support/months';
+import {buildPurchase} from '../support/purchaseBuilders';
 import {pushForRejectionCodes, startTestServer} from '../support/server';
 
 const server = await startTestServer();
@@ -207,4 +208,25 @@ describe('the credit notes from before void ones existed', () => {
     expect(filedJson.b2cs).toMatchObject([{txval: -100}]);
     expect(await getPortalJson(shop)).toEqual(filedJson);
   });
+});
+
+it('gives a stored pack purchase the unit that its item had then', async () => {
+  const shop = await createGstShop(server);
+  const {owner, tea} = shop;
+  const pack = {unit: 'carton', size: '12'};
+  const {id} = await owner.post(
+    '/purchases',
+    buildPurchase([{item: tea, pack}]),
+  );
+  await editRow(shop, 'items', tea, {unit: 'kg'});
+  await editRow(shop, 'items', tea, {unit: 'g'});
+
+  await repeatMigration(
+    '0132_purchase_line_stock_unit',
+    'ALTER TABLE purchase_line DROP COLUMN stock_unit',
+  );
+
+  expect((await owner.get(`/purchases/${id}`)).lines).toMatchObject([
+    {stockUnit: 'pcs'},
+  ]);
 });

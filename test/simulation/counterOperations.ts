@@ -22,12 +22,13 @@ import {
   getCurrentTime,
   selectIsOwner,
 } from '@counterfoil/client/features/session';
+import {writeOffBatch} from '@counterfoil/client/features/stock';
 import {
   applyBillDiscount,
   calculateBillTotals,
   getStockUnitQty,
 } from '@counterfoil/domain/billing';
-import {allocateBatches} from '@counterfoil/domain/cart';
+import {allocateBatches, listBatchesInStock} from '@counterfoil/domain/cart';
 import {
   allocateMoney,
   getMinDecimal,
@@ -201,7 +202,13 @@ export const BILLER_OPERATIONS = {
       ? random.pickValue(device.selectState(selectAllCustomers))
       : {phone: random.pickValue(PHONES)};
     const name = `Customer ${random.getInteger(1, 1e6)}`;
-    return attemptSave(world, device, saveCustomer({...existing, name}));
+    const ownerFields = device.selectState(selectIsOwner) &&
+      random.getBoolean() && {creditLimit: random.getDecimal(5000, 2)};
+    return attemptSave(
+      world,
+      device,
+      saveCustomer({...existing, name, ...ownerFields}),
+    );
   },
 
   changeBalance(world, device) {
@@ -265,6 +272,19 @@ export const OWNER_OPERATIONS = {
       device,
       saveItem({...item, price: random.getDecimal(500, 2)}),
     );
+  },
+
+  async writeOffBatch({random}, device) {
+    const batch = random.pickValue(
+      device
+        .selectState(selectAllItems)
+        .flatMap(item =>
+          listBatchesInStock(item).map(row => ({...row, itemId: item.id})),
+        ),
+    );
+    if (batch) {
+      await device.runThunk(writeOffBatch(batch.itemId, batch.batchNo));
+    }
   },
 
   async countStock(world, device) {

@@ -11,6 +11,7 @@ import {
   selectShiftRecords,
   selectUnsyncedCount,
 } from '@counterfoil/client/features/outbox';
+import {isPositive} from '@counterfoil/domain/money';
 import {summarizeShift} from '@counterfoil/domain/shifts';
 import {
   assertFields,
@@ -195,6 +196,24 @@ function checkCounts({counts}, {stockMoves}) {
         `moves up to count ${refId}`,
       );
     }
+  }
+}
+
+/** A whole-batch write-off removes nothing that its batch lacked at its time, in any arrival order. */
+function checkWriteOffs({stockMoves}) {
+  const writeOffs = filterRows(stockMoves, {isWholeBatch: true});
+  for (const {id, itemId, batchNo, at, delta} of writeOffs) {
+    const moves = filterRows(stockMoves, {itemId, batchNo}).filter(
+      move => move.at <= at,
+    );
+    const netDelta = sumValues(
+      filterRows(moves, {refId: id}).filter(move => isPositive(move.delta)),
+      'delta',
+    ).plus(delta);
+    assert.ok(
+      sumValues(moves, 'delta').gte(0) || netDelta.gte(0),
+      `write-off ${id} takes batch ${batchNo} below 0`,
+    );
   }
 }
 
@@ -430,6 +449,7 @@ const INVARIANTS = [
   checkCancellations,
   checkStock,
   checkCounts,
+  checkWriteOffs,
   checkCustomers,
   checkExpectedCash,
   checkVoidNotes,

@@ -20,6 +20,7 @@ const OPERATION_WEIGHTS = {
   cancelSale: 8,
   addOrEditItem: 6,
   countStock: 3,
+  writeOffBatch: 2,
   recordPurchase: 1,
   mergeCustomers: 2,
   viewReport: 2,

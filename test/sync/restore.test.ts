@@ -226,3 +226,27 @@ it('stores and flags a number that was issued twice, and moves one device to a n
     'INV-A4-00001',
   );
 });
+
+it.each([
+  ["a biller's device has uploaded the customer first", false],
+  ["the owner's device has an unsynced edit of the name", true],
+])('gets back a credit limit when %s', async (_case, hasUnsyncedEdit) => {
+  const {dispatch} = ownerDevice;
+  const customer = await dispatch(
+    saveCustomer({name: 'Meena', creditLimit: '500'}),
+  );
+  await syncDevices(ownerDevice, billerDevice);
+  if (hasUnsyncedEdit) {
+    await dispatch(saveCustomer({...customer, name: 'Meena I'}));
+  }
+  const {owner} = await restoreBackup();
+  await syncDevices(
+    ...(hasUnsyncedEdit ? [] : [billerDevice, billerDevice]),
+    ownerDevice,
+    ownerDevice,
+  );
+
+  expect((await owner.pull()).customers).toMatchObject([
+    {name: hasUnsyncedEdit ? 'Meena I' : 'Meena', creditLimit: '500.00'},
+  ]);
+});

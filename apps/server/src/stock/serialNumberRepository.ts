@@ -10,7 +10,8 @@ type EventRow = SerialNumberEvent & {serialNumber: string};
 
 /**
  * Returns the oldest events first. Within a day, a number's first purchase precedes its sales,
- * because a purchase is often recorded after its goods have started to sell.
+ * because a purchase is often recorded after its goods have started to sell. A purchase
+ * return follows the events before its entry, and a purchase that re-enters it follows it directly.
  */
 export async function listSerialNumberEvents(
   db: Db,
@@ -40,14 +41,22 @@ export async function listSerialNumberEvents(
       FROM credit_note_line line
       JOIN posted_credit_note note ON note.store_id = line.store_id AND note.id = line.credit_note_id
       WHERE ${hasSerialNumber}
+    ), unit_event AS (
+      SELECT event.*, serial_number,
+        CASE kind WHEN 'return' THEN max(date) OVER (PARTITION BY item_id, serial_number ORDER BY at) ELSE date END AS sort_date
+      FROM event, jsonb_array_elements_text(serial_numbers) AS serial_number
+      WHERE serial_number = ANY(${serialNumbers})
+    ), linked_event AS (
+      SELECT *, lag(sort_date) OVER supplier_events AS previous_date, lag(at) OVER supplier_events AS previous_at,
+        lag(kind) OVER supplier_events = 'return' AND date <= lag(sort_date) OVER supplier_events AS is_re_entry
+      FROM unit_event
+      WINDOW supplier_events AS (PARTITION BY item_id, serial_number, kind IN ('purchase', 'return') ORDER BY at)
     )
     SELECT serial_number, kind, date, document_id, document_no, party_name, warranty_months, item_id, item_name
-    FROM event, jsonb_array_elements_text(serial_numbers) AS serial_number
-    WHERE serial_number = ANY(${serialNumbers})
-    ORDER BY date,
-      at IS DISTINCT FROM min(at) FILTER (WHERE kind = 'purchase') OVER (PARTITION BY item_id, serial_number), at`.execute(
-    db,
-  );
+    FROM linked_event
+    ORDER BY CASE WHEN is_re_entry THEN previous_date ELSE sort_date END,
+      at IS DISTINCT FROM min(at) FILTER (WHERE kind = 'purchase') OVER (PARTITION BY item_id, serial_number),
+      CASE WHEN is_re_entry THEN previous_at ELSE at END, at`.execute(db);
   return rows;
 }
 

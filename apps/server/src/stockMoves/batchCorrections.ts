@@ -28,7 +28,7 @@ const selectItemBatches = prepareStatement<{
         AND (adjustment_reason = 'expiry' OR adjustment_reason = 'batchCorrection' AND delta > 0)
     ) AS "writtenOffQty"
     FROM item_batch AS batch
-    WHERE store_id = ${STORE_ID} AND item_id = item.id AND (qty > 0 OR batch_no = ANY($3::text[]))
+    WHERE store_id = ${STORE_ID} AND item_id = item.id AND (qty <> 0 OR batch_no = ANY($3::text[]))
     ORDER BY expiry_date, batch_no`)} AS batches
   FROM unnest($2::uuid[]) AS changed (item_id),
     LATERAL (SELECT id, stock_qty FROM item WHERE store_id = ${STORE_ID} AND id = changed.item_id OFFSET 0) AS item`);

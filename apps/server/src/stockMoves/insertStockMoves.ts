@@ -18,6 +18,7 @@ import {createBatchCorrections} from './batchCorrections';
 import {clampMoveTimes} from './clampMoveTimes';
 import {createCountCorrections, type CountedItem} from './countCorrections';
 import {describeCorrections} from './describeCorrections';
+import {createUnstockedItemCorrections} from './unstockedItemCorrections';
 import {createWriteOffCorrections} from './writeOffCorrections';
 
 /** businessDate defaults to the day of `at`. A document's moves take the document's date. */
@@ -39,8 +40,12 @@ const STOCK_MOVE_COLUMNS = {
   isWholeBatch: 'boolean',
 } satisfies Record<keyof DatedStockMove, string>;
 
-/** The time of an item's latest count or whole-batch write-off, which is a count of one batch. */
-export const COUNTED_AT = 'GREATEST(item.counted_at, item.written_off_at)';
+/**
+ * The time of an item's latest count or whole-batch write-off, which is a count of one batch.
+ * An item that keeps no stock is counted to 0 after any move.
+ */
+export const COUNTED_AT = `CASE item.stock_tracking WHEN 'none' THEN '9999-01-01'
+  ELSE GREATEST(item.counted_at, item.written_off_at) END`;
 
 /** Both steps take rows from listStockMoveRows. */
 export const STOCK_MOVE_STEPS = {
@@ -106,16 +111,13 @@ const applyMoves = prepareCombinedWrite<
   {id: string; countedAt: string | null}
 >(STOCK_MOVE_STEPS, 'SELECT * FROM updated_item');
 
-/**
- * Inserts new moves, with their batch corrections, and updates stockQty and batch quantities.
- * The caller must have checked that each itemId exists and that no move id does.
- */
-export async function insertStockMoves(
+/** Inserts the moves with their batch corrections, and returns the items for correctCounts. */
+async function writeMoves(
   transaction: StoreTransaction,
   moves: readonly DatedStockMove[],
-): Promise<void> {
+): Promise<CountedItem[]> {
   if (moves.length === 0) {
-    return;
+    return [];
   }
   const corrections = await createBatchCorrections(transaction, moves);
   const rows = clampMoveTimes<DatedStockMove>(
@@ -132,18 +134,29 @@ export async function insertStockMoves(
       `moves refer to an itemId that is not in store ${transaction.storeId}`,
     );
   }
-  await correctCounts(transaction, findCountedItems(indexById(items), rows));
+  return findCountedItems(indexById(items), rows);
 }
 
-async function insertCorrections(
+/**
+ * Inserts new moves, with their corrections, and updates stockQty and batch quantities.
+ * The caller must have checked that each itemId exists and that no move id does.
+ */
+export async function insertStockMoves(
+  transaction: StoreTransaction,
+  moves: readonly DatedStockMove[],
+): Promise<void> {
+  await correctCounts(transaction, await writeMoves(transaction, moves));
+}
+
+async function writeCorrections(
   transaction: StoreTransaction,
   corrections: readonly StockMove[],
-): Promise<void> {
+): Promise<CountedItem[]> {
   if (corrections.length > 0) {
     const events = await describeCorrections(transaction, corrections);
     await recordAudit(transaction, events);
-    await insertStockMoves(transaction, corrections);
   }
+  return writeMoves(transaction, corrections);
 }
 
 /** Keeps each count and whole-batch write-off true after moves that are not later than it have been inserted. */
@@ -151,15 +164,22 @@ export async function correctCounts(
   transaction: StoreTransaction,
   items: readonly CountedItem[],
 ): Promise<void> {
-  if (items.length > 0) {
-    // Counts go first: a write-off's correction is never reversed, and an earlier count can make it unnecessary.
-    await insertCorrections(
-      transaction,
-      await createCountCorrections(transaction, items),
-    );
-    await insertCorrections(
-      transaction,
-      await createWriteOffCorrections(transaction, items),
-    );
+  if (items.length === 0) {
+    return;
   }
+  // Counts go first: a write-off's correction is never reversed, and an earlier count can make it unnecessary.
+  await writeCorrections(
+    transaction,
+    await createCountCorrections(transaction, items),
+  );
+  const restoredItems = await writeCorrections(
+    transaction,
+    await createWriteOffCorrections(transaction, items),
+  );
+  // A later count already includes the stock that a write-off gave back.
+  await correctCounts(transaction, restoredItems);
+  await writeCorrections(
+    transaction,
+    await createUnstockedItemCorrections(transaction, items),
+  );
 }

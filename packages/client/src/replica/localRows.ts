@@ -47,6 +47,7 @@ export function deriveItem(data: ReplicaData, id: string): Item | undefined {
     entry?.kind === 'item'
       ? {
           ...entry.row,
+          cost: entry.row.cost === undefined ? pulled?.cost : entry.row.cost,
           stockQty: pulled?.stockQty ?? '0',
           batches: pulled?.batches,
         }

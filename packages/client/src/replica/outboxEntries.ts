@@ -18,7 +18,10 @@ export function getOwnerEditEntryId(customerId: string): string {
 }
 
 /** A cancellation has its own entry, so that a biller can still upload the sale and a refusal reverts only the cancellation. */
-export function getEntryId({kind, row}: OutboxRecord): string {
+export function getEntryId({kind, row, isSuperseded}: OutboxRecord): string {
+  if (isSuperseded) {
+    return getOwnerEditEntryId(row.id);
+  }
   return kind === 'cancellation' ? getCancellationEntryId(row.id) : row.id;
 }
 
@@ -44,7 +47,7 @@ function preserveOwnerEdits(
   return entries.flatMap(({id, kind, isOwnerOnly}) => {
     const replaced = kind === 'customer' && !isOwnerOnly && getRow(outbox, id);
     return replaced && replaced.isOwnerOnly
-      ? {...replaced, id: getOwnerEditEntryId(id)}
+      ? {...replaced, isSuperseded: true, id: getOwnerEditEntryId(id)}
       : [];
   });
 }

@@ -37,6 +37,8 @@ export type OutboxRecord = (
   saleMoves?: StockMove[];
   /** Set on a customer whose creditLimit or priceList an owner changed. The server ignores both in a biller's push. */
   isOwnerOnly?: boolean;
+  /** Set on an owner-only customer that is queued for those two fields alone, beside any later edit. */
+  isSuperseded?: boolean;
   /** Set on a record that is sent again after a database restore. The pulled figures may already include it. */
   isReplay?: boolean;
 };
@@ -47,7 +49,7 @@ export type RecordRow<Kind extends RecordKind> = {
 }[Kind];
 
 export type OutboxEntry = OutboxRecord & {
-  /** The row's id, except for a cancellation (see getEntryId) and an owner's edit that a later edit followed (see preserveOwnerEdits). */
+  /** The row's id, except for a cancellation and a superseded record: see getEntryId. */
   id: string;
   /** Orders the entries as they were queued, whatever the clock did. */
   sequence: number;

@@ -1,3 +1,4 @@
+import {hasSameOwnerFields} from '@counterfoil/domain/customers';
 import {
   addOutboxRecords,
   createBillRecord,
@@ -29,6 +30,23 @@ function findNewerRows<Row extends {id: string; updatedAt: string}>(
   return getAllRows(held).filter(
     ({id, updatedAt}) => updatedAt > (getRow(restored, id)?.updatedAt ?? ''),
   );
+}
+
+/** The edit that restored a customer may have been a biller's, or have kept the owner fields. */
+function findLostOwnerFields(
+  held: ReplicaData,
+  restored: ReplicaData,
+): OutboxRecord[] {
+  return getAllRows(held.pulledCustomers)
+    .filter(
+      row => !hasSameOwnerFields(row, getRow(restored.pulledCustomers, row.id)),
+    )
+    .map(row => ({
+      kind: 'customer',
+      row,
+      isOwnerOnly: true,
+      isSuperseded: true,
+    }));
 }
 
 /** The history keeps no moves. The server applies a document's moves once, whatever their ids. */
@@ -77,6 +95,9 @@ function findLostRecords(
     ...findNewerRows(held.pulledCustomers, restored.pulledCustomers).map(
       row => ({kind: 'customer', row}) as const,
     ),
+    ...(changes.member.role === 'owner'
+      ? findLostOwnerFields(held, restored)
+      : []),
     ...getAllRows(held.history).flatMap(entry =>
       createHistoryRecords(entry, createId),
     ),

@@ -2,6 +2,7 @@ import type {StockChange} from '../billing';
 import {listBatchesInStock} from '../cart/batchesInStock';
 import {
   addDecimals,
+  getMaxDecimal,
   getMinDecimal,
   isNegative,
   isPositive,
@@ -58,6 +59,15 @@ function calculateRepeatedQty(
   );
 }
 
+/** Returns the part of an oversold batch's shortfall that moves cover. */
+function calculateRefilledQty(
+  {batchNo, qty}: RecordedBatch,
+  moves: readonly StockMove[],
+): Decimal {
+  const addedQty = sumDeltas(moves.filter(move => move.batchNo === batchNo));
+  return getMaxDecimal(getMinDecimal(negateDecimal(qty), addedQty), '0');
+}
+
 function sumDeltas(moves: readonly StockMove[]): Decimal {
   return sumDecimals(moves.map(move => move.delta));
 }
@@ -76,9 +86,13 @@ export function calculateBatchCorrections(
   const repeatedBatches = batches.filter(batch =>
     isWrittenOffAgain(batch, moves),
   );
-  // Their shortfall is corrected below, so it must not come out of other batches.
+  // A shortfall that is corrected below, or that moves refill, must not come out of other batches.
   const negativeQty = sumDecimals(
-    repeatedBatches.map(({qty}) => getMinDecimal(qty, '0')),
+    batches.map(batch =>
+      repeatedBatches.includes(batch)
+        ? getMinDecimal(batch.qty, '0')
+        : negateDecimal(calculateRefilledQty(batch, moves)),
+    ),
   );
   const batchesInStock = listBatchesInStock({
     stockTracking: 'batch',

@@ -1,7 +1,7 @@
 import {getCodeKey, getItemCodes} from '@counterfoil/domain/barcodes';
 import {hasSameOwnerFields} from '@counterfoil/domain/customers';
 import {getUpdatedAt} from '@counterfoil/domain/dates';
-import {isZero} from '@counterfoil/domain/money';
+import {isEqualDecimal, isZero} from '@counterfoil/domain/money';
 import {
   customerInputSchema,
   itemInputSchema,
@@ -84,6 +84,22 @@ function addAdjustment(
   }
 }
 
+/** Omits a cost that the owner did not change, so that the edit does not undo the cost of a purchase that syncs before it. */
+function selectEditedCost(
+  state: RootState,
+  {id, cost}: ItemInput,
+): ItemInput['cost'] {
+  const currentCost = selectItemById(state, id)?.cost;
+  const isUnchanged =
+    cost === undefined ||
+    (cost && currentCost && isEqualDecimal(cost, currentCost));
+  if (!isUnchanged) {
+    return cost;
+  }
+  const entry = getRow(state.replica.data.outbox, id);
+  return entry?.kind === 'item' ? entry.row.cost : undefined;
+}
+
 function addItem(
   transaction: OutboxTransaction,
   {item, adjustments = []}: ItemChange,
@@ -95,7 +111,10 @@ function addItem(
     id: item.id ?? createId(),
     updatedAt: getUpdatedAt(now, existing),
   });
-  transaction.records.push({kind: 'item', row});
+  transaction.records.push({
+    kind: 'item',
+    row: {...row, cost: selectEditedCost(state, row)},
+  });
   const closingCount = createClosingCount(row, existing?.stockQty ?? '0');
   (closingCount ? [closingCount] : adjustments).forEach(adjustment =>
     addAdjustment(transaction, {...adjustment, itemId: row.id}),
