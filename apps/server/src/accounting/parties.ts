@@ -1,6 +1,6 @@
 import type {PartyAccount} from '@counterfoil/domain/accounting';
 import {sql, type RawBuilder} from 'kysely';
-import {matchAny, splitIntoBatches} from '../database';
+import {matchAny} from '../database';
 import {requireFound} from '../http';
 import type {StoreQuery} from './bookQuery';
 
@@ -64,7 +64,8 @@ export async function* generatePartyBatches(
     db,
   );
   const ids = rows[0]?.ids ?? [];
-  for (const batchIds of splitIntoBatches(ids, PARTIES_PER_BATCH)) {
+  for (let start = 0; start < ids.length; start += PARTIES_PER_BATCH) {
+    const batchIds = ids.slice(start, start + PARTIES_PER_BATCH);
     yield await listParties(query, account, sql`id = ${matchAny(batchIds)}`);
   }
 }

@@ -18,15 +18,6 @@ export function indexById<Value extends {id: string}>(
   return new Map(values.map(value => [value.id, value]));
 }
 
-export function* splitIntoBatches<Value>(
-  values: readonly Value[],
-  batchSize: number,
-): Generator<Value[]> {
-  for (let start = 0; start < values.length; start += batchSize) {
-    yield values.slice(start, start + batchSize);
-  }
-}
-
 export function getFieldNames<Source extends object>(
   source: Source,
 ): (keyof Source & string)[] {

@@ -1,4 +1,5 @@
 import {getCodeKey, getItemCodes} from '../barcodes';
+import {isSamePack} from '../cart/cart';
 import {isSamePriceList} from '../cart/listPrice';
 import {isEqualDecimal} from '../money';
 import {
@@ -21,9 +22,6 @@ const FIELDS_BY_LIST: Record<keyof ItemLists, ImportField> = {
 };
 
 const hasSameUnit: Matcher<Pack> = (left, right) => left.unit === right.unit;
-
-const isSamePack: Matcher<Pack> = (left, right) =>
-  hasSameUnit(left, right) && isEqualDecimal(left.size, right.size);
 
 const isSameRule: Matcher<PriceRule> = (left, right) =>
   isSamePriceList(left.priceList ?? '', right.priceList ?? '') &&
@@ -74,7 +72,7 @@ export function mergeItemLists(
 ): ItemInput {
   const merged = {...item};
   if (packs.length > 0) {
-    merged.packs = mergeEntries(
+    merged.packs = mergeEntries<Pack>(
       item.packs ?? [],
       packs,
       [isSamePack, hasSameUnit],

@@ -6,6 +6,7 @@ import type {IsoDate} from '../dates';
 import {isIndianStore} from '../india';
 import {isPositive, toDecimal, type Decimal} from '../money';
 import type {BatchQty, BillLine, Seller, ZeroTaxKind} from '../schemas';
+import {isExpiryOnlyBatch} from '../stock/isExpiryOnlyBatch';
 import type {DocumentSection} from './documentContent';
 import {
   formatDocumentDate,
@@ -124,13 +125,13 @@ function formatWarranty(monthCount: number, startDate: IsoDate): string {
   return `Warranty until ${formatDocumentDate(endDate)}`;
 }
 
-/** Goods that carry only an expiry date have it as their batchNo. */
-function formatBatch({batchNo, expiryDate}: BatchQty): string {
+function formatBatch(batch: BatchQty): string {
+  const {batchNo, expiryDate} = batch;
   if (!expiryDate) {
     return `Batch ${batchNo}`;
   }
   const date = formatDocumentDate(expiryDate);
-  return batchNo === expiryDate
+  return isExpiryOnlyBatch(batch)
     ? `Expires ${date}`
     : `Batch ${batchNo}, expires ${date}`;
 }

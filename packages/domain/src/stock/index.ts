@@ -1,5 +1,6 @@
 export * from './adjustments';
 export * from './batchCorrections';
+export * from './isExpiryOnlyBatch';
 export * from './serialNumberHistory';
 export * from './stockHistory';
 export * from './stockStatus';

@@ -2,7 +2,11 @@ import {listBatchesInStock} from '@counterfoil/domain/cart';
 import {isIndianStore} from '@counterfoil/domain/india';
 import {isPositive} from '@counterfoil/domain/money';
 import type {Item} from '@counterfoil/domain/schemas';
-import {getStockStatus, type StockStatus} from '@counterfoil/domain/stock';
+import {
+  getStockStatus,
+  isExpiryOnlyBatch,
+  type StockStatus,
+} from '@counterfoil/domain/stock';
 import {useTranslation} from 'react-i18next';
 import {useAppSelector} from '../../store';
 import {selectTaxRateById, useCurrentStore} from '../catalog';
@@ -32,7 +36,9 @@ export function useDescribeBatch(): (batch: {
   const {formatDate} = useFormatters();
   return ({batchNo, expiryDate}) =>
     joinDetails([
-      batchNo && batchNo !== expiryDate && t('detail.batch', {batchNo}),
+      batchNo &&
+        !isExpiryOnlyBatch({batchNo, expiryDate}) &&
+        t('detail.batch', {batchNo}),
       expiryDate && t('detail.expires', {date: formatDate(expiryDate)}),
     ]);
 }

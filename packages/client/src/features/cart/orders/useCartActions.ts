@@ -67,10 +67,10 @@ export function useCartActions({
 
   return {
     holdBill() {
-      const isHeld = dispatch(holdCart());
-      if (isHeld) {
+      const outcome = dispatch(holdCart());
+      if (outcome === 'held') {
         showMessage(t('billHeld'), 'success');
-      } else if (isHeld === false) {
+      } else if (outcome === 'heldBillsFull') {
         showMessage(t('heldBillsFull'), 'danger');
       }
     },

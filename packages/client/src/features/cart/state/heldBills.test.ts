@@ -118,8 +118,8 @@ it('keeps the cart open when the held bills would exceed the stored size limit',
     order: {kind: 'held', name: 'x'.repeat(200_000)},
   };
   dispatch(cartRestored(largeCart));
-  expect(dispatch(holdCart())).toBe(true);
+  expect(dispatch(holdCart())).toBe('held');
   dispatch(cartRestored(largeCart));
-  expect(dispatch(holdCart())).toBe(false);
+  expect(dispatch(holdCart())).toBe('heldBillsFull');
   expect(getLines()).toHaveLength(1);
 });

@@ -84,21 +84,23 @@ export function recordTicketedLines(
   };
 }
 
-/** Moves the open cart, if there is one, to the held bills. Returns false when they are full, and null while the cart is being sold. */
-export function holdCart(): AppThunk<boolean | null> {
+type HoldOutcome = 'held' | 'heldBillsFull' | 'salePending';
+
+/** Moves the open cart, if there is one, to the held bills. */
+export function holdCart(): AppThunk<HoldOutcome> {
   return (dispatch, getState) => {
     const state = getState();
     if (selectIsSalePending(state)) {
-      return null;
+      return 'salePending';
     }
     if (
       JSON.stringify([selectHeldBills(state), selectCart(state)]).length >
       MAX_SERIALIZED_LENGTH
     ) {
-      return false;
+      return 'heldBillsFull';
     }
     dispatch(moveCartToHeldBills());
-    return true;
+    return 'held';
   };
 }
 
