@@ -84,3 +84,46 @@ it('returns the start of the full ranking for any limit', () => {
   );
   fc.assert(property, {seed: 1, numRuns: 200});
 });
+
+function createGroupedIndex(rows) {
+  const index = new SearchIndex({
+    getKeywords: () => '',
+    getGroup: row => row.group,
+  });
+  rows.forEach(row => index.setRow(row));
+  return index;
+}
+
+it('returns the start of the full ranking when a limit is given', () => {
+  const rowArbitrary = fc.tuple(textArbitrary, textArbitrary, fc.boolean());
+  const property = fc.property(
+    fc.array(rowArbitrary, {minLength: 30, maxLength: 60}),
+    textArbitrary,
+    fc.integer({min: 1, max: 5}),
+    (values, query, limit) => {
+      const index = createGroupedIndex(
+        values.map(([name, suffix, isGrouped], rowIndex) => ({
+          id: String(rowIndex),
+          name: `${name} ${suffix}`,
+          group: isGrouped ? {name, sortKey: String(rowIndex)} : null,
+        })),
+      );
+      expect(index.search(query, {limit})).toEqual(
+        index.search(query).slice(0, limit),
+      );
+    },
+  );
+  fc.assert(property, {seed: 1, numRuns: 300});
+});
+
+it('moves a row whose sortKey changes while its name does not', () => {
+  const createRow = (id, sortKey) => ({
+    id,
+    name: `Shirt ${id}`,
+    group: {name: 'Shirt', sortKey},
+  });
+  const index = createGroupedIndex([createRow('a', '1'), createRow('b', '2')]);
+  index.applyChanges();
+  index.setRow(createRow('a', '3'));
+  expect(index.search('').map(row => row.id)).toEqual(['b', 'a']);
+});

@@ -12,6 +12,9 @@ const MAX_CACHED_MATCHES_PER_ROW = 40;
 const MAX_QUERY_LENGTH = 200;
 const SPACE_BETWEEN_WORDS = /([^\d ]) (?=[^\d ])/g;
 
+/** Follows a group's name in a sortKey. It sorts after the end of a name, and before any further token. */
+const GROUP_MARKER = ' !';
+
 interface NamedRow {
   id: string;
   name: string;
@@ -19,8 +22,10 @@ interface NamedRow {
 
 interface SearchDocument<Row> {
   row: Row;
-  /** The name's tokens and then the keywords' tokens, each after a space. It is also the sort key. */
+  /** The name's tokens and then the keywords' tokens, each after a space. */
   text: string;
+  /** Equals text, unless the row is in a group. */
+  sortKey: string;
   /** Lets a scan skip most documents without reading text. */
   initialsMask: number;
   isRemoved: boolean;
@@ -29,6 +34,8 @@ interface SearchDocument<Row> {
 export interface SearchIndexConfig<Row> {
   /** Returns the searchable text other than the name. */
   getKeywords(row: Row): string;
+  /** Rows whose names start with one group name are listed together, by sortKey. */
+  getGroup?(row: Row): {name: string; sortKey: string} | null;
   /** Lets a number match inside a longer one, not only at its start. */
   matchesInsideNumbers?: boolean;
 }
@@ -42,10 +49,10 @@ function compareDocuments<Row>(
   left: SearchDocument<Row>,
   right: SearchDocument<Row>,
 ): number {
-  if (left.text === right.text) {
+  if (left.sortKey === right.sortKey) {
     return 0;
   }
-  return left.text < right.text ? -1 : 1;
+  return left.sortKey < right.sortKey ? -1 : 1;
 }
 
 /** Sets one of 32 bits for the first character of each token. Different characters can share a bit. */
@@ -61,6 +68,25 @@ function createTermsMask(terms: readonly string[]): number {
   return createInitialsMask(
     terms.flatMap(term => (term.startsWith(' ') ? term.slice(1) : [])),
   );
+}
+
+/** Returns the documents that have every bit of mask, up to the first one for which isLast returns true. */
+function filterByInitials<Row>(
+  documents: readonly SearchDocument<Row>[],
+  mask: number,
+  isLast?: (document: SearchDocument<Row>) => boolean,
+): SearchDocument<Row>[] {
+  const matches = [];
+  for (let index = 0; index < documents.length; index += 1) {
+    const document = documents[index] as SearchDocument<Row>;
+    if ((document.initialsMask & mask) === mask) {
+      matches.push(document);
+      if (isLast?.(document)) {
+        break;
+      }
+    }
+  }
+  return matches;
 }
 
 /** Returns the first limit distinct rows of groups that isAccepted accepts. It reads no later group. */
@@ -89,7 +115,7 @@ function mergeDocuments<Row>(
   let rightIndex = 0;
   let nextRight = right[0];
   for (const nextLeft of left) {
-    while (nextRight && nextRight.text < nextLeft.text) {
+    while (nextRight && nextRight.sortKey < nextLeft.sortKey) {
       merged.push(nextRight);
       rightIndex += 1;
       nextRight = right[rightIndex];
@@ -111,6 +137,7 @@ export class SearchIndex<Row extends NamedRow> {
   private readonly matchesByTerm = new Map<string, SearchDocument<Row>[]>();
   /** Keeps the words of removed rows, which can only make a search slower. */
   private readonly knownWords = new Set<string>();
+  private readonly prefixesByGroupName = new Map<string, string>();
   private cachedMatchCount = 0;
   private sortedDocuments: SearchDocument<Row>[] = [];
   private addedDocuments: SearchDocument<Row>[] = [];
@@ -126,8 +153,12 @@ export class SearchIndex<Row extends NamedRow> {
     const text = ['', nameTokens.join(' '), '', keywordTokens.join(' ')].join(
       ' ',
     );
+    const group = this.config.getGroup?.(row);
+    const sortKey = group
+      ? [this.getGroupPrefix(group.name), group.sortKey].join(GROUP_MARKER)
+      : text;
     const existing = this.documentsById.get(row.id);
-    if (existing?.text === text) {
+    if (existing?.text === text && existing.sortKey === sortKey) {
       existing.row = row;
       return;
     }
@@ -137,7 +168,7 @@ export class SearchIndex<Row extends NamedRow> {
       this.knownWords.add(token);
     }
     const initialsMask = createInitialsMask(tokens);
-    const added = {row, text, initialsMask, isRemoved: false};
+    const added = {row, text, sortKey, initialsMask, isRemoved: false};
     this.documentsById.set(row.id, added);
     this.addedDocuments.push(added);
     this.hasChanges = true;
@@ -191,6 +222,15 @@ export class SearchIndex<Row extends NamedRow> {
       : rows;
   }
 
+  private getGroupPrefix(name: string): string {
+    let prefix = this.prefixesByGroupName.get(name);
+    if (prefix === undefined) {
+      prefix = ` ${tokenizeText(name).join(' ')}`;
+      this.prefixesByGroupName.set(name, prefix);
+    }
+    return prefix;
+  }
+
   private findRows(
     tokens: string[],
     limit: number,
@@ -213,36 +253,55 @@ export class SearchIndex<Row extends NamedRow> {
     // Enough matches with the most whole words make ranking the others unnecessary.
     const termsMask = createTermsMask(terms);
     const isBestMatch = createBestMatchTest(terms, this.knownWords);
-    const bestRows = takeRows(
-      this.generateCandidates(tokens, longestTerm),
-      limit,
-      document =>
-        (document.initialsMask & termsMask) === termsMask &&
-        isBestMatch(document.text) &&
-        passesFilter(document),
-    );
-    if (bestRows.length >= limit) {
-      return bestRows;
+    const bestRows = new Set<Row>();
+    const completesBestRows = (document: SearchDocument<Row>): boolean =>
+      isBestMatch(document.text) &&
+      passesFilter(document) &&
+      bestRows.add(document.row).size >= limit;
+    // The last group holds every match, so its candidates are the ones to rank.
+    let candidates: SearchDocument<Row>[] = [];
+    for (const documents of this.generateCandidates(tokens, longestTerm)) {
+      candidates = filterByInitials(documents, termsMask, completesBestRows);
+      if (bestRows.size >= limit) {
+        return [...bestRows];
+      }
     }
-    const candidates = this.getMatches(longestTerm).filter(
-      ({initialsMask}) => (initialsMask & termsMask) === termsMask,
-    );
     return takeRows(rankMatches(candidates, terms), limit, passesFilter);
   }
 
-  /** Yields the documents with each name prefix, and then all that match term. */
+  /** Yields the documents with each name prefix, in sortKey order, and then all that match term. */
   private *generateCandidates(
     tokens: string[],
     term: string,
   ): Generator<SearchDocument<Row>[]> {
-    const documents = this.sortedDocuments;
     for (const prefix of new Set(listNamePrefixes(tokens))) {
-      yield documents.slice(
-        findLowerBound(documents, 'text', prefix),
-        findLowerBound(documents, 'text', `${prefix}\uffff`),
-      );
+      if (this.prefixesByGroupName.size > 0) {
+        yield this.findGroupedDocuments(prefix);
+      }
+      yield this.sliceBySortKey(prefix);
     }
     yield this.getMatches(term);
+  }
+
+  /** Returns the documents whose text starts with prefix, in the groups whose name ends inside prefix. */
+  private findGroupedDocuments(prefix: string): SearchDocument<Row>[] {
+    let documents: SearchDocument<Row>[] = [];
+    let end = prefix.indexOf(' ', 1);
+    while (end > 0) {
+      documents = documents.concat(
+        this.sliceBySortKey(prefix.slice(0, end) + GROUP_MARKER),
+      );
+      end = prefix.indexOf(' ', end + 1);
+    }
+    return documents.filter(({text}) => text.startsWith(prefix));
+  }
+
+  private sliceBySortKey(prefix: string): SearchDocument<Row>[] {
+    const documents = this.sortedDocuments;
+    return documents.slice(
+      findLowerBound(documents, 'sortKey', prefix),
+      findLowerBound(documents, 'sortKey', `${prefix}\uffff`),
+    );
   }
 
   private clearCache(): void {
@@ -257,11 +316,10 @@ export class SearchIndex<Row extends NamedRow> {
     let matches = this.matchesByTerm.get(term);
     if (!matches) {
       const pattern = createSpanningPattern(term);
-      const termMask = createTermsMask([term]);
-      matches = this.getMatches(term.slice(0, -1)).filter(
-        ({initialsMask, text}) =>
-          (initialsMask & termMask) === termMask && pattern.test(text),
-      );
+      matches = filterByInitials(
+        this.getMatches(term.slice(0, -1)),
+        createTermsMask([term]),
+      ).filter(({text}) => pattern.test(text));
       this.matchesByTerm.set(term, matches);
       this.cachedMatchCount += matches.length + term.length;
     }

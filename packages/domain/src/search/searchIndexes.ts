@@ -1,12 +1,14 @@
 import {getItemCodes} from '../barcodes';
 import {parseUnit} from '../importing/parseUnit';
 import type {Customer, Item} from '../schemas';
+import {getVariantGroup} from '../stock/variants';
 import {SearchIndex, type SearchOptions} from './SearchIndex';
 
 export function createItemSearchIndex(): SearchIndex<Item> {
-  return new SearchIndex({
+  return new SearchIndex<Item>({
     getKeywords: item =>
       [item.brand, item.author, ...getItemCodes(item)].join(' '),
+    getGroup: getVariantGroup,
   });
 }
 

@@ -2,6 +2,7 @@ export * from './adjustments';
 export * from './batchCorrections';
 export * from './isExpiryOnlyBatch';
 export * from './serialNumberHistory';
+export * from './sizeOrder';
 export * from './stockHistory';
 export * from './stockStatus';
 export * from './taxRateChange';

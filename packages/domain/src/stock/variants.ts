@@ -1,4 +1,5 @@
 import type {Item, Variant} from '../schemas';
+import {getSizeSortKey, sortSizes} from './sizeOrder';
 
 export const MAX_VARIANT_COUNT = 100;
 
@@ -16,12 +17,12 @@ function parseOptionList(text: string): string[] {
   );
 }
 
-/** Returns every combination of two comma-separated lists. Either list may be empty. */
+/** Returns every combination of two comma-separated lists, with the sizes in order. Either list may be empty. */
 export function createVariantGrid(
   sizesText: string,
   coloursText: string,
 ): VariantOptions[] {
-  const sizes = parseOptionList(sizesText);
+  const sizes = sortSizes(parseOptionList(sizesText));
   const colours = parseOptionList(coloursText);
   if (colours.length === 0) {
     return sizes.map(size => ({size}));
@@ -39,12 +40,21 @@ export function formatVariantName(variant: Variant): string {
   return `${variant.productName} (${formatVariantOptions(variant)})`;
 }
 
+type NamedItem = Pick<Item, 'name' | 'variant'>;
+
+/** Returns null once the item's name no longer starts with its productName. */
+function getNamedVariant({name, variant}: NamedItem): Variant | null {
+  return variant && name.startsWith(`${variant.productName} `) ? variant : null;
+}
+
 /** Separates the size and colour from the end of a variant's name, so that a truncated baseName cannot hide them. */
-export function splitVariantName({
-  name,
-  variant,
-}: Pick<Item, 'name' | 'variant'>): {baseName: string; options: string | null} {
-  if (!variant || !name.startsWith(`${variant.productName} `)) {
+export function splitVariantName(item: NamedItem): {
+  baseName: string;
+  options: string | null;
+} {
+  const {name} = item;
+  const variant = getNamedVariant(item);
+  if (!variant) {
     return {baseName: name, options: null};
   }
   // An imported name has no parentheses around its options.
@@ -53,4 +63,23 @@ export function splitVariantName({
     baseName: variant.productName,
     options: suffix.replace(/^\((.*)\)$/, '$1'),
   };
+}
+
+/** Returns a variant's product and its order within that product. An imported file can have the size as its second option. */
+export function getVariantGroup(
+  item: NamedItem,
+): {name: string; sortKey: string} | null {
+  const variant = getNamedVariant(item);
+  return (
+    variant && {
+      name: variant.productName,
+      sortKey: `${getSizeSortKey(variant.size ?? '')}  ${getSizeSortKey(variant.colour ?? '')}`,
+    }
+  );
+}
+
+/** Returns text that sorts items by name, and the variants of a product by size. */
+export function getItemSortName(item: NamedItem): string {
+  const group = getVariantGroup(item);
+  return group ? `${group.name}  ${group.sortKey}` : item.name;
 }

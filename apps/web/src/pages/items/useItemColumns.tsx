@@ -3,13 +3,13 @@ import {useFormatters} from '@counterfoil/client/features/formatting';
 import {useTaxRateOptions} from '@counterfoil/client/features/items';
 import {useAppSelector} from '@counterfoil/client/store';
 import type {Item} from '@counterfoil/domain/schemas';
+import {getItemSortName} from '@counterfoil/domain/stock';
 import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 import {TwoLineCell, type Column} from '../../ui';
 import {StockBadge} from './StockBadge';
 
 // The table sorts every row again when getSortValue changes its identity.
-const getName = (item: Item): string => item.name;
 const getCategory = (item: Item): Item['category'] => item.category;
 const getPrice = (item: Item): string => item.price;
 const getStockQty = (item: Item): string | null =>
@@ -28,7 +28,7 @@ export function useItemColumns(): Column<Item>[] {
     {
       id: 'name',
       header: t('fields.item'),
-      getSortValue: getName,
+      getSortValue: getItemSortName,
       renderCell: item => (
         <TwoLineCell
           primary={item.name}

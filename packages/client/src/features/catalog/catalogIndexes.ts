@@ -14,7 +14,7 @@ import {
 
 const UPC_E_LENGTH = 8;
 
-function createLookupIndex<Row extends TableRow>(
+export function createLookupIndex<Row extends TableRow>(
   getKeys: (row: Row) => string[],
 ): IndexGetter<Row, Map<string, Row[]>> {
   return createTableIndex(

@@ -159,6 +159,27 @@ describe('item search', () => {
     ).toMatchObject([{variant: {size}}]);
   });
 
+  it.each(['', 'shi', 'shirt', 'blue'])(
+    'lists the variants in size order for "%s"',
+    async query => {
+      const device = await createOfflineClient({
+        items: ['L', 'XL', 'S', '2XL', 'M'].map(size => ({
+          name: `Shirt (${size} / Blue)`,
+          variant: {productName: 'Shirt', size, colour: 'Blue'},
+        })),
+      });
+      const items = selectItemSearchResults(device.getState(), query, {
+        limit: 4,
+      });
+      expect(items.map(item => item.variant.size)).toEqual([
+        'S',
+        'M',
+        'L',
+        'XL',
+      ]);
+    },
+  );
+
   it('reflects an unsynced rename and sale', async () => {
     const device = await createOfflineClient();
     const searchItems = query =>

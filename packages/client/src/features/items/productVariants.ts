@@ -1,20 +1,25 @@
-import type {Variant} from '@counterfoil/domain/schemas';
+import type {Item, Variant} from '@counterfoil/domain/schemas';
 import {
   createVariantGrid,
   formatVariantOptions,
+  sortSizes,
   type VariantOptions,
 } from '@counterfoil/domain/stock';
 import type {RootState} from '../../store';
-import {selectAllItems} from '../catalog';
+import {createLookupIndex} from '../catalog/catalogIndexes';
 
-/** Includes inactive items. It scans the catalog, so do not call it on each render. */
+const getItemsByProductName = createLookupIndex<Item>(({variant}) =>
+  variant ? [variant.productName] : [],
+);
+
+/** Includes inactive items. */
 function selectProductVariants(
   state: RootState,
   productName: string,
 ): Variant[] {
-  return selectAllItems(state).flatMap(({variant}) =>
-    variant?.productName === productName ? [variant] : [],
-  );
+  const items =
+    getItemsByProductName(state.replica.items).get(productName) ?? [];
+  return items.flatMap(({variant}) => variant ?? []);
 }
 
 function getPairKey(pair: VariantOptions): string {
@@ -28,9 +33,9 @@ export function selectProductOptions(
 ): {sizes: string; colours: string} {
   const variants = selectProductVariants(state, productName);
   const joinValues = (option: keyof VariantOptions): string =>
-    [...new Set(variants.map(variant => variant[option]))]
-      .filter(Boolean)
-      .join(', ');
+    sortSizes([
+      ...new Set(variants.flatMap(variant => variant[option] || [])),
+    ]).join(', ');
   return {sizes: joinValues('size'), colours: joinValues('colour')};
 }
 

@@ -1,5 +1,6 @@
 import {sumDecimals, type Decimal} from '@counterfoil/domain/money';
 import type {Item} from '@counterfoil/domain/schemas';
+import {getItemSortName} from '@counterfoil/domain/stock';
 import {createTableIndex} from '../../../replica';
 import type {RootState} from '../../../store';
 import {selectCart} from '../state/cartSlice';
@@ -32,7 +33,10 @@ const getQuickPickIndex = createTableIndex<Item, ItemNameIndex>(
     } else if (removed) {
       index.itemsById.delete(removed.id);
     }
-    if (removed?.name !== added?.name) {
+    if (
+      (removed && getItemSortName(removed)) !==
+      (added && getItemSortName(added))
+    ) {
       index.sortedIds = null;
     }
   },
@@ -42,12 +46,12 @@ export function selectHasQuickPickItems(state: RootState): boolean {
   return getQuickPickIndex(state.replica.items).itemsById.size > 0;
 }
 
-/** Returns the first limit items in name order. */
+/** Returns the first limit items in the order of getItemSortName. */
 export function selectQuickPickItems(state: RootState, limit: number): Item[] {
   const index = getQuickPickIndex(state.replica.items);
-  index.sortedIds ??= Array.from(index.itemsById.values(), ({id, name}) => ({
-    id,
-    sortKey: name.toLowerCase(),
+  index.sortedIds ??= Array.from(index.itemsById.values(), item => ({
+    id: item.id,
+    sortKey: getItemSortName(item).toLowerCase(),
   }))
     .sort((left, right) => (left.sortKey < right.sortKey ? -1 : 1))
     .map(({id}) => id);
