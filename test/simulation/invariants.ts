@@ -200,7 +200,7 @@ function checkCounts({counts}, {stockMoves}) {
 }
 
 /** A whole-batch write-off removes nothing that its batch lacked at its time, in any arrival order. */
-function checkWriteOffs({stockMoves}) {
+function checkWriteOffs(_world, {stockMoves}) {
   const writeOffs = filterRows(stockMoves, {isWholeBatch: true});
   for (const {id, itemId, batchNo, at, delta} of writeOffs) {
     const moves = filterRows(stockMoves, {itemId, batchNo}).filter(
