@@ -1,7 +1,7 @@
 import {getItemCodes} from '../barcodes';
 import {parseUnit} from '../importing/parseUnit';
 import type {Customer, Item} from '../schemas';
-import {getVariantGroup} from '../stock/variants';
+import {getVariantGroup} from '../stock/variantOrder';
 import {SearchIndex, type SearchOptions} from './SearchIndex';
 
 export function createItemSearchIndex(): SearchIndex<Item> {

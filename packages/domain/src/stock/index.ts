@@ -6,5 +6,6 @@ export * from './sizeOrder';
 export * from './stockHistory';
 export * from './stockStatus';
 export * from './taxRateChange';
+export {getItemSortName} from './variantOrder';
 export * from './variants';
 export * from './writeOffCorrections';

@@ -1,9 +1,6 @@
 import {expect, it} from 'vitest';
-import {
-  createVariantGrid,
-  formatVariantName,
-  getItemSortName,
-} from './variants';
+import {getItemSortName} from './variantOrder';
+import {createVariantGrid, formatVariantName} from './variants';
 
 function createVariantItem(size, colour) {
   const variant = {productName: 'Shirt', size, colour};

@@ -1,5 +1,6 @@
-import type {Item, Variant} from '../schemas';
-import {getSizeSortKey, sortSizes} from './sizeOrder';
+import type {Variant} from '../schemas';
+import {sortSizes} from './sizeOrder';
+import {getNamedVariant, type NamedItem} from './variantOrder';
 
 export const MAX_VARIANT_COUNT = 100;
 
@@ -40,13 +41,6 @@ export function formatVariantName(variant: Variant): string {
   return `${variant.productName} (${formatVariantOptions(variant)})`;
 }
 
-type NamedItem = Pick<Item, 'name' | 'variant'>;
-
-/** Returns null once the item's name no longer starts with its productName. */
-function getNamedVariant({name, variant}: NamedItem): Variant | null {
-  return variant && name.startsWith(`${variant.productName} `) ? variant : null;
-}
-
 /** Separates the size and colour from the end of a variant's name, so that a truncated baseName cannot hide them. */
 export function splitVariantName(item: NamedItem): {
   baseName: string;
@@ -63,23 +57,4 @@ export function splitVariantName(item: NamedItem): {
     baseName: variant.productName,
     options: suffix.replace(/^\((.*)\)$/, '$1'),
   };
-}
-
-/** Returns a variant's product and its order within that product. An imported file can have the size as its second option. */
-export function getVariantGroup(
-  item: NamedItem,
-): {name: string; sortKey: string} | null {
-  const variant = getNamedVariant(item);
-  return (
-    variant && {
-      name: variant.productName,
-      sortKey: `${getSizeSortKey(variant.size ?? '')}  ${getSizeSortKey(variant.colour ?? '')}`,
-    }
-  );
-}
-
-/** Returns text that sorts items by name, and the variants of a product by size. */
-export function getItemSortName(item: NamedItem): string {
-  const group = getVariantGroup(item);
-  return group ? `${group.name}  ${group.sortKey}` : item.name;
 }
