@@ -1,5 +1,6 @@
 import {execFile} from 'node:child_process';
 import {promisify} from 'node:util';
+import {LABEL_FORMAT_NAMES} from '@counterfoil/domain/labels';
 import {afterAll, expect, it} from 'vitest';
 import writeExcelFile from 'write-excel-file/node';
 import {createTestDatabase, createTestStore} from '../support/server';
@@ -23,6 +24,15 @@ it('finds its fonts for a PDF', async () => {
   const pdf = String(await shop.owner.get(`/bills/${bill.id}/pdf`));
   expect(pdf).toContain('NotoSansTamil');
   expect(pdf).toContain('NotoSansDevanagari');
+});
+
+it('loads its label renderer on first use', async () => {
+  const item = await shop.addItem({code: 'TEA-1'});
+  const pdf = await shop.owner.post('/labels/pdf', {
+    format: LABEL_FORMAT_NAMES[0],
+    entries: [{itemId: item.id, count: 1}],
+  });
+  expect(String(pdf)).toMatch(/^%PDF/);
 });
 
 it('finds its worker for an XLSX file', async () => {

@@ -1,6 +1,6 @@
 import {fileURLToPath} from 'node:url';
 
-// This file and the bundle, dist/main.js, are both one directory below apps/server.
+// This file and the bundle's files, in dist, are all one directory below apps/server.
 export const MIGRATIONS_DIRECTORY = fileURLToPath(
   new URL('../migrations', import.meta.url),
 );

@@ -18,8 +18,7 @@ import {CSV_TYPE, sendDownload} from '../exports/download';
 import {idParamsSchema, type Actor} from '../http';
 import {readPage} from '../http/readPage';
 import {hasOrderedDates} from '../http/schemas';
-import {sendPdf} from '../pdf';
-import {renderDocumentPdf} from '../receipt/renderDocumentPdf';
+import {sendDocumentPdf} from '../receipt/sendDocumentPdf';
 import {getStoreRow} from '../stores/repository';
 import {
   generateAgeingCsv,
@@ -90,10 +89,10 @@ export const statementRoutes: RoutePlugin = async (app, {context: {db}}) => {
         scope.customer,
         await getStoreRow(db, scope.storeId),
       );
-      return sendPdf(
+      return sendDocumentPdf(
         reply,
         `statement-${scope.from}-${scope.to}.pdf`,
-        await renderDocumentPdf(content),
+        content,
       );
     },
   );

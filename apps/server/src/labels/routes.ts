@@ -1,6 +1,6 @@
 import {labelRequestSchema} from '@counterfoil/domain/labels';
 import type {RoutePlugin} from '../context';
-import {sendPdf} from '../pdf';
+import {sendPdf} from '../http/sendPdf';
 import {createLabelPdf} from './service';
 
 export const labelRoutes: RoutePlugin = async (app, {context}) => {

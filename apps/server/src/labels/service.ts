@@ -16,7 +16,7 @@ import {HttpError} from '../http';
 import {loadItems} from '../stock/loadItems';
 import {getStoreRow} from '../stores/repository';
 import {listTaxRates} from '../taxRates/repository';
-import {renderLabels, type Label} from './renderLabels';
+import type {Label} from './renderLabels';
 
 /** Shows what the customer pays for one unit, and the MRP when it differs. */
 function formatLabelPrice(
@@ -78,5 +78,7 @@ export async function createLabelPdf(
     );
     return Array<Label>(count).fill(createLabel(item, priceText));
   });
+  // The PDF libraries load on first use, as in sendDocumentPdf.
+  const {renderLabels} = await import('./renderLabels');
   return renderLabels(labels, LABEL_FORMATS[format]);
 }

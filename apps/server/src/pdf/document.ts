@@ -1,5 +1,4 @@
 import {buffer} from 'node:stream/consumers';
-import type {FastifyReply} from 'fastify';
 import PDFDocument from 'pdfkit';
 
 /** Draw text on it with drawText, which selects the fonts. */
@@ -12,16 +11,4 @@ export function createPdf(
 export function collectPdf(pdf: PDFKit.PDFDocument): Promise<Buffer> {
   pdf.end();
   return buffer(pdf);
-}
-
-export function sendPdf(
-  reply: FastifyReply,
-  fileName: string,
-  bytes: Buffer,
-): FastifyReply {
-  const safeFileName = fileName.replace(/[^\w.-]+/g, '-');
-  return reply
-    .type('application/pdf')
-    .header('content-disposition', `inline; filename="${safeFileName}"`)
-    .send(bytes);
 }

@@ -7,11 +7,10 @@ import type {BillWithLines} from '@counterfoil/domain/schemas';
 import type {RoutePlugin} from '../context';
 import type {Db} from '../database';
 import {idParamsSchema, requireFound} from '../http';
-import {sendPdf} from '../pdf';
 import {findBillsWithLines} from '../sales/billRepository';
 import {findCreditNotes} from '../sales/creditNoteRepository';
 import {getStoreRow} from '../stores/repository';
-import {renderDocumentPdf} from './renderDocumentPdf';
+import {sendDocumentPdf} from './sendDocumentPdf';
 
 async function loadBill(
   db: Db,
@@ -32,8 +31,8 @@ export const receiptRoutes: RoutePlugin = async (app, {context: {db}}) => {
     },
     async ({actor, params}, reply) => {
       const {bill, timeZone} = await loadBill(db, actor.storeId, params.id);
-      const pdf = await renderDocumentPdf(describeBill(bill, timeZone));
-      return sendPdf(reply, `${bill.billNo}.pdf`, pdf);
+      const content = describeBill(bill, timeZone);
+      return sendDocumentPdf(reply, `${bill.billNo}.pdf`, content);
     },
   );
 
@@ -51,8 +50,7 @@ export const receiptRoutes: RoutePlugin = async (app, {context: {db}}) => {
       const note = requireFound(row, 'credit note', params.id);
       const {bill, timeZone} = await loadBill(db, actor.storeId, note.billId);
       const content = describeCreditNote(note, bill, timeZone);
-      const pdf = await renderDocumentPdf(content);
-      return sendPdf(reply, `${note.noteNo}.pdf`, pdf);
+      return sendDocumentPdf(reply, `${note.noteNo}.pdf`, content);
     },
   );
 
@@ -65,7 +63,6 @@ export const receiptRoutes: RoutePlugin = async (app, {context: {db}}) => {
         body: documentContentSchema,
       },
     },
-    async ({body}, reply) =>
-      sendPdf(reply, 'document.pdf', await renderDocumentPdf(body)),
+    ({body}, reply) => sendDocumentPdf(reply, 'document.pdf', body),
   );
 };
