@@ -6,6 +6,7 @@ import {
 import {signOut} from '@counterfoil/client/features/session';
 import {describe, expect, it, onTestFinished} from 'vitest';
 import {signInClient, VirtualClock} from '../support/client';
+import {importFile} from '../support/importFile';
 import {
   createTestStore,
   pullRow,
@@ -133,6 +134,21 @@ it.each(['biller', 'owner'])(
     });
   },
 );
+
+it("keeps an owner's change that syncs after an import of the address", async () => {
+  const shop = await openShop();
+  const device = await shop.openDevice(shop.owner);
+  await device.editCustomer(OWNER_FIELDS);
+  await importFile(shop.owner, `Name,Address\n${shop.customer.name},Salem`, {
+    kind: 'customers',
+  });
+  await syncDevices(device);
+
+  expect(await shop.pullCustomer()).toMatchObject({
+    address: 'Salem',
+    ...OWNER_FIELDS,
+  });
+});
 
 it("keeps an owner's change through the same owner's next edit", async () => {
   const shop = await openShop();

@@ -1,9 +1,10 @@
+import {hasSameOwnerFields} from '@counterfoil/domain/customers';
 import {
   parseCustomerRow,
   type CustomerRowValues,
 } from '@counterfoil/domain/importing';
 import {isEqualDecimal, isZero} from '@counterfoil/domain/money';
-import type {CustomerEntry, CustomerInput} from '@counterfoil/domain/schemas';
+import type {CustomerEdit, CustomerEntry} from '@counterfoil/domain/schemas';
 import {v7 as createId} from 'uuid';
 import {findChangedFields} from '../audit/compareValues';
 import {findCustomers} from '../customerRecords/repository';
@@ -60,7 +61,7 @@ export const customerImporter: Importer<CustomerRowValues> = {
       await findCustomers(db, storeId, storedIds),
     );
     const idsWithEntries = await findCustomerIdsWithEntries(scope, storedIds);
-    const customers: CustomerInput[] = [];
+    const customers: CustomerEdit[] = [];
     const entries: CustomerEntry[] = [];
 
     const results = rows.map(row => {
@@ -81,7 +82,10 @@ export const customerImporter: Importer<CustomerRowValues> = {
         !stored ||
         findChangedFields(stored, fields, Object.keys(fields)).length > 0;
       if (isChanged) {
-        customers.push(customer);
+        customers.push({
+          ...customer,
+          keepsOwnerFields: hasSameOwnerFields(customer, stored),
+        });
       }
 
       // Only a customer without bills or payments takes the file's balance, so importing again never undoes one.
