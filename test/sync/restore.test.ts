@@ -250,3 +250,16 @@ it.each([
     {name: hasUnsyncedEdit ? 'Meena I' : 'Meena', creditLimit: '500.00'},
   ]);
 });
+
+it("gets back an item's cost when an unsynced edit omits it", async () => {
+  const {dispatch} = ownerDevice;
+  const costedItem = await dispatch(saveItem({...item, cost: '70'}));
+  await syncDevices(ownerDevice);
+  await dispatch(saveItem({...costedItem, name: 'Green tea'}));
+  const {owner} = await restoreBackup();
+  await syncDevices(ownerDevice, ownerDevice);
+
+  expect((await owner.pull()).items).toMatchObject([
+    {name: 'Green tea', cost: '70'},
+  ]);
+});

@@ -1,4 +1,5 @@
 import {hasSameOwnerFields} from '@counterfoil/domain/customers';
+import {getUpdatedAt} from '@counterfoil/domain/dates';
 import {
   addOutboxRecords,
   createBillRecord,
@@ -47,6 +48,18 @@ function findLostOwnerFields(
       isOwnerOnly: true,
       isSuperseded: true,
     }));
+}
+
+/** A queued edit omits a cost that it did not change, and may already have reached the restored database without it. */
+function createCostRecords({outbox, pulledItems}: ReplicaData): OutboxRecord[] {
+  return getAllRows(outbox).flatMap(({kind, row}) => {
+    const cost = getRow(pulledItems, row.id)?.cost;
+    if (kind !== 'item' || row.cost !== undefined || !cost) {
+      return [];
+    }
+    const updatedAt = getUpdatedAt(row.updatedAt, row);
+    return {kind, row: {...row, cost, updatedAt}};
+  });
 }
 
 /** The history keeps no moves. The server applies a document's moves once, whatever their ids. */
@@ -129,10 +142,10 @@ export function applyRestoredSnapshot(
         ),
       },
     },
-    findLostRecords(held, restored, changes, createId).map(record => ({
-      ...record,
-      isReplay: true,
-    })),
+    [
+      ...findLostRecords(held, restored, changes, createId),
+      ...createCostRecords(held),
+    ].map(record => ({...record, isReplay: true})),
   );
 }
 
