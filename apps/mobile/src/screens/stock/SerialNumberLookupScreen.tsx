@@ -36,7 +36,6 @@ export function SerialNumberLookupScreen(): ReactElement {
       scroll={false}
       toolbar={
         <>
-          {' '}
           <SearchBar
             autoFocus
             value={search.text}
