@@ -25,26 +25,17 @@ function serializeRows(rows) {
   return batches;
 }
 
-/** Transfers the batches, which postMessage would otherwise copy twice while the worker's memory is at its peak. */
-function postSheets(sheets) {
-  const serializedSheets = sheets.map(({sheet, data}) => ({
-    name: sheet,
-    batches: serializeRows(data),
-  }));
-  parentPort.postMessage(
-    serializedSheets,
-    serializedSheets.flatMap(({batches}) => batches.map(({buffer}) => buffer)),
-  );
-}
-
 const {bytes, maxCellCount} = workerData;
 const sheets = await readExcelFile(inflateArchive(bytes));
 const cellCount = sheets.reduce(
   (sum, {data}) => sum + data.length * (data[0]?.length ?? 0),
   0,
 );
-if (cellCount > maxCellCount) {
-  parentPort.postMessage(null);
-} else {
-  postSheets(sheets);
-}
+parentPort.postMessage(
+  cellCount > maxCellCount
+    ? null
+    : sheets.map(({sheet, data}) => ({
+        name: sheet,
+        batches: serializeRows(data),
+      })),
+);
