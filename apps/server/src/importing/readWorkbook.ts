@@ -16,8 +16,8 @@ import {WorkbookQueue} from './WorkbookQueue';
 
 // These bound a workbook whose declared sizes are false, or that has one cell far from A1.
 const WORKER_HEAP_MB = 512;
-const BASE_TIMEOUT_MS = 10_000;
-const TIMEOUT_MS_PER_MEGABYTE = 250;
+const BASE_TIMEOUT_MS = 15_000;
+const TIMEOUT_MS_PER_MEGABYTE = 1000;
 const MAX_CELL_COUNT = 10_000_000;
 
 const WORKER_YOUNG_GENERATION_MB = 3;

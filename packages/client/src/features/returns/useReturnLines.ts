@@ -14,6 +14,7 @@ import {
   type ReturnableLine,
   type ReturnLineInput,
 } from '@counterfoil/domain/returns';
+import {isExpiryOnlyBatch} from '@counterfoil/domain/stock';
 import type {TFunction} from 'i18next';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -124,10 +125,7 @@ function listChoices(
       label: t('fields.batch'),
       options: batches.map(batch => ({
         value: batch.batchNo,
-        label:
-          batch.batchNo === batch.expiryDate
-            ? formatBatch(batch)
-            : batch.batchNo,
+        label: isExpiryOnlyBatch(batch) ? formatBatch(batch) : batch.batchNo,
       })),
       value: input?.batchNo ?? batches[0]?.batchNo ?? '',
       onChange: batchNo => setInput({...input, batchNo}),
