@@ -2,6 +2,7 @@ import {expect, it} from 'vitest';
 import {
   captureDownload,
   clickButton,
+  PHONE_VIEWPORT,
   scanWithKeyboard,
   setUpWebApp,
 } from '../support/browser';
@@ -111,6 +112,25 @@ it('sells one variant from its own price and stock', async () => {
 
   expect((await completeBill()).grandTotal).toBe('949.00');
   expect(await getStockQuantities()).toEqual([5, 4]);
+});
+
+it("shows a variant's size in the item list when its name is truncated", async () => {
+  const shop = await createTestStore(server, {shopType: 'garments'});
+  const productName = 'Oxford slim fit full sleeve formal cotton shirt';
+  await shop.addItem({
+    name: `${productName} (XL, Navy)`,
+    variant: {productName, size: 'XL', colour: 'Navy'},
+  });
+  const page = await openPage({
+    user: shop.owner,
+    path: '/items',
+    viewport: PHONE_VIEWPORT,
+  });
+
+  const overflowPx = await page
+    .getByText('XL, Navy')
+    .evaluate(element => element.scrollWidth - element.clientWidth);
+  expect(overflowPx).toBe(0);
 });
 
 it('adds a size to a product from the page of its variant', async () => {

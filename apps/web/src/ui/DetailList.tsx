@@ -20,13 +20,13 @@ export function DetailRow({
   return (
     <div
       className={clsx(
-        'flex items-baseline justify-between gap-4',
+        'flex flex-wrap items-baseline gap-x-4',
         isTotal && 'border-t pt-3 text-lg font-black',
       )}>
-      <dt className={clsx(!isTotal && 'text-secondary')}>{label}</dt>
+      <dt className={clsx('flex-1', !isTotal && 'text-secondary')}>{label}</dt>
       <dd
         className={clsx(
-          'max-w-2/3 shrink-0 text-right wrap-anywhere tabular-nums',
+          'ml-auto max-w-2/3 text-right wrap-anywhere tabular-nums',
           !isTotal && 'font-semibold',
         )}>
         {children}

@@ -5,5 +5,9 @@ import {Badge} from '../../ui';
 
 export function StockBadge({item}: {item: Item}): ReactElement {
   const {label, tone} = useStockBadge(item);
-  return <Badge tone={tone}>{label}</Badge>;
+  return (
+    <Badge tone={tone}>
+      <span className="whitespace-normal">{label}</span>
+    </Badge>
+  );
 }

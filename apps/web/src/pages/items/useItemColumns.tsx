@@ -1,9 +1,12 @@
 import {selectTaxRates} from '@counterfoil/client/features/catalog';
-import {useFormatters} from '@counterfoil/client/features/formatting';
+import {
+  joinDetails,
+  useFormatters,
+} from '@counterfoil/client/features/formatting';
 import {useTaxRateOptions} from '@counterfoil/client/features/items';
 import {useAppSelector} from '@counterfoil/client/store';
 import type {Item} from '@counterfoil/domain/schemas';
-import {getItemSortName} from '@counterfoil/domain/stock';
+import {getItemSortName, splitVariantName} from '@counterfoil/domain/stock';
 import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 import {TwoLineCell, type Column} from '../../ui';
@@ -29,17 +32,22 @@ export function useItemColumns(): Column<Item>[] {
       id: 'name',
       header: t('fields.item'),
       getSortValue: getItemSortName,
-      renderCell: item => (
-        <TwoLineCell
-          primary={item.name}
-          secondary={
-            <>
-              <span className="mr-2 sm:hidden">{formatMoney(item.price)}</span>
-              {item.code}
-            </>
-          }
-        />
-      ),
+      renderCell: item => {
+        const {baseName, options} = splitVariantName(item);
+        return (
+          <TwoLineCell
+            primary={baseName}
+            secondary={
+              <>
+                <span className="mr-2 sm:hidden">
+                  {formatMoney(item.price)}
+                </span>
+                {joinDetails([options, item.code])}
+              </>
+            }
+          />
+        );
+      },
     },
     {
       id: 'category',
