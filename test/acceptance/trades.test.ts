@@ -106,6 +106,23 @@ it('bakery: sells from tiles, earliest expiry first', async () => {
   ]);
 });
 
+it('bakery: warns in the scanner of an expired batch', async () => {
+  const {phone} = await openTrade('bakery', [
+    {
+      name: 'Milk bread',
+      code: '8904043901015',
+      stockTracking: 'batch',
+      batches: [{batchNo: 'OLD', expiryDate: '2020-01-01', qty: '1'}],
+    },
+  ]);
+  await press('Scan');
+  await phone.scan('8904043901015');
+
+  expect(
+    await screen.findByText('Milk bread added. Its batch has expired.'),
+  ).toBeOnTheScreen();
+});
+
 it('bakery: names a batch without a number by its expiry date', async () => {
   await openTrade('bakery', [
     {

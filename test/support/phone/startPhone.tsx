@@ -2,11 +2,13 @@ import {createClient} from '@counterfoil/client/app';
 import {claimCounter} from '@counterfoil/client/features/session';
 import {api} from '@counterfoil/client/services';
 import {act, render, screen} from '@testing-library/react-native';
+import {Profiler} from 'react';
 import {App} from '../../../apps/mobile/src/App';
 import {signInClient} from '../client';
 import {createEmail} from '../server/accounts';
 import {startServerProcess} from '../server/startServerProcess';
 import {createFakePlatform} from './createFakePlatform';
+import {recordInvalidStrings} from './recordInvalidStrings';
 
 const runningClients = new Set();
 
@@ -50,7 +52,11 @@ class TestPhone {
 
   async open() {
     this.renderResult = render(
-      <App client={this.client} platform={this.platform} />,
+      <Profiler
+        id="App"
+        onRender={() => recordInvalidStrings(this.renderResult?.toJSON())}>
+        <App client={this.client} platform={this.platform} />
+      </Profiler>,
     );
     await screen.findAllByRole('button');
     return this;

@@ -47,6 +47,12 @@ export function useCartEntry(): CartEntry {
         }),
       };
     }
+    if ('line' in result && result.line.warnings.includes('expiredBatch')) {
+      return {
+        status: 'warning',
+        message: t('scan.expiredBatch', {name: result.line.name}),
+      };
+    }
     if ('line' in result) {
       const {code, line} = result;
       const key =
