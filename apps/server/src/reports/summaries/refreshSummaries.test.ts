@@ -208,9 +208,12 @@ async function expectReportsToEqualRecount(shop, sales, creditNotes = []) {
     sales.forEach(sale =>
       recountInRange(recountSale, sale.bill.createdAt, sale),
     );
-    creditNotes.forEach(note =>
-      recountInRange(recountCreditNote, note.createdAt, note),
-    );
+    for (const note of creditNotes) {
+      const {bill} = sales.find(sale => sale.bill.id === note.billId);
+      // A note that a wrong clock dated before its bill counts on the bill's day.
+      const createdAt = [note.createdAt, bill.createdAt].sort().at(-1);
+      recountInRange(recountCreditNote, createdAt, note);
+    }
     expect(await readReports(shop, range)).toEqual(expectedSums);
   }
 }
