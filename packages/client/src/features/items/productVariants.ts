@@ -6,6 +6,7 @@ import {
   type VariantOptions,
 } from '@counterfoil/domain/stock';
 import type {RootState} from '../../store';
+import {selectItemTable} from '../catalog';
 import {createLookupIndex} from '../catalog/catalogIndexes';
 
 const getItemsByProductName = createLookupIndex<Item>(({variant}) =>
@@ -18,7 +19,7 @@ function selectProductVariants(
   productName: string,
 ): Variant[] {
   const items =
-    getItemsByProductName(state.replica.items).get(productName) ?? [];
+    getItemsByProductName(selectItemTable(state)).get(productName) ?? [];
   return items.flatMap(({variant}) => variant ?? []);
 }
 

@@ -12,7 +12,7 @@ import {useTranslation} from 'react-i18next';
 import {getRow} from '../../replica';
 import type {DownloadedFile} from '../../services';
 import {useAppDispatch, useAppSelector} from '../../store';
-import {useItemSearch} from '../catalog';
+import {selectItemTable, useItemSearch} from '../catalog';
 import {joinDetails, useFormatters} from '../formatting';
 import {useSubmitForm, type SubmitForm} from '../forms';
 import type {SelectOption} from '../settings';
@@ -51,7 +51,7 @@ export function useLabelForm(
   const {t} = useTranslation('labels');
   const {formatMoney} = useFormatters();
   const dispatch = useAppDispatch();
-  const items = useAppSelector(state => state.replica.items);
+  const items = useAppSelector(selectItemTable);
   const uncodedItems = useItemSearch('', {
     filter: needsCode,
     pageSize: UNCODED_PAGE_SIZE,

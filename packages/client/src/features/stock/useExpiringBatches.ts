@@ -5,6 +5,7 @@ import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {createTableIndex} from '../../replica';
 import {useAppDispatch, useAppSelector} from '../../store';
+import {selectItemTable} from '../catalog';
 import {useFormatters, type StatusBadge} from '../formatting';
 import {selectIsOwner, useToday} from '../session';
 import type {SelectOption} from '../settings';
@@ -69,7 +70,7 @@ export function useExpiringBatches(
   const dispatch = useAppDispatch();
   const today = useToday();
   const isOwner = useAppSelector(selectIsOwner);
-  const items = useAppSelector(state => state.replica.items);
+  const items = useAppSelector(selectItemTable);
   const {runWrite, error} = useConfirmedWrite(feedback);
 
   const writeOff = (batch: ExpiringBatch): Promise<void> =>

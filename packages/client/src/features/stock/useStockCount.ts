@@ -11,12 +11,8 @@ import {
 import {createSelector} from '@reduxjs/toolkit';
 import {useTranslation} from 'react-i18next';
 import {getRow} from '../../replica';
-import {
-  useAppDispatch,
-  useAppSelector,
-  useAppStore,
-  type RootState,
-} from '../../store';
+import {useAppDispatch, useAppSelector, useAppStore} from '../../store';
+import {selectItemTable} from '../catalog';
 import {useFormatters, type StatusBadge} from '../formatting';
 import {handleItemScan} from '../items';
 import type {ScanResult} from '../scanner';
@@ -54,7 +50,7 @@ export interface StockCount {
 }
 
 const selectCountRows = createSelector(
-  [selectCount, (state: RootState) => state.replica.items],
+  [selectCount, selectItemTable],
   ({reason, entriesByReason}, items) =>
     entriesByReason[reason].flatMap(entry => {
       const item = getRow(items, entry.itemId);

@@ -3,6 +3,7 @@ import type {Item} from '@counterfoil/domain/schemas';
 import {getItemSortName} from '@counterfoil/domain/stock';
 import {createTableIndex} from '../../../replica';
 import type {RootState} from '../../../store';
+import {selectItemTable} from '../../catalog';
 import {selectCart} from '../state/cartSlice';
 
 /** A shorter code is a scale or menu number, which no package carries. */
@@ -43,12 +44,12 @@ const getQuickPickIndex = createTableIndex<Item, ItemNameIndex>(
 );
 
 export function selectHasQuickPickItems(state: RootState): boolean {
-  return getQuickPickIndex(state.replica.items).itemsById.size > 0;
+  return getQuickPickIndex(selectItemTable(state)).itemsById.size > 0;
 }
 
 /** Returns the first limit items in the order of getItemSortName. */
 export function selectQuickPickItems(state: RootState, limit: number): Item[] {
-  const index = getQuickPickIndex(state.replica.items);
+  const index = getQuickPickIndex(selectItemTable(state));
   index.sortedIds ??= Array.from(index.itemsById.values(), item => ({
     id: item.id,
     sortKey: getItemSortName(item).toLowerCase(),
